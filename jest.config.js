@@ -1,0 +1,35 @@
+const preset = require('@react-native/jest-preset');
+const nodeProject = require('./test/support/nodeJestProject');
+
+// Packages that publish untranspiled or ESM-only code, matched by name prefix.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'intl-pluralrules',
+  'uuid',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
+      transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))(?!.*\\.mjs$)`,
+      ],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupLibraries.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'backend',
+      testMatch: ['<rootDir>/backend/test/**/*.test.ts'],
+    },
+  ],
+};

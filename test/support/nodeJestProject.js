@@ -1,0 +1,22 @@
+// Packages that publish ESM-only code.
+const TRANSFORMED_PACKAGES = ['jose', 'uuid', 'cookie'];
+
+/** Jest options for tests that run on plain Node.js, without React Native. */
+module.exports = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.(ts|js|mjs)$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+};
