@@ -1,0 +1,25 @@
+import type { Unsubscribe } from './subscription';
+
+export interface TokenStore {
+  /** Returns null if no token is stored. A rejection does not mean that the user signed out. */
+  readToken(): Promise<string | null>;
+  writeToken(sessionToken: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface AppleCredential {
+  identityToken: string;
+  authorizationCode: string;
+}
+
+export interface AppleSignIn {
+  isSupported: boolean;
+  /** Returns null if the user cancels. */
+  requestCredential(nonce: string): Promise<AppleCredential | null>;
+}
+
+/** URLs that open the app. */
+export interface AppLinks {
+  getInitialUrl(): Promise<string | null>;
+  onUrl(listener: (url: string) => void): Unsubscribe;
+}

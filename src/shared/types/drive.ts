@@ -1,0 +1,83 @@
+import type { Coordinate } from '../../../common/geo';
+import type {
+  DriveEvent,
+  DriveStatistics,
+  ElevationPoint,
+} from './driveStatistics';
+
+/** An accepted GPS fix. A null field was not measured. */
+export interface TrackPoint extends Coordinate {
+  timestampMs: number;
+  altitudeM: number | null;
+  /** The reported speed, or the speed derived from displacement if `isSpeedDerived`. */
+  speedMps: number;
+  isSpeedDerived: boolean;
+  headingDeg: number | null;
+  accuracyM: number | null;
+}
+
+export type StartMode = 'auto' | 'manual';
+export type DriveStatus = 'recording' | 'finalizing' | 'done' | 'discarded';
+export type SyncState = 'pending' | 'sent' | 'skipped' | 'failed';
+
+/** The end reasons that cut a drive short. */
+export const INTERRUPTION_REASONS = [
+  'battery_saver',
+  'permission_revoked',
+  'location_disabled',
+  'process_death',
+] as const;
+
+export type InterruptionReason = (typeof INTERRUPTION_REASONS)[number];
+
+export type EndReason =
+  'parked' | 'walking' | 'user_stopped' | 'signal_lost' | InterruptionReason;
+
+/** The simplified route, centred in a square of THUMBNAIL_SIZE units with y pointing down. */
+export type RouteThumbnail = [x: number, y: number][];
+
+export const THUMBNAIL_SIZE = 100;
+
+export interface DriveSync {
+  syncState: SyncState;
+  /** The account that the upload belongs to. */
+  syncAccountId: string | null;
+  /** The server's rejection, if `syncState` is `failed`. */
+  syncError: { code: string; message: string } | null;
+  /** Cells taken from other drivers, if `syncState` is `sent`. */
+  takenOverCellCount: number | null;
+}
+
+/** Statistics, cell counts and `thumbnail` are zero, null or empty until `status` is `done`. */
+export interface Drive extends DriveStatistics, DriveSync {
+  id: string;
+  name: string | null;
+  status: DriveStatus;
+  startMode: StartMode;
+  startedAtMs: number;
+  endedAtMs: number;
+  /** The phone's UTC offset when the drive started. */
+  utcOffsetMinutes: number;
+  /** The local start date, as YYYY-MM-DD. */
+  day: string;
+  endReason: EndReason | null;
+  needsConfirmation: boolean;
+  isImported: boolean;
+  startPlace: string | null;
+  cityId: string | null;
+  cellCount: number;
+  newCellCount: number;
+  thumbnail: RouteThumbnail;
+}
+
+/** The large per-drive data, which lists never load. */
+export interface DriveRoute {
+  trackPoints: TrackPoint[];
+  /** Distinct cells in the order of first entry. */
+  cellIds: string[];
+  /** The subset of `cellIds` that this drive added to the all-time map. */
+  newCellIds: string[];
+  events: DriveEvent[];
+  /** Empty if altitude was not measured. */
+  elevationProfile: ElevationPoint[];
+}

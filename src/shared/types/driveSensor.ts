@@ -1,0 +1,56 @@
+import type { Coordinate } from '../../../common/geo';
+import type { SensorSample } from './sensorSample';
+import type { Unsubscribe } from './subscription';
+
+export type SensorMode = 'off' | 'monitoring' | 'capturing';
+
+export interface SensorStatus {
+  mode: SensorMode;
+  /** The current time on the clock that timestamps samples. */
+  timestampMs: number;
+  isLocationEnabled: boolean;
+  isBatterySaverOn: boolean;
+  /** Android's "Restricted" battery usage, or iOS's Background App Refresh switched off. */
+  isBackgroundRestricted: boolean;
+}
+
+export interface SensorConfiguration {
+  /** Registers or removes the low-power triggers. A running capture continues either way. */
+  isMonitoringEnabled: boolean;
+  /** Centre of the exit geofence. Null keeps the current centre. */
+  geofenceCenter: Coordinate | null;
+}
+
+export interface JournalRecord {
+  /** Starts at 1 and increases across captures and process restarts. */
+  sequence: number;
+  /** Null if the record is malformed. */
+  sample: SensorSample | null;
+}
+
+/**
+ * The phone's sensors behind a durable journal. The native side starts a capture on its own
+ * triggers and appends samples; the recorder reads them after its cursor and acknowledges them.
+ */
+export interface DriveSensor {
+  configureSensor(configuration: SensorConfiguration): Promise<void>;
+  /**
+   * Starts a manual capture, which has no idle timeout, or converts a running capture into one.
+   * Resolves once `capture_started` is readable.
+   */
+  startCapture(): Promise<void>;
+  /** Restarts the 10-minute idle timeout of an automatic capture. */
+  extendCapture(): Promise<void>;
+  /** Resolves once `capture_stopped` is readable. It is journaled even if no capture is running. */
+  stopCapture(reason: 'user' | 'recorder'): Promise<void>;
+  getStatus(): Promise<SensorStatus>;
+  /** Returns fewer than `maxCount` records only at the end of the journal. */
+  readSamples(
+    afterSequence: number,
+    maxCount: number,
+  ): Promise<JournalRecord[]>;
+  /** Allows the journal to delete all records up to and including `throughSequence`. */
+  acknowledgeSamples(throughSequence: number): Promise<void>;
+  /** A hint only: records can exist without a call to `listener`. */
+  onSamplesAvailable(listener: () => void): Unsubscribe;
+}

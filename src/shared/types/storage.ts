@@ -1,0 +1,13 @@
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. The caller serializes its statements. */
+export interface SqlExecutor {
+  /** Executes one statement and returns its rows as arrays of column values. */
+  executeSql(sql: string, parameters: SqlValue[]): Promise<unknown[][]>;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,27 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StartMode } from '../shared/types/drive';
+
+export interface ActiveDrive {
+  id: string;
+  startedAtMs: number;
+  startMode: StartMode;
+}
+
+export interface RecordingState {
+  activeDrive: ActiveDrive | null;
+  /** Why the last manual drive was discarded. The screen that shows the message resets it. */
+  discardReason: 'distance_too_short' | 'duration_too_short' | null;
+  /** True while database writes fail. The samples stay in the journal until a retry succeeds. */
+  hasStorageError: boolean;
+}
+
+/** The recorder's in-memory state for the screens. The database is the source of truth. */
+export type RecordingStore = StoreApi<RecordingState>;
+
+export function createRecordingStore(): RecordingStore {
+  return createStore<RecordingState>(() => ({
+    activeDrive: null,
+    discardReason: null,
+    hasStorageError: false,
+  }));
+}

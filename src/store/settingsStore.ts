@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import type { KeyValueStore } from '../shared/types/storage';
+import { createPersistedStore, type PersistedStore } from './persistedStore';
+
+export type Units = 'km' | 'mi';
+
+export interface Settings {
+  deviceOnly: boolean;
+  /** Mirrors the server's value; it is written only after the server has confirmed it. */
+  hidePublic: boolean;
+  autoDetect: boolean;
+  units: Units;
+}
+
+export type SettingsStore = PersistedStore<Settings>;
+
+export const SETTINGS_STORAGE_KEY = 'settings';
+
+/** Countries whose road signs use miles. */
+const MILE_COUNTRY_CODES = ['US', 'GB', 'LR', 'MM'];
+
+export function createSettingsStore(
+  keyValueStore: KeyValueStore,
+  countryCode: string,
+): SettingsStore {
+  const units = MILE_COUNTRY_CODES.includes(countryCode) ? 'mi' : 'km';
+  return createPersistedStore<Settings>({
+    keyValueStore,
+    storageKey: SETTINGS_STORAGE_KEY,
+    initialState: {
+      deviceOnly: false,
+      hidePublic: false,
+      autoDetect: true,
+      units,
+    },
+    schema: z.object({
+      // A corrupt value must not enable uploads that the user may have disabled.
+      deviceOnly: z.boolean().catch(true),
+      hidePublic: z.boolean().catch(false),
+      autoDetect: z.boolean().catch(true),
+      units: z.enum(['km', 'mi']).catch(units),
+    }),
+  });
+}
