@@ -1,0 +1,225 @@
+import type { Coordinate } from '../../common/geo';
+import { SECOND_MS } from '../../common/units';
+import type { Clock } from '../../src/shared/types/device';
+import type {
+  DriveSensor,
+  JournalRecord,
+  SensorConfiguration,
+  SensorMode,
+  SensorStatus,
+} from '../../src/shared/types/driveSensor';
+import type {
+  CaptureStartedSample,
+  CaptureStoppedSample,
+  SensorSample,
+} from '../../src/shared/types/sensorSample';
+import type { Unsubscribe } from '../../src/shared/types/subscription';
+
+const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
+
+export interface FakeDeviceState {
+  /** Stops fixes, like the Android mode that disables GPS. */
+  isBatterySaverOn: boolean;
+  isLocationEnabled: boolean;
+  hasLocationPermission: boolean;
+  isBackgroundRestricted: boolean;
+}
+
+/** What the native side persists. It is JSON-serializable. */
+export interface FakeDriveSensorState {
+  isMonitoringEnabled: boolean;
+  isCapturing: boolean;
+  geofenceCenter: Coordinate | null;
+  device: FakeDeviceState;
+  /** The unacknowledged records, with consecutive sequences that end at `lastSequence`. */
+  journal: JournalRecord[];
+  lastSequence: number;
+  lastTimestampMs: number;
+  nextHeartbeatAtMs: number;
+}
+
+function createInitialState(): FakeDriveSensorState {
+  return {
+    isMonitoringEnabled: false,
+    isCapturing: false,
+    geofenceCenter: null,
+    device: {
+      isBatterySaverOn: false,
+      isLocationEnabled: true,
+      hasLocationPermission: true,
+      isBackgroundRestricted: false,
+    },
+    journal: [],
+    lastSequence: 0,
+    lastTimestampMs: 0,
+    nextHeartbeatAtMs: 0,
+  };
+}
+
+/** An in-memory journal. Unlike the native sensor, it has no trigger latency and no idle timeout. */
+export class FakeDriveSensor implements DriveSensor {
+  private readonly listeners = new Set<() => void>();
+
+  constructor(
+    private readonly clock: Clock,
+    readonly state = createInitialState(),
+  ) {}
+
+  get mode(): SensorMode {
+    if (this.state.isCapturing) {
+      return 'capturing';
+    }
+    return this.state.isMonitoringEnabled ? 'monitoring' : 'off';
+  }
+
+  /** Returns the clock's time, or the last journaled timestamp if that is later. */
+  getTimeMs(): number {
+    return Math.max(this.clock.getTimeMs(), this.state.lastTimestampMs);
+  }
+
+  /**
+   * Journals `samples` with the heartbeats between them. While monitoring, the first one starts a
+   * capture; while off, all are dropped. Null is a malformed record.
+   */
+  emitSamples(samples: readonly (SensorSample | null)[]): void {
+    if (this.mode === 'off') {
+      return;
+    }
+    for (const sample of samples) {
+      if (sample) {
+        if (!this.state.isCapturing) {
+          this.appendCaptureStart('automatic', sample.timestampMs);
+        }
+        this.appendHeartbeats(sample.timestampMs);
+      }
+      if (sample?.type !== 'location' || this.canDeliverFixes()) {
+        this.appendRecord(sample);
+      }
+    }
+    this.notifyListeners();
+  }
+
+  /** Lets a running capture continue without samples until `timestampMs`. */
+  emitHeartbeatsUntil(timestampMs: number): void {
+    this.appendHeartbeats(timestampMs);
+    this.notifyListeners();
+  }
+
+  setDeviceState(changes: Partial<FakeDeviceState>): void {
+    Object.assign(this.state.device, changes);
+    if (this.state.isCapturing) {
+      this.appendDeviceState(this.getTimeMs());
+      this.notifyListeners();
+    }
+  }
+
+  async configureSensor(configuration: SensorConfiguration): Promise<void> {
+    this.state.isMonitoringEnabled = configuration.isMonitoringEnabled;
+    this.state.geofenceCenter =
+      configuration.geofenceCenter ?? this.state.geofenceCenter;
+  }
+
+  async startCapture(
+    trigger: CaptureStartedSample['trigger'] = 'manual',
+  ): Promise<void> {
+    this.appendCaptureStart(trigger, this.getTimeMs());
+    this.notifyListeners();
+  }
+
+  async extendCapture(): Promise<void> {}
+
+  async stopCapture(reason: CaptureStoppedSample['reason']): Promise<void> {
+    this.state.isCapturing = false;
+    this.appendRecord({
+      type: 'capture_stopped',
+      timestampMs: this.getTimeMs(),
+      reason,
+    });
+    this.notifyListeners();
+  }
+
+  async getStatus(): Promise<SensorStatus> {
+    const { device } = this.state;
+    return {
+      mode: this.mode,
+      timestampMs: this.getTimeMs(),
+      isLocationEnabled: device.isLocationEnabled,
+      isBatterySaverOn: device.isBatterySaverOn,
+      isBackgroundRestricted: device.isBackgroundRestricted,
+    };
+  }
+
+  async readSamples(
+    afterSequence: number,
+    maxCount: number,
+  ): Promise<JournalRecord[]> {
+    const startIndex = this.countRecordsThrough(afterSequence);
+    return this.state.journal.slice(startIndex, startIndex + maxCount);
+  }
+
+  async acknowledgeSamples(throughSequence: number): Promise<void> {
+    this.state.journal.splice(0, this.countRecordsThrough(throughSequence));
+  }
+
+  onSamplesAvailable(listener: () => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  private countRecordsThrough(sequence: number): number {
+    const { journal, lastSequence } = this.state;
+    return Math.max(0, journal.length - (lastSequence - sequence));
+  }
+
+  private canDeliverFixes(): boolean {
+    const { device } = this.state;
+    return (
+      device.isLocationEnabled &&
+      device.hasLocationPermission &&
+      !device.isBatterySaverOn
+    );
+  }
+
+  private appendRecord(sample: SensorSample | null): void {
+    this.state.journal.push({ sequence: ++this.state.lastSequence, sample });
+    this.state.lastTimestampMs =
+      sample?.timestampMs ?? this.state.lastTimestampMs;
+  }
+
+  private appendCaptureStart(
+    trigger: CaptureStartedSample['trigger'],
+    timestampMs: number,
+  ): void {
+    this.state.isCapturing = true;
+    this.state.nextHeartbeatAtMs = timestampMs + HEARTBEAT_INTERVAL_MS;
+    this.appendRecord({ type: 'capture_started', timestampMs, trigger });
+    this.appendDeviceState(timestampMs);
+  }
+
+  private appendDeviceState(timestampMs: number): void {
+    const { device } = this.state;
+    this.appendRecord({
+      type: 'device_state',
+      timestampMs,
+      isBatterySaverOn: device.isBatterySaverOn,
+      isLocationEnabled: device.isLocationEnabled,
+      hasLocationPermission: device.hasLocationPermission,
+    });
+  }
+
+  private appendHeartbeats(untilMs: number): void {
+    while (this.state.isCapturing && this.state.nextHeartbeatAtMs <= untilMs) {
+      this.appendRecord({
+        type: 'heartbeat',
+        timestampMs: this.state.nextHeartbeatAtMs,
+      });
+      this.state.nextHeartbeatAtMs += HEARTBEAT_INTERVAL_MS;
+    }
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach(listener => listener());
+  }
+}

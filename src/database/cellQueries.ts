@@ -1,0 +1,110 @@
+import { count, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { cellToCenterChild, cellToChildrenSize, childPosToCell } from 'h3-js';
+import { CELL_RESOLUTION } from '../../common/cells';
+import type { LocalCell } from './cellRepository';
+import type { Queryable } from './createDatabase';
+import { cellRollups, localCells } from './schema';
+
+export type CellRollup = typeof cellRollups.$inferSelect;
+
+/** A table with one `[firstId, lastId]` row for the descendants of each ancestor. */
+function selectDescendantRanges(
+  ancestorIds: readonly string[],
+  resolution: number,
+): SQL {
+  const ranges = ancestorIds.map(ancestorId => [
+    cellToCenterChild(ancestorId, resolution),
+    childPosToCell(
+      cellToChildrenSize(ancestorId, resolution) - 1,
+      ancestorId,
+      resolution,
+    ),
+  ]);
+  return sql`json_each(${JSON.stringify(ranges)})`;
+}
+
+const IS_IN_RANGE = sql`cell_id BETWEEN value ->> '$[0]' AND value ->> '$[1]'`;
+
+/** The second hexadecimal digit of an H3 cell ID is its resolution. */
+function hasResolution(resolution: number): SQL {
+  const getPrefix = (value: number) => `8${value.toString(16)}`;
+  return sql`cell_id BETWEEN ${getPrefix(resolution)} AND ${getPrefix(resolution + 1)}`;
+}
+
+/** Returns the held cells under `ancestorIds`. The cost depends only on the rows returned. */
+export async function listLocalCells(
+  database: Queryable,
+  ancestorIds: readonly string[],
+): Promise<Pick<LocalCell, 'cellId' | 'driveCount'>[]> {
+  // CROSS JOIN fixes the join order, so each range is one index search.
+  const rows = await database.values<[string, number]>(sql`
+    SELECT cell_id, drive_count
+    FROM ${selectDescendantRanges(ancestorIds, CELL_RESOLUTION)}
+    CROSS JOIN ${localCells} WHERE ${IS_IN_RANGE}`);
+  return rows.map(([cellId, driveCount]) => ({ cellId, driveCount }));
+}
+
+/**
+ * Returns the cells of `resolution` under `ancestorIds` that contain held cells. `resolution` is
+ * below CELL_RESOLUTION and at least that of each ancestor.
+ */
+export async function listCellRollups(
+  database: Queryable,
+  ancestorIds: readonly string[],
+  resolution: number,
+): Promise<CellRollup[]> {
+  const rows = await database.values<[string, number]>(sql`
+    SELECT cell_id, cell_count
+    FROM ${selectDescendantRanges(ancestorIds, resolution)}
+    CROSS JOIN ${cellRollups} WHERE ${IS_IN_RANGE}`);
+  return rows.map(([cellId, cellCount]) => ({ cellId, cellCount }));
+}
+
+/**
+ * Returns cells that together contain every held cell, at the finest resolution that needs at most
+ * `maxCount` of them, or else at resolution 0.
+ */
+export async function listCoveringCellIds(
+  database: Queryable,
+  maxCount: number,
+): Promise<string[]> {
+  for (let resolution = CELL_RESOLUTION; ; resolution--) {
+    const rows = await database.values<[string]>(sql`
+      SELECT cell_id FROM ${resolution === CELL_RESOLUTION ? localCells : cellRollups}
+      WHERE ${hasResolution(resolution)}
+      LIMIT ${resolution === 0 ? -1 : maxCount + 1}`);
+    if (rows.length <= maxCount || resolution === 0) {
+      return rows.map(([cellId]) => cellId);
+    }
+  }
+}
+
+export async function getLocalCell(
+  database: Queryable,
+  cellId: string,
+): Promise<LocalCell | null> {
+  const [cell] = await database
+    .select()
+    .from(localCells)
+    .where(eq(localCells.cellId, cellId));
+  return cell ?? null;
+}
+
+export async function countLocalCells(database: Queryable): Promise<number> {
+  const [row] = await database
+    .select({ cellCount: sql<number>`total(cell_count)` })
+    .from(cellRollups)
+    .where(hasResolution(0));
+  return row!.cellCount;
+}
+
+export async function countCellsFirstHeldSince(
+  database: Queryable,
+  sinceMs: number,
+): Promise<number> {
+  const [row] = await database
+    .select({ cellCount: count() })
+    .from(localCells)
+    .where(gte(localCells.firstHeldAtMs, sinceMs));
+  return row!.cellCount;
+}

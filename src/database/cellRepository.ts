@@ -1,0 +1,72 @@
+import { sql } from 'drizzle-orm';
+import { cellToParent } from 'h3-js';
+import { CELL_RESOLUTION } from '../../common/cells';
+import type { Database, Queryable } from './createDatabase';
+import { cellRollups, localCells } from './schema';
+
+export type LocalCell = typeof localCells.$inferSelect;
+
+/** Returns how many of `cellIds` lie under each of their ancestors. */
+function countCellsByAncestor(cellIds: string[]): [string, number][] {
+  const levels: [string, number][][] = [];
+  let children = cellIds.map((cellId): [string, number] => [cellId, 1]);
+  for (let resolution = CELL_RESOLUTION - 1; resolution >= 0; resolution--) {
+    const countsByParent = new Map<string, number>();
+    for (const [cellId, cellCount] of children) {
+      const parentId = cellToParent(cellId, resolution);
+      countsByParent.set(
+        parentId,
+        (countsByParent.get(parentId) ?? 0) + cellCount,
+      );
+    }
+    children = [...countsByParent];
+    levels.push(children);
+  }
+  return levels.flat();
+}
+
+/**
+ * Merges `cells` into the all-time map and its rollups, and returns the IDs that were not stored
+ * before. This is the only writer of both tables. Each list is bound as one JSON parameter, so its
+ * length is not subject to SQLite's parameter limit.
+ */
+export async function claimCells(
+  transaction: Queryable,
+  cells: readonly LocalCell[],
+): Promise<string[]> {
+  const cellIds = [...new Set(cells.map(cell => cell.cellId))];
+  const newRows = await transaction.values<[string]>(sql`
+    SELECT value FROM json_each(${JSON.stringify(cellIds)})
+    WHERE NOT EXISTS (SELECT 1 FROM ${localCells} WHERE cell_id = value)
+    ORDER BY key`);
+  const newCellIds = newRows.map(([cellId]) => cellId);
+
+  // SQLite's grammar requires a WHERE clause between SELECT and ON CONFLICT.
+  await transaction.run(sql`
+    INSERT INTO ${localCells} (cell_id, first_held_at_ms, last_claimed_at_ms, drive_count)
+    SELECT value ->> 'cellId', value ->> 'firstHeldAtMs', value ->> 'lastClaimedAtMs', value ->> 'driveCount'
+    FROM json_each(${JSON.stringify(cells)}) WHERE true
+    ON CONFLICT DO UPDATE SET
+      first_held_at_ms = min(first_held_at_ms, excluded.first_held_at_ms),
+      last_claimed_at_ms = max(last_claimed_at_ms, excluded.last_claimed_at_ms),
+      drive_count = drive_count + excluded.drive_count`);
+  await transaction.run(sql`
+    INSERT INTO ${cellRollups} (cell_id, cell_count)
+    SELECT value ->> '$[0]', value ->> '$[1]'
+    FROM json_each(${JSON.stringify(countCellsByAncestor(newCellIds))}) WHERE true
+    ON CONFLICT DO UPDATE SET cell_count = cell_count + excluded.cell_count`);
+  return newCellIds;
+}
+
+/** Adds cells from the server's history. It is idempotent and leaves each `driveCount` unchanged. */
+export async function mergeRestoredCells(
+  database: Database,
+  cells: readonly Omit<LocalCell, 'driveCount'>[],
+): Promise<void> {
+  await database.runTransaction(transaction =>
+    claimCells(
+      transaction,
+      cells.map(cell => ({ ...cell, driveCount: 0 })),
+    ),
+  );
+}

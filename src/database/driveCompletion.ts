@@ -1,0 +1,117 @@
+// The transactions that make a drive count: each one writes its cells and the totals together.
+import { eq } from 'drizzle-orm';
+import type { Drive, DriveRoute } from '../shared/types/drive';
+import type { DriveStatistics } from '../shared/types/driveStatistics';
+import { claimCells } from './cellRepository';
+import type { Database, Queryable } from './createDatabase';
+import { getDrive, getDriveCells } from './driveQueries';
+import { insertDrive, updateDrive, type NewDrive } from './driveRepository';
+import { deleteDriveSamples } from './sampleRepository';
+import { driveRoutes } from './schema';
+import { encodeElevationProfile, encodeTrackPoints } from './seriesCodec';
+import { refreshLifetimeTotals } from './totalsRepository';
+
+/** Everything that finalization computes from a drive's samples. */
+export interface DriveResult {
+  summary: DriveStatistics &
+    Pick<Drive, 'needsConfirmation' | 'startPlace' | 'cityId' | 'thumbnail'>;
+  route: Omit<DriveRoute, 'newCellIds'>;
+}
+
+function claimDriveCells(
+  transaction: Queryable,
+  cellIds: string[],
+  endedAtMs: number,
+): Promise<string[]> {
+  return claimCells(
+    transaction,
+    cellIds.map(cellId => ({
+      cellId,
+      firstHeldAtMs: endedAtMs,
+      lastClaimedAtMs: endedAtMs,
+      driveCount: 1,
+    })),
+  );
+}
+
+async function writeDriveResult(
+  transaction: Queryable,
+  drive: Pick<Drive, 'id' | 'endedAtMs'>,
+  { summary, route }: DriveResult,
+): Promise<void> {
+  const newCellIds = summary.needsConfirmation
+    ? []
+    : await claimDriveCells(transaction, route.cellIds, drive.endedAtMs);
+  // Deleting first lets the route reuse the freed pages on a full disk.
+  await deleteDriveSamples(transaction, drive.id);
+  await transaction.insert(driveRoutes).values({
+    driveId: drive.id,
+    cellIds: route.cellIds,
+    newCellIds,
+    events: route.events,
+    elevationProfile: encodeElevationProfile(route.elevationProfile),
+    trackPoints: encodeTrackPoints(route.trackPoints),
+  });
+  await updateDrive(transaction, drive.id, {
+    ...summary,
+    status: 'done',
+    cellCount: route.cellIds.length,
+    newCellCount: newCellIds.length,
+  });
+  await refreshLifetimeTotals(transaction);
+}
+
+/** Changes a drive's status from `finalizing` to `done`. Does nothing in any other status. */
+export function completeDrive(
+  database: Database,
+  driveId: string,
+  result: DriveResult,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const drive = await getDrive(transaction, driveId);
+    if (drive?.status === 'finalizing') {
+      await writeDriveResult(transaction, drive, result);
+    }
+  });
+}
+
+/** Inserts a drive with the status `done`. Rejects if `drive.id` exists. */
+export function insertCompletedDrive(
+  database: Database,
+  drive: Omit<NewDrive, 'status'>,
+  result: DriveResult,
+): Promise<Drive> {
+  return database.runTransaction(async transaction => {
+    await insertDrive(transaction, { ...drive, status: 'finalizing' });
+    await writeDriveResult(transaction, drive, result);
+    return (await getDrive(transaction, drive.id))!;
+  });
+}
+
+/** Clears `needsConfirmation`, which adds the drive's cells and totals and releases its upload. */
+export function confirmDrive(
+  database: Database,
+  driveId: string,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const drive = await getDrive(transaction, driveId);
+    const cells = await getDriveCells(transaction, driveId);
+    if (!drive?.needsConfirmation || !cells) {
+      return;
+    }
+    const newCellIds = await claimDriveCells(
+      transaction,
+      cells.cellIds,
+      drive.endedAtMs,
+    );
+    await transaction
+      .update(driveRoutes)
+      .set({ newCellIds })
+      .where(eq(driveRoutes.driveId, driveId));
+    await updateDrive(transaction, driveId, {
+      needsConfirmation: false,
+      newCellCount: newCellIds.length,
+    });
+    await refreshLifetimeTotals(transaction);
+  });
+}

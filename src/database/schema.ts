@@ -1,0 +1,106 @@
+// The column types for queries. migrations/ defines the tables and their indexes.
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type {
+  DriveStatus,
+  DriveSync,
+  EndReason,
+  RouteThumbnail,
+  StartMode,
+  SyncState,
+} from '../shared/types/drive';
+import type { DriveEvent } from '../shared/types/driveStatistics';
+
+const defineFlagColumn = (name: string) =>
+  integer(name, { mode: 'boolean' }).notNull().default(false);
+const defineJsonColumn = <Value>(name: string) =>
+  text(name, { mode: 'json' }).$type<Value>();
+
+export const drives = sqliteTable('drives', {
+  id: text('id').primaryKey(),
+  name: text('name'),
+  status: text('status').$type<DriveStatus>().notNull(),
+  startMode: text('start_mode').$type<StartMode>().notNull(),
+  startedAtMs: integer('started_at_ms').notNull(),
+  endedAtMs: integer('ended_at_ms').notNull(),
+  utcOffsetMinutes: integer('utc_offset_minutes').notNull(),
+  day: text('day').notNull(),
+  endReason: text('end_reason').$type<EndReason>(),
+  needsConfirmation: defineFlagColumn('needs_confirmation'),
+  isImported: defineFlagColumn('is_imported'),
+  startPlace: text('start_place'),
+  cityId: text('city_id'),
+  cellCount: integer('cell_count').notNull().default(0),
+  newCellCount: integer('new_cell_count').notNull().default(0),
+  distanceM: real('distance_m').notNull().default(0),
+  durationS: integer('duration_s').notNull().default(0),
+  movingS: integer('moving_s').notNull().default(0),
+  stoppedS: integer('stopped_s').notNull().default(0),
+  stops: integer('stops').notNull().default(0),
+  topSpeedMps: real('top_speed_mps'),
+  avgSpeedMps: real('avg_speed_mps'),
+  elevGainM: real('elev_gain_m'),
+  elevLossM: real('elev_loss_m'),
+  maxAltM: real('max_alt_m'),
+  maxClimbPct: real('max_climb_pct'),
+  maxDescentPct: real('max_descent_pct'),
+  brakes: integer('brakes'),
+  leftTurns: integer('left_turns'),
+  rightTurns: integer('right_turns'),
+  laneChanges: integer('lane_changes'),
+  gapDistanceM: real('gap_distance_m').notNull().default(0),
+  gapDurationS: integer('gap_duration_s').notNull().default(0),
+  syncState: text('sync_state').$type<SyncState>().notNull().default('skipped'),
+  syncAccountId: text('sync_account_id'),
+  syncError: defineJsonColumn<DriveSync['syncError']>('sync_error'),
+  takenOverCellCount: integer('taken_over_cell_count'),
+  thumbnail: defineJsonColumn<RouteThumbnail>('thumbnail')
+    .notNull()
+    .default([]),
+});
+
+/** The largest columns come last, so that reading the others skips their overflow pages. */
+export const driveRoutes = sqliteTable('drive_routes', {
+  driveId: text('drive_id').primaryKey(),
+  cellIds: defineJsonColumn<string[]>('cell_ids').notNull(),
+  newCellIds: defineJsonColumn<string[]>('new_cell_ids').notNull(),
+  events: defineJsonColumn<DriveEvent[]>('events').notNull(),
+  elevationProfile: text('elevation_profile').notNull(),
+  trackPoints: text('track_points').notNull(),
+});
+
+/** One row, recomputed by every transaction that changes which drives are counted. */
+export const lifetimeTotals = sqliteTable('lifetime_totals', {
+  distanceM: real('distance_m').notNull(),
+  driveCount: integer('drive_count').notNull(),
+  activeDayCount: integer('active_day_count').notNull(),
+});
+
+/** Every cell ever held. The descendants of an H3 cell form one contiguous `cellId` range. */
+export const localCells = sqliteTable('local_cells', {
+  cellId: text('cell_id').primaryKey(),
+  firstHeldAtMs: integer('first_held_at_ms').notNull(),
+  lastClaimedAtMs: integer('last_claimed_at_ms').notNull(),
+  /** Drives on this device that crossed the cell: 0 if it was only restored from the server. */
+  driveCount: integer('drive_count').notNull(),
+});
+
+/** The number of local cells under each ancestor cell, at every coarser resolution. */
+export const cellRollups = sqliteTable('cell_rollups', {
+  cellId: text('cell_id').primaryKey(),
+  cellCount: integer('cell_count').notNull(),
+});
+
+/** Samples that await finalization, one row per processed batch. */
+export const sampleChunks = sqliteTable('sample_chunks', {
+  id: integer('id').primaryKey(),
+  /** Null until the drive ends: those rows are the sample buffer. */
+  driveId: text('drive_id'),
+  trackPoints: text('track_points').notNull(),
+  motionSamples: text('motion_samples').notNull(),
+});
+
+/** One row: the last processed journal sequence, and the detection state after it as JSON. */
+export const recorderCheckpoint = sqliteTable('recorder_checkpoint', {
+  sequence: integer('sequence').notNull(),
+  detectionState: text('detection_state'),
+});
