@@ -1,0 +1,133 @@
+import { z } from 'zod';
+import { driverSchema } from './account';
+import { citySummarySchema } from './catalog';
+import {
+  cityIdSchema,
+  clubNameSchema,
+  idSchema,
+  searchQuerySchema,
+  timestampSchema,
+} from './fields';
+import { boardQuerySchema, leaderboardPageSchema } from './leaderboards';
+import type { RouteTable } from './routeDefinition';
+
+const clubParamsSchema = z.object({ clubId: idSchema });
+
+export const clubInputSchema = z.object({
+  name: clubNameSchema,
+  cityId: cityIdSchema,
+});
+
+const clubSummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  city: citySummarySchema,
+  memberCount: z.int(),
+  /** The cells that the current members hold this season. */
+  cellCount: z.int(),
+  areaM2: z.number(),
+});
+
+const clubMemberSchema = driverSchema.extend({
+  isOwner: z.boolean(),
+  joinedAt: timestampSchema,
+});
+
+const clubSchema = clubSummarySchema.extend({
+  viewerRole: z.enum(['owner', 'member', 'none']),
+  /** In joining order. A hidden member is listed only for that member, friends and the owner. */
+  members: z.array(clubMemberSchema),
+  createdAt: timestampSchema,
+});
+
+export type ClubInput = z.infer<typeof clubInputSchema>;
+export type ClubSummary = z.infer<typeof clubSummarySchema>;
+export type ClubMember = z.infer<typeof clubMemberSchema>;
+export type Club = z.infer<typeof clubSchema>;
+
+export const clubRoutes = {
+  searchClubs: {
+    summary: "Search clubs by name, those of the driver's city first",
+    method: 'GET',
+    path: '/clubs',
+    auth: 'profile',
+    query: z.object({ query: searchQuerySchema.default('') }),
+    status: 200,
+    response: z.object({
+      clubs: z.array(clubSummarySchema),
+      /** The viewer's club, whether or not it matches `query`. */
+      ownClub: clubSummarySchema.nullable(),
+    }),
+  },
+  createClub: {
+    summary: 'Create a club and become its owner',
+    method: 'POST',
+    path: '/clubs',
+    auth: 'profile',
+    body: clubInputSchema,
+    status: 201,
+    response: clubSchema,
+  },
+  getClub: {
+    summary: 'Get a club and its members',
+    method: 'GET',
+    path: '/clubs/:clubId',
+    auth: 'profile',
+    params: clubParamsSchema,
+    status: 200,
+    response: clubSchema,
+  },
+  getClubLeaderboard: {
+    summary: "Get one page of a club's leaderboard",
+    method: 'GET',
+    path: '/clubs/:clubId/leaderboard',
+    auth: 'profile',
+    params: clubParamsSchema,
+    query: boardQuerySchema,
+    status: 200,
+    response: leaderboardPageSchema,
+  },
+  joinClub: {
+    summary: 'Join a club',
+    method: 'POST',
+    path: '/clubs/:clubId/join',
+    auth: 'profile',
+    params: clubParamsSchema,
+    status: 200,
+    response: clubSchema,
+  },
+  leaveClub: {
+    summary: 'Leave a club',
+    method: 'POST',
+    path: '/clubs/:clubId/leave',
+    auth: 'profile',
+    params: clubParamsSchema,
+    status: 204,
+  },
+  renameClub: {
+    summary: 'Rename a club (owner only)',
+    method: 'PATCH',
+    path: '/clubs/:clubId',
+    auth: 'profile',
+    params: clubParamsSchema,
+    body: clubInputSchema.pick({ name: true }),
+    status: 200,
+    response: clubSchema,
+  },
+  deleteClub: {
+    summary: 'Delete a club (owner only)',
+    method: 'DELETE',
+    path: '/clubs/:clubId',
+    auth: 'profile',
+    params: clubParamsSchema,
+    status: 204,
+  },
+  removeClubMember: {
+    summary: 'Remove a member from a club (owner only)',
+    method: 'DELETE',
+    path: '/clubs/:clubId/members/:userId',
+    auth: 'profile',
+    params: clubParamsSchema.extend({ userId: idSchema }),
+    status: 204,
+  },
+} as const satisfies RouteTable;

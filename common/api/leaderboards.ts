@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { PERIODS } from '../seasons';
+import { driverSchema } from './account';
+import { citySummarySchema } from './catalog';
+import { daySchema, languageSchema, pageOffsetSchema } from './fields';
+import type { RouteTable } from './routeDefinition';
+
+export const LEADERBOARD_METRICS = [
+  'distance',
+  'area',
+  'longest_ride',
+  'trophies',
+] as const;
+export const LEADERBOARD_SCOPES = [
+  'friends',
+  'city',
+  'country',
+  'world',
+] as const;
+export const LEADERBOARD_PAGE_SIZE = 50;
+
+export const periodQuerySchema = z.object({
+  period: z.enum(PERIODS),
+  /** The viewer's local date. The default is the server's UTC date. */
+  day: daySchema.optional(),
+});
+
+export const boardQuerySchema = periodQuerySchema.extend({
+  metric: z.enum(LEADERBOARD_METRICS),
+  offset: pageOffsetSchema,
+});
+
+const leaderboardRowSchema = driverSchema.extend({
+  rank: z.int(),
+  /** Metres for `distance` and `longest_ride`, square metres for `area`, or a trophy count. */
+  value: z.number(),
+});
+
+export const leaderboardPageSchema = z.object({
+  /** Drivers with a value above 0. */
+  rows: z.array(leaderboardRowSchema),
+  /** `rank` is null if the viewer is not on this board. */
+  ownRow: leaderboardRowSchema.extend({ rank: z.int().nullable() }),
+  nextOffset: z.int().nullable(),
+});
+
+const cityStandingSchema = z.object({
+  rank: z.int(),
+  city: citySummarySchema,
+  cellCount: z.int(),
+  areaM2: z.number(),
+  /** The city's drivers who hold at least one cell. */
+  driverCount: z.int(),
+});
+
+export type LeaderboardMetric = (typeof LEADERBOARD_METRICS)[number];
+export type LeaderboardScope = (typeof LEADERBOARD_SCOPES)[number];
+export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;
+export type LeaderboardPage = z.infer<typeof leaderboardPageSchema>;
+export type CityStanding = z.infer<typeof cityStandingSchema>;
+
+export const leaderboardRoutes = {
+  getLeaderboard: {
+    summary: 'Get one page of a leaderboard',
+    method: 'GET',
+    path: '/leaderboard',
+    auth: 'profile',
+    query: boardQuerySchema.extend({
+      scope: z.enum(LEADERBOARD_SCOPES),
+      language: languageSchema,
+    }),
+    status: 200,
+    response: leaderboardPageSchema.extend({
+      /** The city or country name. Null for other scopes and for a viewer without a city. */
+      scopeName: z.string().nullable(),
+    }),
+  },
+  getCityStandings: {
+    summary: 'Rank cities by the area that their drivers hold this season',
+    method: 'GET',
+    path: '/leaderboard/cities',
+    auth: 'profile',
+    query: z.object({ offset: pageOffsetSchema }),
+    status: 200,
+    response: z.object({
+      seasonId: z.string(),
+      rows: z.array(cityStandingSchema),
+      /** Null if the viewer has no city. `rank` is null if its drivers hold no cell. */
+      ownRow: cityStandingSchema
+        .extend({ rank: z.int().nullable() })
+        .nullable(),
+      nextOffset: z.int().nullable(),
+    }),
+  },
+} as const satisfies RouteTable;

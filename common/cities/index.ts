@@ -1,0 +1,6 @@
+export {
+  findCityById,
+  findLargestCitiesInBounds,
+  findStartCity,
+} from './cityLookup';
+export type { City } from './cityTable';
