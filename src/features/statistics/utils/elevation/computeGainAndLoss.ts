@@ -1,0 +1,60 @@
+import { ALTITUDE_SPACING_M } from './resampleAltitudes';
+
+const SMOOTHING_WINDOW_M = 500;
+const SMOOTHING_RADIUS = SMOOTHING_WINDOW_M / ALTITUDE_SPACING_M / 2;
+const HYSTERESIS_M = 10;
+
+/** The window narrows symmetrically at both ends, which preserves a constant grade. */
+function applyMovingAverage(altitudesM: readonly number[]): number[] {
+  const prefixSums = [0];
+  altitudesM.forEach((altitudeM, index) =>
+    prefixSums.push(prefixSums[index]! + altitudeM),
+  );
+  return altitudesM.map((_, index) => {
+    const radius = Math.min(
+      SMOOTHING_RADIUS,
+      index,
+      altitudesM.length - 1 - index,
+    );
+    return (
+      (prefixSums[index + radius + 1]! - prefixSums[index - radius]!) /
+      (2 * radius + 1)
+    );
+  });
+}
+
+/** Returns the signed height of each climb and descent. A reversal below HYSTERESIS_M ends neither. */
+function findSlopeHeightsM(altitudesM: readonly number[]): number[] {
+  const heightsM: number[] = [];
+  let lowestM = Infinity;
+  let highestM = -Infinity;
+  let direction = 0;
+  for (const altitudeM of altitudesM) {
+    if (direction <= 0 && altitudeM - lowestM >= HYSTERESIS_M) {
+      heightsM.push(direction * (highestM - lowestM));
+      direction = 1;
+      highestM = altitudeM;
+    } else if (direction >= 0 && highestM - altitudeM >= HYSTERESIS_M) {
+      heightsM.push(direction * (highestM - lowestM));
+      direction = -1;
+      lowestM = altitudeM;
+    }
+    lowestM = Math.min(lowestM, altitudeM);
+    highestM = Math.max(highestM, altitudeM);
+  }
+  return direction === 0 ? [] : [...heightsM, direction * (highestM - lowestM)];
+}
+
+export function computeGainAndLoss(
+  resampledSegments: readonly (readonly number[])[],
+): { elevGainM: number; elevLossM: number } {
+  let elevGainM = 0;
+  let elevLossM = 0;
+  for (const heightM of resampledSegments
+    .map(applyMovingAverage)
+    .flatMap(findSlopeHeightsM)) {
+    elevGainM += Math.max(0, heightM);
+    elevLossM += Math.max(0, -heightM);
+  }
+  return { elevGainM, elevLossM };
+}
