@@ -1,0 +1,108 @@
+import type { FilterSpecification, StyleSpecification } from 'maplibre-gl';
+import {
+  baseLayers,
+  buildLabelLayers,
+} from '../../../src/features/maps/utils/baseMapStyle';
+import labelFontUrl from '../../../src/shared/assets/fonts/Barlow-SemiBold.ttf?url';
+import { fonts, mapColors } from '../../../src/shared/constants/theme';
+import greenUrl from '../../basemap/green.geojson?url';
+import placesUrl from '../../basemap/places.geojson?url';
+import roadsUrl from '../../basemap/roads.geojson?url';
+import waterUrl from '../../basemap/water.geojson?url';
+import { buildCountryOutlines } from './countryOutlines';
+
+/** The extent of the street data in dev/basemap. */
+const [WEST, SOUTH, EAST, NORTH] = [-56.33789, -34.9575, -55.98633, -34.8138];
+const MIN_STREET_ZOOM = 8;
+const MAJOR_ROAD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary'];
+
+function filterByClass(...classes: string[]): FilterSpecification {
+  return ['in', ['get', 'class'], ['literal', classes]];
+}
+
+/** Builds the dark map from local files: Montevideo's streets over the outlines of all countries. */
+export function buildPreviewStyle(): StyleSpecification {
+  const labelLayers = buildLabelLayers(fonts.semiBold);
+  const land = {
+    type: 'fill',
+    paint: { 'fill-color': mapColors.land, 'fill-antialias': false },
+  } as const;
+  const streetLevel = { minzoom: MIN_STREET_ZOOM };
+  return {
+    version: 8,
+    'font-faces': { [fonts.semiBold]: labelFontUrl },
+    transition: { duration: 0 },
+    sky: {
+      'sky-color': mapColors.sky,
+      'horizon-color': mapColors.horizon,
+      'sky-horizon-blend': 0.5,
+    },
+    sources: {
+      countries: {
+        type: 'geojson',
+        data: buildCountryOutlines(),
+        maxzoom: MIN_STREET_ZOOM,
+      },
+      extent: {
+        type: 'geojson',
+        data: {
+          type: 'Polygon',
+          coordinates: [
+            [
+              [WEST, SOUTH],
+              [EAST, SOUTH],
+              [EAST, NORTH],
+              [WEST, NORTH],
+              [WEST, SOUTH],
+            ],
+          ],
+        },
+      },
+      green: { type: 'geojson', data: greenUrl, maxzoom: 14 },
+      water: { type: 'geojson', data: waterUrl, maxzoom: 14 },
+      roads: { type: 'geojson', data: roadsUrl, maxzoom: 14 },
+      places: { type: 'geojson', data: placesUrl, maxzoom: 14 },
+    },
+    layers: [
+      {
+        id: 'ocean',
+        type: 'background',
+        paint: { 'background-color': mapColors.water },
+      },
+      { ...land, id: 'countries', source: 'countries' },
+      { ...baseLayers.borders, source: 'countries', maxzoom: MIN_STREET_ZOOM },
+      { ...land, ...streetLevel, id: 'extent', source: 'extent' },
+      { ...baseLayers.parks, ...streetLevel, source: 'green' },
+      {
+        ...baseLayers.water,
+        ...streetLevel,
+        source: 'water',
+        filter: filterByClass('sea', 'water', 'riverbank'),
+      },
+      {
+        ...baseLayers.waterways,
+        ...streetLevel,
+        source: 'water',
+        filter: filterByClass('river', 'canal'),
+      },
+      { ...baseLayers.minorRoads, source: 'roads' },
+      {
+        ...baseLayers.majorRoads,
+        ...streetLevel,
+        source: 'roads',
+        filter: filterByClass(...MAJOR_ROAD_CLASSES),
+      },
+      {
+        ...labelLayers.districts,
+        source: 'places',
+        filter: filterByClass('suburb'),
+      },
+      {
+        ...labelLayers.cities,
+        source: 'places',
+        filter: filterByClass('city'),
+        maxzoom: labelLayers.districts.minzoom,
+      },
+    ],
+  };
+}

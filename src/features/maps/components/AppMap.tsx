@@ -1,0 +1,142 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  type Ref,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Coordinate } from '../../../../common/geo';
+import { mapColors } from '../../../shared/constants/theme';
+import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
+import { useServices } from '../../../shared/hooks/useServices';
+import type {
+  CameraTarget,
+  MapInsets,
+  MapSource,
+  MapStyleName,
+  MapViewport,
+} from '../../../shared/types/map';
+import { useMapCommands, type MapCommands } from '../hooks/useMapCommands';
+import {
+  useMapFallback,
+  type MapFallbackReason,
+} from '../hooks/useMapFallback';
+import { NO_INSETS } from '../utils/camera';
+import { FlatMapView } from './FlatMapView';
+import { MapFallbackNotice } from './MapFallbackNotice';
+
+export interface AppMapHandle extends MapCommands {
+  /** Mounts the injected map again after a load timeout. */
+  retryLoad(): void;
+}
+
+interface AppMapProps {
+  ref?: Ref<AppMapHandle>;
+  accessibilityLabel: string;
+  /** In drawing order, bottom first. Memoize each source. */
+  sources: readonly MapSource[];
+  /** Read once, on mount. Use `showTarget` afterwards. */
+  initialTarget: CameraTarget;
+  insets?: MapInsets;
+  styleName?: MapStyleName;
+  isInteractive?: boolean;
+  /** Omits the flat map's city names, scale and notice, for a map behind other content. */
+  isBackdrop?: boolean;
+  onLoad?(): void;
+  /** A screen that passes this shows its own notice instead of the map's. */
+  onFallbackChange?(reason: MapFallbackReason | null): void;
+  /** Called on mount, after a gesture and on `showTarget`. */
+  onViewportChange?(viewport: MapViewport): void;
+  onPress?(coordinate: Coordinate): void;
+}
+
+/** Fills its parent with the injected map, or with the flat map when that one is unavailable. */
+export function AppMap({
+  ref,
+  accessibilityLabel,
+  sources,
+  initialTarget,
+  insets = NO_INSETS,
+  styleName = 'dark',
+  isInteractive = true,
+  isBackdrop = false,
+  onLoad,
+  onFallbackChange,
+  onViewportChange,
+  onPress,
+}: AppMapProps) {
+  const { MapView, configuration } = useServices();
+  const { fallbackReason, markLoaded, retryLoad } = useMapFallback();
+  const windowSize = useWindowDimensions();
+  const { size: layoutSize, onLayout } = useLayoutSize();
+  const size = layoutSize ?? windowSize;
+  const map = useMapCommands({ initialTarget, size, insets, onViewportChange });
+  useImperativeHandle(ref, () => ({ ...map.commands, retryLoad }));
+
+  const reportFallback = useEffectEvent(() =>
+    onFallbackChange?.(fallbackReason),
+  );
+  useEffect(() => reportFallback(), [fallbackReason]);
+
+  function handleLoad() {
+    if (!fallbackReason) {
+      markLoaded();
+    }
+    map.restoreState();
+    onLoad?.();
+  }
+
+  function handlePress(coordinate: Coordinate) {
+    // A tap may open a panel, whose new insets must not move what was tapped.
+    map.releaseTarget();
+    onPress?.(coordinate);
+  }
+
+  const mapProps = {
+    ref: map.mapRef,
+    sources,
+    initialCamera: map.getCamera(),
+    insets,
+    isInteractive,
+    onLoad: handleLoad,
+    onCameraIdle: map.recordCamera,
+    onPress: handlePress,
+  };
+
+  return (
+    <View style={styles.container} onLayout={onLayout}>
+      {/* A sibling, because an accessible parent would hide the attribution button. */}
+      <View
+        accessible
+        accessibilityRole="image"
+        accessibilityLabel={accessibilityLabel}
+        style={StyleSheet.absoluteFill}
+      />
+      {fallbackReason || !configuration.mapboxAccessToken ? (
+        <FlatMapView {...mapProps} size={size} isBackdrop={isBackdrop} />
+      ) : (
+        <MapView
+          {...mapProps}
+          accessToken={configuration.mapboxAccessToken}
+          styleName={styleName}
+        />
+      )}
+      {fallbackReason && !isBackdrop && !onFallbackChange && (
+        <MapFallbackNotice
+          reason={fallbackReason}
+          insets={insets}
+          onRetry={retryLoad}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    backgroundColor: mapColors.land,
+  },
+});

@@ -1,0 +1,124 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { Coordinate } from '../../../../common/geo';
+import { useServices } from '../../../shared/hooks/useServices';
+import type {
+  CameraTarget,
+  CameraTransition,
+  MapCamera,
+  MapInsets,
+  MapViewHandle,
+  MapViewport,
+} from '../../../shared/types/map';
+import {
+  computeViewport,
+  isSameView,
+  resolveCamera,
+  type Size,
+} from '../utils/camera';
+
+const DEFAULT_TRANSITION_MS = 600;
+
+export interface MapCommands extends MapViewHandle {
+  /** Eases to `target` and reports the new viewport at once. A `durationMs` of 0 jumps. */
+  showTarget(target: CameraTarget, durationMs?: number): void;
+}
+
+interface MapCommandOptions {
+  initialTarget: CameraTarget;
+  size: Size;
+  insets: MapInsets;
+  onViewportChange?(viewport: MapViewport): void;
+}
+
+interface CommandedState {
+  /** A target is resolved again when the layout changes. A camera is not. */
+  view: { target: CameraTarget } | { camera: MapCamera };
+  progress: number;
+  marker: Coordinate | null;
+}
+
+/** Forwards commands to the mounted map, and records them for a map that loads later. */
+export function useMapCommands({
+  initialTarget,
+  size,
+  insets,
+  onViewportChange,
+}: MapCommandOptions) {
+  const mapRef = useRef<MapViewHandle>(null);
+  const state = useRef<CommandedState>({
+    view: { target: initialTarget },
+    progress: 0,
+    marker: null,
+  }).current;
+  const { animationSupport } = useServices();
+
+  function getCamera(): MapCamera {
+    return 'target' in state.view
+      ? resolveCamera(state.view.target, size, insets)
+      : state.view.camera;
+  }
+
+  function applyView(transition?: CameraTransition) {
+    const camera = getCamera();
+    mapRef.current?.setCamera(camera, transition);
+    onViewportChange?.(computeViewport(camera, size));
+  }
+
+  const handleLayoutChange = useEffectEvent(() => {
+    if ('target' in state.view) {
+      applyView();
+    }
+  });
+  useEffect(
+    () => handleLayoutChange(),
+    [
+      size.width,
+      size.height,
+      insets.top,
+      insets.right,
+      insets.bottom,
+      insets.left,
+    ],
+  );
+
+  const commands: MapCommands = {
+    showTarget(target, durationMs = DEFAULT_TRANSITION_MS) {
+      state.view = { target };
+      const isAnimated = durationMs > 0 && !animationSupport.isMotionReduced();
+      applyView(isAnimated ? { durationMs, easing: 'ease' } : undefined);
+    },
+    setCamera(camera, transition) {
+      state.view = { camera };
+      mapRef.current?.setCamera(camera, transition);
+    },
+    setProgress(progress) {
+      state.progress = progress;
+      mapRef.current?.setProgress(progress);
+    },
+    setMarker(marker) {
+      state.marker = marker;
+      mapRef.current?.setMarker(marker);
+    },
+  };
+
+  return {
+    mapRef,
+    commands,
+    getCamera,
+    restoreState() {
+      mapRef.current?.setCamera(getCamera());
+      mapRef.current?.setProgress(state.progress);
+      mapRef.current?.setMarker(state.marker);
+    },
+    /** Keeps later layout changes from moving the camera. */
+    releaseTarget() {
+      state.view = { camera: getCamera() };
+    },
+    recordCamera(camera: MapCamera) {
+      if (!isSameView(camera, getCamera())) {
+        state.view = { camera };
+        onViewportChange?.(computeViewport(camera, size));
+      }
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
+import { useServices } from '../../../shared/hooks/useServices';
+import { useSettings } from '../../../shared/hooks/useSettings';
+
+export type MapFallbackReason =
+  'device_only' | 'no_token' | 'offline' | 'load_timeout';
+
+export const MAP_LOAD_TIMEOUT_MS = 10_000;
+
+type LoadState = 'loading' | 'loaded' | 'timed_out';
+
+function useUnavailableReason(): MapFallbackReason | null {
+  const { configuration } = useServices();
+  const isDeviceOnly = useSettings(settings => settings.deviceOnly);
+  const isOnline = useIsOnline();
+  if (isDeviceOnly) {
+    return 'device_only';
+  }
+  if (!configuration.mapboxAccessToken) {
+    return 'no_token';
+  }
+  return isOnline ? null : 'offline';
+}
+
+/**
+ * `fallbackReason` is null while the injected map may be mounted. A timeout is the only portable
+ * sign of a failed load: Mapbox reports no load error on Android.
+ */
+export function useMapFallback() {
+  const unavailableReason = useUnavailableReason();
+  const [loadState, setLoadState] = useState<LoadState>('loading');
+
+  useEffect(() => {
+    if (unavailableReason) {
+      setLoadState('loading');
+    } else if (loadState === 'loading') {
+      const timer = setTimeout(
+        () => setLoadState('timed_out'),
+        MAP_LOAD_TIMEOUT_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [unavailableReason, loadState]);
+
+  const markLoaded = useCallback(() => setLoadState('loaded'), []);
+  const retryLoad = useCallback(() => setLoadState('loading'), []);
+  const fallbackReason: MapFallbackReason | null =
+    unavailableReason ?? (loadState === 'timed_out' ? 'load_timeout' : null);
+  return { fallbackReason, markLoaded, retryLoad };
+}

@@ -1,0 +1,107 @@
+import type { Coordinate } from '../../../../common/geo';
+import { colors } from '../../../shared/constants/theme';
+import type { DriveRoute, TrackPoint } from '../../../shared/types/drive';
+import type { LineLayer, MapSource } from '../../../shared/types/map';
+import { splitTrack } from '../../statistics/utils/route/splitTrack';
+import { buildCellSource } from './cellSource';
+import { buildLineFeature, buildPointFeature } from './mapFeatures';
+import { convertToParentCells, selectRouteCellResolution } from './routeCells';
+import { selectToleranceM, simplifyPath } from './simplifyPath';
+
+const ROUTE_WIDTH = 3;
+const NEW_CELL_STYLE = { fillOpacity: 0.34, outlineOpacity: 0.7 };
+const REPEATED_CELL_STYLE = { fillOpacity: 0.12, outlineOpacity: 0.38 };
+
+/** Returns the halo, casing and core of a route line whose core is `width` points wide. */
+export function buildRouteLayers(sourceId: string, width: number): LineLayer[] {
+  const line = { type: 'line', color: colors.accent } as const;
+  return [
+    { ...line, id: `${sourceId}-halo`, width: width * 4, opacity: 0.14 },
+    {
+      ...line,
+      id: `${sourceId}-casing`,
+      width: width + 3,
+      color: colors.background,
+    },
+    { ...line, id: `${sourceId}-core`, width },
+  ];
+}
+
+/** Builds a ring at the start of `path` and a dot at its end. */
+export function buildEndpointSources(path: readonly Coordinate[]): MapSource[] {
+  return [
+    {
+      id: 'route-start',
+      features: path.slice(0, 1).map(start => buildPointFeature(start)),
+      layers: [
+        {
+          id: 'route-start-ring',
+          type: 'circle',
+          radius: 4,
+          color: colors.background,
+          stroke: { color: colors.textPrimary, width: 2.5 },
+        },
+      ],
+    },
+    {
+      id: 'route-end',
+      features: path.slice(-1).map(end => buildPointFeature(end)),
+      layers: [
+        {
+          id: 'route-end-dot',
+          type: 'circle',
+          radius: 5.5,
+          color: colors.textPrimary,
+          stroke: { color: colors.background, width: 1.5 },
+        },
+      ],
+    },
+  ];
+}
+
+/** Builds the dashed GPS gaps, the simplified route line and its endpoints, in drawing order. */
+export function buildRouteSources(
+  trackPoints: readonly TrackPoint[],
+): MapSource[] {
+  const { segments, gaps } = splitTrack(trackPoints);
+  const toleranceM = selectToleranceM(trackPoints.length);
+  const gapSource: MapSource = {
+    id: 'route-gaps',
+    features: gaps.map(gap => buildLineFeature([gap.from, gap.to])),
+    layers: [
+      {
+        id: 'route-gaps-dashes',
+        type: 'line',
+        color: colors.accent,
+        opacity: 0.8,
+        width: 2,
+        dashPattern: [2, 2],
+      },
+    ],
+  };
+  const lineSource: MapSource = {
+    id: 'route',
+    features: segments
+      .filter(segment => segment.length > 1)
+      .map(segment => buildLineFeature(simplifyPath(segment, toleranceM))),
+    layers: buildRouteLayers('route', ROUTE_WIDTH),
+  };
+  return [gapSource, lineSource, ...buildEndpointSources(trackPoints)];
+}
+
+/** Builds the cells of a drive. Those that it added to the all-time map are brighter. */
+export function buildRouteCellSource({
+  cellIds,
+  newCellIds,
+}: Pick<DriveRoute, 'cellIds' | 'newCellIds'>): MapSource {
+  const resolution = selectRouteCellResolution(cellIds.length);
+  const newIds = new Set(convertToParentCells(newCellIds, resolution));
+  return buildCellSource(
+    'route-cells',
+    convertToParentCells(cellIds, resolution).map(cellId => ({
+      cellId,
+      color: colors.ownCellColor,
+      ...(newIds.has(cellId) ? NEW_CELL_STYLE : REPEATED_CELL_STYLE),
+    })),
+  );
+}

@@ -1,0 +1,30 @@
+import { act } from '@testing-library/react-native';
+import type { Coordinate } from '../../common/geo';
+import { mountedFakeMaps, type FakeMap } from '../../dev/fakes/map/FakeMapView';
+import type { MapCamera, MapFeature } from '../../src/shared/types/map';
+
+/** Returns the most recently mounted FakeMapView's state. */
+export function getFakeMap(): FakeMap {
+  const map = [...mountedFakeMaps].at(-1);
+  if (!map) {
+    throw new Error('No FakeMapView is mounted');
+  }
+  return map;
+}
+
+/** Returns an empty array if the map has no source with `sourceId`. */
+export function getMapFeatures(sourceId: string): MapFeature[] {
+  const { sources } = getFakeMap().props;
+  return sources.find(source => source.id === sourceId)?.features ?? [];
+}
+
+export async function pressMap(coordinate: Coordinate): Promise<void> {
+  await act(async () => getFakeMap().props.onPress(coordinate));
+}
+
+/** Simulates a pan or pinch that ends at `camera`. */
+export async function moveMap(camera: MapCamera): Promise<void> {
+  const map = getFakeMap();
+  map.setCamera(camera);
+  await act(async () => map.props.onCameraIdle(camera));
+}
