@@ -18,8 +18,8 @@ export const cellIdSchema = z
   .refine(isValidCellId, `must be a cell ID of resolution ${CELL_RESOLUTION}`);
 
 /** Checks the length first, so that an oversized list is refused without validating each ID. */
-export function createIdListSchema(idSchema: z.ZodString, maxCount: number) {
-  return z.array(z.string()).min(1).max(maxCount).pipe(z.array(idSchema));
+export function createIdListSchema(itemSchema: z.ZodString, maxCount: number) {
+  return z.array(z.string()).min(1).max(maxCount).pipe(z.array(itemSchema));
 }
 
 /** Strict, so that a client cannot send a coordinate by mistake. */
