@@ -1,5 +1,5 @@
 import type { Coordinate } from '../../common/geo';
-import { SECOND_MS } from '../../common/units';
+import { HOUR_MS, SECOND_MS } from '../../common/units';
 import type { Clock } from '../../src/shared/types/device';
 import type {
   DriveSensor,
@@ -16,6 +16,8 @@ import type {
 import type { Unsubscribe } from '../../src/shared/types/subscription';
 
 const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
+/** Only the end of a longer pause between samples gets heartbeats. */
+const MAX_HEARTBEAT_SPAN_MS = HOUR_MS;
 
 export interface FakeDeviceState {
   /** Stops fixes, like the Android mode that disables GPS. */
@@ -85,23 +87,28 @@ export class FakeDriveSensor implements DriveSensor {
     if (this.mode === 'off') {
       return;
     }
-    for (const sample of samples) {
+    samples.forEach((sample, index) => {
       if (sample) {
+        // A sample with a wrong, future timestamp still arrives before its successor.
+        const deliveredAtMs = Math.min(
+          sample.timestampMs,
+          samples[index + 1]?.timestampMs ?? Infinity,
+        );
         if (!this.state.isCapturing) {
-          this.appendCaptureStart('automatic', sample.timestampMs);
+          this.appendCaptureStart('automatic', deliveredAtMs);
         }
-        this.appendHeartbeats(sample.timestampMs);
+        this.advanceTime(deliveredAtMs);
       }
       if (sample?.type !== 'location' || this.canDeliverFixes()) {
         this.appendRecord(sample);
       }
-    }
+    });
     this.notifyListeners();
   }
 
   /** Lets a running capture continue without samples until `timestampMs`. */
   emitHeartbeatsUntil(timestampMs: number): void {
-    this.appendHeartbeats(timestampMs);
+    this.advanceTime(timestampMs);
     this.notifyListeners();
   }
 
@@ -184,8 +191,6 @@ export class FakeDriveSensor implements DriveSensor {
 
   private appendRecord(sample: SensorSample | null): void {
     this.state.journal.push({ sequence: ++this.state.lastSequence, sample });
-    this.state.lastTimestampMs =
-      sample?.timestampMs ?? this.state.lastTimestampMs;
   }
 
   private appendCaptureStart(
@@ -193,6 +198,7 @@ export class FakeDriveSensor implements DriveSensor {
     timestampMs: number,
   ): void {
     this.state.isCapturing = true;
+    this.state.lastTimestampMs = timestampMs;
     this.state.nextHeartbeatAtMs = timestampMs + HEARTBEAT_INTERVAL_MS;
     this.appendRecord({ type: 'capture_started', timestampMs, trigger });
     this.appendDeviceState(timestampMs);
@@ -209,7 +215,12 @@ export class FakeDriveSensor implements DriveSensor {
     });
   }
 
-  private appendHeartbeats(untilMs: number): void {
+  private advanceTime(untilMs: number): void {
+    this.state.lastTimestampMs = Math.max(this.state.lastTimestampMs, untilMs);
+    this.state.nextHeartbeatAtMs = Math.max(
+      this.state.nextHeartbeatAtMs,
+      untilMs - MAX_HEARTBEAT_SPAN_MS,
+    );
     while (this.state.isCapturing && this.state.nextHeartbeatAtMs <= untilMs) {
       this.appendRecord({
         type: 'heartbeat',

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { MINUTE_MS } from '../../common/units';
 import type { Drive, DriveSync } from '../shared/types/drive';
+import { getLocalDay } from '../shared/utils/localDay';
 import type { Database, Queryable } from './createDatabase';
 import { driveRoutes, drives } from './schema';
 import { deleteDriveSamples } from './sampleRepository';
@@ -8,15 +8,6 @@ import { refreshLifetimeTotals } from './totalsRepository';
 
 /** Omitted fields are zero, false, null or empty, and `syncState` is `skipped`. */
 export type NewDrive = Omit<typeof drives.$inferInsert, 'day'>;
-
-/** Returns the date at `utcOffsetMinutes`, as YYYY-MM-DD. */
-export function getLocalDay(
-  timestampMs: number,
-  utcOffsetMinutes: number,
-): string {
-  const localTime = new Date(timestampMs + utcOffsetMinutes * MINUTE_MS);
-  return localTime.toISOString().slice(0, 'YYYY-MM-DD'.length);
-}
 
 export async function insertDrive(
   database: Queryable,

@@ -1,6 +1,9 @@
 import { asc, eq, isNull } from 'drizzle-orm';
 import type { TrackPoint } from '../shared/types/drive';
-import type { MotionSample } from '../shared/types/sensorSample';
+import type {
+  ActivitySample,
+  MotionSample,
+} from '../shared/types/sensorSample';
 import type { Queryable } from './createDatabase';
 import { recorderCheckpoint, sampleChunks } from './schema';
 import {
@@ -13,6 +16,7 @@ import {
 export interface DriveSamples {
   trackPoints: TrackPoint[];
   motionSamples: MotionSample[];
+  activitySamples: ActivitySample[];
 }
 
 type RecorderCheckpoint = typeof recorderCheckpoint.$inferSelect;
@@ -35,11 +39,12 @@ export async function saveRecorderCheckpoint(
 
 export async function appendToSampleBuffer(
   transaction: Queryable,
-  { trackPoints, motionSamples }: DriveSamples,
+  { trackPoints, motionSamples, activitySamples }: DriveSamples,
 ): Promise<void> {
   await transaction.insert(sampleChunks).values({
     trackPoints: encodeTrackPoints(trackPoints),
     motionSamples: encodeMotionSamples(motionSamples),
+    activitySamples,
   });
 }
 
@@ -60,10 +65,7 @@ export async function getDriveSamples(
   driveId: string,
 ): Promise<DriveSamples> {
   const chunks = await database
-    .select({
-      trackPoints: sampleChunks.trackPoints,
-      motionSamples: sampleChunks.motionSamples,
-    })
+    .select()
     .from(sampleChunks)
     .where(eq(sampleChunks.driveId, driveId))
     .orderBy(asc(sampleChunks.id));
@@ -72,6 +74,7 @@ export async function getDriveSamples(
     motionSamples: chunks.flatMap(chunk =>
       decodeMotionSamples(chunk.motionSamples),
     ),
+    activitySamples: chunks.flatMap(chunk => chunk.activitySamples),
   };
 }
 

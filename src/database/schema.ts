@@ -9,6 +9,7 @@ import type {
   SyncState,
 } from '../shared/types/drive';
 import type { DriveEvent } from '../shared/types/driveStatistics';
+import type { ActivitySample } from '../shared/types/sensorSample';
 
 const defineFlagColumn = (name: string) =>
   integer(name, { mode: 'boolean' }).notNull().default(false);
@@ -97,6 +98,8 @@ export const sampleChunks = sqliteTable('sample_chunks', {
   driveId: text('drive_id'),
   trackPoints: text('track_points').notNull(),
   motionSamples: text('motion_samples').notNull(),
+  activitySamples:
+    defineJsonColumn<ActivitySample[]>('activity_samples').notNull(),
 });
 
 /** One row: the last processed journal sequence, and the detection state after it as JSON. */

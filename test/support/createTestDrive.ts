@@ -5,12 +5,12 @@ import { offsetCoordinate, type Coordinate } from '../../common/geo';
 import { SECOND_MS } from '../../common/units';
 import type { Database } from '../../src/database/createDatabase';
 import { insertCompletedDrive } from '../../src/database/driveCompletion';
-import { getLocalDay } from '../../src/database/driveRepository';
 import type {
   Drive,
   DriveRoute,
   TrackPoint,
 } from '../../src/shared/types/drive';
+import { getLocalDay } from '../../src/shared/utils/localDay';
 
 const DEFAULT_ORIGIN = { latitude: -34.905, longitude: -56.19 };
 const DEFAULT_STARTED_AT_MS = Date.UTC(2027, 0, 8, 8);

@@ -71,7 +71,8 @@ export const INITIAL_MIGRATION = [
     id INTEGER PRIMARY KEY NOT NULL,
     drive_id TEXT,
     track_points TEXT NOT NULL,
-    motion_samples TEXT NOT NULL
+    motion_samples TEXT NOT NULL,
+    activity_samples TEXT NOT NULL
   )`,
   'CREATE INDEX sample_chunks_by_drive ON sample_chunks (drive_id)',
   `CREATE TABLE recorder_checkpoint (

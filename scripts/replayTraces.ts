@@ -1,0 +1,76 @@
+// Usage: npm run --silent trace:replay -- [--manual] FILE...
+// Feeds each JSON Lines trace through the recorder and prints one JSON line with its drives.
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { gunzipSync } from 'node:zlib';
+import { parseTrace } from '../dev/traces/parseTrace';
+import { replayTrace } from '../dev/traces/replayTrace';
+import type { Database } from '../src/database/createDatabase';
+import { getDriveCells } from '../src/database/driveQueries';
+import type { Drive, StartMode } from '../src/shared/types/drive';
+import type { SensorSample } from '../src/shared/types/sensorSample';
+import { createTestDatabase } from '../test/support/createTestDatabase';
+
+const MAX_PRINTED_ERROR_COUNT = 5;
+
+function readSamples(file: string): SensorSample[] {
+  const bytes = readFileSync(file);
+  const { samples, errors } = parseTrace(
+    (/\.gz$/i.test(file) ? gunzipSync(bytes) : bytes).toString(),
+  );
+  if (errors.length > 0) {
+    console.error(`${file}: skipped ${errors.length} malformed line(s)`);
+    console.error(errors.slice(0, MAX_PRINTED_ERROR_COUNT).join('\n'));
+    if (samples.length === 0) {
+      throw new Error(
+        'Expected UTF-8 JSON Lines with at least one sensor sample',
+      );
+    }
+  }
+  return samples;
+}
+
+async function serializeDrive(
+  database: Database,
+  { startedAtMs, endedAtMs, ...drive }: Drive,
+) {
+  return {
+    ...drive,
+    startedAt: new Date(startedAtMs).toISOString(),
+    endedAt: new Date(endedAtMs).toISOString(),
+    cellIds: (await getDriveCells(database, drive.id))?.cellIds,
+  };
+}
+
+async function replayFile(file: string, startMode: StartMode): Promise<void> {
+  const samples = readSamples(file);
+  const database = await createTestDatabase();
+  const doneDrives = await replayTrace(database, samples, startMode);
+  const drives = await Promise.all(
+    doneDrives.map(drive => serializeDrive(database, drive)),
+  );
+  database.executor.sqlJsDatabase.close();
+  console.log(JSON.stringify({ file, drives }));
+}
+
+function reportFailure(subject: string, error: unknown): void {
+  console.error(`${subject}: ${error}`);
+  process.exitCode = 1;
+}
+
+async function replayFiles(): Promise<void> {
+  const { values, positionals: files } = parseArgs({
+    options: { manual: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (files.length === 0) {
+    throw new Error('Expected the arguments [--manual] FILE...');
+  }
+  for (const file of files) {
+    await replayFile(file, values.manual ? 'manual' : 'auto').catch(error =>
+      reportFailure(file, error),
+    );
+  }
+}
+
+replayFiles().catch(error => reportFailure('trace:replay', error));

@@ -1,0 +1,76 @@
+import { listDrivesByStatus } from '../../../database/driveQueries';
+import type { DriveSensor } from '../../../shared/types/driveSensor';
+import type { ActiveDrive } from '../../../store/recordingStore';
+import {
+  isCaptureNeeded,
+  type DetectionState,
+} from '../utils/detection/detectionState';
+import { createJournalProcessor } from './createJournalProcessor';
+import { finalizeDrives } from './finalizeDrives';
+import type { RecorderDependencies } from './recorderDependencies';
+import { updateRecordingNotification } from './recordingNotifications';
+
+export async function setActiveDrive(
+  { recordingStore, notifications }: RecorderDependencies,
+  activeDrive: ActiveDrive | null,
+): Promise<void> {
+  if (activeDrive?.id !== recordingStore.getState().activeDrive?.id) {
+    recordingStore.setState({ activeDrive });
+    await updateRecordingNotification(notifications, activeDrive);
+  }
+}
+
+export async function loadActiveDrive(
+  dependencies: RecorderDependencies,
+): Promise<void> {
+  const [drive] = await listDrivesByStatus(dependencies.database, 'recording');
+  await setActiveDrive(
+    dependencies,
+    drive
+      ? {
+          id: drive.id,
+          startedAtMs: drive.startedAtMs,
+          startMode: drive.startMode,
+        }
+      : null,
+  );
+}
+
+/** Returns true if it stopped the capture. */
+async function updateCapture(
+  driveSensor: DriveSensor,
+  state: DetectionState,
+): Promise<boolean> {
+  if (state.isCapturing && state.drive) {
+    await driveSensor.extendCapture();
+  }
+  const shouldStop = state.isCapturing && !isCaptureNeeded(state);
+  if (shouldStop) {
+    await driveSensor.stopCapture('recorder');
+  }
+  return shouldStop;
+}
+
+/**
+ * Returns a function that brings the database, the sensor and the store up to date with the
+ * journal. Calls must not overlap. After a rejection, the next call repeats the unfinished steps.
+ */
+export function createRecordingCycle(
+  dependencies: RecorderDependencies,
+): () => Promise<void> {
+  let hasDriveStatusChanged = true;
+  const processJournal = createJournalProcessor(dependencies, () => {
+    hasDriveStatusChanged = true;
+  });
+
+  return async function runRecordingCycle() {
+    if (await updateCapture(dependencies.driveSensor, await processJournal())) {
+      await processJournal();
+    }
+    if (hasDriveStatusChanged) {
+      await loadActiveDrive(dependencies);
+      await finalizeDrives(dependencies);
+      hasDriveStatusChanged = false;
+    }
+  };
+}

@@ -1,0 +1,64 @@
+import { completeDrive } from '../../../database/driveCompletion';
+import { listDrivesByStatus } from '../../../database/driveQueries';
+import { discardDrive } from '../../../database/driveRepository';
+import {
+  getDriveSamples,
+  type DriveSamples,
+} from '../../../database/sampleRepository';
+import type { Drive } from '../../../shared/types/drive';
+import { computeDriveResult } from '../utils/computeDriveResult';
+import { findDiscardReason } from '../utils/discardRules';
+import type { RecorderDependencies } from './recorderDependencies';
+import { notifyIfInterrupted } from './recordingNotifications';
+
+/** The buffer also holds the walking and waiting before and after the drive. */
+function trimSamples(samples: DriveSamples, drive: Drive): DriveSamples {
+  const isInDrive = ({ timestampMs }: { timestampMs: number }) =>
+    timestampMs >= drive.startedAtMs && timestampMs <= drive.endedAtMs;
+  return {
+    trackPoints: samples.trackPoints.filter(isInDrive),
+    motionSamples: samples.motionSamples.filter(isInDrive),
+    activitySamples: samples.activitySamples.filter(isInDrive),
+  };
+}
+
+async function finalizeDrive(
+  {
+    database,
+    notifications,
+    recordingStore,
+    onDrivesChanged,
+  }: RecorderDependencies,
+  drive: Drive,
+): Promise<void> {
+  const samples = trimSamples(await getDriveSamples(database, drive.id), drive);
+  const result = await computeDriveResult(samples, drive.startMode);
+  const discardReason = findDiscardReason(result.summary);
+  if (discardReason) {
+    await discardDrive(database, drive.id);
+  } else {
+    await completeDrive(database, drive.id, result);
+  }
+  if (drive.startMode === 'manual') {
+    recordingStore.setState({ discardReason });
+  }
+  onDrivesChanged();
+  await notifyIfInterrupted(notifications, drive.endReason);
+}
+
+/** Finalizes every ended drive, oldest first. A failure rejects only after the others are done. */
+export async function finalizeDrives(
+  dependencies: RecorderDependencies,
+): Promise<void> {
+  const drives = await listDrivesByStatus(dependencies.database, 'finalizing');
+  if (drives.length > 0) {
+    dependencies.onDrivesChanged();
+  }
+  const errors: unknown[] = [];
+  for (const drive of drives) {
+    await finalizeDrive(dependencies, drive).catch(error => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+}

@@ -1,0 +1,57 @@
+import type { ActivitySample } from '../../../../shared/types/sensorSample';
+import {
+  IDLE_CAPTURE_TIMEOUT_MS,
+  START_SPEED_DURATION_MS,
+} from '../thresholds';
+import type { Detection } from './detectionState';
+import { endMovement, getSampleBuffer } from './driveTransitions';
+import { startDriveIfDetected } from './pointRules';
+
+function applyVehicleLabel(detection: Detection): void {
+  const { movement } = detection;
+  if (!movement.hasVehicleLabel) {
+    movement.hasVehicleLabel = true;
+    detection.captureDeadlineMs = detection.timeMs + IDLE_CAPTURE_TIMEOUT_MS;
+  }
+  // In a tunnel, no speed can contradict a false walking label.
+  if ((movement.lastPoint?.timestampMs ?? 0) < (movement.walkingSinceMs ?? 0)) {
+    movement.walkingSinceMs = null;
+  }
+  startDriveIfDetected(detection);
+}
+
+function applyWalkingLabel(detection: Detection, timestampMs: number): void {
+  const { movement } = detection;
+  const isVehicleMovement =
+    detection.drive !== null ||
+    detection.isStartSuppressed ||
+    movement.drivingSinceMs !== null ||
+    movement.drivingDurationMs >= START_SPEED_DURATION_MS;
+  if (isVehicleMovement) {
+    movement.walkingSinceMs ??= timestampMs;
+  } else {
+    endMovement(detection, 'walking');
+  }
+}
+
+export function applyActivity(
+  detection: Detection,
+  sample: ActivitySample,
+): void {
+  const activity = sample.confidence === 'high' ? sample.activity : 'unknown';
+  detection.isInVehicle = activity === 'in_vehicle';
+  // iOS delivers its activity history late, possibly after the car has driven off.
+  const isOutdated =
+    sample.timestampMs < (detection.movement.vehicleMovedAtMs ?? 0);
+  if (detection.isInVehicle) {
+    applyVehicleLabel(detection);
+  } else if (
+    (activity === 'walking' || activity === 'running') &&
+    !isOutdated
+  ) {
+    applyWalkingLabel(detection, sample.timestampMs);
+  }
+  if (detection.isCapturing) {
+    getSampleBuffer(detection).activitySamples.push(sample);
+  }
+}

@@ -1,0 +1,106 @@
+import type { DriveSamples } from '../../../../database/sampleRepository';
+import type {
+  EndReason,
+  InterruptionReason,
+  StartMode,
+  TrackPoint,
+} from '../../../../shared/types/drive';
+import { createFixFilter, type FixFilter } from '../fixFilter';
+
+/** The unbroken movement since the last walk or parking. A null time has not occurred. */
+export interface Movement {
+  /** The time to which an automatic drive is backdated. */
+  startedAtMs: number | null;
+  lastPoint: TrackPoint | null;
+  /** The first point of the current stop. */
+  stopPoint: TrackPoint | null;
+  /** The start of the current run of points above each speed threshold. */
+  movingSinceMs: number | null;
+  aboveWalkingSpeedSinceMs: number | null;
+  drivingSinceMs: number | null;
+  /** The total time above DRIVING_SPEED_MPS. */
+  drivingDurationMs: number;
+  /** The last time at which the speed was reliably above MAX_WALKING_SPEED_MPS. */
+  vehicleMovedAtMs: number | null;
+  /** The stop that followed `vehicleMovedAtMs`. Slow movement after it may be on foot. */
+  vehicleStoppedAtMs: number | null;
+  /** The time of a walking label that no driving speed has contradicted. */
+  walkingSinceMs: number | null;
+  hasVehicleLabel: boolean;
+  hasSustainedSpeed: boolean;
+}
+
+export interface OpenDrive {
+  startMode: StartMode;
+  startedAtMs: number;
+}
+
+/** Stored as JSON with the journal cursor. Changing its shape requires a database migration. */
+export interface DetectionState {
+  /** The latest timestamp of a heartbeat, a capture event or an accepted fix. */
+  timeMs: number;
+  isAutoDetectEnabled: boolean;
+  isCapturing: boolean;
+  /** Without a drive, the capture is needed until this time. */
+  captureDeadlineMs: number;
+  /** A device state that can stop fixes. */
+  deviceRestriction: { reason: InterruptionReason; sinceMs: number } | null;
+  /** True if the latest activity label is `in_vehicle` with high confidence. */
+  isInVehicle: boolean;
+  /** True after Stop, until the user has parked or walked. */
+  isStartSuppressed: boolean;
+  fixFilter: FixFilter;
+  movement: Movement;
+  drive: OpenDrive | null;
+}
+
+/** A database change. The sample buffer holds the samples of the current movement or drive. */
+export type DetectionEvent =
+  | { type: 'samples_buffered'; samples: DriveSamples }
+  | { type: 'buffer_cleared' }
+  | { type: 'drive_started'; drive: OpenDrive }
+  | { type: 'drive_ended'; endedAtMs: number; endReason: EndReason };
+
+/** The working copy of one `reduceSamples` call, which the transition functions modify. */
+export interface Detection extends DetectionState {
+  readonly events: DetectionEvent[];
+}
+
+export function createMovement(hasVehicleLabel: boolean): Movement {
+  return {
+    startedAtMs: null,
+    lastPoint: null,
+    stopPoint: null,
+    movingSinceMs: null,
+    aboveWalkingSpeedSinceMs: null,
+    drivingSinceMs: null,
+    drivingDurationMs: 0,
+    vehicleMovedAtMs: null,
+    vehicleStoppedAtMs: null,
+    walkingSinceMs: null,
+    hasVehicleLabel,
+    hasSustainedSpeed: false,
+  };
+}
+
+export function createDetectionState(): DetectionState {
+  return {
+    timeMs: 0,
+    isAutoDetectEnabled: false,
+    isCapturing: false,
+    captureDeadlineMs: 0,
+    deviceRestriction: null,
+    isInVehicle: false,
+    isStartSuppressed: false,
+    fixFilter: createFixFilter(),
+    movement: createMovement(false),
+    drive: null,
+  };
+}
+
+export function isCaptureNeeded(state: DetectionState): boolean {
+  return (
+    state.drive !== null ||
+    (state.isAutoDetectEnabled && state.timeMs < state.captureDeadlineMs)
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  convertKmhToMps,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../../../common/units';
+
+// Fix quality
+export const MAX_ACCURACY_M = 50;
+export const MAX_IMPLIED_SPEED_MPS = 90;
+/** A fix that is older than this on delivery comes from the system's cache. */
+export const MAX_FIX_AGE_MS = MINUTE_MS;
+
+// Speed classes
+export const STATIONARY_SPEED_MPS = convertKmhToMps(3);
+export const MAX_WALKING_SPEED_MPS = convertKmhToMps(8);
+export const DRIVING_SPEED_MPS = convertKmhToMps(15);
+/** The speed of a less accurate fix counts only after SPEED_CONFIRMATION_MS, as does a derived speed. */
+export const MAX_RELIABLE_ACCURACY_M = 25;
+export const SPEED_CONFIRMATION_MS = 8 * SECOND_MS;
+/** A shorter run above STATIONARY_SPEED_MPS is drift and does not end a stop. */
+export const MIN_MOVEMENT_DURATION_MS = 2 * SECOND_MS;
+
+// Start
+export const START_SPEED_DURATION_MS = 30 * SECOND_MS;
+/** An automatic capture without a drive stops after this long without evidence of a vehicle. */
+export const IDLE_CAPTURE_TIMEOUT_MS = 3 * MINUTE_MS;
+
+// End
+export const AUTO_STATIONARY_TIMEOUT_MS = 3 * MINUTE_MS;
+export const MANUAL_STATIONARY_TIMEOUT_MS = 10 * MINUTE_MS;
+/** The distance covered at STATIONARY_SPEED_MPS in AUTO_STATIONARY_TIMEOUT_MS. */
+export const PARKING_RADIUS_M = 150;
+export const WALKING_CONFIRMATION_MS = MINUTE_MS;
+export const NO_FIX_TIMEOUT_MS = 30 * MINUTE_MS;
+/** Replaces NO_FIX_TIMEOUT_MS if a change of the device state explains the missing fixes. */
+export const INTERRUPTION_TIMEOUT_MS = 2 * MINUTE_MS;
+/** Battery saver explains missing fixes if it was enabled this close to the last fix. */
+export const BATTERY_SAVER_ONSET_MS = 30 * SECOND_MS;
+
+// Discarding
+export const MIN_DRIVE_DISTANCE_M = 500;
+export const MIN_DRIVE_DURATION_S = 120;
