@@ -23,9 +23,10 @@ function unwrapRing(ring: Position[]): Position[] {
 /** Decodes Natural Earth's 1:50m countries (public domain). */
 export function buildCountryOutlines(): MultiPolygon {
   const topology: Parameters<typeof feature>[0] = JSON.parse(topologyJson);
-  const { features } = feature(topology, 'countries') as FeatureCollection<
-    Polygon | MultiPolygon
-  >;
+  const { features } = feature(
+    topology,
+    topology.objects.countries!,
+  ) as FeatureCollection<Polygon | MultiPolygon>;
   return {
     type: 'MultiPolygon',
     coordinates: features
