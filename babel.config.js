@@ -2,4 +2,6 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod uses `export * as`, which the React Native preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
+  // Jest supports `import()` only behind an experimental Node.js flag.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -4,6 +4,7 @@ export const colors = {
   background: '#060B18',
   surface: '#0F182C',
   surfaceRaised: '#18233C',
+  surfaceAccent: '#0A2738',
   border: '#22304F',
   textPrimary: '#F3F7FF',
   textSecondary: '#A3B2CF',

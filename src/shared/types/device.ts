@@ -19,6 +19,18 @@ export interface AppLifecycle {
   onChange(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+/** Android's system back button or gesture. */
+export interface BackButton {
+  /** Replaces the default action with `handler`. The latest subscriber takes precedence. */
+  intercept(handler: () => void): Unsubscribe;
+}
+
+export interface AnimationSupport {
+  /** The value for `Animated`'s `useNativeDriver`. */
+  hasNativeDriver: boolean;
+  isMotionReduced(): boolean;
+}
+
 export interface ForegroundLocation {
   /** Rejects without location permission, or if no fix arrives before the timeout. */
   getCurrentCoordinate(): Promise<Coordinate>;

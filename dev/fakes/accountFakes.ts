@@ -1,0 +1,51 @@
+import type {
+  AppleCredential,
+  AppleSignIn,
+  AppLinks,
+  TokenStore,
+} from '../../src/shared/types/account';
+import type { Unsubscribe } from '../../src/shared/types/subscription';
+import { ListenerSet } from './ListenerSet';
+
+export class InMemoryTokenStore implements TokenStore {
+  constructor(public sessionToken: string | null = null) {}
+
+  async readToken(): Promise<string | null> {
+    return this.sessionToken;
+  }
+
+  async writeToken(sessionToken: string): Promise<void> {
+    this.sessionToken = sessionToken;
+  }
+
+  async deleteToken(): Promise<void> {
+    this.sessionToken = null;
+  }
+}
+
+export class FakeAppleSignIn implements AppleSignIn {
+  isSupported = false;
+  /** Null means that the user cancels. */
+  credential: AppleCredential | null = null;
+
+  async requestCredential(): Promise<AppleCredential | null> {
+    return this.credential;
+  }
+}
+
+export class FakeAppLinks implements AppLinks {
+  initialUrl: string | null = null;
+  private readonly listeners = new ListenerSet<string>();
+
+  async getInitialUrl(): Promise<string | null> {
+    return this.initialUrl;
+  }
+
+  onUrl(listener: (url: string) => void): Unsubscribe {
+    return this.listeners.add(listener);
+  }
+
+  openUrl(url: string): void {
+    this.listeners.emit(url);
+  }
+}

@@ -1,0 +1,81 @@
+import { createDatabase } from '../database/createDatabase';
+import { migrateDatabase } from '../database/migrateDatabase';
+import { createAccountServices } from '../features/account/services/createAccountServices';
+import { createPermissionServices } from '../features/permissions/services/createPermissionServices';
+import { createRecorder } from '../features/recording/services/createRecorder';
+import { initializeI18n, resolveLocale } from '../i18n';
+import type {
+  AppServices,
+  CoreServices,
+  PlatformServices,
+} from '../shared/types/services';
+import {
+  createQueryClient,
+  invalidateLocalQueries,
+} from '../shared/utils/queryClient';
+import { createRecordingStore } from '../store/recordingStore';
+import { createSettingsStore } from '../store/settingsStore';
+import { createToastStore } from '../store/toastStore';
+
+function createCoreServices(platform: PlatformServices): CoreServices {
+  return {
+    ...platform,
+    database: createDatabase(platform.sqlExecutor),
+    queryClient: createQueryClient(),
+    recordingStore: createRecordingStore(),
+    settingsStore: createSettingsStore(
+      platform.keyValueStore,
+      platform.deviceLocale.countryCode,
+    ),
+    toastStore: createToastStore(),
+  };
+}
+
+/** Builds the app's services on `platform`. They run whether or not a component is mounted. */
+export function createAppServices(platform: PlatformServices): AppServices {
+  initializeI18n(resolveLocale(platform.deviceLocale));
+  const core = createCoreServices(platform);
+  const accountServices = createAccountServices(core);
+  const permissionServices = createPermissionServices(core);
+  const recorder = createRecorder({
+    ...core,
+    getAccountId: () => accountServices.session.getAccountId(),
+    onDrivesChanged() {
+      invalidateLocalQueries(core.queryClient);
+      accountServices.syncQueue.uploadPendingDrives();
+    },
+  });
+
+  async function startServices() {
+    await Promise.all([
+      migrateDatabase(core.database),
+      core.settingsStore.loadState(),
+    ]);
+    await Promise.all([accountServices.start(), permissionServices.start()]);
+    // The recorder reads the settings and the account ID, so it starts last.
+    await recorder.start();
+  }
+
+  let startPromise: Promise<void> | null = null;
+  return {
+    ...core,
+    ...accountServices,
+    ...permissionServices,
+    recorder,
+    start() {
+      startPromise ??= startServices().catch(error => {
+        startPromise = null;
+        throw error;
+      });
+      return startPromise;
+    },
+    async dispose() {
+      await recorder.dispose();
+      await Promise.all([
+        accountServices.dispose(),
+        permissionServices.dispose(),
+      ]);
+      core.queryClient.clear();
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../shared/components/Card';
+import { Icon } from '../../../shared/components/Icon';
+import { NumberText } from '../../../shared/components/NumberText';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { radii, sizes, spacing } from '../../../shared/constants/theme';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import type { Drive } from '../../../shared/types/drive';
+import { DriveSyncLabel } from '../../sync/components/DriveSyncLabel';
+import { getDriveTitle } from '../utils/getDriveTitle';
+import { DriveConfirmationPrompt } from './DriveConfirmationPrompt';
+import { InterruptionNotice } from './InterruptionNotice';
+import { RouteThumbnailView } from './RouteThumbnailView';
+
+interface DriveRowProps {
+  drive: Drive;
+}
+
+function CellCounts({ drive }: DriveRowProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.cellCounts}>
+      <Icon name="hexagon" size={14} color="accent" />
+      <Text variant="captionStrong" color="accent" style={styles.cellCount}>
+        {t('cellCount', { count: drive.cellCount })}
+      </Text>
+      {drive.newCellCount > 0 && (
+        <Text variant="captionStrong" color="success">
+          {t('newCellCount', { count: drive.newCellCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export const DriveRow = memo(function DriveRowContent({
+  drive,
+}: DriveRowProps) {
+  const { t } = useTranslation('drives');
+  const navigation = useAppNavigation();
+  const { formatDistance, formatDuration, formatTime } = useFormatters();
+  const isDone = drive.status === 'done';
+  const startTime = formatTime(drive.startedAtMs, drive.utcOffsetMinutes);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        testID="drive-row"
+        onPress={() =>
+          navigation.navigate('DriveDetail', { driveId: drive.id })
+        }
+        style={styles.summary}
+      >
+        <RouteThumbnailView
+          thumbnail={drive.thumbnail}
+          isMuted={drive.needsConfirmation}
+        />
+        <View style={styles.description}>
+          <Text variant="row" numberOfLines={1}>
+            {getDriveTitle(drive)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {`${startTime} · ${isDone ? formatDuration(drive.durationS).text : t('finalizing')}`}
+          </Text>
+          {isDone && !drive.needsConfirmation && (
+            <>
+              <CellCounts drive={drive} />
+              <DriveSyncLabel drive={drive} />
+            </>
+          )}
+        </View>
+        {isDone && (
+          <NumberText {...formatDistance(drive.distanceM)} size={25} />
+        )}
+      </Touchable>
+      <InterruptionNotice drive={drive} style={styles.notice} />
+      {/* The key resets the prompt's state when the list recycles this row. */}
+      {drive.needsConfirmation && (
+        <DriveConfirmationPrompt
+          key={drive.id}
+          drive={drive}
+          style={styles.notice}
+        />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    marginHorizontal: sizes.screenMargin,
+    marginBottom: spacing.sm,
+    padding: spacing.sm + 2,
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  description: { flex: 1 },
+  cellCounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  cellCount: { marginRight: spacing.xs },
+  notice: { borderRadius: radii.input, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Notice } from '../../../shared/components/Notice';
+import { INTERRUPTION_REASONS, type Drive } from '../../../shared/types/drive';
+
+interface InterruptionNoticeProps {
+  drive: Drive;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows why `drive` was cut short and the remedy. Renders nothing for other drives. */
+export function InterruptionNotice({ drive, style }: InterruptionNoticeProps) {
+  const { t } = useTranslation('drives');
+  const reason = INTERRUPTION_REASONS.find(
+    candidate => candidate === drive.endReason,
+  );
+
+  return (
+    reason && (
+      <Notice
+        icon={reason === 'battery_saver' ? 'battery-alert' : 'alert'}
+        title={t(`interruption.${reason}.title`)}
+        message={t(`interruption.${reason}.remedy`)}
+        style={style}
+      />
+    )
+  );
+}

@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EdgeFade } from '../../../shared/components/EdgeFade';
+import { colors, sizes, spacing } from '../../../shared/constants/theme';
+import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
+import { StartRecordingButton } from '../../recording/components/StartRecordingButton';
+import { useSeasonRecapPrompt } from '../../trophies/hooks/useSeasonRecapPrompt';
+import { DayHeader } from '../components/DayHeader';
+import { DriveListStatus } from '../components/DriveListStatus';
+import { DriveRow } from '../components/DriveRow';
+import { HomeHeader } from '../components/HomeHeader';
+import { useDrivePages } from '../hooks/useDriveQueries';
+import {
+  buildDriveListItems,
+  type DriveListItem,
+} from '../utils/buildDriveListItems';
+
+function renderItem({ item }: { item: DriveListItem }) {
+  return item.type === 'day' ? (
+    <DayHeader day={item.day} distanceM={item.distanceM} />
+  ) : (
+    <DriveRow drive={item.drive} />
+  );
+}
+
+export function DrivesScreen() {
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  const drivePages = useDrivePages();
+  const items = useMemo(
+    () =>
+      buildDriveListItems(
+        drivePages.data?.pages.flatMap(page => page.drives) ?? [],
+      ),
+    [drivePages.data],
+  );
+  useSeasonRecapPrompt();
+  const buttonAreaHeight = bottomPadding + sizes.button + spacing.lg;
+
+  return (
+    <View style={styles.screen}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        onEndReached={() => drivePages.fetchNextPage({ cancelRefetch: false })}
+        // The default would scroll the header away when a new drive is inserted above the rows.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={HomeHeader}
+        ListFooterComponent={
+          <DriveListStatus
+            status={drivePages.status}
+            isEmpty={items.length === 0}
+            onRetry={drivePages.refetch}
+          />
+        }
+        contentContainerStyle={{ paddingBottom: buttonAreaHeight }}
+        showsVerticalScrollIndicator={false}
+      />
+      <EdgeFade edge="top" height={insets.top * 1.4} />
+      <EdgeFade edge="bottom" height={buttonAreaHeight} />
+      <View style={[styles.buttonArea, { bottom: bottomPadding }]}>
+        <StartRecordingButton />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  buttonArea: { position: 'absolute', alignSelf: 'center' },
+});

@@ -1,0 +1,44 @@
+import type { en } from '../en';
+import account from './account.json';
+import clubs from './clubs.json';
+import common from './common.json';
+import driveDetail from './driveDetail.json';
+import drives from './drives.json';
+import friends from './friends.json';
+import garage from './garage.json';
+import leaderboards from './leaderboards.json';
+import maps from './maps.json';
+import notifications from './notifications.json';
+import onboarding from './onboarding.json';
+import permissions from './permissions.json';
+import recording from './recording.json';
+import replay from './replay.json';
+import settings from './settings.json';
+import sharing from './sharing.json';
+import sync from './sync.json';
+import territory from './territory.json';
+import transfer from './transfer.json';
+import trophies from './trophies.json';
+
+export const es: typeof en = {
+  account,
+  clubs,
+  common,
+  driveDetail,
+  drives,
+  friends,
+  garage,
+  leaderboards,
+  maps,
+  notifications,
+  onboarding,
+  permissions,
+  recording,
+  replay,
+  settings,
+  sharing,
+  sync,
+  territory,
+  transfer,
+  trophies,
+};

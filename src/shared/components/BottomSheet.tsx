@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  applyOpacity,
+  colors,
+  radii,
+  sizes,
+  spacing,
+} from '../constants/theme';
+import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useIsRecording } from '../hooks/useIsRecording';
+import { useSpringValue } from '../hooks/useSpringValue';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+const ENTRY_OFFSET = 240;
+
+function SheetPanel({
+  title,
+  onClose,
+  children,
+}: Omit<BottomSheetProps, 'isVisible'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const translateY = useSpringValue(0, ENTRY_OFFSET);
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.panel,
+        { marginTop: insets.top + spacing.lg, transform: [{ translateY }] },
+      ]}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton
+          isPlain
+          icon="close"
+          color="textSecondary"
+          accessibilityLabel={t('close')}
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/**
+ * A modal would cover the recording banner, so the sheet unmounts `children` while a drive is
+ * recording. Keep form state in the parent.
+ */
+export function BottomSheet({ isVisible, ...panelProps }: BottomSheetProps) {
+  const isRecording = useIsRecording();
+  if (!isVisible || isRecording) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={panelProps.onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={panelProps.onClose}
+          style={styles.backdrop}
+        />
+        <SheetPanel {...panelProps} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  backdrop: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: applyOpacity(colors.background, 0.72),
+  },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: sizes.screenMargin,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: sizes.screenMargin,
+  },
+});

@@ -1,0 +1,73 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  colors,
+  radii,
+  sizes,
+  spacing,
+  type ColorName,
+} from '../constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  /** If set, the chip is one option of a radio group. */
+  isSelected?: boolean;
+  icon?: IconName;
+  iconColor?: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  iconColor,
+  style,
+}: ChipProps) {
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.touchTarget, style]}
+    >
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
+        <Text
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.surface,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  selectedChip: {
+    backgroundColor: colors.surfaceAccent,
+    borderColor: colors.accent,
+  },
+});

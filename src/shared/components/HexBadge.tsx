@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { colors, type ColorName } from '../constants/theme';
+import { createHexagonPath } from '../utils/hexagonPath';
+
+interface HexBadgeProps {
+  size: number;
+  color: ColorName;
+  children: ReactNode;
+}
+
+/** A tinted, outlined hexagon around decorative content. */
+export function HexBadge({ size, color, children }: HexBadgeProps) {
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <Svg width={size} height={size}>
+        <Path
+          d={createHexagonPath(size / 2, size / 2, size / 2 - 1.5)}
+          fill={colors[color]}
+          fillOpacity={0.16}
+          stroke={colors[color]}
+          strokeWidth={size > 56 ? 2 : 1.5}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

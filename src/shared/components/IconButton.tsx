@@ -1,0 +1,48 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, sizes, type ColorName } from '../constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  accessibilityLabel: string;
+  onPress(): void;
+  color?: ColorName;
+  /** Omits the circle. */
+  isPlain?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  color,
+  isPlain = false,
+  style,
+}: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.button, !isPlain && styles.circle, style]}
+    >
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  circle: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, fonts, radii, sizes, spacing } from '../constants/theme';
+import { Icon, type IconName } from './Icon';
+
+export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  trailing?: ReactNode;
+  hasError?: boolean;
+}
+
+/** The bordered input that `TextField` and `SearchField` share. */
+export function InputBox({
+  icon,
+  trailing,
+  hasError = false,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputBoxProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focusedBox,
+        hasError && styles.invalidBox,
+      ]}
+    >
+      {icon && <Icon name={icon} color="textMuted" />}
+      <TextInput
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={1.6}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.accent}
+        {...inputProps}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={styles.input}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    backgroundColor: colors.surfaceRaised,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  focusedBox: { borderColor: colors.accent },
+  invalidBox: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button - 2,
+    paddingRight: spacing.md,
+    fontFamily: fonts.regular,
+    fontSize: 17,
+    color: colors.textPrimary,
+    // The box's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,35 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DriveEventType } from './driveStatistics';
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Drives: undefined;
+  DriveDetail: { driveId: string };
+  RouteMap: { driveId: string; eventType?: DriveEventType };
+  Replay: { driveId: string };
+  ShareCard: { driveId: string };
+  Territory: { tab: 'season' | 'allTime' } | undefined;
+  Leaderboards: undefined;
+  CityStandings: undefined;
+  Friends: undefined;
+  HeadToHead: { userId: string };
+  Clubs: undefined;
+  Club: { clubId: string };
+  CreateClub: undefined;
+  SeasonRecap: undefined;
+  /** `token` comes from a sign-in link. */
+  SignIn: { token: string } | undefined;
+  /** Creates the profile of a new account, or edits an existing one. */
+  ProfileForm: undefined;
+  Profile: undefined;
+  Garage: undefined;
+  DeleteAccount: undefined;
+  Settings: undefined;
+  Transfer: undefined;
+  About: undefined;
+  Privacy: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;

@@ -1,0 +1,5 @@
+import type { OnboardingStore } from '../../store/onboardingStore';
+
+export interface PermissionServices {
+  onboardingStore: OnboardingStore;
+}

@@ -1,0 +1,81 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType, PropsWithChildren } from 'react';
+import type { Database } from '../../database/createDatabase';
+import type { RecordingStore } from '../../store/recordingStore';
+import type { SettingsStore } from '../../store/settingsStore';
+import type { ToastStore } from '../../store/toastStore';
+import type { AppleSignIn, AppLinks, TokenStore } from './account';
+import type { AccountServices } from './accountServices';
+import type {
+  AnimationSupport,
+  AppConfiguration,
+  AppLifecycle,
+  BackButton,
+  Clock,
+  DeviceLocale,
+  ForegroundLocation,
+  GradientViewProps,
+  Haptics,
+  NetworkStatus,
+} from './device';
+import type { DriveSensor } from './driveSensor';
+import type { FilePicker, FileSystem } from './files';
+import type { MapViewProps } from './map';
+import type { Notifications } from './notifications';
+import type { Permissions } from './permissions';
+import type { PermissionServices } from './permissionServices';
+import type { Recorder } from './recorder';
+import type { ImageCapture, PhotoLibrary, ShareSheet } from './sharing';
+import type { KeyValueStore, SqlExecutor } from './storage';
+
+/** Everything that touches the device. An entry point supplies it. */
+export interface PlatformServices {
+  animationSupport: AnimationSupport;
+  appleSignIn: AppleSignIn;
+  appLifecycle: AppLifecycle;
+  appLinks: AppLinks;
+  backButton: BackButton;
+  clock: Clock;
+  configuration: AppConfiguration;
+  deviceLocale: DeviceLocale;
+  driveSensor: DriveSensor;
+  filePicker: FilePicker;
+  fileSystem: FileSystem;
+  foregroundLocation: ForegroundLocation;
+  haptics: Haptics;
+  httpAdapter: AxiosAdapter;
+  imageCapture: ImageCapture;
+  keyValueStore: KeyValueStore;
+  networkStatus: NetworkStatus;
+  notifications: Notifications;
+  permissions: Permissions;
+  photoLibrary: PhotoLibrary;
+  shareSheet: ShareSheet;
+  sqlExecutor: SqlExecutor;
+  tokenStore: TokenStore;
+  GradientView: ComponentType<GradientViewProps>;
+  MapView: ComponentType<MapViewProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
+}
+
+/** The platform services and the state that all features share. */
+export interface CoreServices extends PlatformServices {
+  database: Database;
+  queryClient: QueryClient;
+  recordingStore: RecordingStore;
+  settingsStore: SettingsStore;
+  toastStore: ToastStore;
+}
+
+export interface ServiceLifecycle {
+  /** Loads stored state and subscribes to events. It may be called again after a rejection. */
+  start(): Promise<void>;
+  /** Removes subscriptions and timers, and waits for pending work. */
+  dispose(): Promise<void>;
+}
+
+export interface AppServices
+  extends CoreServices, AccountServices, PermissionServices, ServiceLifecycle {
+  recorder: Recorder;
+}

@@ -1,0 +1,36 @@
+import type { AxiosAdapter } from 'axios';
+import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
+import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import { FakeClock } from '../../dev/fakes/FakeClock';
+import { createTestDatabase } from './createTestDatabase';
+
+export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;
+
+interface TestPlatformOptions {
+  /** Skips `completeOnboarding`. */
+  isFreshInstall?: boolean;
+  clock?: FakeClock;
+  httpAdapter?: AxiosAdapter;
+}
+
+const rejectRequest: AxiosAdapter = async request => {
+  throw new Error(`Unexpected request to ${request.url}; pass httpAdapter`);
+};
+
+/** Returns the fakes of one phone, and `database` for arranging data before the app starts. */
+export async function createTestPlatform({
+  isFreshInstall = false,
+  clock = new FakeClock(),
+  httpAdapter = rejectRequest,
+}: TestPlatformOptions = {}) {
+  const database = await createTestDatabase();
+  const platform = createFakePlatform({
+    clock,
+    sqlExecutor: database.executor,
+    httpAdapter,
+  });
+  if (!isFreshInstall) {
+    await completeOnboarding(platform);
+  }
+  return { ...platform, database };
+}
