@@ -61,10 +61,11 @@ export interface MapCamera {
   headingDeg?: number;
 }
 
-/** Centres a coordinate in, or fits bounds to, the area inside the map's insets. */
+/** Centres a coordinate in, or fits bounds to, the area inside the map's insets. `camera` is used as is. */
 export type CameraTarget =
   | { center: Coordinate; zoom: number }
-  | { bounds: Bounds; padding?: number; maxZoom?: number };
+  | { bounds: Bounds; padding?: number; maxZoom?: number }
+  | { camera: MapCamera };
 
 export interface CameraTransition {
   durationMs: number;

@@ -87,9 +87,11 @@ export function AppMap({
   }
 
   function handlePress(coordinate: Coordinate) {
-    // A tap may open a panel, whose new insets must not move what was tapped.
-    map.releaseTarget();
-    onPress?.(coordinate);
+    if (onPress) {
+      // A tap may open a panel, whose new insets must not move what was tapped.
+      map.releaseTarget();
+      onPress(coordinate);
+    }
   }
 
   const mapProps = {

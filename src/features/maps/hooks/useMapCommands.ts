@@ -31,8 +31,7 @@ interface MapCommandOptions {
 }
 
 interface CommandedState {
-  /** A target is resolved again when the layout changes. A camera is not. */
-  view: { target: CameraTarget } | { camera: MapCamera };
+  target: CameraTarget;
   progress: number;
   marker: Coordinate | null;
 }
@@ -46,27 +45,25 @@ export function useMapCommands({
 }: MapCommandOptions) {
   const mapRef = useRef<MapViewHandle>(null);
   const state = useRef<CommandedState>({
-    view: { target: initialTarget },
+    target: initialTarget,
     progress: 0,
     marker: null,
   }).current;
   const { animationSupport } = useServices();
 
   function getCamera(): MapCamera {
-    return 'target' in state.view
-      ? resolveCamera(state.view.target, size, insets)
-      : state.view.camera;
+    return resolveCamera(state.target, size, insets);
   }
 
-  function applyView(transition?: CameraTransition) {
+  function applyTarget(transition?: CameraTransition) {
     const camera = getCamera();
     mapRef.current?.setCamera(camera, transition);
     onViewportChange?.(computeViewport(camera, size));
   }
 
   const handleLayoutChange = useEffectEvent(() => {
-    if ('target' in state.view) {
-      applyView();
+    if (!('camera' in state.target)) {
+      applyTarget();
     }
   });
   useEffect(
@@ -83,12 +80,12 @@ export function useMapCommands({
 
   const commands: MapCommands = {
     showTarget(target, durationMs = DEFAULT_TRANSITION_MS) {
-      state.view = { target };
+      state.target = target;
       const isAnimated = durationMs > 0 && !animationSupport.isMotionReduced();
-      applyView(isAnimated ? { durationMs, easing: 'ease' } : undefined);
+      applyTarget(isAnimated ? { durationMs, easing: 'ease' } : undefined);
     },
     setCamera(camera, transition) {
-      state.view = { camera };
+      state.target = { camera };
       mapRef.current?.setCamera(camera, transition);
     },
     setProgress(progress) {
@@ -112,11 +109,11 @@ export function useMapCommands({
     },
     /** Keeps later layout changes from moving the camera. */
     releaseTarget() {
-      state.view = { camera: getCamera() };
+      state.target = { camera: getCamera() };
     },
     recordCamera(camera: MapCamera) {
       if (!isSameView(camera, getCamera())) {
-        state.view = { camera };
+        state.target = { camera };
         onViewportChange?.(computeViewport(camera, size));
       }
     },

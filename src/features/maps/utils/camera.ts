@@ -116,6 +116,9 @@ export function resolveCamera(
   size: Size,
   insets = NO_INSETS,
 ): MapCamera {
+  if ('camera' in target) {
+    return target.camera;
+  }
   const camera =
     'bounds' in target
       ? fitBounds(target, {

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes } from '../../../shared/constants/theme';
+import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
+import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
+import type { Drive } from '../../../shared/types/drive';
+import { AppMap } from '../../maps/components/AppMap';
+import type { MapFallbackReason } from '../../maps/hooks/useMapFallback';
+import { NO_INSETS } from '../../maps/utils/camera';
+import { usePlaybackStore } from '../hooks/usePlaybackStore';
+import { useReplayMap } from '../hooks/useReplayMap';
+import type { Replay } from '../utils/buildReplay';
+import { sampleCamera } from '../utils/sampleReplay';
+import { MapLoadingOverlay } from './MapLoadingOverlay';
+import { ReplayHeader } from './ReplayHeader';
+import { ReplayPanel } from './ReplayPanel';
+
+interface ReplayPlayerProps {
+  drive: Drive;
+  replay: Replay;
+}
+
+/** Does not re-render during playback: frames reach the map and the panel through the store. */
+export function ReplayPlayer({ drive, replay }: ReplayPlayerProps) {
+  const { t } = useTranslation('replay');
+  const [isMapLoaded, setIsMapLoaded] = useState(false);
+  const [fallbackReason, setFallbackReason] =
+    useState<MapFallbackReason | null>(null);
+  const playbackStore = usePlaybackStore(isMapLoaded);
+  const mapRef = useReplayMap(replay, playbackStore, fallbackReason !== null);
+  const header = useLayoutSize();
+  const footer = useLayoutSize();
+  const paddingBottom = useBottomPadding();
+
+  return (
+    <View style={styles.screen}>
+      <AppMap
+        ref={mapRef}
+        accessibilityLabel={t('mapLabel')}
+        styleName="satellite"
+        sources={replay.sources}
+        initialTarget={{ camera: sampleCamera(replay, 0) }}
+        insets={{
+          ...NO_INSETS,
+          top: header.size?.height ?? 0,
+          bottom: footer.size?.height ?? 0,
+        }}
+        isInteractive={false}
+        onLoad={() => setIsMapLoaded(true)}
+        onFallbackChange={setFallbackReason}
+      />
+      {!isMapLoaded && <MapLoadingOverlay />}
+      <View onLayout={header.onLayout}>
+        <ReplayHeader
+          drive={drive}
+          fallbackReason={fallbackReason}
+          onRetry={() => mapRef.current?.retryLoad()}
+        />
+      </View>
+      <View
+        onLayout={footer.onLayout}
+        style={[styles.footer, { paddingBottom }]}
+      >
+        <ReplayPanel
+          drive={drive}
+          replay={replay}
+          playbackStore={playbackStore}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    justifyContent: 'space-between',
+    backgroundColor: colors.background,
+  },
+  footer: { paddingHorizontal: sizes.screenMargin },
+});

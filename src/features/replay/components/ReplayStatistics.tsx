@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Statistic } from '../../../shared/components/Statistic';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import type { Drive } from '../../../shared/types/drive';
+import { formatElapsedTime } from '../../../shared/utils/quantityFormatters';
+import { useKeyframeIndex } from '../hooks/useKeyframeIndex';
+import type { Replay } from '../utils/buildReplay';
+import { selectHasEnded, type PlaybackStore } from '../utils/playbackStore';
+import { KEYFRAMES_PER_SECOND } from '../utils/replayTiming';
+
+interface ReplayStatisticsProps {
+  drive: Drive;
+  replay: Replay;
+  playbackStore: PlaybackStore;
+}
+
+/** Numbers that change faster cannot be read. */
+const UPDATES_PER_SECOND = 5;
+const NOT_MEASURED = { value: '–' };
+
+/** Shows the values at the playback position, and a summary of the drive once it has ended. */
+export function ReplayStatistics({
+  drive,
+  replay,
+  playbackStore,
+}: ReplayStatisticsProps) {
+  const { t } = useTranslation('replay');
+  const { formatDistance, formatSpeed, formatAltitude } = useFormatters();
+  const hasEnded = useStore(playbackStore, selectHasEnded);
+  const index = useKeyframeIndex(
+    playbackStore,
+    KEYFRAMES_PER_SECOND / UPDATES_PER_SECOND,
+  );
+  const keyframe = replay.keyframes[index]!;
+  const speedMps = hasEnded ? drive.avgSpeedMps : keyframe.speedMps;
+  const altitudeM = hasEnded
+    ? drive.maxAltM
+    : (replay.altitudesM?.[index] ?? null);
+  const statistics = [
+    { label: t('statistics.distance'), ...formatDistance(keyframe.distanceM) },
+    {
+      label: t('statistics.time'),
+      value: formatElapsedTime(keyframe.elapsedS),
+    },
+    {
+      label: t(hasEnded ? 'statistics.averageSpeed' : 'statistics.speed'),
+      // A single fix can report a spike above the sustained top speed.
+      ...(speedMps === null
+        ? NOT_MEASURED
+        : formatSpeed(Math.min(speedMps, drive.topSpeedMps ?? Infinity))),
+    },
+    {
+      label: t(hasEnded ? 'statistics.highestPoint' : 'statistics.altitude'),
+      ...(altitudeM === null ? NOT_MEASURED : formatAltitude(altitudeM)),
+    },
+  ];
+  return (
+    <View style={styles.row}>
+      {statistics.map(statistic => (
+        <Statistic
+          key={statistic.label}
+          {...statistic}
+          size={22}
+          style={styles.column}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,115 @@
+import { RADIANS_PER_DEGREE, wrapDegrees } from '../../../../common/geo';
+import type { MapCamera } from '../../../shared/types/map';
+import { applyMovingAverage } from '../../../shared/utils/applyMovingAverage';
+import { clamp } from '../../../shared/utils/clamp';
+import {
+  computeWorldSize,
+  computeZoomForWorldSize,
+  unprojectFromWorld,
+  type Point,
+} from '../../maps/utils/mercator';
+import { KEYFRAMES_PER_SECOND } from './replayTiming';
+import type { WorldPath } from './worldPath';
+
+/** `headingDeg` is continuous along the path, so it may lie outside [0, 360). */
+export type ChaseCamera = Required<MapCamera>;
+
+/** The horizon enters the view from a pitch of 72°. */
+const PITCH_DEG = 75;
+const MAX_CHASE_ZOOM = 16.5;
+/** The zoom makes the ground under the car pass at this many points per second. */
+const SCREEN_SPEED = 190;
+export const MAX_TURN_RATE_DEG_PER_S = 60;
+
+// Window radii, in keyframes.
+const CENTER_SMOOTHING_RADIUS = 0.3 * KEYFRAMES_PER_SECOND;
+const HEADING_CHORD_RADIUS = 0.75 * KEYFRAMES_PER_SECOND;
+const HEADING_SMOOTHING_RADIUS = 0.75 * KEYFRAMES_PER_SECOND;
+const ZOOM_SMOOTHING_RADIUS = 2 * KEYFRAMES_PER_SECOND;
+
+/** The direction of a chord that is shorter than this many points on screen is noise. */
+const MIN_CHORD_LENGTH = 20;
+
+/** Two passes make the rate of change continuous too. */
+function smoothSeries(values: readonly number[], radius: number): number[] {
+  return applyMovingAverage(applyMovingAverage(values, radius), radius);
+}
+
+function getWindow(index: number, radius: number, length: number) {
+  return {
+    start: Math.max(0, index - radius),
+    end: Math.min(length - 1, index + radius),
+  };
+}
+
+function computeZooms({ lengths }: WorldPath): number[] {
+  const zooms = lengths.map((_, index) => {
+    const { start, end } = getWindow(
+      index,
+      ZOOM_SMOOTHING_RADIUS,
+      lengths.length,
+    );
+    const worldsPerSecond =
+      ((lengths[end]! - lengths[start]!) * KEYFRAMES_PER_SECOND) /
+      (end - start);
+    return Math.min(
+      MAX_CHASE_ZOOM,
+      computeZoomForWorldSize(SCREEN_SPEED / worldsPerSecond),
+    );
+  });
+  return smoothSeries(zooms, ZOOM_SMOOTHING_RADIUS);
+}
+
+/** Returns the direction of travel around each point, or null where the car hardly moves. */
+function computeTravelHeadings(
+  points: readonly Point[],
+  zooms: readonly number[],
+): (number | null)[] {
+  return zooms.map((zoom, index) => {
+    const { start, end } = getWindow(
+      index,
+      HEADING_CHORD_RADIUS,
+      points.length,
+    );
+    const east = points[end]!.x - points[start]!.x;
+    const north = points[start]!.y - points[end]!.y;
+    return Math.hypot(east, north) * computeWorldSize(zoom) < MIN_CHORD_LENGTH
+      ? null
+      : Math.atan2(east, north) / RADIANS_PER_DEGREE;
+  });
+}
+
+/** Turns toward the direction of travel along the shorter arc, at a limited rate. */
+function computeCameraHeadings(
+  travelHeadings: readonly (number | null)[],
+): number[] {
+  const maxTurnDeg = MAX_TURN_RATE_DEG_PER_S / KEYFRAMES_PER_SECOND;
+  let headingDeg = travelHeadings.find(heading => heading !== null) ?? 0;
+  const headings = travelHeadings.map(travelHeadingDeg => {
+    const turnDeg = wrapDegrees((travelHeadingDeg ?? headingDeg) - headingDeg);
+    headingDeg += clamp(turnDeg, -maxTurnDeg, maxTurnDeg);
+    return headingDeg;
+  });
+  return smoothSeries(headings, HEADING_SMOOTHING_RADIUS);
+}
+
+/** Returns one camera per point of `path`, which has one point per keyframe. */
+export function buildCameraPath(path: WorldPath): ChaseCamera[] {
+  const { points } = path;
+  const xValues = smoothSeries(
+    points.map(point => point.x),
+    CENTER_SMOOTHING_RADIUS,
+  );
+  const yValues = smoothSeries(
+    points.map(point => point.y),
+    CENTER_SMOOTHING_RADIUS,
+  );
+  const zooms = computeZooms(path);
+  const headings = computeCameraHeadings(computeTravelHeadings(points, zooms));
+  return zooms.map((zoom, index) => ({
+    center: unprojectFromWorld({ x: xValues[index]!, y: yValues[index]! }),
+    zoom,
+    pitchDeg: PITCH_DEG,
+    headingDeg: headings[index]!,
+  }));
+}

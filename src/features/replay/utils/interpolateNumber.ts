@@ -1,0 +1,7 @@
+export function interpolateNumber(
+  from: number,
+  to: number,
+  fraction: number,
+): number {
+  return from + (to - from) * fraction;
+}

@@ -1,0 +1,94 @@
+import { colors } from '../../../shared/constants/theme';
+import type { MapSource } from '../../../shared/types/map';
+import { buildCellSource } from '../../maps/utils/cellSource';
+import { buildLineFeature } from '../../maps/utils/mapFeatures';
+import {
+  buildEndpointSources,
+  buildRouteLayers,
+} from '../../maps/utils/routeSources';
+import { selectRuns } from '../../statistics/utils/splitRuns';
+import type { Keyframe } from './keyframes';
+import { findReplayCells } from './replayCells';
+
+const ROUTE_WIDTH = 4.5;
+
+function buildKeyframeLine(keyframes: readonly Keyframe[]) {
+  return buildLineFeature(keyframes.map(keyframe => keyframe.coordinate));
+}
+
+/** Dark dashes over the route line make it look dashed, both ahead of the car and behind it. */
+function buildGapSource(keyframes: readonly Keyframe[]): MapSource {
+  return {
+    id: 'replay-gaps',
+    features: selectRuns(keyframes, keyframe => keyframe.trackPoint === null)
+      .filter(run => run.length > 1)
+      .map(buildKeyframeLine),
+    layers: [
+      {
+        id: 'replay-gaps-dashes',
+        type: 'line',
+        color: colors.background,
+        width: ROUTE_WIDTH + 1,
+        dashPattern: [1, 1.5],
+      },
+    ],
+  };
+}
+
+/** `routeFractions` holds the map's progress value at each keyframe. */
+export function buildReplaySources(
+  keyframes: readonly Keyframe[],
+  routeFractions: readonly number[],
+  cellIds: readonly string[],
+): MapSource[] {
+  const enteredCells = buildCellSource(
+    'replay-entered-cells',
+    findReplayCells(cellIds, keyframes).map(
+      ({ cellId, entryKeyframeIndex }) => ({
+        cellId,
+        color: colors.ownCellColor,
+        fillOpacity: 0.24,
+        outlineOpacity: 0.7,
+        progress: routeFractions[entryKeyframeIndex],
+      }),
+    ),
+    { reveal: 'features' },
+  );
+  const allCells: MapSource = {
+    ...enteredCells,
+    id: 'replay-cells',
+    layers: [
+      {
+        id: 'replay-cells-outline',
+        type: 'line',
+        color: colors.ownCellColor,
+        opacity: 0.2,
+        width: 1,
+      },
+    ],
+  };
+  const route: MapSource = {
+    id: 'replay-route',
+    features: [buildKeyframeLine(keyframes)],
+    layers: [
+      {
+        id: 'replay-route-remaining',
+        type: 'line',
+        color: colors.textPrimary,
+        opacity: 0.4,
+        width: 3,
+      },
+      ...buildRouteLayers('replay-route', ROUTE_WIDTH).map(layer => ({
+        ...layer,
+        reveal: 'length' as const,
+      })),
+    ],
+  };
+  return [
+    allCells,
+    enteredCells,
+    route,
+    buildGapSource(keyframes),
+    ...buildEndpointSources(keyframes.map(keyframe => keyframe.coordinate)),
+  ];
+}

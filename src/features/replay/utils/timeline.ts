@@ -1,0 +1,101 @@
+import { computeDistanceM } from '../../../../common/geo';
+import { SECOND_MS } from '../../../../common/units';
+import type { TrackPoint } from '../../../shared/types/drive';
+import { measureSegments } from '../../statistics/utils/route/measureSegments';
+import { splitTrack } from '../../statistics/utils/route/splitTrack';
+
+/** Slower movement is paced like this speed, so that a traffic jam does not fill the replay. */
+const MIN_PACING_SPEED_MPS = 4;
+/** A stopped second gets this fraction of the replay time of an average moving second. */
+const STOP_TIME_RATIO = 0.1;
+/** All stops together get at most this fraction of the replay time of the movement. */
+const MAX_TOTAL_STOP_RATIO = 0.04;
+
+/** The movement between two track points, a whole stop, or a GPS gap. */
+export interface TimelineStep {
+  type: 'movement' | 'stop' | 'gap';
+  from: TrackPoint;
+  to: TrackPoint;
+  /** Distances from the start of the drive, which exclude gaps and drift. */
+  fromDistanceM: number;
+  toDistanceM: number;
+}
+
+export function buildTimelineSteps(
+  trackPoints: readonly TrackPoint[],
+): TimelineStep[] {
+  const { segments, gaps } = splitTrack(trackPoints);
+  const steps: TimelineStep[] = [];
+  measureSegments(segments).forEach(({ points, distancesM }, segmentIndex) => {
+    for (let index = 1; index < points.length; index++) {
+      const to = points[index]!;
+      const fromDistanceM = distancesM[index - 1]!;
+      const toDistanceM = distancesM[index]!;
+      const type = toDistanceM > fromDistanceM ? 'movement' : 'stop';
+      const lastStep = steps[steps.length - 1];
+      if (type === 'stop' && lastStep?.type === 'stop') {
+        lastStep.to = to;
+      } else {
+        steps.push({
+          type,
+          from: points[index - 1]!,
+          to,
+          fromDistanceM,
+          toDistanceM,
+        });
+      }
+    }
+    const gap = gaps[segmentIndex];
+    if (gap) {
+      const distanceM = distancesM[distancesM.length - 1]!;
+      steps.push({
+        type: 'gap',
+        ...gap,
+        fromDistanceM: distanceM,
+        toDistanceM: distanceM,
+      });
+    }
+  });
+  return steps;
+}
+
+function getDurationS({ from, to }: TimelineStep): number {
+  return (to.timestampMs - from.timestampMs) / SECOND_MS;
+}
+
+/** Makes the replayed speed proportional to the square root of the real speed. */
+function computeTravelWeight(step: TimelineStep): number {
+  const lengthM =
+    step.type === 'gap'
+      ? computeDistanceM(step.from, step.to)
+      : step.toDistanceM - step.fromDistanceM;
+  const speedMps = Math.max(MIN_PACING_SPEED_MPS, lengthM / getDurationS(step));
+  return lengthM / Math.sqrt(speedMps);
+}
+
+/** Returns a weight per step, in proportion to the replay time that the step takes. */
+export function computeStepWeights(steps: readonly TimelineStep[]): number[] {
+  const weights = steps.map(computeTravelWeight);
+  let travelWeight = 0;
+  let travelS = 0;
+  let stoppedS = 0;
+  steps.forEach((step, index) => {
+    if (step.type === 'stop') {
+      stoppedS += getDurationS(step);
+    } else {
+      travelS += getDurationS(step);
+      travelWeight += weights[index]!;
+    }
+  });
+  if (travelWeight === 0) {
+    return steps.map(getDurationS);
+  }
+  const weightPerStoppedSecond =
+    travelWeight *
+    Math.min(STOP_TIME_RATIO / travelS, MAX_TOTAL_STOP_RATIO / stoppedS);
+  return steps.map((step, index) =>
+    step.type === 'stop'
+      ? getDurationS(step) * weightPerStoppedSecond
+      : weights[index]!,
+  );
+}
