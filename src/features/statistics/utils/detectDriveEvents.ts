@@ -1,5 +1,6 @@
 import type { TrackPoint } from '../../../shared/types/drive';
 import type { MotionSample } from '../../../shared/types/sensorSample';
+import { hasEnoughCoverage } from './hasEnoughCoverage';
 import { analyzeMotion, type MotionAnalysis } from './motion/analyzeMotion';
 import { BRAKE_DECELERATION_MPS2 } from './motion/detectMotionBrakes';
 import type { MeasuredSegment } from './route/measureSegments';
@@ -18,9 +19,6 @@ import {
 } from './timeInterval';
 import { computeHeadingSeries } from './turns/computeHeadingSeries';
 import { detectTurns, TURN_WINDOW_MS } from './turns/detectTurns';
-
-/** An event type is measured if its sensor covers this fraction of the moving time. */
-const MIN_COVERAGE_FRACTION = 0.5;
 
 /** The events of each DriveEventType. Null means that the type was not measured. */
 export interface EventIntervals {
@@ -58,11 +56,11 @@ export function detectDriveEvents(
   const movingMs =
     sumDurationsMs(segments.map(({ points }) => getTimeInterval(points))) -
     sumDurationsMs(stops);
-  const hasCoverage = (intervals: readonly TimeInterval[]) =>
-    sumDurationsMs(intervals) > movingMs * MIN_COVERAGE_FRACTION;
+  const coversMovingTime = (intervals: readonly TimeInterval[]) =>
+    hasEnoughCoverage(sumDurationsMs(intervals), movingMs);
 
   const turns = segments.map(computeHeadingSeries).flatMap(detectTurns);
-  const hasHeadings = hasCoverage(
+  const hasHeadings = coversMovingTime(
     splitRuns(
       trackPoints,
       (from, to) => to.timestampMs - from.timestampMs > TURN_WINDOW_MS,
@@ -70,9 +68,9 @@ export function detectDriveEvents(
   );
 
   const motion = analyzeMotion(trackPoints, motionSamples);
-  const hasMotion = hasCoverage(motion.steadyIntervals);
+  const hasMotion = coversMovingTime(motion.steadyIntervals);
   const speedRuns = selectReportedSpeedRuns(trackPoints);
-  const hasSpeeds = hasCoverage(speedRuns.map(getTimeInterval));
+  const hasSpeeds = coversMovingTime(speedRuns.map(getTimeInterval));
   const gpsBrakes = speedRuns
     .flatMap(detectSpeedDrops)
     .filter(drop => isAdditionalBrake(drop, motion));

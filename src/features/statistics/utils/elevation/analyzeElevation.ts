@@ -2,7 +2,11 @@ import type {
   DriveStatistics,
   ElevationPoint,
 } from '../../../../shared/types/driveStatistics';
-import type { MeasuredSegment } from '../route/measureSegments';
+import { hasEnoughCoverage } from '../hasEnoughCoverage';
+import {
+  getTotalDistanceM,
+  type MeasuredSegment,
+} from '../route/measureSegments';
 import { computeElevationProfile } from './computeElevationProfile';
 import { computeGainAndLoss } from './computeGainAndLoss';
 import { computeGrades } from './computeGrades';
@@ -25,19 +29,23 @@ interface ElevationAnalysis {
 export function analyzeElevation(
   segments: readonly MeasuredSegment[],
 ): ElevationAnalysis {
-  const filteredSegments = segments.map(filterAltitudes);
-  const altitudes = filteredSegments.flat();
-  if (altitudes.length < 2) {
+  const runs = segments.flatMap(filterAltitudes);
+  const coveredM = runs.reduce(
+    (sumM, run) => sumM + run.at(-1)!.distanceM - run[0]!.distanceM,
+    0,
+  );
+  if (!hasEnoughCoverage(coveredM, getTotalDistanceM(segments))) {
     return { statistics: UNMEASURED_STATISTICS, profile: [] };
   }
-  const resampledSegments = filteredSegments.map(resampleAltitudes);
+  const resampledRuns = runs.map(resampleAltitudes);
+  const altitudes = runs.flat();
   const highestPoint = altitudes.reduce((highest, point) =>
     point.altitudeM > highest.altitudeM ? point : highest,
   );
   return {
     statistics: {
-      ...computeGainAndLoss(resampledSegments),
-      ...computeGrades(resampledSegments),
+      ...computeGainAndLoss(resampledRuns),
+      ...computeGrades(resampledRuns),
       maxAltM: highestPoint.altitudeM,
     },
     profile: computeElevationProfile(altitudes, highestPoint),

@@ -1,8 +1,11 @@
-import { ALTITUDE_SPACING_M } from './resampleAltitudes';
+import {
+  ALTITUDE_SPACING_M,
+  type ResampledAltitudes,
+} from './resampleAltitudes';
 
-const SMOOTHING_WINDOW_M = 500;
+const SMOOTHING_WINDOW_M = 300;
 const SMOOTHING_RADIUS = SMOOTHING_WINDOW_M / ALTITUDE_SPACING_M / 2;
-const HYSTERESIS_M = 10;
+const HYSTERESIS_M = 12;
 
 /** The window narrows symmetrically at both ends, which preserves a constant grade. */
 function applyMovingAverage(altitudesM: readonly number[]): number[] {
@@ -45,16 +48,21 @@ function findSlopeHeightsM(altitudesM: readonly number[]): number[] {
   return direction === 0 ? [] : [...heightsM, direction * (highestM - lowestM)];
 }
 
-export function computeGainAndLoss(
-  resampledSegments: readonly (readonly number[])[],
-): { elevGainM: number; elevLossM: number } {
-  let elevGainM = 0;
-  let elevLossM = 0;
-  for (const heightM of resampledSegments
-    .map(applyMovingAverage)
-    .flatMap(findSlopeHeightsM)) {
-    elevGainM += Math.max(0, heightM);
-    elevLossM += Math.max(0, -heightM);
-  }
-  return { elevGainM, elevLossM };
+export function computeGainAndLoss(runs: readonly ResampledAltitudes[]): {
+  elevGainM: number;
+  elevLossM: number;
+} {
+  const heightsM = runs.flatMap(run =>
+    findSlopeHeightsM(applyMovingAverage(run.relativeAltitudesM)),
+  );
+  return {
+    elevGainM: heightsM.reduce(
+      (sumM, heightM) => sumM + Math.max(0, heightM),
+      0,
+    ),
+    elevLossM: heightsM.reduce(
+      (sumM, heightM) => sumM + Math.max(0, -heightM),
+      0,
+    ),
+  };
 }

@@ -2,12 +2,18 @@ import type { TrackPoint } from '../../../../shared/types/drive';
 import type { ElevationPoint } from '../../../../shared/types/driveStatistics';
 import { applyMedianFilter } from '../applyMedianFilter';
 import type { MeasuredSegment } from '../route/measureSegments';
+import { isGap } from '../route/splitTrack';
+import { splitRuns } from '../splitRuns';
 
 const MAX_STEP_GRADE = 0.3;
+/** A receiver that has just acquired its satellites can be 100 m off, and converges in steep steps. */
+const CONVERGENCE_DISTANCE_M = 100;
 
 export interface FilteredAltitude extends ElevationPoint {
-  /** The sum of the plausible altitude changes since the start of the segment. */
+  /** The sum of the accepted altitude changes up to this point. */
   relativeAltitudeM: number;
+  /** The sum of the magnitudes of the discarded altitude changes up to this point. */
+  discardedM: number;
 }
 
 /** Android reports a missing altitude as 0, so a run of zeros is not a measurement. */
@@ -21,44 +27,61 @@ function hasAltitude(points: readonly TrackPoint[], index: number): boolean {
   return altitudeM !== null;
 }
 
-/**
- * Returns the median-filtered altitudes of `segment` at strictly increasing distances.
- * `relativeAltitudeM` also excludes changes while stationary and steps steeper than 30%.
- */
-export function filterAltitudes({
-  points,
-  distancesM,
-}: MeasuredSegment): FilteredAltitude[] {
-  const indexes = points
-    .map((_, index) => index)
-    .filter(index => hasAltitude(points, index));
+function filterRun(
+  { points, distancesM }: MeasuredSegment,
+  indexes: readonly number[],
+): FilteredAltitude[] {
   const altitudesM = applyMedianFilter(
     indexes.map(index => points[index]!.altitudeM!),
   );
-  const filtered: FilteredAltitude[] = [];
+  const convergenceEndM = distancesM[indexes[0]!]! + CONVERGENCE_DISTANCE_M;
+  let run: FilteredAltitude[] = [];
+  let previous: FilteredAltitude | null = null;
   let relativeAltitudeM = 0;
+  let discardedM = 0;
   for (let index = 0; index < indexes.length; index++) {
-    const pointIndex = indexes[index]!;
-    const distanceM = distancesM[pointIndex]!;
+    const { latitude, longitude } = points[indexes[index]!]!;
+    const distanceM = distancesM[indexes[index]!]!;
     const altitudeM = altitudesM[index]!;
-    if (index > 0) {
-      const stepM = distanceM - distancesM[indexes[index - 1]!]!;
-      if (stepM === 0) {
+    if (previous) {
+      if (distanceM === previous.distanceM) {
         continue;
       }
       const changeM = altitudeM - altitudesM[index - 1]!;
-      if (Math.abs(changeM) <= MAX_STEP_GRADE * stepM) {
-        relativeAltitudeM += changeM;
+      const isSteep =
+        Math.abs(changeM) > MAX_STEP_GRADE * (distanceM - previous.distanceM);
+      const acceptedM = isSteep ? 0 : changeM;
+      relativeAltitudeM += acceptedM;
+      discardedM += Math.abs(altitudeM - previous.altitudeM - acceptedM);
+      if (isSteep && distanceM <= convergenceEndM) {
+        run = [];
       }
     }
-    const { latitude, longitude } = points[pointIndex]!;
-    filtered.push({
+    previous = {
       latitude,
       longitude,
       distanceM,
       altitudeM,
       relativeAltitudeM,
-    });
+      discardedM,
+    };
+    run.push(previous);
   }
-  return filtered;
+  return run;
+}
+
+/**
+ * Returns each continuous run of measured altitudes in `segment`, median-filtered and at strictly
+ * increasing distances. Changes while stationary and steps steeper than 30% are discarded.
+ */
+export function filterAltitudes(
+  segment: MeasuredSegment,
+): FilteredAltitude[][] {
+  const { points } = segment;
+  const indexes = points
+    .map((_, index) => index)
+    .filter(index => hasAltitude(points, index));
+  return splitRuns(indexes, (from, to) => isGap(points[from]!, points[to]!))
+    .map(runIndexes => filterRun(segment, runIndexes))
+    .filter(run => run.length > 1);
 }

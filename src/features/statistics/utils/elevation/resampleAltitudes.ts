@@ -2,23 +2,30 @@ import type { FilteredAltitude } from './filterAltitudes';
 
 export const ALTITUDE_SPACING_M = 25;
 
-/** Interpolates `relativeAltitudeM` at every ALTITUDE_SPACING_M from the first of `altitudes`. */
+/** The fields of FilteredAltitude at every ALTITUDE_SPACING_M, as parallel arrays. */
+export interface ResampledAltitudes {
+  relativeAltitudesM: number[];
+  discardedM: number[];
+}
+
 export function resampleAltitudes(
-  altitudes: readonly FilteredAltitude[],
-): number[] {
-  const resampledM: number[] = [];
-  let distanceM = altitudes[0]?.distanceM ?? 0;
-  for (let index = 1; index < altitudes.length; index++) {
-    const from = altitudes[index - 1]!;
-    const to = altitudes[index]!;
-    const grade =
-      (to.relativeAltitudeM - from.relativeAltitudeM) /
-      (to.distanceM - from.distanceM);
+  run: readonly FilteredAltitude[],
+): ResampledAltitudes {
+  const relativeAltitudesM: number[] = [];
+  const discardedM: number[] = [];
+  let distanceM = run[0]!.distanceM;
+  for (let index = 1; index < run.length; index++) {
+    const from = run[index - 1]!;
+    const to = run[index]!;
     for (; distanceM <= to.distanceM; distanceM += ALTITUDE_SPACING_M) {
-      resampledM.push(
-        from.relativeAltitudeM + grade * (distanceM - from.distanceM),
+      const fraction =
+        (distanceM - from.distanceM) / (to.distanceM - from.distanceM);
+      relativeAltitudesM.push(
+        from.relativeAltitudeM +
+          (to.relativeAltitudeM - from.relativeAltitudeM) * fraction,
       );
+      discardedM.push(to.discardedM);
     }
   }
-  return resampledM;
+  return { relativeAltitudesM, discardedM };
 }

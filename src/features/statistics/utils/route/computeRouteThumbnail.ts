@@ -12,7 +12,7 @@ import {
 import { roundToDecimals } from '../roundToDecimals';
 
 /** In thumbnail units. A list row draws one unit smaller than one point. */
-const SIMPLIFICATION_TOLERANCE = 0.7;
+const SIMPLIFICATION_TOLERANCE = 0.5;
 
 /** Fits `path` into the thumbnail square with north up, preserving its aspect ratio. */
 export function computeRouteThumbnail(
