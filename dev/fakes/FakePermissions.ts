@@ -21,6 +21,7 @@ export function createPermissionStatuses(
 }
 
 export class FakePermissions implements Permissions {
+  operatingSystem: Permissions['operatingSystem'] = 'android';
   /** The user's answer to each system prompt. */
   answers = createPermissionStatuses('granted');
   readonly requestedNames: PermissionName[] = [];

@@ -2,22 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { applyOpacity, colors, spacing } from '../../../shared/constants/theme';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';
+import { RequirementSheet } from '../../permissions/components/RequirementSheet';
+import { useLocationAction } from '../../permissions/hooks/useLocationAction';
 
 export function StartRecordingButton() {
   const { t } = useTranslation('recording');
   const { recorder } = useServices();
-  const startAction = useAsyncAction(() => recorder.startManualDrive());
+  const startAction = useLocationAction(() => recorder.startManualDrive());
 
   return (
-    <Button
-      label={t('start')}
-      icon="record-circle-outline"
-      isLoading={startAction.isPending}
-      onPress={startAction.run}
-      style={styles.button}
-    />
+    <>
+      <Button
+        label={t('start')}
+        icon="record-circle-outline"
+        isLoading={startAction.isPending}
+        onPress={startAction.run}
+        style={styles.button}
+      />
+      <RequirementSheet {...startAction.sheetProps} />
+    </>
   );
 }
 
