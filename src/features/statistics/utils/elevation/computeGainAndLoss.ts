@@ -1,3 +1,4 @@
+import { applyMovingAverage } from '../../../../shared/utils/applyMovingAverage';
 import {
   ALTITUDE_SPACING_M,
   type ResampledAltitudes,
@@ -6,25 +7,6 @@ import {
 const SMOOTHING_WINDOW_M = 300;
 const SMOOTHING_RADIUS = SMOOTHING_WINDOW_M / ALTITUDE_SPACING_M / 2;
 const HYSTERESIS_M = 12;
-
-/** The window narrows symmetrically at both ends, which preserves a constant grade. */
-function applyMovingAverage(altitudesM: readonly number[]): number[] {
-  const prefixSums = [0];
-  altitudesM.forEach((altitudeM, index) =>
-    prefixSums.push(prefixSums[index]! + altitudeM),
-  );
-  return altitudesM.map((_, index) => {
-    const radius = Math.min(
-      SMOOTHING_RADIUS,
-      index,
-      altitudesM.length - 1 - index,
-    );
-    return (
-      (prefixSums[index + radius + 1]! - prefixSums[index - radius]!) /
-      (2 * radius + 1)
-    );
-  });
-}
 
 /** Returns the signed height of each climb and descent. A reversal below HYSTERESIS_M ends neither. */
 function findSlopeHeightsM(altitudesM: readonly number[]): number[] {
@@ -53,7 +35,9 @@ export function computeGainAndLoss(runs: readonly ResampledAltitudes[]): {
   elevLossM: number;
 } {
   const heightsM = runs.flatMap(run =>
-    findSlopeHeightsM(applyMovingAverage(run.relativeAltitudesM)),
+    findSlopeHeightsM(
+      applyMovingAverage(run.relativeAltitudesM, SMOOTHING_RADIUS),
+    ),
   );
   return {
     elevGainM: heightsM.reduce(

@@ -16,12 +16,6 @@ import {
 /** How far past a cell edge the route is sampled to identify the next cell. */
 const PROBE_OFFSET_M = 0.05;
 
-export interface CellEntry {
-  cellId: string;
-  /** The index of the first point at or after the position where the route enters the cell. */
-  pointIndex: number;
-}
-
 /**
  * Cell edges are great-circle arcs. As planes through the Earth's centre, they need no special
  * case at the antimeridian, at the poles or for pentagons.
@@ -89,18 +83,16 @@ function findExitFraction(
  * Returns every cell that the line through `path` crosses, gaps included, in the order of first
  * entry. It calls H3 once per crossed edge instead of once per point.
  */
-export function computeCellEntries(path: readonly Coordinate[]): CellEntry[] {
+export function computeRouteCells(path: readonly Coordinate[]): string[] {
   const [firstPoint] = path;
   if (!firstPoint) {
     return [];
   }
   let start = convertToUnitVector(firstPoint.latitude, firstPoint.longitude);
   let cell = computeCellGeometry(findCellId(start));
-  const visitedCellIds = new Set([cell.cellId]);
-  const entries = [{ cellId: cell.cellId, pointIndex: 0 }];
+  const cellIds = new Set([cell.cellId]);
 
-  for (let pointIndex = 1; pointIndex < path.length; pointIndex++) {
-    const { latitude, longitude } = path[pointIndex]!;
+  for (const { latitude, longitude } of path) {
     const end = convertToUnitVector(latitude, longitude);
     let fraction = 0;
     while (fraction < 1) {
@@ -115,18 +107,10 @@ export function computeCellEntries(path: readonly Coordinate[]): CellEntry[] {
       const cellId = findCellId(addScaledVector(start, chord, fraction));
       if (cellId !== cell.cellId) {
         cell = computeCellGeometry(cellId);
-      }
-      if (!visitedCellIds.has(cellId)) {
-        visitedCellIds.add(cellId);
-        entries.push({ cellId, pointIndex });
+        cellIds.add(cellId);
       }
     }
     start = end;
   }
-  return entries;
-}
-
-/** Returns the IDs of the cells that `path` crosses, in the order of first entry. */
-export function computeRouteCells(path: readonly Coordinate[]): string[] {
-  return computeCellEntries(path).map(entry => entry.cellId);
+  return [...cellIds];
 }

@@ -1,9 +1,10 @@
 import { SECOND_MS } from '../../../../../common/units';
 import type { TrackPoint } from '../../../../shared/types/drive';
 
-const REPORTED_SPEED_WINDOW_MS = 2 * SECOND_MS;
-/** One position error distorts a derived speed for several seconds. */
-const DERIVED_SPEED_WINDOW_MS = 20 * SECOND_MS;
+const SPEED_WINDOW_MS = 3 * SECOND_MS;
+/** One position error distorts a derived speed, or that of an inaccurate fix, for several seconds. */
+const UNRELIABLE_SPEED_WINDOW_MS = 10 * SECOND_MS;
+const MAX_RELIABLE_SPEED_ACCURACY_M = 20;
 
 /** Returns the lowest speed in the window that starts at `startIndex`, or null if it is incomplete. */
 function findSustainedSpeedMps(
@@ -11,12 +12,15 @@ function findSustainedSpeedMps(
   startIndex: number,
 ): number | null {
   const startMs = points[startIndex]!.timestampMs;
-  let windowMs = REPORTED_SPEED_WINDOW_MS;
+  let windowMs = SPEED_WINDOW_MS;
   let lowestSpeedMps = Infinity;
   for (let index = startIndex; index < points.length; index++) {
     const point = points[index]!;
-    if (point.isSpeedDerived) {
-      windowMs = DERIVED_SPEED_WINDOW_MS;
+    if (
+      point.isSpeedDerived ||
+      (point.accuracyM ?? 0) > MAX_RELIABLE_SPEED_ACCURACY_M
+    ) {
+      windowMs = UNRELIABLE_SPEED_WINDOW_MS;
     }
     if (point.speedMps < lowestSpeedMps) {
       lowestSpeedMps = point.speedMps;
@@ -28,10 +32,7 @@ function findSustainedSpeedMps(
   return null;
 }
 
-/**
- * Returns the highest speed that was reported throughout 2 s or, where the phone reported none,
- * derived throughout 20 s. Returns null if no segment is that long.
- */
+/** Returns the highest speed that was held throughout a window, or null if no segment spans one. */
 export function computeTopSpeedMps(
   segments: readonly (readonly TrackPoint[])[],
 ): number | null {

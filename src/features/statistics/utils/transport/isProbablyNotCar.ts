@@ -1,19 +1,31 @@
-import { convertKmhToMps } from '../../../../../common/units';
 import type { TrackPoint } from '../../../../shared/types/drive';
 import type { ActivitySample } from '../../../../shared/types/sensorSample';
 import { splitTrack } from '../route/splitTrack';
 import { computeTopSpeedMps } from '../speed/computeTopSpeed';
+import { getTimeInterval } from '../timeInterval';
+import { countStationStops } from './countStationStops';
+import { hasTightTurns } from './hasTightTurns';
+import { isProbablyBicycle } from './isProbablyBicycle';
 
-const MAX_BICYCLE_SPEED_MPS = convertKmhToMps(40);
+const MIN_STATION_STOP_COUNT = 3;
 
-/** Returns true if an automatic drive shows positive evidence of another mode of transport. */
+/** Returns true if an automatic drive shows positive evidence of a bicycle or of rail. */
 export function isProbablyNotCar(
   trackPoints: readonly TrackPoint[],
   activitySamples: readonly ActivitySample[],
 ): boolean {
-  const topSpeedMps = computeTopSpeedMps(splitTrack(trackPoints).segments) ?? 0;
+  const track = splitTrack(trackPoints);
+  const topSpeedMps = computeTopSpeedMps(track.segments);
+  if (topSpeedMps === null) {
+    return false;
+  }
   return (
-    topSpeedMps < MAX_BICYCLE_SPEED_MPS &&
-    activitySamples.some(sample => sample.activity === 'cycling')
+    isProbablyBicycle(
+      activitySamples,
+      getTimeInterval(trackPoints).endMs,
+      topSpeedMps,
+    ) ||
+    (countStationStops(track, topSpeedMps) >= MIN_STATION_STOP_COUNT &&
+      !hasTightTurns(track.segments))
   );
 }

@@ -15,8 +15,6 @@ const MIN_STRAIGHT_DISTANCE_M = 20;
 export interface Turn extends TimeInterval {
   /** The heading change in the interval. Positive is to the right. */
   angleDeg: number;
-  /** The distance driven in the interval. */
-  lengthM: number;
 }
 
 /** Returns the shortest turn that ends at `endIndex` and starts at or after `minIndex`. */
@@ -25,7 +23,7 @@ function findTurn(
   minIndex: number,
   endIndex: number,
 ): Turn | null {
-  const { timestampsMs, distancesM, rotationsDeg } = series;
+  const { timestampsMs, rotationsDeg } = series;
   const endMs = timestampsMs[endIndex]!;
   const endRotationDeg = rotationsDeg[endIndex]!;
   for (
@@ -35,8 +33,7 @@ function findTurn(
   ) {
     const angleDeg = endRotationDeg - rotationsDeg[index]!;
     if (angleDeg > MIN_TURN_ANGLE_DEG || angleDeg < -MIN_TURN_ANGLE_DEG) {
-      const lengthM = distancesM[endIndex]! - distancesM[index]!;
-      return { startMs: timestampsMs[index]!, endMs, angleDeg, lengthM };
+      return { startMs: timestampsMs[index]!, endMs, angleDeg };
     }
   }
   return null;

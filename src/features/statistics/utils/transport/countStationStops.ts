@@ -1,0 +1,86 @@
+import { computeDistanceM } from '../../../../../common/geo';
+import { SECOND_MS } from '../../../../../common/units';
+import type { TrackPoint } from '../../../../shared/types/drive';
+import { findPointIndex } from '../route/findPointIndex';
+import type { SplitTrack, TrackGap } from '../route/splitTrack';
+import { selectRuns } from '../splitRuns';
+
+/** Higher than the speed of a stop, because reception inside a train is poor. */
+const MAX_DWELL_SPEED_MPS = 2;
+const MIN_DWELL_DURATION_MS = 15 * SECOND_MS;
+/** Rail vehicles carry standing passengers and stay below this. */
+const MAX_RAIL_ACCELERATION_MPS2 = 1.4;
+const ACCELERATION_WINDOW_MS = 5 * SECOND_MS;
+
+/** The time that braking, dwelling and accelerating add to a journey. */
+const DELAY_PER_STATION_S = 40;
+const MIN_STATION_SPACING_M = 500;
+/** Less than the count that indicates rail, because one gap can be congestion in a road tunnel. */
+const MAX_STATIONS_PER_GAP = 2;
+const CONSTANT_SPEED_TOLERANCE = 0.15;
+
+function isRailAcceleration(from: TrackPoint, to: TrackPoint): boolean {
+  const durationS = (to.timestampMs - from.timestampMs) / SECOND_MS;
+  return (
+    Math.abs(to.speedMps - from.speedMps) <=
+    MAX_RAIL_ACCELERATION_MPS2 * durationS
+  );
+}
+
+function countMeasuredStops(points: readonly TrackPoint[]): number {
+  const findPoint = (timestampMs: number) =>
+    points[findPointIndex(points, timestampMs)]!;
+  return selectRuns(
+    points,
+    point => point.speedMps < MAX_DWELL_SPEED_MPS,
+  ).filter(run => {
+    const arrival = run[0]!;
+    const departure = run[run.length - 1]!;
+    return (
+      departure.timestampMs - arrival.timestampMs >= MIN_DWELL_DURATION_MS &&
+      isRailAcceleration(
+        findPoint(arrival.timestampMs - ACCELERATION_WINDOW_MS),
+        arrival,
+      ) &&
+      isRailAcceleration(
+        departure,
+        findPoint(departure.timestampMs + ACCELERATION_WINDOW_MS),
+      )
+    );
+  }).length;
+}
+
+/** Infers underground stations from the time that `gap` took beyond travel at `topSpeedMps`. */
+function countInferredStops(
+  { from, to }: TrackGap,
+  topSpeedMps: number,
+): number {
+  const distanceM = computeDistanceM(from, to);
+  const durationS = (to.timestampMs - from.timestampMs) / SECOND_MS;
+  const meanSpeedMps = distanceM / durationS;
+  const isConstantSpeed = [from, to].every(
+    point =>
+      Math.abs(point.speedMps - meanSpeedMps) <=
+      CONSTANT_SPEED_TOLERANCE * meanSpeedMps,
+  );
+  if (isConstantSpeed || meanSpeedMps >= topSpeedMps) {
+    return 0;
+  }
+  const delayS = durationS - distanceM / topSpeedMps;
+  return Math.min(
+    Math.ceil(delayS / DELAY_PER_STATION_S),
+    Math.floor(distanceM / MIN_STATION_SPACING_M),
+    MAX_STATIONS_PER_GAP,
+  );
+}
+
+/** Counts the stops with a station's dwell time and a train's gentle approach and departure. */
+export function countStationStops(
+  { segments, gaps }: SplitTrack,
+  topSpeedMps: number,
+): number {
+  return [
+    ...segments.map(countMeasuredStops),
+    ...gaps.map(gap => countInferredStops(gap, topSpeedMps)),
+  ].reduce((sum, count) => sum + count, 0);
+}
