@@ -70,40 +70,58 @@ async function requestSystemPermission(
   return request(SYSTEM_PERMISSIONS[name]);
 }
 
-/** Android reports `blocked` only from a request, so `keyValueStore` keeps it for later checks. */
+function getBlockedFlagKey(name: PermissionName): string {
+  return `blockedPermission.${name}`;
+}
+
+/**
+ * Android reports `blocked` only from a request, so `keyValueStore` keeps it for later checks.
+ * Call `requestPermission` only if `checkPermission` does not return `granted`.
+ */
 export function createAndroidPermissions(
   keyValueStore: KeyValueStore,
   apiLevel: number,
 ): Permissions {
-  async function resolveStatus(
-    name: PermissionName,
-    operation: (name: PermissionName) => Promise<LibraryStatus>,
-  ): Promise<PermissionStatus> {
-    if (!isPermissionRequired(name, apiLevel)) {
-      return 'granted';
+  /** A failed write costs one more request, so it does not fail the caller. */
+  async function storeBlockedFlag(name: PermissionName, isBlocked: boolean) {
+    const key = getBlockedFlagKey(name);
+    try {
+      await (isBlocked
+        ? keyValueStore.setItem(key, 'true')
+        : keyValueStore.removeItem(key));
+    } catch (error) {
+      logError(`Updating ${key}`, error);
     }
-    const status = await operation(name);
-    const blockedKey = `blockedPermission.${name}`;
-    const logWriteError = (error: unknown) =>
-      logError(`Updating ${blockedKey}`, error);
+  }
 
-    if (status === 'granted') {
-      await keyValueStore.removeItem(blockedKey).catch(logWriteError);
-      return status;
-    }
-    if (status === 'blocked') {
-      await keyValueStore.setItem(blockedKey, 'true').catch(logWriteError);
-      return status;
-    }
+  async function getRefusalStatus(
+    name: PermissionName,
+  ): Promise<PermissionStatus> {
     const hasPrompt =
       name !== 'notifications' || apiLevel >= ANDROID_13_API_LEVEL;
-    const wasBlocked = (await keyValueStore.getItem(blockedKey)) !== null;
-    return hasPrompt && !wasBlocked ? 'denied' : 'blocked';
+    const blockedFlag = await keyValueStore.getItem(getBlockedFlagKey(name));
+    return hasPrompt && blockedFlag === null ? 'denied' : 'blocked';
   }
 
   return {
-    checkPermission: name => resolveStatus(name, checkSystemPermission),
-    requestPermission: name => resolveStatus(name, requestSystemPermission),
+    operatingSystem: 'android',
+    async checkPermission(name) {
+      if (
+        isPermissionRequired(name, apiLevel) &&
+        (await checkSystemPermission(name)) !== 'granted'
+      ) {
+        return getRefusalStatus(name);
+      }
+      await storeBlockedFlag(name, false);
+      return 'granted';
+    },
+    async requestPermission(name) {
+      const status = await requestSystemPermission(name);
+      await storeBlockedFlag(name, status === 'blocked');
+      return status === 'granted' || status === 'blocked'
+        ? status
+        : getRefusalStatus(name);
+    },
     openSystemSettings: page =>
       page === 'app'
         ? openSettings('application')

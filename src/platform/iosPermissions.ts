@@ -31,6 +31,7 @@ async function checkPreciseLocation(): Promise<PermissionStatus> {
 }
 
 export const iosPermissions: Permissions = {
+  operatingSystem: 'ios',
   async checkPermission(name) {
     switch (name) {
       case 'preciseLocation':

@@ -28,10 +28,11 @@ async function applyWithPrerequisite(
 export function createNativePermissions(
   keyValueStore: KeyValueStore,
 ): Permissions {
-  const { checkPermission, requestPermission, openSystemSettings } =
+  const platformPermissions =
     Platform.OS === 'android'
       ? createAndroidPermissions(keyValueStore, Platform.Version)
       : iosPermissions;
+  const { checkPermission, requestPermission } = platformPermissions;
 
   async function requestUnlessGranted(name: PermissionName) {
     const status = await checkPermission(name);
@@ -39,9 +40,9 @@ export function createNativePermissions(
   }
 
   return {
+    ...platformPermissions,
     checkPermission: name => applyWithPrerequisite(name, checkPermission),
     requestPermission: name =>
       applyWithPrerequisite(name, requestUnlessGranted),
-    openSystemSettings,
   };
 }
