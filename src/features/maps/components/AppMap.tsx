@@ -4,7 +4,8 @@ import {
   useImperativeHandle,
   type Ref,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Coordinate } from '../../../../common/geo';
 import { mapColors } from '../../../shared/constants/theme';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
@@ -67,9 +68,9 @@ export function AppMap({
 }: AppMapProps) {
   const { MapView, configuration } = useServices();
   const { fallbackReason, markLoaded, retryLoad } = useMapFallback();
-  const windowSize = useWindowDimensions();
+  const screenFrame = useSafeAreaFrame();
   const { size: layoutSize, onLayout } = useLayoutSize();
-  const size = layoutSize ?? windowSize;
+  const size = layoutSize ?? screenFrame;
   const map = useMapCommands({ initialTarget, size, insets, onViewportChange });
   useImperativeHandle(ref, () => ({ ...map.commands, retryLoad }));
 
@@ -110,8 +111,8 @@ export function AppMap({
       {/* A sibling, because an accessible parent would hide the attribution button. */}
       <View
         accessible
-        accessibilityRole="image"
-        accessibilityLabel={accessibilityLabel}
+        role="img"
+        aria-label={accessibilityLabel}
         style={StyleSheet.absoluteFill}
       />
       {fallbackReason || !configuration.mapboxAccessToken ? (

@@ -2,6 +2,7 @@
 // grid is periodic within a small tile, so each tile repeats the outline of a single cell.
 import { getHexagonEdgeLengthAvg, gridDisk, latLngToCell, UNITS } from 'h3-js';
 import type { MapCamera } from '../../../shared/types/map';
+import { clamp } from '../../../shared/utils/clamp';
 import { createProjection, type Projection, type Size } from './camera';
 import { buildCellFeature } from './mapFeatures';
 import {
@@ -20,10 +21,10 @@ interface Tile {
 
 /** Smaller cells would merge into a solid tint. */
 const MIN_EDGE_LENGTH = 6;
+const MIN_TILE_SIZE = 72;
 const MAX_TILE_SIZE = 160;
 /** Neighbouring tiles overlap, so that no cell on their border is missing from both. */
 const TILE_OVERLAP = 2;
-const HEXAGON_VERTEX_COUNT = 6;
 
 /** Returns the finest resolution, up to `maxResolution`, whose cells are legible at `camera`. */
 export function selectGridResolution(
@@ -43,21 +44,38 @@ export function selectGridResolution(
   return resolution;
 }
 
+function isHexagon(vertices: Point[]): vertices is Hexagon {
+  return vertices.length === 6;
+}
+
 /** Skips pentagons, and the cells that have extra vertices on an edge of H3's icosahedron. */
 function findHexagonNear(
   point: Point,
   resolution: number,
   projection: Projection,
-): Hexagon | null {
+): Hexagon | undefined {
   const { latitude, longitude } = projection.unproject(point);
-  const centerCellId = latLngToCell(latitude, longitude, resolution);
-  for (const cellId of gridDisk(centerCellId, 1)) {
-    const { points } = projectFeature(buildCellFeature(cellId), projection);
-    if (points.length === HEXAGON_VERTEX_COUNT) {
-      return points as Hexagon;
-    }
-  }
-  return null;
+  const cellId = latLngToCell(latitude, longitude, resolution);
+  const projectCell = (id: string) =>
+    projectFeature(buildCellFeature(id), projection).points;
+  const vertices = projectCell(cellId);
+  return isHexagon(vertices)
+    ? vertices
+    : gridDisk(cellId, 1).map(projectCell).find(isHexagon);
+}
+
+function buildRelativeCommand(
+  command: 'l' | 'm',
+  from: Point,
+  to: Point,
+): string {
+  return command + formatPoint(to.x - from.x, to.y - from.y);
+}
+
+/** Returns the range of n for which `offset` + n × `step` is within `maxOffset` of 0. */
+function findStepRange(offset: number, step: number, maxOffset: number) {
+  const limits = [(-maxOffset - offset) / step, (maxOffset - offset) / step];
+  return { min: Math.min(...limits), max: Math.max(...limits) };
 }
 
 /** Draws three edges of each cell whose first vertex is in `tile`. Its neighbours draw the rest. */
@@ -65,25 +83,30 @@ function repeatHexagon(
   [first, second, third, fourth, fifth]: Hexagon,
   tile: Tile,
 ): string {
-  const edges =
-    `l${formatPoint(second.x - first.x, second.y - first.y)}` +
-    `l${formatPoint(third.x - second.x, third.y - second.y)}` +
-    `l${formatPoint(fourth.x - third.x, fourth.y - third.y)}`;
+  // Ends at `third`, which is the first vertex of the next cell in the row.
+  const cellCommands =
+    buildRelativeCommand('l', first, second) +
+    buildRelativeCommand('l', second, third) +
+    buildRelativeCommand('l', third, fourth) +
+    buildRelativeCommand('m', fourth, third);
   const columnStep = { x: third.x - first.x, y: third.y - first.y };
   const rowStep = { x: fifth.x - first.x, y: fifth.y - first.y };
-  const stepCount = Math.ceil(tile.size / Math.hypot(rowStep.x, rowStep.y)) + 2;
+  const maxRow = Math.ceil(tile.size / Math.hypot(rowStep.x, rowStep.y)) + 2;
   const maxOffset = tile.size / 2 + TILE_OVERLAP;
   let path = '';
-  for (let row = -stepCount; row <= stepCount; row++) {
-    for (let column = -stepCount; column <= stepCount; column++) {
-      const x = first.x + row * rowStep.x + column * columnStep.x;
-      const y = first.y + row * rowStep.y + column * columnStep.y;
-      if (
-        Math.abs(x - tile.center.x) <= maxOffset &&
-        Math.abs(y - tile.center.y) <= maxOffset
-      ) {
-        path += `M${formatPoint(x, y)}${edges}`;
-      }
+  for (let row = -maxRow; row <= maxRow; row++) {
+    const x = first.x + row * rowStep.x;
+    const y = first.y + row * rowStep.y;
+    const xRange = findStepRange(x - tile.center.x, columnStep.x, maxOffset);
+    const yRange = findStepRange(y - tile.center.y, columnStep.y, maxOffset);
+    const minColumn = Math.ceil(Math.max(xRange.min, yRange.min));
+    const maxColumn = Math.floor(Math.min(xRange.max, yRange.max));
+    if (minColumn <= maxColumn) {
+      const start = formatPoint(
+        x + minColumn * columnStep.x,
+        y + minColumn * columnStep.y,
+      );
+      path += `M${start}${cellCommands.repeat(maxColumn - minColumn + 1)}`;
     }
   }
   return path;
@@ -97,9 +120,10 @@ export function buildGridPaths(
 ): string[] {
   const projection = createProjection(camera, size);
   // The deviation from a periodic grid grows with tileSize² / worldSize. This keeps it near 1 point.
-  const tileSize = Math.min(
-    MAX_TILE_SIZE,
+  const tileSize = clamp(
     Math.sqrt(computeWorldSize(camera.zoom)),
+    MIN_TILE_SIZE,
+    MAX_TILE_SIZE,
   );
   const margin =
     (3 * getHexagonEdgeLengthAvg(resolution, UNITS.m)) /

@@ -14,10 +14,20 @@ export function selectRouteCellResolution(cellCount: number): number {
   return CELL_RESOLUTION - Math.max(0, levelCount);
 }
 
-/** Returns the distinct parents at `resolution`, in the order of their first child in `cellIds`. */
-export function convertToParentCells(
+/** Groups `cellIds` by their parent at `resolution`. Parents are in the order of their first child. */
+export function groupCellsByParent(
   cellIds: readonly string[],
   resolution: number,
-): string[] {
-  return [...new Set(cellIds.map(cellId => cellToParent(cellId, resolution)))];
+): Map<string, string[]> {
+  const childIdsByParent = new Map<string, string[]>();
+  for (const cellId of cellIds) {
+    const parentId =
+      resolution === CELL_RESOLUTION
+        ? cellId
+        : cellToParent(cellId, resolution);
+    const childIds = childIdsByParent.get(parentId) ?? [];
+    childIds.push(cellId);
+    childIdsByParent.set(parentId, childIds);
+  }
+  return childIdsByParent;
 }

@@ -5,7 +5,7 @@ import type { LineLayer, MapSource } from '../../../shared/types/map';
 import { splitTrack } from '../../statistics/utils/route/splitTrack';
 import { buildCellSource } from './cellSource';
 import { buildLineFeature, buildPointFeature } from './mapFeatures';
-import { convertToParentCells, selectRouteCellResolution } from './routeCells';
+import { groupCellsByParent, selectRouteCellResolution } from './routeCells';
 import { selectToleranceM, simplifyPath } from './simplifyPath';
 
 const ROUTE_WIDTH = 3;
@@ -95,13 +95,15 @@ export function buildRouteCellSource({
   newCellIds,
 }: Pick<DriveRoute, 'cellIds' | 'newCellIds'>): MapSource {
   const resolution = selectRouteCellResolution(cellIds.length);
-  const newIds = new Set(convertToParentCells(newCellIds, resolution));
+  const newIds = new Set(newCellIds);
   return buildCellSource(
     'route-cells',
-    convertToParentCells(cellIds, resolution).map(cellId => ({
+    [...groupCellsByParent(cellIds, resolution)].map(([cellId, childIds]) => ({
       cellId,
       color: colors.ownCellColor,
-      ...(newIds.has(cellId) ? NEW_CELL_STYLE : REPEATED_CELL_STYLE),
+      ...(childIds.some(id => newIds.has(id))
+        ? NEW_CELL_STYLE
+        : REPEATED_CELL_STYLE),
     })),
   );
 }

@@ -10,6 +10,8 @@ import { clamp } from '../../../shared/utils/clamp';
 const MIN_TOLERANCE_M = 2;
 const MAX_TOLERANCE_M = 25;
 const POINTS_PER_TOLERANCE_METER = 1500;
+/** Limits the algorithm's recursion depth, at the cost of one extra vertex per chunk. */
+const CHUNK_LENGTH = 128;
 
 /** Longer tracks get a larger tolerance, which limits the vertices that a map receives. */
 export function selectToleranceM(pointCount: number): number {
@@ -20,15 +22,11 @@ export function selectToleranceM(pointCount: number): number {
   );
 }
 
-/** Returns a subset of `path` that includes both ends (Douglas-Peucker algorithm). */
-export function simplifyPath(
+function simplifyChunk(
   path: readonly Coordinate[],
   toleranceM: number,
 ): Coordinate[] {
-  const [origin] = path;
-  if (!origin) {
-    return [];
-  }
+  const origin = path[0]!;
   const longitudeScale = Math.cos(origin.latitude * RADIANS_PER_DEGREE);
   const points = path.map(coordinate => ({
     x: wrapDegrees(coordinate.longitude - origin.longitude) * longitudeScale,
@@ -41,4 +39,17 @@ export function simplifyPath(
     toleranceM / METERS_PER_LATITUDE_DEGREE,
   ) as typeof points;
   return keptPoints.map(point => point.coordinate);
+}
+
+/** Returns a subset of `path` that includes both ends (Douglas-Peucker algorithm). */
+export function simplifyPath(
+  path: readonly Coordinate[],
+  toleranceM: number,
+): Coordinate[] {
+  const simplifiedPath = path.slice(0, 1);
+  for (let index = 0; index < path.length - 1; index += CHUNK_LENGTH) {
+    const chunk = path.slice(index, index + CHUNK_LENGTH + 1);
+    simplifiedPath.push(...simplifyChunk(chunk, toleranceM).slice(1));
+  }
+  return simplifiedPath;
 }

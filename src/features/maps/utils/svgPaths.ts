@@ -20,9 +20,9 @@ export interface PathBatch {
   path: string;
 }
 
-/** Rounds to a tenth of a point, which is below one pixel on any phone. */
+/** Rounds to 2 decimals, which keeps the error of a run of relative commands below a pixel. */
 export function formatPoint(x: number, y: number): string {
-  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }
 
 function getPositions({ geometry }: MapFeature): Position[] {

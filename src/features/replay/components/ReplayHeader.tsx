@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EdgeFade } from '../../../shared/components/EdgeFade';
 import { Notice } from '../../../shared/components/Notice';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { Text } from '../../../shared/components/Text';
 import {
-  applyOpacity,
-  colors,
-  sizes,
-  spacing,
-} from '../../../shared/constants/theme';
+  SCREEN_HEADER_HEIGHT,
+  ScreenHeader,
+} from '../../../shared/components/ScreenHeader';
+import { Text } from '../../../shared/components/Text';
+import { sizes } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useServices } from '../../../shared/hooks/useServices';
 import type { Drive } from '../../../shared/types/drive';
 import { getDriveTitle } from '../../drives/utils/getDriveTitle';
 import { FALLBACK_ICONS } from '../../maps/components/MapFallbackNotice';
@@ -22,11 +21,8 @@ interface ReplayHeaderProps {
   onRetry(): void;
 }
 
-/** Keeps the status bar and the title legible over a bright sky. */
-const SCRIM_COLORS = [0.85, 0.6, 0].map(opacity =>
-  applyOpacity(colors.background, opacity),
-);
-const SCRIM_LOCATIONS = [0, 0.65, 1];
+/** The fade keeps the title legible over a bright sky, and ends this far below it. */
+const FADE_EXTENSION = 64;
 
 export function ReplayHeader({
   drive,
@@ -34,15 +30,14 @@ export function ReplayHeader({
   onRetry,
 }: ReplayHeaderProps) {
   const { t } = useTranslation(['replay', 'common']);
-  const { GradientView } = useServices();
+  const insets = useSafeAreaInsets();
   const { formatDay } = useFormatters();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
   return (
     <>
-      <GradientView
-        colors={SCRIM_COLORS}
-        locations={SCRIM_LOCATIONS}
-        style={styles.scrim}
+      <EdgeFade
+        edge="top"
+        height={insets.top + SCREEN_HEADER_HEIGHT + FADE_EXTENSION}
       />
       <ScreenHeader
         content={
@@ -76,12 +71,5 @@ export function ReplayHeader({
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: -spacing.xl,
-    left: 0,
-  },
   notice: { marginHorizontal: sizes.screenMargin },
 });

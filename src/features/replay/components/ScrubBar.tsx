@@ -60,6 +60,7 @@ export function ScrubBar({ replay, playbackStore }: ScrubBarProps) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
+        // `role="slider"` does not set the adjustable trait on iOS.
         accessibilityRole="adjustable"
         aria-label={t('scrubBar.label')}
         aria-valuemin={0}

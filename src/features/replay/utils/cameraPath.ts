@@ -6,7 +6,6 @@ import {
   computeWorldSize,
   computeZoomForWorldSize,
   unprojectFromWorld,
-  type Point,
 } from '../../maps/utils/mercator';
 import { KEYFRAMES_PER_SECOND } from './replayTiming';
 import type { WorldPath } from './worldPath';
@@ -23,10 +22,11 @@ export const MAX_TURN_RATE_DEG_PER_S = 60;
 
 // Window radii, in keyframes.
 const CENTER_SMOOTHING_RADIUS = 0.3 * KEYFRAMES_PER_SECOND;
-const HEADING_CHORD_RADIUS = 0.75 * KEYFRAMES_PER_SECOND;
 const HEADING_SMOOTHING_RADIUS = 0.75 * KEYFRAMES_PER_SECOND;
 const ZOOM_SMOOTHING_RADIUS = 2 * KEYFRAMES_PER_SECOND;
 
+/** The direction of travel is measured from this many screen points behind the car to as many ahead. */
+const CHORD_RADIUS = 130;
 /** The direction of a chord that is shorter than this many points on screen is noise. */
 const MIN_CHORD_LENGTH = 20;
 
@@ -35,45 +35,48 @@ function smoothSeries(values: readonly number[], radius: number): number[] {
   return applyMovingAverage(applyMovingAverage(values, radius), radius);
 }
 
-function getWindow(index: number, radius: number, length: number) {
-  return {
-    start: Math.max(0, index - radius),
-    end: Math.min(length - 1, index + radius),
-  };
-}
-
 function computeZooms({ lengths }: WorldPath): number[] {
   const zooms = lengths.map((_, index) => {
-    const { start, end } = getWindow(
-      index,
-      ZOOM_SMOOTHING_RADIUS,
-      lengths.length,
+    const startIndex = Math.max(0, index - ZOOM_SMOOTHING_RADIUS);
+    const endIndex = Math.min(
+      lengths.length - 1,
+      index + ZOOM_SMOOTHING_RADIUS,
     );
-    const worldsPerSecond =
-      ((lengths[end]! - lengths[start]!) * KEYFRAMES_PER_SECOND) /
-      (end - start);
+    const durationS = (endIndex - startIndex) / KEYFRAMES_PER_SECOND;
+    const worldSpeed = (lengths[endIndex]! - lengths[startIndex]!) / durationS;
     return Math.min(
       MAX_CHASE_ZOOM,
-      computeZoomForWorldSize(SCREEN_SPEED / worldsPerSecond),
+      computeZoomForWorldSize(SCREEN_SPEED / worldSpeed),
     );
   });
   return smoothSeries(zooms, ZOOM_SMOOTHING_RADIUS);
 }
 
-/** Returns the direction of travel around each point, or null where the car hardly moves. */
+/**
+ * Returns the direction of the chord across each point, or null where the path doubles back. The
+ * chord spans a length of path, not a time, so it does not change at a stop.
+ */
 function computeTravelHeadings(
-  points: readonly Point[],
+  { points, lengths }: WorldPath,
   zooms: readonly number[],
 ): (number | null)[] {
-  return zooms.map((zoom, index) => {
-    const { start, end } = getWindow(
-      index,
-      HEADING_CHORD_RADIUS,
-      points.length,
-    );
-    const east = points[end]!.x - points[start]!.x;
-    const north = points[start]!.y - points[end]!.y;
-    return Math.hypot(east, north) * computeWorldSize(zoom) < MIN_CHORD_LENGTH
+  let startIndex = 0;
+  let endIndex = 0;
+  return lengths.map((length, index) => {
+    const worldSize = computeWorldSize(zooms[index]!);
+    const radius = CHORD_RADIUS / worldSize;
+    while (lengths[startIndex]! < length - radius) {
+      startIndex++;
+    }
+    while (
+      endIndex < lengths.length - 1 &&
+      lengths[endIndex]! < length + radius
+    ) {
+      endIndex++;
+    }
+    const east = points[endIndex]!.x - points[startIndex]!.x;
+    const north = points[startIndex]!.y - points[endIndex]!.y;
+    return Math.hypot(east, north) * worldSize < MIN_CHORD_LENGTH
       ? null
       : Math.atan2(east, north) / RADIANS_PER_DEGREE;
   });
@@ -105,7 +108,7 @@ export function buildCameraPath(path: WorldPath): ChaseCamera[] {
     CENTER_SMOOTHING_RADIUS,
   );
   const zooms = computeZooms(path);
-  const headings = computeCameraHeadings(computeTravelHeadings(points, zooms));
+  const headings = computeCameraHeadings(computeTravelHeadings(path, zooms));
   return zooms.map((zoom, index) => ({
     center: unprojectFromWorld({ x: xValues[index]!, y: yValues[index]! }),
     zoom,

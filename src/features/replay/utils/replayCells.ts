@@ -1,7 +1,7 @@
 import { cellToParent, latLngToCell } from 'h3-js';
 import { CELL_RESOLUTION } from '../../../../common/cells';
 import {
-  convertToParentCells,
+  groupCellsByParent,
   selectRouteCellResolution,
 } from '../../maps/utils/routeCells';
 import type { Keyframe } from './keyframes';
@@ -46,7 +46,7 @@ export function findReplayCells(
   const resolution = selectRouteCellResolution(cellIds.length);
   const sampledIndexes = sampleEntryIndexes(keyframes, resolution);
   let entryKeyframeIndex = keyframes.length - 1;
-  return convertToParentCells(cellIds, resolution)
+  return [...groupCellsByParent(cellIds, resolution).keys()]
     .reverse()
     .map(cellId => {
       entryKeyframeIndex = Math.min(

@@ -1,0 +1,14 @@
+import type { DriveResult } from '../../src/database/driveCompletion';
+import { computeDriveResult } from '../../src/features/recording/utils/computeDriveResult';
+import type { SimulatedDrive } from './simulatedDrive';
+
+/** Returns the summary and the route that the app would store for a simulated drive. */
+export function computeSimulatedResult({
+  trackPoints,
+  motionSamples,
+}: SimulatedDrive): Promise<DriveResult> {
+  return computeDriveResult(
+    { trackPoints, motionSamples, activitySamples: [] },
+    'manual',
+  );
+}

@@ -1,0 +1,168 @@
+import { latLngToCell } from 'h3-js';
+import { findLargestCitiesInBounds } from '../../../common/cities';
+import {
+  computeViewport,
+  createProjection,
+} from '../../../src/features/maps/utils/camera';
+import {
+  buildGridPaths,
+  selectGridResolution,
+} from '../../../src/features/maps/utils/cellGrid';
+import { buildCellSource } from '../../../src/features/maps/utils/cellSource';
+import { layOutCityLabels } from '../../../src/features/maps/utils/cityLabels';
+import { buildCellFeature } from '../../../src/features/maps/utils/mapFeatures';
+import type { Point } from '../../../src/features/maps/utils/mercator';
+import { computeScaleBar } from '../../../src/features/maps/utils/scaleBar';
+import {
+  batchFeatures,
+  computePathLength,
+  projectFeature,
+} from '../../../src/features/maps/utils/svgPaths';
+
+const SIZE = { width: 400, height: 800 };
+const MONTEVIDEO = { latitude: -34.9, longitude: -56.2 };
+
+/** Returns the point at which each M, m and l command ends. */
+function parseVertices(path: string): Point[] {
+  let current = { x: 0, y: 0 };
+  return [...path.matchAll(/([Mml])(\S+) ([^Mml]+)/g)].map(
+    ([, command, x, y]) => {
+      const origin = command === 'M' ? { x: 0, y: 0 } : current;
+      current = { x: origin.x + Number(x), y: origin.y + Number(y) };
+      return current;
+    },
+  );
+}
+
+describe('buildGridPaths', () => {
+  it.each([
+    ['a street', MONTEVIDEO, 16],
+    ['a city', MONTEVIDEO, 11],
+    ['a country', { latitude: 48, longitude: 11 }, 6],
+    ['the antimeridian', { latitude: -16.8, longitude: 180 }, 12],
+  ])(
+    'is within 2 points of the real cells in a view of %s',
+    (_, center, zoom) => {
+      const camera = { center, zoom };
+      const projection = createProjection(camera, SIZE);
+      const resolution = selectGridResolution(camera, 9);
+
+      const gridVertices = parseVertices(
+        buildGridPaths(camera, SIZE, resolution).join(''),
+      );
+
+      for (let offset = 0; offset <= SIZE.width; offset += 40) {
+        const { latitude, longitude } = projection.unproject({
+          x: offset,
+          y: 2 * offset,
+        });
+        const cell = buildCellFeature(
+          latLngToCell(latitude, longitude, resolution),
+        );
+        const unmatchedVertices = projectFeature(
+          cell,
+          projection,
+        ).points.filter(({ x, y }) =>
+          gridVertices.every(
+            vertex => (vertex.x - x) ** 2 + (vertex.y - y) ** 2 > 2 ** 2,
+          ),
+        );
+        expect(unmatchedVertices).toEqual([]);
+      }
+    },
+  );
+});
+
+describe('selectGridResolution', () => {
+  it.each([
+    [15, 9, 9],
+    [15, 7, 7],
+    [10, 9, 8],
+    [2, 9, 2],
+  ])(
+    'at zoom %d with a maximum of %d is %d',
+    (zoom, maxResolution, expectedResolution) => {
+      expect(
+        selectGridResolution({ center: MONTEVIDEO, zoom }, maxResolution),
+      ).toBe(expectedResolution);
+    },
+  );
+});
+
+describe('projectFeature', () => {
+  it('does not stretch a cell on the far side of the world across the view', () => {
+    const projection = createProjection(
+      { center: { latitude: 0, longitude: 0 }, zoom: 2 },
+      SIZE,
+    );
+
+    const { points } = projectFeature(
+      buildCellFeature(latLngToCell(0, 180, 2)),
+      projection,
+    );
+
+    expect(computePathLength(points)).toBeLessThan(100);
+  });
+});
+
+describe('batchFeatures', () => {
+  it('merges the features of each colour and opacity into one path', () => {
+    const { features, layers } = buildCellSource(
+      'cells',
+      [0.2, 0.6, 0.2].map((fillOpacity, index) => ({
+        cellId: latLngToCell(index, 0, 9),
+        color: '#22D3FF',
+        fillOpacity,
+        outlineOpacity: 1,
+      })),
+    );
+    const projection = createProjection({ center: MONTEVIDEO, zoom: 2 }, SIZE);
+
+    const batches = batchFeatures(
+      features.map(feature => projectFeature(feature, projection)),
+      layers[0]!,
+    );
+
+    expect(
+      batches.map(({ opacity, path }) => [opacity, path.match(/M/g)!.length]),
+    ).toEqual([
+      [0.2, 2],
+      [0.6, 1],
+    ]);
+  });
+});
+
+describe('computeScaleBar', () => {
+  it.each([
+    [4, 'km', { value: 200, unit: 'm', width: 50 }],
+    [62.5, 'km', { value: 5, unit: 'km', width: 80 }],
+    [3.048, 'mi', { value: 500, unit: 'ft', width: 50 }],
+    [32.187, 'mi', { value: 1, unit: 'mi', width: 50 }],
+  ] as const)(
+    'at %d m per point in %s is %j',
+    (metersPerPoint, units, expected) => {
+      expect(computeScaleBar(metersPerPoint, units)).toEqual({
+        ...expected,
+        width: expect.closeTo(expected.width),
+      });
+    },
+  );
+});
+
+describe('layOutCityLabels', () => {
+  it('omits a town whose name would collide with that of a larger city', async () => {
+    const camera = { center: MONTEVIDEO, zoom: 7 };
+    const cities = await findLargestCitiesInBounds(
+      computeViewport(camera, SIZE).bounds,
+      50,
+    );
+
+    const names = layOutCityLabels(cities, createProjection(camera, SIZE)).map(
+      label => label.city.name,
+    );
+
+    expect(cities.map(city => city.name)).toContain('Las Piedras');
+    expect(names).toEqual(expect.arrayContaining(['Montevideo', 'Durazno']));
+    expect(names).not.toContain('Las Piedras');
+  });
+});
