@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { collapseWhitespace, removeInvisibleCharacters } from '../text';
 
 export const DISPLAY_NAME_LENGTH = { min: 3, max: 20 } as const;
 export const CLUB_NAME_LENGTH = { min: 3, max: 30 } as const;
@@ -33,15 +34,6 @@ function reportAs(key: ValidationKey) {
 
 /** Control codes, unpaired surrogates, and bidirectional embeddings, overrides and isolates. */
 const FORBIDDEN_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/u;
-
-/** Removes zero-width characters and fillers. Names keep them, since some scripts need joiners. */
-export function removeInvisibleCharacters(text: string): string {
-  return text.replace(/[\p{Default_Ignorable_Code_Point}\u2800]/gu, '');
-}
-
-export function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
-}
 
 function countCodePoints(text: string): number {
   return Array.from(text).length;

@@ -1,29 +1,14 @@
+import { createSearchKey } from '../text';
 import { loadCityTable, readCity, type City } from './cityTable';
 
-/** Latin letters that Unicode decomposition does not reduce to ASCII. */
-const ASCII_BY_LETTER: Record<string, string> = {
-  æ: 'ae',
-  ð: 'd',
-  đ: 'd',
-  ħ: 'h',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  œ: 'oe',
-  ß: 'ss',
-  þ: 'th',
-};
-
-/** Returns the words of `text` in lower case without accents, each preceded by one space. */
-function createSearchKey(text: string): string {
-  const words = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’ʻ`]/g, '')
-    .replace(/[^ -~]/g, letter => ASCII_BY_LETTER[letter] ?? letter)
+/** Returns the words of the search key of `text`, each preceded by one space. */
+function createWordKey(text: string): string {
+  return createSearchKey(text)
     .split(/[\s.,/()–-]+/)
-    .filter(word => word !== '');
-  return words.map(word => ` ${word === 'st' ? 'saint' : word}`).join('');
+    .filter(word => word !== '')
+    .map(word => ` ${word}`)
+    .join('')
+    .replace(' st ', ' saint ');
 }
 
 let cachedKeys: { nameKey: string; divisionKey: string }[] | undefined;
@@ -36,13 +21,13 @@ export async function searchCities(
   query: string,
   maxCount: number,
 ): Promise<City[]> {
-  const queryKey = createSearchKey(query);
+  const queryKey = createWordKey(query);
   if (queryKey === '') {
     return [];
   }
   const table = await loadCityTable();
   cachedKeys ??= table.names.map((name, index) => ({
-    nameKey: `${createSearchKey(name)} `,
+    nameKey: `${createWordKey(name)} `,
     divisionKey: table.divisionCodes[index]!.toLowerCase(),
   }));
 

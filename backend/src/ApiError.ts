@@ -1,0 +1,26 @@
+import type { ApiErrorCode } from '../../common/api';
+
+interface ApiErrorOptions extends ErrorOptions {
+  field?: string;
+  retryAfterS?: number;
+}
+
+/** An error whose code and message are sent to the client. */
+export class ApiError extends Error {
+  readonly field: string | undefined;
+  readonly retryAfterS: number | undefined;
+
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+    options: ApiErrorOptions = {},
+  ) {
+    super(message, options);
+    this.field = options.field;
+    this.retryAfterS = options.retryAfterS;
+  }
+}
+
+export function createFieldError(field: string, description: string): ApiError {
+  return new ApiError('invalid_request', `${field}: ${description}`, { field });
+}

@@ -1,0 +1,92 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import {
+  fastify,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyRequest,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { SECOND_MS } from '../../common/units';
+import { version } from '../package.json';
+import { ApiError } from './ApiError';
+import type { Config } from './config';
+import { sendErrorResponse } from './http/errorHandler';
+import { createAddressRateLimiter } from './http/rateLimits';
+import { registerApiRoutes } from './routes/registerApiRoutes';
+import { registerAppLinkRoutes } from './routes/registerAppLinkRoutes';
+import type { ServiceContext } from './services/serviceContext';
+import { SIGN_IN_SCRIPT_SOURCE } from './templates/signInPage';
+
+/** The largest valid request, a full drive upload, has about 90 KiB. */
+const MAX_BODY_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
+
+/** Some clients send a Content-Type without a body, which Fastify would fail to parse. */
+async function ignoreEmptyBodyType({ headers }: FastifyRequest): Promise<void> {
+  if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
+    delete headers['content-type'];
+  }
+}
+
+export async function createApp(
+  config: Config,
+  context: ServiceContext,
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({
+    loggerInstance,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES,
+    frameworkErrors: sendErrorResponse,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.removeContentTypeParser('text/plain');
+  app.setErrorHandler(sendErrorResponse);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No route has this method and path');
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'none'"],
+        frameAncestors: ["'none'"],
+        styleSrc: ["'unsafe-inline'"],
+        scriptSrc: [SIGN_IN_SCRIPT_SOURCE],
+      },
+    },
+  });
+  await app.register(rateLimit, { global: false });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Hexmile API', version },
+      components: {
+        securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  app.addHook('onRequest', createAddressRateLimiter(app));
+  app.addHook('onRequest', ignoreEmptyBodyType);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  registerApiRoutes(app, context);
+  registerAppLinkRoutes(app, config);
+  app.get('/openapi.json', { schema: { hide: true } }, async () =>
+    app.swagger(),
+  );
+  return app;
+}

@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './competition';
+export * from './social';
+export * from './territory';

@@ -1,0 +1,85 @@
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchemaValidationError,
+} from 'fastify';
+import {
+  isValidationKey,
+  STATUS_BY_ERROR_CODE,
+  VALIDATION_DESCRIPTIONS,
+  type ErrorResponse,
+} from '../../../common/api';
+import { ApiError, createFieldError } from '../ApiError';
+import {
+  createOutageError,
+  isDatabaseOutage,
+} from '../database/databaseErrors';
+
+function convertValidationIssue(
+  {
+    instancePath,
+    params,
+    message = 'is invalid',
+  }: FastifySchemaValidationError,
+  requestPart = 'request',
+): ApiError {
+  const unrecognizedKey = Array.isArray(params.keys)
+    ? String(params.keys[0])
+    : undefined;
+  const field = instancePath.split('/')[1] || unrecognizedKey || requestPart;
+  return createFieldError(
+    field,
+    isValidationKey(message) ? VALIDATION_DESCRIPTIONS[message] : message,
+  );
+}
+
+function convertError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.validation?.[0]) {
+    return convertValidationIssue(error.validation[0], error.validationContext);
+  }
+  if (isDatabaseOutage(error)) {
+    return createOutageError(error);
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode === STATUS_BY_ERROR_CODE.body_too_large) {
+    return new ApiError(
+      'body_too_large',
+      `The request body exceeds ${request.routeOptions.bodyLimit} bytes`,
+    );
+  }
+  if (statusCode === STATUS_BY_ERROR_CODE.unsupported_media_type) {
+    return new ApiError(
+      'unsupported_media_type',
+      'Content-Type must be application/json',
+    );
+  }
+  return statusCode < 500
+    ? new ApiError('invalid_request', error.message)
+    : new ApiError('internal_error', 'The server failed unexpectedly');
+}
+
+export function sendErrorResponse(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { code, message, field, retryAfterS } = convertError(error, request);
+  const status = STATUS_BY_ERROR_CODE[code];
+  if (status >= 500) {
+    request.log.error({ err: error }, message);
+  }
+  if (retryAfterS !== undefined) {
+    reply.header('retry-after', retryAfterS);
+  }
+  if (code === 'unauthorized') {
+    reply.header('www-authenticate', 'Bearer');
+  }
+  reply.status(status).send({ code, message, field } satisfies ErrorResponse);
+}

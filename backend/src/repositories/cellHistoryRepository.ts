@@ -1,0 +1,58 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Queryable } from '../database/connection';
+import { cellHistory } from '../database/schema';
+import { bindCellIds } from '../database/sqlFragments';
+import type { Claim } from './claimRepository';
+
+/** Returns the number of cells that the user had not yet claimed in this season. */
+export async function upsertCellHistory(
+  transaction: Queryable,
+  { userId, seasonId, claimedAt, cellIds }: Claim,
+): Promise<number> {
+  // The system column xmax is 0 for an inserted row and non-zero for an updated one.
+  const { rows } = await transaction.execute<{ inserted_count: number }>(sql`
+    WITH written_rows AS (
+      INSERT INTO cell_history (user_id, cell_id, season_id, first_claimed_at, last_claimed_at)
+      SELECT ${userId}, cell_id, ${seasonId}, ${claimedAt}, ${claimedAt}
+      FROM unnest(${bindCellIds(cellIds)}) AS cell_id
+      ON CONFLICT (user_id, cell_id, season_id) DO UPDATE SET
+        first_claimed_at = least(cell_history.first_claimed_at, excluded.first_claimed_at),
+        last_claimed_at = greatest(cell_history.last_claimed_at, excluded.last_claimed_at)
+      RETURNING xmax = 0 AS is_inserted
+    )
+    SELECT count(*)::integer AS inserted_count FROM written_rows WHERE is_inserted`);
+  return rows[0]!.inserted_count;
+}
+
+/** Merges all seasons, and returns up to `maxCount` cells after `afterCellId` in ID order. */
+export function listHistoryCells(
+  database: Queryable,
+  userId: string,
+  afterCellId: string | undefined,
+  maxCount: number,
+) {
+  const { cellId, firstClaimedAt, lastClaimedAt } = cellHistory;
+  return database
+    .select({
+      cellId,
+      firstClaimedAt: sql`min(${firstClaimedAt})`.mapWith(firstClaimedAt),
+      lastClaimedAt: sql`max(${lastClaimedAt})`.mapWith(lastClaimedAt),
+    })
+    .from(cellHistory)
+    .where(
+      and(
+        eq(cellHistory.userId, userId),
+        afterCellId ? gt(cellId, afterCellId) : undefined,
+      ),
+    )
+    .groupBy(cellId)
+    .orderBy(cellId)
+    .limit(maxCount);
+}
+
+export async function deleteCellHistory(
+  database: Queryable,
+  userId: string,
+): Promise<void> {
+  await database.delete(cellHistory).where(eq(cellHistory.userId, userId));
+}

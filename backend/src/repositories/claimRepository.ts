@@ -1,0 +1,105 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Queryable } from '../database/connection';
+import { cellClaims, profiles } from '../database/schema';
+import { decodeCellId } from '../database/schema/columns';
+import { bindCellIds } from '../database/sqlFragments';
+
+export interface Claim {
+  userId: string;
+  seasonId: string;
+  day: string;
+  claimedAt: Date;
+  /** Distinct IDs. */
+  cellIds: string[];
+}
+
+/** The cells that a claim won from one previous holder and day. */
+export interface CellTransfer {
+  /** Null if the cells were unclaimed. It can name the claimant. */
+  source: { userId: string; day: string } | null;
+  cellIds: string[];
+}
+
+/**
+ * Gives the claimant each cell that has no later claim. One statement locks the cells in ID order
+ * and reports what it overwrote: a separate read of the previous holders would race.
+ */
+export async function upsertClaims(
+  transaction: Queryable,
+  { userId, seasonId, day, claimedAt, cellIds }: Claim,
+): Promise<CellTransfer[]> {
+  const { rows } = await transaction.execute<{
+    previous_holder_id: string | null;
+    previous_day: string | null;
+    cell_ids: string[];
+  }>(sql`
+    WITH won_claims AS (
+      INSERT INTO cell_claims (season_id, cell_id, holder_id, claimed_at, day)
+      SELECT ${seasonId}, cell_id, ${userId}, ${claimedAt}, ${day}
+      FROM unnest(${bindCellIds(cellIds)}) AS cell_id
+      ORDER BY cell_id
+      ON CONFLICT (season_id, cell_id) DO UPDATE SET
+        holder_id = excluded.holder_id,
+        claimed_at = excluded.claimed_at,
+        day = excluded.day,
+        previous_holder_id = cell_claims.holder_id,
+        previous_day = cell_claims.day
+      WHERE cell_claims.claimed_at <= excluded.claimed_at
+      RETURNING cell_id, previous_holder_id, previous_day
+    )
+    SELECT previous_holder_id, previous_day, array_agg(cell_id) AS cell_ids
+    FROM won_claims
+    GROUP BY previous_holder_id, previous_day`);
+  return rows.map(row => ({
+    source:
+      row.previous_holder_id && row.previous_day
+        ? { userId: row.previous_holder_id, day: row.previous_day }
+        : null,
+    cellIds: row.cell_ids.map(decodeCellId),
+  }));
+}
+
+export function findClaims(
+  database: Queryable,
+  seasonId: string,
+  cellIds: string[],
+) {
+  return database
+    .select({
+      cellId: cellClaims.cellId,
+      claimedAt: cellClaims.claimedAt,
+      holder: profiles,
+    })
+    .from(cellClaims)
+    .innerJoin(profiles, eq(profiles.userId, cellClaims.holderId))
+    .where(
+      and(
+        eq(cellClaims.seasonId, seasonId),
+        inArray(cellClaims.cellId, cellIds),
+      ),
+    )
+    .orderBy(cellClaims.cellId);
+}
+
+/** Removes every reference to the user, and returns the cells that became unclaimed. */
+export async function deleteUserClaims(
+  transaction: Queryable,
+  userId: string,
+): Promise<{ seasonId: string; cellIds: string[] }[]> {
+  const { rows } = await transaction.execute<{
+    season_id: string;
+    cell_ids: string[];
+  }>(sql`
+    WITH deleted_claims AS (
+      DELETE FROM cell_claims WHERE holder_id = ${userId} RETURNING season_id, cell_id
+    )
+    SELECT season_id, array_agg(cell_id) AS cell_ids FROM deleted_claims GROUP BY season_id`);
+  await transaction
+    .update(cellClaims)
+    .set({ previousHolderId: null, previousDay: null })
+    .where(eq(cellClaims.previousHolderId, userId));
+  return rows.map(row => ({
+    seasonId: row.season_id,
+    cellIds: row.cell_ids.map(decodeCellId),
+  }));
+}

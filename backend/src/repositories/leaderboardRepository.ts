@@ -1,0 +1,130 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { LeaderboardMetric } from '../../../common/api';
+import type { Queryable } from '../database/connection';
+import { isAnyUser } from '../database/sqlFragments';
+import {
+  getBoardKey,
+  getHoldingsBoardKey,
+  type PeriodSelection,
+} from './boardKeys';
+
+/** A null `cityId` or `countryCode` matches no driver. */
+export type BoardScope =
+  | { kind: 'world' }
+  | { kind: 'country'; countryCode: string | null }
+  | { kind: 'city'; cityId: string | null }
+  | { kind: 'club'; clubId: string }
+  | { kind: 'friends' };
+
+export interface Board {
+  metric: LeaderboardMetric;
+  selection: PeriodSelection;
+  scope: BoardScope;
+  /** The viewer and the viewer's friends, who are listed even if hidden. */
+  knownUserIds: string[];
+}
+
+export type BoardEntry = {
+  rank: number;
+  userId: string;
+  displayName: string;
+  carModelId: number | null;
+  value: number;
+};
+
+export type CityEntry = {
+  rank: number;
+  /** The zero-based position in the standings. */
+  rowIndex: number;
+  cityId: string;
+  cellCount: number;
+  driverCount: number;
+};
+
+function isInScope({ scope, knownUserIds }: Board): SQL {
+  switch (scope.kind) {
+    case 'world':
+      return sql`true`;
+    case 'country':
+      return sql`country_code = ${scope.countryCode}`;
+    case 'city':
+      return sql`scores.city_id = ${scope.cityId}`;
+    case 'club':
+      return sql`user_id IN (SELECT user_id FROM club_members WHERE club_id = ${scope.clubId})`;
+    case 'friends':
+      return isAnyUser(sql`user_id`, knownUserIds);
+  }
+}
+
+/** Selects `user_id` and `value` of each driver whom the viewer sees on the board. */
+function selectVisibleScores(board: Board): SQL {
+  const isVisible = sql`${isInScope(board)}
+    AND (NOT hide_public OR ${isAnyUser(sql`user_id`, board.knownUserIds)})`;
+  if (board.metric === 'trophies') {
+    // A driver has a distance score exactly if they drove in the period.
+    return sql`
+      SELECT user_id, count(*) AS value FROM trophies JOIN scores USING (user_id)
+      WHERE board_key = ${getBoardKey('distance', board.selection)} AND ${isVisible}
+      GROUP BY user_id`;
+  }
+  return sql`
+    SELECT user_id, value FROM scores
+    WHERE board_key = ${getBoardKey(board.metric, board.selection)} AND value > 0 AND ${isVisible}`;
+}
+
+export async function listBoardEntries(
+  database: Queryable,
+  board: Board,
+  offset: number,
+  maxCount: number,
+): Promise<BoardEntry[]> {
+  const { rows } = await database.execute<BoardEntry>(sql`
+    SELECT rank::integer, user_id AS "userId", display_name AS "displayName",
+      car_model_id AS "carModelId", value::float8
+    FROM (
+      SELECT user_id, value, rank() OVER (ORDER BY value DESC ROWS UNBOUNDED PRECEDING)
+      FROM (${selectVisibleScores(board)}) AS visible_scores
+      ORDER BY value DESC, user_id
+      OFFSET ${offset} LIMIT ${maxCount}
+    ) AS page
+    JOIN profiles USING (user_id)
+    ORDER BY rank, user_id`);
+  return rows;
+}
+
+/** Returns null if the user is not on the board. */
+export async function findBoardRank(
+  database: Queryable,
+  board: Board,
+  userId: string,
+): Promise<{ rank: number; value: number } | null> {
+  const { rows } = await database.execute<{ rank: number; value: number }>(sql`
+    WITH visible_scores AS NOT MATERIALIZED (${selectVisibleScores(board)})
+    SELECT own_score.value::float8,
+      (SELECT count(*) + 1 FROM visible_scores WHERE value > own_score.value)::integer AS rank
+    FROM visible_scores AS own_score
+    WHERE user_id = ${userId}`);
+  return rows[0] ?? null;
+}
+
+/** Returns `maxCount` rows from `offset`, and also the row of `ownCityId` wherever it ranks. */
+export async function listCityEntries(
+  database: Queryable,
+  seasonId: string,
+  ownCityId: string | null,
+  offset: number,
+  maxCount: number,
+): Promise<CityEntry[]> {
+  const { rows } = await database.execute<CityEntry>(sql`
+    SELECT * FROM (
+      SELECT city_id AS "cityId", sum(value)::integer AS "cellCount", count(*)::integer AS "driverCount",
+        rank() OVER (ORDER BY sum(value) DESC)::integer AS rank,
+        row_number() OVER (ORDER BY sum(value) DESC, city_id)::integer - 1 AS "rowIndex"
+      FROM scores
+      WHERE board_key = ${getHoldingsBoardKey(seasonId)} AND value > 0 AND city_id IS NOT NULL
+      GROUP BY city_id
+    ) AS standings
+    WHERE ("rowIndex" >= ${offset} AND "rowIndex" < ${offset + maxCount}) OR "cityId" = ${ownCityId}
+    ORDER BY "rowIndex"`);
+  return rows;
+}

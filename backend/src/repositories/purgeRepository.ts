@@ -1,0 +1,50 @@
+import { lt, lte, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Queryable } from '../database/connection';
+import {
+  appleNonces,
+  cellClaims,
+  cellRollups,
+  scores,
+  sessions,
+  signInTokens,
+} from '../database/schema';
+
+const BATCH_SIZE = 10_000;
+
+/** Rows that no request reads any more. */
+export interface ObsoleteRows {
+  table: PgTable;
+  condition: SQL;
+}
+
+export function selectExpiredCredentials(now: Date): ObsoleteRows[] {
+  return [sessions, signInTokens, appleNonces].map(table => ({
+    table,
+    condition: lte(table.expiresAt, now),
+  }));
+}
+
+/** Keeps the boards that start in `closedSeasonId`, since its last week may still be running. */
+export function selectClosedSeasonRows(closedSeasonId: string): ObsoleteRows[] {
+  return [
+    { table: cellClaims, condition: lte(cellClaims.seasonId, closedSeasonId) },
+    {
+      table: cellRollups,
+      condition: lte(cellRollups.seasonId, closedSeasonId),
+    },
+    { table: scores, condition: lt(scores.boardKey, closedSeasonId) },
+  ];
+}
+
+/** Deletes up to BATCH_SIZE rows without waiting for row locks. Returns whether more may remain. */
+export async function deleteBatch(
+  transaction: Queryable,
+  { table, condition }: ObsoleteRows,
+): Promise<boolean> {
+  const { rowCount } = await transaction.execute(sql`
+    DELETE FROM ${table} WHERE ctid = ANY(ARRAY(
+      SELECT ctid FROM ${table} WHERE ${condition} LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
+    ))`);
+  return rowCount === BATCH_SIZE;
+}

@@ -1,0 +1,65 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../database/connection';
+import { scores, type ProfileRow } from '../database/schema';
+import { bindArray } from '../database/sqlFragments';
+
+export interface ScoreChange {
+  userId: string;
+  boardKey: string;
+  /** A candidate for the maximum on a `longest_ride` board, and an increment on any other. */
+  value: number;
+}
+
+/** Applies all changes in one statement, which locks the rows by user ID and board key. */
+export async function applyScoreChanges(
+  transaction: Queryable,
+  changes: ScoreChange[],
+): Promise<void> {
+  const userIds = changes.map(change => change.userId);
+  const boardKeys = changes.map(change => change.boardKey);
+  const values = changes.map(change => change.value);
+  await transaction.execute(sql`
+    INSERT INTO scores (user_id, board_key, value, city_id, country_code, hide_public)
+    SELECT user_id, board_key, value, city_id, country_code, hide_public
+    FROM (
+      SELECT user_id, board_key, sum(value) AS value
+      FROM unnest(
+        ${bindArray(userIds, 'uuid')}, ${bindArray(boardKeys, 'text')}, ${bindArray(values, 'bigint')}
+      ) AS change (user_id, board_key, value)
+      GROUP BY user_id, board_key
+    ) AS net_change
+    JOIN profiles USING (user_id)
+    ORDER BY user_id, board_key
+    ON CONFLICT (user_id, board_key) DO UPDATE SET value = CASE
+      WHEN scores.board_key LIKE '%/longest_ride' THEN greatest(scores.value, excluded.value)
+      ELSE scores.value + excluded.value
+    END`);
+}
+
+/** Updates the outdated copies, locking the rows in the same order as applyScoreChanges. */
+export async function copyProfileToScores(
+  transaction: Queryable,
+  { userId, cityId, countryCode, hidePublic }: ProfileRow,
+): Promise<void> {
+  const values = sql`(${cityId}, ${countryCode}, ${hidePublic})`;
+  await transaction.execute(sql`
+    UPDATE scores SET (city_id, country_code, hide_public) = ${values}
+    WHERE user_id = ${userId} AND board_key = ANY(ARRAY(
+      SELECT board_key FROM scores
+      WHERE user_id = ${userId} AND (city_id, country_code, hide_public) IS DISTINCT FROM ${values}
+      ORDER BY board_key
+      FOR NO KEY UPDATE
+    ))`);
+}
+
+export async function getScore(
+  database: Queryable,
+  userId: string,
+  boardKey: string,
+): Promise<number> {
+  const [score] = await database
+    .select({ value: scores.value })
+    .from(scores)
+    .where(and(eq(scores.userId, userId), eq(scores.boardKey, boardKey)));
+  return score?.value ?? 0;
+}

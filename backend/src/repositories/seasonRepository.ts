@@ -1,0 +1,116 @@
+import { and, desc, eq, gt, max, min, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../database/connection';
+import {
+  cellClaims,
+  closedSeasons,
+  seasonResults,
+  trophies,
+  type TrophyRow,
+} from '../database/schema';
+import { getDistinctCellsBoardKey, getHoldingsBoardKey } from './boardKeys';
+
+const MAX_TROPHY_CITY_RANK = 3;
+
+export async function findLastClosedSeasonId(
+  database: Queryable,
+): Promise<string | null> {
+  const [row] = await database
+    .select({ id: max(closedSeasons.id) })
+    .from(closedSeasons);
+  return row!.id;
+}
+
+/** Returns the earliest season that has claims and is not closed. */
+export async function findFirstOpenSeasonId(
+  database: Queryable,
+): Promise<string | null> {
+  const lastClosedId = sql`(SELECT coalesce(max(id), '') FROM closed_seasons)`;
+  const [row] = await database
+    .select({ id: min(cellClaims.seasonId) })
+    .from(cellClaims)
+    .where(gt(cellClaims.seasonId, lastClosedId));
+  return row!.id;
+}
+
+/** Returns false if the season was already closed. */
+export async function markSeasonClosed(
+  transaction: Queryable,
+  seasonId: string,
+  now: Date,
+): Promise<boolean> {
+  const { rowCount } = await transaction
+    .insert(closedSeasons)
+    .values({ id: seasonId, closedAt: now })
+    .onConflictDoNothing();
+  return rowCount === 1;
+}
+
+/** Ranks each driver, hidden or not, against the public drivers of `partition`. */
+function selectPublicRank(partition: SQL): SQL {
+  return sql`1 + count(*) FILTER (WHERE NOT hide_public) OVER (
+    ${partition} ORDER BY value DESC GROUPS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+  )`;
+}
+
+export async function insertSeasonResults(
+  transaction: Queryable,
+  seasonId: string,
+): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO season_results (user_id, season_id, city_id, cell_count, city_rank, world_rank)
+    SELECT user_id, ${seasonId}, city_id, value,
+      CASE WHEN city_id IS NOT NULL THEN ${selectPublicRank(sql`PARTITION BY city_id`)} END,
+      ${selectPublicRank(sql.empty())}
+    FROM scores
+    WHERE board_key = ${getHoldingsBoardKey(seasonId)} AND value > 0`);
+}
+
+/** Requires the season's results. Hidden drivers win nothing, and tied drivers each win. */
+export async function insertTrophies(
+  transaction: Queryable,
+  seasonId: string,
+  awardedAt: Date,
+): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO trophies (user_id, season_id, kind, city_id, awarded_at)
+    SELECT user_id, season_id,
+      CASE city_rank WHEN 1 THEN 'city_top_area' ELSE 'city_top3_area' END,
+      season_results.city_id, ${awardedAt}
+    FROM season_results JOIN profiles USING (user_id)
+    WHERE season_id = ${seasonId} AND city_rank <= ${MAX_TROPHY_CITY_RANK} AND NOT hide_public`);
+  await transaction.execute(sql`
+    INSERT INTO trophies (user_id, season_id, kind, awarded_at)
+    SELECT user_id, ${seasonId}, 'most_cells_season', ${awardedAt}
+    FROM scores
+    WHERE board_key = ${getDistinctCellsBoardKey(seasonId)} AND NOT hide_public
+    ORDER BY value DESC
+    FETCH FIRST 1 ROW WITH TIES`);
+}
+
+export async function findSeasonResult(
+  database: Queryable,
+  userId: string,
+  seasonId: string,
+) {
+  const [result] = await database
+    .select()
+    .from(seasonResults)
+    .where(
+      and(
+        eq(seasonResults.userId, userId),
+        eq(seasonResults.seasonId, seasonId),
+      ),
+    );
+  return result ?? null;
+}
+
+export function listUserTrophies(
+  database: Queryable,
+  userId: string,
+): Promise<TrophyRow[]> {
+  return database
+    .select()
+    .from(trophies)
+    .where(eq(trophies.userId, userId))
+    .orderBy(desc(trophies.seasonId), trophies.kind);
+}

@@ -1,0 +1,55 @@
+import type {
+  driveRoutes,
+  leaderboardRoutes,
+  seasonRoutes,
+  territoryRoutes,
+} from '../../../common/api';
+import { getCityStandings } from '../services/cityStandingsService';
+import { uploadDrive } from '../services/driveService';
+import { getLeaderboard } from '../services/leaderboardService';
+import {
+  findSeasonRecap,
+  getSeasonSummary,
+  listTrophies,
+} from '../services/seasonService';
+import {
+  getCellHolders,
+  getTerritory,
+  listCellHistory,
+} from '../services/territoryService';
+import type { RouteHandlers } from './routeHandler';
+
+export const driveHandlers: RouteHandlers<keyof typeof driveRoutes> = {
+  uploadDrive: (context, { session, body }) =>
+    uploadDrive(context, session.userId, body),
+};
+
+export const territoryHandlers: RouteHandlers<keyof typeof territoryRoutes> = {
+  getTerritory: (context, { session, query }) =>
+    getTerritory(context, session.userId, query.parentIds),
+  getCellHolders: async (context, { session, query }) => ({
+    cells: await getCellHolders(context, session.userId, query.ids),
+  }),
+  listCellHistory: (context, { session, query }) =>
+    listCellHistory(context, session.userId, query.cursor),
+};
+
+export const seasonHandlers: RouteHandlers<keyof typeof seasonRoutes> = {
+  getSeason: (context, { session }) =>
+    getSeasonSummary(context, session.userId),
+  getSeasonRecap: async (context, { session }) => ({
+    recap: await findSeasonRecap(context, session.userId),
+  }),
+  listTrophies: async (context, { session }) => ({
+    trophies: await listTrophies(context, session.userId),
+  }),
+};
+
+export const leaderboardHandlers: RouteHandlers<
+  keyof typeof leaderboardRoutes
+> = {
+  getLeaderboard: (context, { session, query }) =>
+    getLeaderboard(context, session.profile, query),
+  getCityStandings: (context, { session, query }) =>
+    getCityStandings(context, session.profile, query.offset),
+};

@@ -1,0 +1,64 @@
+import type { clubRoutes, friendRoutes } from '../../../common/api';
+import {
+  getClub,
+  getClubLeaderboard,
+  searchClubs,
+} from '../services/clubQueryService';
+import {
+  createClub,
+  deleteClub,
+  joinClub,
+  leaveClub,
+  removeClubMember,
+  renameClub,
+} from '../services/clubService';
+import {
+  acceptFriendRequest,
+  endRelation,
+  listFriends,
+  searchDrivers,
+  sendFriendRequest,
+} from '../services/friendService';
+import { getHeadToHead } from '../services/headToHeadService';
+import type { RouteHandlers } from './routeHandler';
+
+export const friendHandlers: RouteHandlers<keyof typeof friendRoutes> = {
+  searchDrivers: async (context, { session, query }) => ({
+    drivers: await searchDrivers(context, session.userId, query.query),
+  }),
+  listFriends: (context, { session }) => listFriends(context, session.userId),
+  sendFriendRequest: async (context, { session, params }) => ({
+    relation: await sendFriendRequest(context, session.userId, params.userId),
+  }),
+  cancelFriendRequest: (context, { session, params }) =>
+    endRelation(context, session.userId, params.userId, 'outgoing'),
+  acceptFriendRequest: (context, { session, params }) =>
+    acceptFriendRequest(context, session.userId, params.userId),
+  declineFriendRequest: (context, { session, params }) =>
+    endRelation(context, session.userId, params.userId, 'incoming'),
+  removeFriend: (context, { session, params }) =>
+    endRelation(context, session.userId, params.userId, 'friend'),
+  getHeadToHead: (context, { session, params, query }) =>
+    getHeadToHead(context, session.profile, params.userId, query),
+};
+
+export const clubHandlers: RouteHandlers<keyof typeof clubRoutes> = {
+  searchClubs: (context, { session, query }) =>
+    searchClubs(context, session.profile, query.query),
+  createClub: (context, { session, body }) =>
+    createClub(context, session.userId, body),
+  getClub: (context, { session, params }) =>
+    getClub(context, session.userId, params.clubId),
+  getClubLeaderboard: (context, { session, params, query }) =>
+    getClubLeaderboard(context, session.profile, params.clubId, query),
+  joinClub: (context, { session, params }) =>
+    joinClub(context, session.userId, params.clubId),
+  leaveClub: (context, { session, params }) =>
+    leaveClub(context, session.userId, params.clubId),
+  renameClub: (context, { session, params, body }) =>
+    renameClub(context, session.userId, params.clubId, body.name),
+  deleteClub: (context, { session, params }) =>
+    deleteClub(context, session.userId, params.clubId),
+  removeClubMember: (context, { session, params }) =>
+    removeClubMember(context, session.userId, params.clubId, params.userId),
+};

@@ -1,0 +1,105 @@
+import type { Club, LeaderboardPage, RouteResponse } from '../../../common/api';
+import { ApiError } from '../ApiError';
+import type { ProfileRow } from '../database/schema';
+import {
+  findUserClubId,
+  listMembers,
+} from '../repositories/clubMemberRepository';
+import {
+  listClubsWithTotals,
+  searchClubIds,
+  type ClubWithTotals,
+} from '../repositories/clubRepository';
+import { listKnownUserIds } from '../repositories/friendshipRepository';
+import { getBoardPage, type BoardQuery } from './leaderboardService';
+import { toClubSummary, toDriver } from './responseMappers';
+import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
+
+const MAX_SEARCH_RESULTS = 30;
+
+export function createClubNotFoundError(): ApiError {
+  return new ApiError('not_found', 'No club has this clubId');
+}
+
+async function requireClubWithTotals(
+  context: ServiceContext,
+  clubId: string,
+): Promise<ClubWithTotals> {
+  const [row] = await listClubsWithTotals(
+    context.database,
+    [clubId],
+    getCurrentSeasonId(context),
+  );
+  if (!row) {
+    throw createClubNotFoundError();
+  }
+  return row;
+}
+
+export async function searchClubs(
+  context: ServiceContext,
+  viewer: ProfileRow,
+  query: string,
+): Promise<RouteResponse<'searchClubs'>> {
+  const { database } = context;
+  const [matchingIds, ownClubId] = await Promise.all([
+    searchClubIds(database, query, viewer.cityId, MAX_SEARCH_RESULTS),
+    findUserClubId(database, viewer.userId),
+  ]);
+  const clubIds = ownClubId ? [...matchingIds, ownClubId] : matchingIds;
+  const rows = await listClubsWithTotals(
+    database,
+    clubIds,
+    getCurrentSeasonId(context),
+  );
+  const summaries = await Promise.all(rows.map(toClubSummary));
+  return {
+    clubs: summaries.filter(club => matchingIds.includes(club.id)),
+    ownClub: summaries.find(club => club.id === ownClubId) ?? null,
+  };
+}
+
+export async function getClub(
+  context: ServiceContext,
+  viewerId: string,
+  clubId: string,
+): Promise<Club> {
+  const [row, members, knownUserIds] = await Promise.all([
+    requireClubWithTotals(context, clubId),
+    listMembers(context.database, clubId),
+    listKnownUserIds(context.database, viewerId),
+  ]);
+  const { ownerId, createdAt } = row.club;
+  const isViewerOwner = ownerId === viewerId;
+  const isViewerMember = members.some(
+    ({ profile }) => profile.userId === viewerId,
+  );
+  const nonOwnerRole = isViewerMember ? 'member' : 'none';
+  // The owner sees hidden members in order to be able to remove them.
+  const visibleMembers = members.filter(
+    ({ profile }) =>
+      isViewerOwner ||
+      !profile.hidePublic ||
+      knownUserIds.includes(profile.userId),
+  );
+  return {
+    ...(await toClubSummary(row)),
+    viewerRole: isViewerOwner ? 'owner' : nonOwnerRole,
+    members: visibleMembers.map(({ profile, joinedAt }) => ({
+      ...toDriver(profile),
+      isOwner: profile.userId === ownerId,
+      joinedAt: joinedAt.toISOString(),
+    })),
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+export async function getClubLeaderboard(
+  context: ServiceContext,
+  viewer: ProfileRow,
+  clubId: string,
+  query: BoardQuery,
+): Promise<LeaderboardPage> {
+  await requireClubWithTotals(context, clubId);
+  return getBoardPage(context, viewer, { kind: 'club', clubId }, query);
+}

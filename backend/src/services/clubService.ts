@@ -1,0 +1,169 @@
+import type { Club, ClubInput } from '../../../common/api';
+import { ApiError } from '../ApiError';
+import { requireCitySummary } from '../catalog/cityCatalog';
+import type { Queryable } from '../database/connection';
+import { isConstraintViolation } from '../database/databaseErrors';
+import { CLUB_NAME_CONSTRAINT, type ClubRow } from '../database/schema';
+import { runUserTransaction } from '../database/transactions';
+import {
+  deleteMember,
+  findUserClubId,
+  insertMember,
+  listMembers,
+} from '../repositories/clubMemberRepository';
+import {
+  deleteClubRow,
+  insertClub,
+  lockClub,
+  updateClubName,
+  updateClubOwner,
+} from '../repositories/clubRepository';
+import { createClubNotFoundError, getClub } from './clubQueryService';
+import type { ServiceContext } from './serviceContext';
+
+function createAlreadyInClubError(): ApiError {
+  return new ApiError('already_in_club', 'A driver can be in only one club');
+}
+
+function rethrowNameConflict(error: unknown): never {
+  throw isConstraintViolation(error, CLUB_NAME_CONSTRAINT)
+    ? new ApiError('club_name_taken', 'name is already taken in this city', {
+        field: 'name',
+      })
+    : error;
+}
+
+async function lockExistingClub(
+  transaction: Queryable,
+  clubId: string,
+): Promise<ClubRow> {
+  const club = await lockClub(transaction, clubId);
+  if (!club) {
+    throw createClubNotFoundError();
+  }
+  return club;
+}
+
+function runOwnerTransaction(
+  context: ServiceContext,
+  userId: string,
+  clubId: string,
+  operation: (transaction: Queryable) => Promise<void>,
+): Promise<void> {
+  return runUserTransaction(context.database, userId, async transaction => {
+    const club = await lockExistingClub(transaction, clubId);
+    if (club.ownerId !== userId) {
+      throw new ApiError('not_club_owner', "Only the club's owner may do this");
+    }
+    await operation(transaction);
+  });
+}
+
+/** Removes a member. The longest-standing member succeeds an owner, and an empty club is deleted. */
+export async function endMembership(
+  transaction: Queryable,
+  clubId: string,
+  memberId: string,
+): Promise<void> {
+  const club = await lockClub(transaction, clubId);
+  await deleteMember(transaction, clubId, memberId);
+  if (club?.ownerId !== memberId) {
+    return;
+  }
+  const [successor] = await listMembers(transaction, clubId);
+  if (successor) {
+    await updateClubOwner(transaction, clubId, successor.profile.userId);
+  } else {
+    await deleteClubRow(transaction, clubId);
+  }
+}
+
+export async function createClub(
+  context: ServiceContext,
+  userId: string,
+  input: ClubInput,
+): Promise<Club> {
+  await requireCitySummary(input.cityId);
+  const now = context.getCurrentTime();
+  const createdClubId = await runUserTransaction(
+    context.database,
+    userId,
+    async transaction => {
+      if (await findUserClubId(transaction, userId)) {
+        throw createAlreadyInClubError();
+      }
+      const clubId = await insertClub(transaction, {
+        ...input,
+        ownerId: userId,
+        createdAt: now,
+      }).catch(rethrowNameConflict);
+      await insertMember(transaction, { clubId, userId, joinedAt: now });
+      return clubId;
+    },
+  );
+  return getClub(context, userId, createdClubId);
+}
+
+export async function joinClub(
+  context: ServiceContext,
+  userId: string,
+  clubId: string,
+): Promise<Club> {
+  await runUserTransaction(context.database, userId, async transaction => {
+    await lockExistingClub(transaction, clubId);
+    const currentClubId = await findUserClubId(transaction, userId);
+    if (currentClubId === null) {
+      await insertMember(transaction, {
+        clubId,
+        userId,
+        joinedAt: context.getCurrentTime(),
+      });
+    } else if (currentClubId !== clubId) {
+      throw createAlreadyInClubError();
+    }
+  });
+  return getClub(context, userId, clubId);
+}
+
+export function leaveClub(
+  context: ServiceContext,
+  userId: string,
+  clubId: string,
+): Promise<void> {
+  return runUserTransaction(context.database, userId, transaction =>
+    endMembership(transaction, clubId, userId),
+  );
+}
+
+export async function renameClub(
+  context: ServiceContext,
+  userId: string,
+  clubId: string,
+  name: string,
+): Promise<Club> {
+  await runOwnerTransaction(context, userId, clubId, transaction =>
+    updateClubName(transaction, clubId, name).catch(rethrowNameConflict),
+  );
+  return getClub(context, userId, clubId);
+}
+
+export function deleteClub(
+  context: ServiceContext,
+  userId: string,
+  clubId: string,
+): Promise<void> {
+  return runOwnerTransaction(context, userId, clubId, transaction =>
+    deleteClubRow(transaction, clubId),
+  );
+}
+
+export function removeClubMember(
+  context: ServiceContext,
+  userId: string,
+  clubId: string,
+  memberId: string,
+): Promise<void> {
+  return runOwnerTransaction(context, userId, clubId, transaction =>
+    endMembership(transaction, clubId, memberId),
+  );
+}

@@ -1,0 +1,61 @@
+import type { HeadToHead } from '../../../common/api';
+import { computeAreaM2 } from '../../../common/cells';
+import { ApiError } from '../ApiError';
+import type { Queryable } from '../database/connection';
+import type { ProfileRow } from '../database/schema';
+import { getBoardKey, type PeriodSelection } from '../repositories/boardKeys';
+import { getDriveTotals } from '../repositories/driveRepository';
+import { getRelations } from '../repositories/friendshipRepository';
+import { findProfile } from '../repositories/profileRepository';
+import { getScore } from '../repositories/scoreRepository';
+import { listUserTrophies } from '../repositories/seasonRepository';
+import { toDriver } from './responseMappers';
+import { closeEndedSeasons } from './seasonService';
+import {
+  selectPeriod,
+  type PeriodQuery,
+  type ServiceContext,
+} from './serviceContext';
+
+async function getSide(
+  database: Queryable,
+  profile: ProfileRow,
+  selection: PeriodSelection,
+): Promise<HeadToHead['own']> {
+  const [totals, heldCellCount, trophies] = await Promise.all([
+    getDriveTotals(database, profile.userId, selection),
+    getScore(database, profile.userId, getBoardKey('area', selection)),
+    listUserTrophies(database, profile.userId),
+  ]);
+  return {
+    ...toDriver(profile),
+    statistics: {
+      ...totals,
+      areaM2: computeAreaM2(heldCellCount),
+      trophyCount: trophies.length,
+    },
+  };
+}
+
+export async function getHeadToHead(
+  context: ServiceContext,
+  viewer: ProfileRow,
+  friendId: string,
+  query: PeriodQuery,
+): Promise<HeadToHead> {
+  const { database } = context;
+  const [relations, friendProfile] = await Promise.all([
+    getRelations(database, viewer.userId),
+    findProfile(database, friendId),
+  ]);
+  if (relations.get(friendId) !== 'friend' || !friendProfile) {
+    throw new ApiError('not_friends', 'userId is not a friend of this driver');
+  }
+  await closeEndedSeasons(context);
+  const selection = selectPeriod(context, query);
+  const [own, friend] = await Promise.all([
+    getSide(database, viewer, selection),
+    getSide(database, friendProfile, selection),
+  ]);
+  return { own, friend };
+}

@@ -1,0 +1,96 @@
+import {
+  LEADERBOARD_PAGE_SIZE,
+  type LeaderboardMetric,
+  type LeaderboardPage,
+  type ParsedRouteRequest,
+  type RouteResponse,
+} from '../../../common/api';
+import { computeAreaM2 } from '../../../common/cells';
+import { findCitySummary, getCountryName } from '../catalog/cityCatalog';
+import type { ProfileRow } from '../database/schema';
+import { listKnownUserIds } from '../repositories/friendshipRepository';
+import {
+  findBoardRank,
+  listBoardEntries,
+  type BoardScope,
+} from '../repositories/leaderboardRepository';
+import { toDriver } from './responseMappers';
+import { closeEndedSeasons } from './seasonService';
+import {
+  selectPeriod,
+  type PeriodQuery,
+  type ServiceContext,
+} from './serviceContext';
+
+export interface BoardQuery extends PeriodQuery {
+  metric: LeaderboardMetric;
+  offset: number;
+}
+
+type LeaderboardQuery = ParsedRouteRequest<'getLeaderboard'>['query'];
+
+export async function getBoardPage(
+  context: ServiceContext,
+  viewer: ProfileRow,
+  scope: BoardScope,
+  query: BoardQuery,
+): Promise<LeaderboardPage> {
+  const { database } = context;
+  const { metric, offset } = query;
+  if (metric === 'trophies') {
+    await closeEndedSeasons(context);
+  }
+  const board = {
+    metric,
+    scope,
+    selection: selectPeriod(context, query),
+    knownUserIds: await listKnownUserIds(database, viewer.userId),
+  };
+  const [entries, ownEntry] = await Promise.all([
+    listBoardEntries(database, board, offset, LEADERBOARD_PAGE_SIZE + 1),
+    findBoardRank(database, board, viewer.userId),
+  ]);
+  const convertScore = (score: number) =>
+    metric === 'area' ? computeAreaM2(score) : score;
+  const rows = entries.slice(0, LEADERBOARD_PAGE_SIZE).map(entry => ({
+    ...toDriver(entry),
+    rank: entry.rank,
+    value: convertScore(entry.value),
+  }));
+  return {
+    rows,
+    ownRow: {
+      ...toDriver(viewer),
+      rank: ownEntry?.rank ?? null,
+      value: convertScore(ownEntry?.value ?? 0),
+    },
+    nextOffset: entries.length > rows.length ? offset + rows.length : null,
+  };
+}
+
+async function findScopeName(
+  viewer: ProfileRow,
+  { scope, language }: LeaderboardQuery,
+): Promise<string | null> {
+  const city = await findCitySummary(viewer.cityId);
+  if (city && scope === 'country') {
+    return getCountryName(city.countryCode, language);
+  }
+  return city && scope === 'city' ? city.name : null;
+}
+
+export async function getLeaderboard(
+  context: ServiceContext,
+  viewer: ProfileRow,
+  query: LeaderboardQuery,
+): Promise<RouteResponse<'getLeaderboard'>> {
+  const scope = {
+    kind: query.scope,
+    cityId: viewer.cityId,
+    countryCode: viewer.countryCode,
+  };
+  return {
+    ...(await getBoardPage(context, viewer, scope, query)),
+    scopeName: await findScopeName(viewer, query),
+  };
+}

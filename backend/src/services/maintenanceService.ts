@@ -1,0 +1,30 @@
+import { runSharedTransaction } from '../database/transactions';
+import {
+  deleteBatch,
+  selectClosedSeasonRows,
+  selectExpiredCredentials,
+} from '../repositories/purgeRepository';
+import { findLastClosedSeasonId } from '../repositories/seasonRepository';
+import { closeEndedSeasons } from './seasonService';
+import type { ServiceContext } from './serviceContext';
+
+/** Closes ended seasons, then deletes obsolete rows in short transactions until `signal` aborts. */
+export async function runMaintenance(
+  context: ServiceContext,
+  signal: AbortSignal,
+): Promise<void> {
+  await closeEndedSeasons(context);
+  const closedSeasonId = await findLastClosedSeasonId(context.database);
+  const selections = [
+    ...selectExpiredCredentials(context.getCurrentTime()),
+    ...(closedSeasonId ? selectClosedSeasonRows(closedSeasonId) : []),
+  ];
+  for (const obsoleteRows of selections) {
+    let hasMoreRows = true;
+    while (hasMoreRows && !signal.aborted) {
+      hasMoreRows = await runSharedTransaction(context.database, transaction =>
+        deleteBatch(transaction, obsoleteRows),
+      );
+    }
+  }
+}

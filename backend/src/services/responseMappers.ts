@@ -1,0 +1,68 @@
+import type {
+  Account,
+  ClubSummary,
+  Driver,
+  Profile,
+  Trophy,
+} from '../../../common/api';
+import { computeAreaM2 } from '../../../common/cells';
+import { findCarModel } from '../catalog/carCatalog';
+import { findCitySummary, requireCitySummary } from '../catalog/cityCatalog';
+import type { ProfileRow, TrophyRow } from '../database/schema';
+import type { ClubWithTotals } from '../repositories/clubRepository';
+import type { Session } from '../repositories/sessionRepository';
+
+export function toDriver(
+  row: Pick<ProfileRow, 'userId' | 'displayName' | 'carModelId'>,
+): Driver {
+  return {
+    userId: row.userId,
+    displayName: row.displayName,
+    car: findCarModel(row.carModelId),
+  };
+}
+
+export async function toProfile(row: ProfileRow): Promise<Profile> {
+  return {
+    ...toDriver(row),
+    cityId: row.cityId,
+    city: await findCitySummary(row.cityId),
+    countryCode: row.countryCode,
+    carModelId: row.carModelId,
+    hidePublic: row.hidePublic,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function toAccount({
+  userId,
+  email,
+  profile,
+}: Pick<Session, 'userId' | 'email' | 'profile'>): Promise<Account> {
+  return { id: userId, email, profile: profile && (await toProfile(profile)) };
+}
+
+export async function toTrophy(row: TrophyRow): Promise<Trophy> {
+  return {
+    id: row.id,
+    kind: row.kind,
+    seasonId: row.seasonId,
+    city: await findCitySummary(row.cityId),
+    awardedAt: row.awardedAt.toISOString(),
+  };
+}
+
+export async function toClubSummary({
+  club,
+  memberCount,
+  cellCount,
+}: ClubWithTotals): Promise<ClubSummary> {
+  return {
+    id: club.id,
+    name: club.name,
+    city: await requireCitySummary(club.cityId),
+    memberCount,
+    cellCount,
+    areaM2: computeAreaM2(cellCount),
+  };
+}

@@ -1,0 +1,90 @@
+import {
+  CELL_HISTORY_PAGE_SIZE,
+  HIDDEN_DRIVER_NAME,
+  type HeldCell,
+  type RouteResponse,
+} from '../../../common/api';
+import { HOUR_MS } from '../../../common/units';
+import { listHistoryCells } from '../repositories/cellHistoryRepository';
+import { findClaims } from '../repositories/claimRepository';
+import { listClubmateIds } from '../repositories/clubMemberRepository';
+import { listKnownUserIds } from '../repositories/friendshipRepository';
+import { countViewportClaims } from '../repositories/viewportRepository';
+import { toDriver } from './responseMappers';
+import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
+
+const HIDDEN_HOLDER: HeldCell['holder'] = {
+  userId: null,
+  displayName: HIDDEN_DRIVER_NAME,
+  car: null,
+  isHidden: true,
+};
+
+function truncateToHour(time: Date): Date {
+  return new Date(Math.floor(time.getTime() / HOUR_MS) * HOUR_MS);
+}
+
+export async function getTerritory(
+  context: ServiceContext,
+  viewerId: string,
+  parentIds: string[],
+): Promise<RouteResponse<'getTerritory'>> {
+  const seasonId = getCurrentSeasonId(context);
+  const cells = await countViewportClaims(context.database, {
+    seasonId,
+    parentIds: [...new Set(parentIds)],
+    viewerId,
+    clubmateIds: await listClubmateIds(context.database, viewerId),
+  });
+  return { seasonId, cells };
+}
+
+export async function getCellHolders(
+  context: ServiceContext,
+  viewerId: string,
+  cellIds: string[],
+): Promise<HeldCell[]> {
+  const { database } = context;
+  const seasonId = getCurrentSeasonId(context);
+  const [claims, knownUserIds, clubmateIds] = await Promise.all([
+    findClaims(database, seasonId, cellIds),
+    listKnownUserIds(database, viewerId),
+    listClubmateIds(database, viewerId),
+  ]);
+  return claims.map(({ cellId, claimedAt, holder }) => {
+    const isOwn = holder.userId === viewerId;
+    const isHidden = holder.hidePublic && !knownUserIds.includes(holder.userId);
+    const otherOwnership = clubmateIds.includes(holder.userId)
+      ? 'club'
+      : 'other';
+    return {
+      cellId,
+      holder: isHidden ? HIDDEN_HOLDER : { ...toDriver(holder), isHidden },
+      ownership: isOwn ? 'own' : otherOwnership,
+      claimedAt: (isOwn ? claimedAt : truncateToHour(claimedAt)).toISOString(),
+      seasonId,
+    };
+  });
+}
+
+export async function listCellHistory(
+  context: ServiceContext,
+  userId: string,
+  cursor: string | undefined,
+): Promise<RouteResponse<'listCellHistory'>> {
+  const rows = await listHistoryCells(
+    context.database,
+    userId,
+    cursor,
+    CELL_HISTORY_PAGE_SIZE + 1,
+  );
+  const cells = rows.slice(0, CELL_HISTORY_PAGE_SIZE).map(row => ({
+    cellId: row.cellId,
+    firstHeldAt: row.firstClaimedAt.toISOString(),
+    lastClaimedAt: row.lastClaimedAt.toISOString(),
+  }));
+  return {
+    cells,
+    nextCursor: rows.length > cells.length ? cells.at(-1)!.cellId : null,
+  };
+}
