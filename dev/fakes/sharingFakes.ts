@@ -1,15 +1,15 @@
 import type { View } from 'react-native';
 import type {
   ImageCapture,
+  ImageSize,
   PhotoLibrary,
   ShareSheet,
 } from '../../src/shared/types/sharing';
+import { getFileName } from '../../src/shared/utils/filePaths';
 import type { InMemoryFileSystem } from './fileFakes';
 
-type ImageSize = Parameters<ImageCapture['captureView']>[1];
-
 export interface SharedFile {
-  path: string;
+  fileName: string;
   mimeType: string;
   bytes: Uint8Array;
 }
@@ -42,6 +42,7 @@ export class FakePhotoLibrary implements PhotoLibrary {
 }
 
 export class FakeShareSheet implements ShareSheet {
+  /** What the user does in the sheet. */
   result: 'shared' | 'cancelled' = 'shared';
   readonly sharedFiles: SharedFile[] = [];
 
@@ -50,11 +51,12 @@ export class FakeShareSheet implements ShareSheet {
   async shareFile(
     path: string,
     mimeType: string,
-  ): Promise<'shared' | 'cancelled'> {
+    fileName = getFileName(path),
+  ): Promise<void> {
     const bytes = this.fileSystem.readFile(path);
+    await this.fileSystem.deleteFile(path);
     if (this.result === 'shared') {
-      this.sharedFiles.push({ path, mimeType, bytes });
+      this.sharedFiles.push({ fileName, mimeType, bytes });
     }
-    return this.result;
   }
 }

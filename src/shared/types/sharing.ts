@@ -1,18 +1,29 @@
 import type { View } from 'react-native';
 
+export interface ImageSize {
+  widthPx: number;
+  heightPx: number;
+}
+
 export interface ImageCapture {
-  /** Renders `view` to a temporary PNG file and returns the file's path. */
-  captureView(
-    view: View,
-    size: { widthPx: number; heightPx: number },
-  ): Promise<string>;
+  /**
+   * Renders `view` to a temporary PNG file of exactly `size`, and returns the file's path. The
+   * image is resampled unless the layout of `view` has that many device pixels. Transforms of its
+   * ancestors have no effect.
+   */
+  captureView(view: View, size: ImageSize): Promise<string>;
 }
 
 export interface PhotoLibrary {
-  /** Requires the `photoLibraryAdd` permission. */
+  /** Copies the file. Requires the `photoLibraryAdd` permission. */
   saveImage(path: string): Promise<void>;
 }
 
 export interface ShareSheet {
-  shareFile(path: string, mimeType: string): Promise<'shared' | 'cancelled'>;
+  /**
+   * Moves the file away from `path`, opens the system share sheet, and deletes the file when the
+   * receiving app no longer needs it. `fileName` defaults to the last segment of `path`.
+   * Cancellation also resolves: Android does not report it reliably.
+   */
+  shareFile(path: string, mimeType: string, fileName?: string): Promise<void>;
 }
