@@ -1,14 +1,56 @@
+import type {
+  ProfileInput,
+  RouteName,
+  RouteRequest,
+  RouteResponse,
+  SignInResult,
+} from '../../../common/api';
+import type { SessionStore } from '../../store/sessionStore';
+
+export interface RequestOptions {
+  signal?: AbortSignal;
+  /** Replaces the stored session token. */
+  sessionToken?: string;
+  /** Permits the request in device-only mode. Only the user's opt-in for one drive sets it. */
+  isDeviceOnlyOptIn?: boolean;
+}
+
+export interface ApiClient {
+  /** Rejects with an ApiError if the request is not permitted, not answered or refused. */
+  sendRequest<Name extends RouteName>(
+    name: Name,
+    request: RouteRequest<Name>,
+    options?: RequestOptions,
+  ): Promise<RouteResponse<Name>>;
+}
+
 export interface Session {
-  /** Returns null while signed out. */
+  /** Returns null while signed out. An expired session keeps its account. */
   getAccountId(): string | null;
+  storeSignIn(result: SignInResult): Promise<void>;
+  refreshAccount(): Promise<void>;
+  /** Stores the result only after the server has accepted `changes`. */
+  updateProfile(changes: Partial<ProfileInput>): Promise<void>;
+  /** Also succeeds offline and in device-only mode. Pending drives keep their account. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
 }
 
 export interface SyncQueue {
   /** Resolves once every due upload has been attempted. It never rejects. */
   uploadPendingDrives(): Promise<void>;
+  /** Like `uploadPendingDrives`, but ignores the backoff. */
+  retryPendingDrives(): Promise<void>;
+  /**
+   * Queues a skipped or failed drive for the current account. Device-only mode has no queue: the
+   * upload is attempted once, and a transient error rejects.
+   */
+  sendDrive(driveId: string): Promise<void>;
 }
 
 export interface AccountServices {
+  apiClient: ApiClient;
   session: Session;
+  sessionStore: SessionStore;
   syncQueue: SyncQueue;
 }

@@ -1,0 +1,3 @@
+export function AccountNotice() {
+  return null;
+} // PLACEHOLDER

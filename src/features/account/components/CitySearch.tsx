@@ -1,0 +1,109 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  MAX_SEARCH_QUERY_LENGTH,
+  type CitySearchResult,
+  type CitySummary,
+} from '../../../../common/api';
+import { ListRow } from '../../../shared/components/ListRow';
+import { MessageState } from '../../../shared/components/MessageState';
+import { SearchField } from '../../../shared/components/SearchField';
+import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
+import { spacing } from '../../../shared/constants/theme';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
+import { useApiQuery } from '../hooks/useApiQuery';
+import { getApiLanguage } from '../utils/getApiLanguage';
+import { ServerQueryView } from './ServerQueryView';
+
+interface CitySearchProps {
+  onSelect(city: CitySummary): void;
+}
+
+/** Keeps the sheet from resizing with each keystroke. */
+const RESULTS_MIN_HEIGHT = 300;
+
+function formatRegion({ regionCode, countryName }: CitySearchResult): string {
+  return regionCode ? `${regionCode}, ${countryName}` : countryName;
+}
+
+function CityResults({ query, onSelect }: CitySearchProps & { query: string }) {
+  const { t } = useTranslation('account');
+  const search = useApiQuery(
+    'searchCities',
+    { query: { query, language: getApiLanguage() } },
+    { isPersisted: false, placeholderData: keepPreviousData },
+  );
+
+  return (
+    <ServerQueryView
+      isCompact
+      query={search}
+      skeleton={
+        <Skeleton style={styles.skeleton}>
+          {[0, 1, 2, 3].map(index => (
+            <SkeletonBlock key={index} height={48} />
+          ))}
+        </Skeleton>
+      }
+    >
+      {({ cities }) =>
+        cities.length === 0 ? (
+          <MessageState
+            isCompact
+            icon="map-marker-question"
+            title={t('city.emptyTitle')}
+            message={t('city.emptyMessage')}
+          />
+        ) : (
+          cities.map(city => (
+            <ListRow
+              key={city.id}
+              icon="map-marker-outline"
+              title={city.name}
+              subtitle={formatRegion(city)}
+              trailing={null}
+              onPress={() => onSelect(city)}
+            />
+          ))
+        )
+      }
+    </ServerQueryView>
+  );
+}
+
+export function CitySearch({ onSelect }: CitySearchProps) {
+  const { t } = useTranslation('account');
+  const [text, setText] = useState('');
+  const query = useDebouncedValue(text.trim());
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        maxLength={MAX_SEARCH_QUERY_LENGTH}
+        placeholder={t('city.search')}
+        value={text}
+        onChangeText={setText}
+      />
+      <View style={styles.results}>
+        {query === '' ? (
+          <MessageState
+            isCompact
+            icon="city-variant"
+            title={t('city.promptTitle')}
+            message={t('city.promptMessage')}
+          />
+        ) : (
+          <CityResults query={query} onSelect={onSelect} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { minHeight: RESULTS_MIN_HEIGHT },
+  skeleton: { gap: spacing.sm },
+});

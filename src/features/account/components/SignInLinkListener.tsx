@@ -1,0 +1,3 @@
+export function SignInLinkListener() {
+  return null;
+} // PLACEHOLDER

@@ -1,0 +1,31 @@
+import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
+import type {
+  RouteName,
+  RouteRequest,
+  RouteResponse,
+} from '../../../../common/api';
+import { useServices } from '../../../shared/hooks/useServices';
+import { invalidateServerQueries } from '../api/serverQueries';
+
+/** Calls a route that changes the server, and stays pending until the visible queries are current. */
+export function useApiMutation<Name extends RouteName>(
+  name: Name,
+  callbacks?: Pick<
+    UseMutationOptions<RouteResponse<Name>, Error, RouteRequest<Name>>,
+    'onSuccess' | 'onError'
+  >,
+) {
+  const { apiClient, queryClient } = useServices();
+  return useMutation({
+    ...callbacks,
+    mutationFn: (request: RouteRequest<Name>) =>
+      apiClient.sendRequest(name, request),
+    async onSettled(_response, error) {
+      // A rejection often means that the screen is stale. Its message does not wait for the refetch.
+      const refetch = invalidateServerQueries(queryClient);
+      if (!error) {
+        await refetch;
+      }
+    },
+  });
+}

@@ -1,0 +1,3 @@
+export function ProfileFormScreen() {
+  return null;
+} // PLACEHOLDER
