@@ -50,7 +50,7 @@ function locateEvents(
   ).sort((a, b) => a.timestampMs - b.timestampMs);
 }
 
-/** Both arguments must be in chronological order. Either may be empty. */
+/** The timestamps of `trackPoints` must increase. Either argument may be empty. */
 export function analyzeDrive(
   trackPoints: readonly TrackPoint[],
   motionSamples: readonly MotionSample[],

@@ -2,6 +2,7 @@ import type { TrackPoint } from '../../../../shared/types/drive';
 import type { MotionSample } from '../../../../shared/types/sensorSample';
 import { splitRuns } from '../splitRuns';
 import type { TimeInterval } from '../timeInterval';
+import { calibrateAxes } from './calibrateAxes';
 import {
   computeMotionFrames,
   isSamplingInterrupted,
@@ -10,7 +11,6 @@ import {
 import { computeVehicleMotion } from './computeVehicleMotion';
 import { detectLaneChanges } from './detectLaneChanges';
 import { detectMotionBrakes } from './detectMotionBrakes';
-import { estimateForwardAxis } from './estimateForwardAxis';
 import { selectSteadyRuns } from './selectSteadyRuns';
 
 export interface MotionAnalysis {
@@ -29,20 +29,31 @@ function getRunInterval(frames: readonly MotionFrame[]): TimeInterval {
   };
 }
 
+/** Returns `samples` itself in the usual case that they are already in order. */
+function sortChronologically(
+  samples: readonly MotionSample[],
+): readonly MotionSample[] {
+  for (let index = 1; index < samples.length; index++) {
+    if (samples[index]!.timestampMs < samples[index - 1]!.timestampMs) {
+      return [...samples].sort((a, b) => a.timestampMs - b.timestampMs);
+    }
+  }
+  return samples;
+}
+
 export function analyzeMotion(
   trackPoints: readonly TrackPoint[],
   motionSamples: readonly MotionSample[],
 ): MotionAnalysis {
   const sampledRuns = splitRuns(
-    computeMotionFrames(motionSamples, trackPoints),
+    computeMotionFrames(sortChronologically(motionSamples), trackPoints),
     isSamplingInterrupted,
   );
   const steadyRuns = sampledRuns.flatMap(selectSteadyRuns);
   // The phone's orientation can differ after each handling, so each run has its own axes.
-  const vehicleMotions = steadyRuns.flatMap(frames => {
-    const forwardAxis = estimateForwardAxis(frames);
-    return forwardAxis ? [computeVehicleMotion(frames, forwardAxis)] : [];
-  });
+  const vehicleMotions = steadyRuns
+    .flatMap(calibrateAxes)
+    .map(computeVehicleMotion);
   return {
     brakes: vehicleMotions.flatMap(detectMotionBrakes),
     laneChanges: vehicleMotions.flatMap(detectLaneChanges),

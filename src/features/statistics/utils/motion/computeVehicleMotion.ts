@@ -1,11 +1,10 @@
-import type { Vector3 } from '../../../../shared/types/sensorSample';
 import { applyMedianFilter } from '../applyMedianFilter';
 import {
   computeCrossProduct,
   computeDotProduct,
   normalizeVector,
 } from '../vector3';
-import type { MotionFrame } from './computeMotionFrames';
+import type { CalibratedRun } from './calibrateAxes';
 
 /** Parallel arrays with one entry for each motion sample. Left and forward are positive. */
 export interface VehicleMotion {
@@ -17,10 +16,10 @@ export interface VehicleMotion {
 }
 
 /** Converts the samples of `frames` to vehicle axes and removes vibration and impact spikes. */
-export function computeVehicleMotion(
-  frames: readonly MotionFrame[],
-  forwardAxis: Vector3,
-): VehicleMotion {
+export function computeVehicleMotion({
+  frames,
+  forwardAxis,
+}: CalibratedRun): VehicleMotion {
   const motion: VehicleMotion = {
     timestampsMs: [],
     longitudinalMps2: [],

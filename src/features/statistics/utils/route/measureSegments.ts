@@ -1,7 +1,9 @@
 import { computeDistanceM } from '../../../../../common/geo';
 import type { TrackPoint } from '../../../../shared/types/drive';
-import { isStationary } from '../speed/detectStops';
+import { isStationaryStep } from '../speed/detectStops';
 
+/** Summing shorter chords would add the position jitter to the distance. */
+const MIN_CHORD_M = 15;
 /** A longer step between two stationary points means that the car moved between the fixes. */
 const MAX_DRIFT_STEP_M = 50;
 
@@ -12,29 +14,49 @@ export interface MeasuredSegment {
   distancesM: readonly number[];
 }
 
-function measureStepM(from: TrackPoint, to: TrackPoint): number {
-  const stepM = computeDistanceM(from, to);
-  const isDrift =
-    isStationary(from) && isStationary(to) && stepM <= MAX_DRIFT_STEP_M;
-  return isDrift ? 0 : stepM;
+function isDrift(from: TrackPoint, to: TrackPoint): boolean {
+  return (
+    isStationaryStep(from, to) && computeDistanceM(from, to) <= MAX_DRIFT_STEP_M
+  );
 }
 
-export function measureSegments(
-  segments: readonly (readonly TrackPoint[])[],
-): MeasuredSegment[] {
-  let distanceM = 0;
-  return segments.map(points => ({
-    points,
-    distancesM: points.map((point, index) => {
-      distanceM += index === 0 ? 0 : measureStepM(points[index - 1]!, point);
-      return distanceM;
-    }),
-  }));
+function accumulateDistancesM(
+  points: readonly TrackPoint[],
+  startDistanceM: number,
+): number[] {
+  let chordStart = points[0]!;
+  let chordStartDistanceM = startDistanceM;
+  let distanceM = startDistanceM;
+  return points.map((point, index) => {
+    const chordM =
+      index > 0 && isDrift(points[index - 1]!, point)
+        ? null
+        : computeDistanceM(chordStart, point);
+    distanceM = Math.max(distanceM, chordStartDistanceM + (chordM ?? 0));
+    if (chordM === null || chordM >= MIN_CHORD_M) {
+      chordStart = point;
+      chordStartDistanceM = distanceM;
+    }
+    return distanceM;
+  });
 }
 
 export function getTotalDistanceM(
   segments: readonly MeasuredSegment[],
 ): number {
-  const distancesM = segments[segments.length - 1]?.distancesM ?? [];
-  return distancesM[distancesM.length - 1] ?? 0;
+  return segments.at(-1)?.distancesM.at(-1) ?? 0;
+}
+
+export function measureSegments(
+  segments: readonly (readonly TrackPoint[])[],
+): MeasuredSegment[] {
+  const measuredSegments: MeasuredSegment[] = [];
+  for (const points of segments) {
+    const distancesM = accumulateDistancesM(
+      points,
+      getTotalDistanceM(measuredSegments),
+    );
+    measuredSegments.push({ points, distancesM });
+  }
+  return measuredSegments;
 }

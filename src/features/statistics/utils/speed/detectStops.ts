@@ -1,22 +1,40 @@
+import { computeDistanceM } from '../../../../../common/geo';
 import { convertKmhToMps, SECOND_MS } from '../../../../../common/units';
 import type { TrackPoint } from '../../../../shared/types/drive';
-import { selectRuns } from '../splitRuns';
-import {
-  getDurationMs,
-  getTimeInterval,
-  type TimeInterval,
-} from '../timeInterval';
+import { getDurationMs, type TimeInterval } from '../timeInterval';
 
 const STOP_SPEED_MPS = convertKmhToMps(2);
 const MIN_STOP_DURATION_MS = 5 * SECOND_MS;
 
-export function isStationary(point: TrackPoint): boolean {
-  return point.speedMps < STOP_SPEED_MPS;
+export function isStationaryStep(from: TrackPoint, to: TrackPoint): boolean {
+  return from.speedMps < STOP_SPEED_MPS && to.speedMps < STOP_SPEED_MPS;
+}
+
+/** iOS delivers no fixes while the position is unchanged, so the fixes around a stop can be moving. */
+function isStationaryPause(from: TrackPoint, to: TrackPoint): boolean {
+  const durationMs = to.timestampMs - from.timestampMs;
+  return (
+    durationMs >= MIN_STOP_DURATION_MS &&
+    computeDistanceM(from, to) < (STOP_SPEED_MPS * durationMs) / SECOND_MS
+  );
 }
 
 /** Returns the intervals in which speed stays below 2 km/h for at least 5 s. */
 export function detectStops(points: readonly TrackPoint[]): TimeInterval[] {
-  return selectRuns(points, isStationary)
-    .map(getTimeInterval)
-    .filter(interval => getDurationMs(interval) >= MIN_STOP_DURATION_MS);
+  const intervals: TimeInterval[] = [];
+  for (let index = 1; index < points.length; index++) {
+    const from = points[index - 1]!;
+    const to = points[index]!;
+    if (isStationaryStep(from, to) || isStationaryPause(from, to)) {
+      const lastInterval = intervals[intervals.length - 1];
+      if (lastInterval?.endMs === from.timestampMs) {
+        lastInterval.endMs = to.timestampMs;
+      } else {
+        intervals.push({ startMs: from.timestampMs, endMs: to.timestampMs });
+      }
+    }
+  }
+  return intervals.filter(
+    interval => getDurationMs(interval) >= MIN_STOP_DURATION_MS,
+  );
 }
