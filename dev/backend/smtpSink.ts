@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser, type ParsedMail } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import type { ReceivedMail } from './receivedMail';
+
+export type SmtpSink = Awaited<ReturnType<typeof startSmtpSink>>;
+
+function toReceivedMail(
+  to: string,
+  { subject = '', text = '', html }: ParsedMail,
+): ReceivedMail {
+  const [link = '', token = ''] = text.match(/\S+#token=(\S+)/) ?? [];
+  return { to, subject, text, html: html || '', link, token };
+}
+
+/** Starts a local SMTP server that keeps mails in memory. It refuses recipients under `.invalid`. */
+export async function startSmtpSink(port = 0) {
+  const mails: ReceivedMail[] = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo({ address }, _session, callback) {
+      callback(
+        address.endsWith('.invalid')
+          ? new Error(`No mailbox ${address}`)
+          : null,
+      );
+    },
+    onData(stream, { envelope }, callback) {
+      simpleParser(stream).then(mail => {
+        mails.push(toReceivedMail(envelope.rcptTo[0]!.address, mail));
+        callback();
+      }, callback);
+    },
+  });
+  const server = smtpServer.listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  const boundPort = (server.address() as AddressInfo).port;
+  return {
+    port: boundPort,
+    url: `smtp://127.0.0.1:${boundPort}`,
+    /** Oldest first. */
+    mails,
+    close: () => new Promise<void>(resolve => smtpServer.close(resolve)),
+  };
+}
