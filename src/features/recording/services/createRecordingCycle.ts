@@ -1,40 +1,12 @@
-import { listDrivesByStatus } from '../../../database/driveQueries';
 import type { DriveSensor } from '../../../shared/types/driveSensor';
-import type { ActiveDrive } from '../../../store/recordingStore';
 import {
   isCaptureNeeded,
   type DetectionState,
 } from '../utils/detection/detectionState';
+import { loadActiveDrive } from './activeDrive';
 import { createJournalProcessor } from './createJournalProcessor';
 import { finalizeDrives } from './finalizeDrives';
 import type { RecorderDependencies } from './recorderDependencies';
-import { updateRecordingNotification } from './recordingNotifications';
-
-export async function setActiveDrive(
-  { recordingStore, notifications }: RecorderDependencies,
-  activeDrive: ActiveDrive | null,
-): Promise<void> {
-  if (activeDrive?.id !== recordingStore.getState().activeDrive?.id) {
-    recordingStore.setState({ activeDrive });
-    await updateRecordingNotification(notifications, activeDrive);
-  }
-}
-
-export async function loadActiveDrive(
-  dependencies: RecorderDependencies,
-): Promise<void> {
-  const [drive] = await listDrivesByStatus(dependencies.database, 'recording');
-  await setActiveDrive(
-    dependencies,
-    drive
-      ? {
-          id: drive.id,
-          startedAtMs: drive.startedAtMs,
-          startMode: drive.startMode,
-        }
-      : null,
-  );
-}
 
 /** Returns true if it stopped the capture. */
 async function updateCapture(

@@ -4,11 +4,8 @@ import { computeDistanceM } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
 import type { TrackPoint } from '../../../shared/types/drive';
 import type { LocationSample } from '../../../shared/types/sensorSample';
-import {
-  appendToSpeedHistory,
-  computeImpliedSpeedMps,
-  resolveSpeed,
-} from './resolveSpeed';
+import { computeImpliedSpeedMps, type Fix } from './fixGeometry';
+import { appendToSpeedHistory, resolveSpeed } from './resolveSpeed';
 import { MAX_ACCURACY_M, MAX_IMPLIED_SPEED_MPS } from './thresholds';
 
 const MAX_CANDIDATE_COUNT = 3;
@@ -32,10 +29,7 @@ function isUsable(fix: LocationSample): boolean {
   );
 }
 
-function isReachable(
-  from: TrackPoint | LocationSample,
-  to: LocationSample,
-): boolean {
+function isReachable(from: Fix, to: Fix): boolean {
   return (
     to.timestampMs > from.timestampMs &&
     computeImpliedSpeedMps(from, to) <= MAX_IMPLIED_SPEED_MPS

@@ -1,7 +1,13 @@
-import { computeDistanceM, type Coordinate } from '../../../../common/geo';
+import { computeDistanceM } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
 import type { TrackPoint } from '../../../shared/types/drive';
 import type { LocationSample } from '../../../shared/types/sensorSample';
+import {
+  computeImpliedSpeedMps,
+  exceedsPositionError,
+  matchesDisplacement,
+  type Fix,
+} from './fixGeometry';
 import { DRIVING_SPEED_MPS } from './thresholds';
 
 /** Speed is derived over at least this interval. */
@@ -12,24 +18,8 @@ const MOVEMENT_WINDOW_MS = 15 * SECOND_MS;
 const MIN_STRAIGHTNESS = 0.75;
 /** One short step that covers more of the displacement than this is a position jump. */
 const MAX_JUMP_FRACTION = 0.75;
-const DEFAULT_ACCURACY_M = 5;
 
-type Fix = Coordinate & Pick<TrackPoint, 'timestampMs' | 'accuracyM'>;
 type ResolvedSpeed = Pick<TrackPoint, 'speedMps' | 'isSpeedDerived'>;
-
-export function computeImpliedSpeedMps(from: Fix, to: Fix): number {
-  const durationS = (to.timestampMs - from.timestampMs) / SECOND_MS;
-  return computeDistanceM(from, to) / durationS;
-}
-
-/** Returns true if the accuracy circles of the two fixes do not overlap. */
-export function exceedsPositionError(from: Fix, to: Fix): boolean {
-  return (
-    computeDistanceM(from, to) >
-    (from.accuracyM ?? DEFAULT_ACCURACY_M) +
-      (to.accuracyM ?? DEFAULT_ACCURACY_M)
-  );
-}
 
 function hasReportedMovement(point: TrackPoint): boolean {
   return !point.isSpeedDerived && point.speedMps > 0;
@@ -69,9 +59,10 @@ function extrapolateSpeedMps(
 ): number {
   const isPlausibleStop =
     fix.speedMps === 0 && previous.speedMps <= DRIVING_SPEED_MPS;
-  const isConsistent =
-    computeImpliedSpeedMps(previous, fix) >= previous.speedMps / 2;
-  return isConsistent && !isPlausibleStop ? previous.speedMps : 0;
+  return !isPlausibleStop &&
+    matchesDisplacement(previous.speedMps, previous, fix)
+    ? previous.speedMps
+    : 0;
 }
 
 function deriveSpeedMps(

@@ -7,8 +7,8 @@ import {
 // Fix quality
 export const MAX_ACCURACY_M = 50;
 export const MAX_IMPLIED_SPEED_MPS = 90;
-/** A fix that is older than this on delivery comes from the system's cache. */
-export const MAX_FIX_AGE_MS = MINUTE_MS;
+/** Timestamps that are further out of order come from a cached fix or a clock change. */
+export const MAX_TIMESTAMP_SKEW_MS = MINUTE_MS;
 
 // Speed classes
 export const STATIONARY_SPEED_MPS = convertKmhToMps(3);
@@ -30,10 +30,16 @@ export const AUTO_STATIONARY_TIMEOUT_MS = 3 * MINUTE_MS;
 export const MANUAL_STATIONARY_TIMEOUT_MS = 10 * MINUTE_MS;
 /** The distance covered at STATIONARY_SPEED_MPS in AUTO_STATIONARY_TIMEOUT_MS. */
 export const PARKING_RADIUS_M = 150;
+/** After a longer pause, movement below DRIVING_SPEED_MPS may be on foot. */
+export const MAX_MANEUVER_PAUSE_MS = MINUTE_MS;
+/** Nobody has left the car this soon after it moved, so slow movement is still the car's. */
+export const MIN_EXIT_DELAY_MS = 20 * SECOND_MS;
+/** Slow movement that lasts longer without a walking label is kept as part of the drive. */
+export const MAX_UNLABELED_WALK_MS = 5 * MINUTE_MS;
 export const WALKING_CONFIRMATION_MS = MINUTE_MS;
 export const NO_FIX_TIMEOUT_MS = 30 * MINUTE_MS;
 /** Replaces NO_FIX_TIMEOUT_MS if a change of the device state explains the missing fixes. */
-export const INTERRUPTION_TIMEOUT_MS = 2 * MINUTE_MS;
+export const INTERRUPTION_TIMEOUT_MS = MINUTE_MS;
 /** Battery saver explains missing fixes if it was enabled this close to the last fix. */
 export const BATTERY_SAVER_ONSET_MS = 30 * SECOND_MS;
 

@@ -28,7 +28,10 @@ function applyWalkingLabel(detection: Detection, timestampMs: number): void {
     movement.drivingSinceMs !== null ||
     movement.drivingDurationMs >= START_SPEED_DURATION_MS;
   if (isVehicleMovement) {
-    movement.walkingSinceMs ??= timestampMs;
+    movement.walkingSinceMs = Math.min(
+      movement.walkingSinceMs ?? Infinity,
+      timestampMs,
+    );
   } else {
     endMovement(detection, 'walking');
   }

@@ -1,23 +1,22 @@
-import type { InterruptionReason } from '../../../../shared/types/drive';
 import type {
   CaptureStartedSample,
   CaptureStoppedSample,
-  DeviceStateSample,
 } from '../../../../shared/types/sensorSample';
 import { createFixFilter } from '../fixFilter';
 import {
   IDLE_CAPTURE_TIMEOUT_MS,
-  MAX_FIX_AGE_MS,
+  MAX_TIMESTAMP_SKEW_MS,
   NO_FIX_TIMEOUT_MS,
 } from '../thresholds';
 import type { Detection } from './detectionState';
-import { endMovement, startDrive } from './driveTransitions';
+import { findInterruptionReason } from './deviceStateRules';
+import { endMovement, resetMovement, startDrive } from './driveTransitions';
 import { applyPendingFix } from './pointRules';
 import { advanceTime } from './timeoutRules';
 
-/** Applies the last fix of a capture that ended at `timeMs`, and empties the filter. */
-function resetFixFilter(detection: Detection, timeMs: number): void {
-  applyPendingFix(detection, timeMs + MAX_FIX_AGE_MS);
+/** Applies the last fix of the capture that has ended, and empties the filter. */
+function resetFixFilter(detection: Detection): void {
+  applyPendingFix(detection, detection.timeMs + MAX_TIMESTAMP_SKEW_MS);
   detection.fixFilter = createFixFilter();
 }
 
@@ -39,80 +38,49 @@ export function applyCaptureStart(
   sample: CaptureStartedSample,
 ): void {
   const elapsedMs = sample.timestampMs - detection.timeMs;
-  resetFixFilter(detection, detection.timeMs);
-  if (elapsedMs < -MAX_FIX_AGE_MS) {
+  resetFixFilter(detection);
+  if (elapsedMs < -MAX_TIMESTAMP_SKEW_MS) {
     restartAfterClockChange(detection, sample);
   } else if (detection.isCapturing && elapsedMs >= NO_FIX_TIMEOUT_MS) {
     endMovement(detection, 'process_death');
   }
   advanceTime(detection, sample.timestampMs);
   if (sample.trigger === 'manual' && !detection.drive) {
-    endMovement(detection, 'user_stopped');
+    resetMovement(detection);
     startDrive(detection, {
       startMode: 'manual',
       startedAtMs: sample.timestampMs,
     });
   }
   detection.isCapturing = true;
+  detection.captureStartedAtMs = sample.timestampMs;
   detection.captureDeadlineMs = sample.timestampMs + IDLE_CAPTURE_TIMEOUT_MS;
+  detection.deviceState = null;
 }
 
+/** An automatic drive outlasts a capture that timed out: a trigger after a tunnel continues it. */
 export function applyCaptureStop(
   detection: Detection,
-  sample: CaptureStoppedSample,
+  { reason }: CaptureStoppedSample,
 ): void {
-  resetFixFilter(detection, sample.timestampMs);
-  const { drive, deviceRestriction, isStartSuppressed, movement } = detection;
-  if (sample.reason === 'interrupted') {
+  resetFixFilter(detection);
+  const { drive, isStartSuppressed, movement } = detection;
+  const isAutomaticDrive = drive?.startMode === 'auto';
+  if (reason === 'interrupted') {
     endMovement(
       detection,
-      findRecoveryFailureReason(deviceRestriction?.reason),
+      findInterruptionReason(detection) ?? 'process_death',
     );
-  } else if (sample.reason === 'user') {
+  } else if (reason === 'user') {
     endMovement(detection, 'user_stopped');
-  } else if (drive?.startMode !== 'auto') {
+  } else if (!isAutomaticDrive) {
     endMovement(detection, 'signal_lost');
   }
-  if (isStartSuppressed || (drive && sample.reason === 'user')) {
-    detection.isStartSuppressed = movement.lastPoint !== null;
+  if (isStartSuppressed || (isAutomaticDrive && reason === 'user')) {
+    detection.isStartSuppressed = true;
     // The next capture compares its first fix with these points to tell whether the car parked.
     detection.movement.lastPoint = movement.lastPoint;
     detection.movement.stopPoint = movement.stopPoint;
   }
   detection.isCapturing = false;
-  detection.deviceRestriction = null;
-}
-
-/** Revoking the permission terminates the process. Battery saver does not. */
-function findRecoveryFailureReason(
-  restriction: InterruptionReason | undefined,
-): InterruptionReason {
-  return restriction && restriction !== 'battery_saver'
-    ? restriction
-    : 'process_death';
-}
-
-function findRestrictionReason(
-  sample: DeviceStateSample,
-): InterruptionReason | null {
-  if (!sample.isLocationEnabled) {
-    return 'location_disabled';
-  }
-  if (!sample.hasLocationPermission) {
-    return 'permission_revoked';
-  }
-  return sample.isBatterySaverOn ? 'battery_saver' : null;
-}
-
-export function applyDeviceState(
-  detection: Detection,
-  sample: DeviceStateSample,
-): void {
-  const reason = findRestrictionReason(sample);
-  if (reason !== detection.deviceRestriction?.reason) {
-    detection.deviceRestriction = reason && {
-      reason,
-      sinceMs: sample.timestampMs,
-    };
-  }
 }

@@ -1,10 +1,10 @@
 import type { DriveSamples } from '../../../../database/sampleRepository';
 import type {
   EndReason,
-  InterruptionReason,
   StartMode,
   TrackPoint,
 } from '../../../../shared/types/drive';
+import type { DeviceStateSample } from '../../../../shared/types/sensorSample';
 import { createFixFilter, type FixFilter } from '../fixFilter';
 
 /** The unbroken movement since the last walk or parking. A null time has not occurred. */
@@ -41,10 +41,12 @@ export interface DetectionState {
   timeMs: number;
   isAutoDetectEnabled: boolean;
   isCapturing: boolean;
+  captureStartedAtMs: number;
   /** Without a drive, the capture is needed until this time. */
   captureDeadlineMs: number;
-  /** A device state that can stop fixes. */
-  deviceRestriction: { reason: InterruptionReason; sinceMs: number } | null;
+  deviceState: DeviceStateSample | null;
+  /** Null unless battery saver was switched on during a capture. */
+  batterySaverEnabledAtMs: number | null;
   /** True if the latest activity label is `in_vehicle` with high confidence. */
   isInVehicle: boolean;
   /** True after Stop, until the user has parked or walked. */
@@ -88,8 +90,10 @@ export function createDetectionState(): DetectionState {
     timeMs: 0,
     isAutoDetectEnabled: false,
     isCapturing: false,
+    captureStartedAtMs: 0,
     captureDeadlineMs: 0,
-    deviceRestriction: null,
+    deviceState: null,
+    batterySaverEnabledAtMs: null,
     isInVehicle: false,
     isStartSuppressed: false,
     fixFilter: createFixFilter(),

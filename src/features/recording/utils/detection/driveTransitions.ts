@@ -1,5 +1,6 @@
 import type { DriveSamples } from '../../../../database/sampleRepository';
 import type { EndReason } from '../../../../shared/types/drive';
+import { MAX_UNLABELED_WALK_MS } from '../thresholds';
 import {
   createMovement,
   type Detection,
@@ -7,14 +8,19 @@ import {
   type OpenDrive,
 } from './detectionState';
 
-/** Returns the arrays to which samples of the current movement are appended. */
-export function getSampleBuffer({ events }: Detection): DriveSamples {
+/** Returns the arrays that collect the current movement's samples. After Stop, none are stored. */
+export function getSampleBuffer({
+  events,
+  isStartSuppressed,
+}: Detection): DriveSamples {
   const lastEvent = events[events.length - 1];
   if (lastEvent?.type === 'samples_buffered') {
     return lastEvent.samples;
   }
   const samples = { trackPoints: [], motionSamples: [], activitySamples: [] };
-  events.push({ type: 'samples_buffered', samples });
+  if (!isStartSuppressed) {
+    events.push({ type: 'samples_buffered', samples });
+  }
   return samples;
 }
 
@@ -23,34 +29,49 @@ export function startDrive(detection: Detection, drive: OpenDrive): void {
   detection.events.push({ type: 'drive_started', drive });
 }
 
-/** Returns when the car stopped, which excludes the waiting and walking that ended the drive. */
-function findEndTimeMs(
+/** Returns when the car stopped, without the waiting and walking that followed. */
+function findStopTimeMs(
   movement: Movement,
-  drive: OpenDrive,
   endReason: EndReason,
-): number {
+): number | null {
+  const { walkingSinceMs } = movement;
+  const finalPoint = movement.stopPoint ?? movement.lastPoint;
+  if (!finalPoint) {
+    return null;
+  }
+  const movementEndMs = Math.min(
+    finalPoint.timestampMs,
+    walkingSinceMs ?? Infinity,
+  );
+  const vehicleEndMs =
+    movement.vehicleStoppedAtMs ?? movement.vehicleMovedAtMs ?? movementEndMs;
   const mayHaveWalked =
-    drive.startMode === 'auto' ||
+    walkingSinceMs !== null ||
     endReason === 'parked' ||
-    movement.walkingSinceMs !== null;
-  const endedAtMs =
-    mayHaveWalked && movement.vehicleMovedAtMs !== null
-      ? (movement.vehicleStoppedAtMs ?? movement.vehicleMovedAtMs)
-      : (movement.stopPoint ?? movement.lastPoint)?.timestampMs;
-  return Math.max(drive.startedAtMs, endedAtMs ?? 0);
+    endReason === 'signal_lost';
+  return mayHaveWalked && movementEndMs - vehicleEndMs <= MAX_UNLABELED_WALK_MS
+    ? vehicleEndMs
+    : movementEndMs;
 }
 
-/** Ends the open drive with `endReason`, or else discards the buffered samples. */
+/** Starts a new movement, and deletes the buffered samples that no drive took. */
+export function resetMovement(detection: Detection): void {
+  detection.events.push({ type: 'buffer_cleared' });
+  detection.isStartSuppressed = false;
+  detection.movement = createMovement(detection.isInVehicle);
+}
+
+/** Ends the open drive, if there is one, and starts a new movement. */
 export function endMovement(detection: Detection, endReason: EndReason): void {
   const { drive, movement } = detection;
   if (drive) {
-    const endedAtMs = findEndTimeMs(movement, drive, endReason);
+    const endedAtMs = Math.max(
+      drive.startedAtMs,
+      findStopTimeMs(movement, endReason) ?? 0,
+    );
     detection.events.push({ type: 'drive_ended', endedAtMs, endReason });
+    detection.drive = null;
     detection.captureDeadlineMs = 0;
-  } else {
-    detection.events.push({ type: 'buffer_cleared' });
   }
-  detection.drive = null;
-  detection.isStartSuppressed = false;
-  detection.movement = createMovement(detection.isInVehicle);
+  resetMovement(detection);
 }

@@ -1,92 +1,30 @@
-import { computeDistanceM } from '../../../../../common/geo';
 import type { TrackPoint } from '../../../../shared/types/drive';
-import { isGap } from '../../../statistics/utils/route/splitTrack';
-import { exceedsPositionError } from '../resolveSpeed';
+import { exceedsPositionError, isWithinParkingRadius } from '../fixGeometry';
 import {
-  DRIVING_SPEED_MPS,
-  MAX_RELIABLE_ACCURACY_M,
-  MAX_WALKING_SPEED_MPS,
+  MAX_MANEUVER_PAUSE_MS,
+  MIN_EXIT_DELAY_MS,
   MIN_MOVEMENT_DURATION_MS,
-  PARKING_RADIUS_M,
-  SPEED_CONFIRMATION_MS,
-  START_SPEED_DURATION_MS,
-  STATIONARY_SPEED_MPS,
 } from '../thresholds';
 import type { Movement } from './detectionState';
+import { hasElapsed, isRunConfirmed, updateSpeedRuns } from './speedRuns';
 
-export function isWithinParkingRadius(
-  from: TrackPoint,
-  to: TrackPoint,
-): boolean {
-  return computeDistanceM(from, to) <= PARKING_RADIUS_M;
-}
-
-export function hasElapsed(
-  sinceMs: number | null,
-  timeMs: number,
-  durationMs: number,
-): boolean {
-  return sinceMs !== null && timeMs - sinceMs >= durationMs;
-}
-
-/** Indoors, derived speeds and the speeds of inaccurate fixes reach 30 km/h for a few seconds. */
-function isSpeedConfirmed(sinceMs: number | null, point: TrackPoint): boolean {
-  const isReliable =
-    !point.isSpeedDerived && (point.accuracyM ?? 0) <= MAX_RELIABLE_ACCURACY_M;
+function isMovementSustained(movement: Movement, point: TrackPoint): boolean {
   return hasElapsed(
-    sinceMs,
-    point.timestampMs,
-    isReliable ? 0 : SPEED_CONFIRMATION_MS,
-  );
-}
-
-function updateSpeedRuns(movement: Movement, point: TrackPoint): void {
-  const { lastPoint } = movement;
-  const isContinuous = lastPoint !== null && !isGap(lastPoint, point);
-  const extendRun = (sinceMs: number | null, isInRun: boolean) => {
-    if (!isInRun) {
-      return null;
-    }
-    return isContinuous && sinceMs !== null ? sinceMs : point.timestampMs;
-  };
-  const isDriving = point.speedMps > DRIVING_SPEED_MPS;
-  if (isDriving && isContinuous && movement.drivingSinceMs !== null) {
-    movement.drivingDurationMs += point.timestampMs - lastPoint.timestampMs;
-  }
-  movement.drivingSinceMs = extendRun(movement.drivingSinceMs, isDriving);
-  movement.aboveWalkingSpeedSinceMs = extendRun(
-    movement.aboveWalkingSpeedSinceMs,
-    point.speedMps > MAX_WALKING_SPEED_MPS,
-  );
-  movement.movingSinceMs = extendRun(
     movement.movingSinceMs,
-    point.speedMps >= STATIONARY_SPEED_MPS,
-  );
-  movement.hasSustainedSpeed ||= hasElapsed(
-    movement.drivingSinceMs,
     point.timestampMs,
-    START_SPEED_DURATION_MS,
+    MIN_MOVEMENT_DURATION_MS,
   );
 }
 
-function hasLeftStop(
-  movement: Movement,
-  stopPoint: TrackPoint,
-  point: TrackPoint,
-): boolean {
-  return (
-    !isWithinParkingRadius(stopPoint, point) ||
-    (hasElapsed(
-      movement.movingSinceMs,
-      point.timestampMs,
-      MIN_MOVEMENT_DURATION_MS,
-    ) &&
-      exceedsPositionError(stopPoint, point))
-  );
-}
-
+/** Drift raises the speed or moves the position, but rarely both for long. */
 function updateStop(movement: Movement, point: TrackPoint): void {
-  if (movement.stopPoint && hasLeftStop(movement, movement.stopPoint, point)) {
+  const { stopPoint } = movement;
+  if (
+    stopPoint &&
+    (!isWithinParkingRadius(stopPoint, point) ||
+      (isMovementSustained(movement, point) &&
+        exceedsPositionError(stopPoint, point)))
+  ) {
     movement.stopPoint = null;
   }
   if (movement.movingSinceMs === null) {
@@ -97,33 +35,55 @@ function updateStop(movement: Movement, point: TrackPoint): void {
 /** Until a vehicle has moved, each standstill excludes the walk that preceded it. */
 function updateStartTime(movement: Movement, point: TrackPoint): void {
   const { lastPoint } = movement;
-  const isAtStandstill =
+  const isInitialStandstill =
+    movement.vehicleMovedAtMs === null &&
     movement.movingSinceMs === null &&
     !(lastPoint && exceedsPositionError(lastPoint, point));
-  if (
-    movement.startedAtMs === null ||
-    (isAtStandstill && movement.vehicleMovedAtMs === null)
-  ) {
+  if (movement.startedAtMs === null || isInitialStandstill) {
     movement.startedAtMs = point.timestampMs;
   }
 }
 
-function updateVehicleTimes(
+/** A brisk walk briefly exceeds MAX_WALKING_SPEED_MPS, so after a pause it takes driving speed. */
+function isVehicleMoving(
   movement: Movement,
   point: TrackPoint,
   isInVehicle: boolean,
-): void {
-  if (
-    !movement.stopPoint &&
-    isSpeedConfirmed(movement.aboveWalkingSpeedSinceMs, point)
-  ) {
-    movement.vehicleMovedAtMs = point.timestampMs;
-    movement.vehicleStoppedAtMs = null;
-  }
+): boolean {
+  const mayBeOnFoot =
+    !isInVehicle &&
+    hasElapsed(
+      movement.vehicleMovedAtMs,
+      point.timestampMs,
+      MAX_MANEUVER_PAUSE_MS,
+    );
+  const runStartMs = mayBeOnFoot
+    ? movement.drivingSinceMs
+    : movement.aboveWalkingSpeedSinceMs;
+  return (
+    !movement.stopPoint && isRunConfirmed(runStartMs, movement.lastPoint, point)
+  );
+}
+
+function hasVehicleStopped(
+  movement: Movement,
+  point: TrackPoint,
+  isInVehicle: boolean,
+  wasMoving: boolean,
+): boolean {
   const isNewStop = movement.stopPoint === point;
-  if (isNewStop && (movement.vehicleStoppedAtMs === null || isInVehicle)) {
-    movement.vehicleStoppedAtMs = point.timestampMs;
-  }
+  const endsManeuver =
+    wasMoving &&
+    movement.movingSinceMs === null &&
+    !hasElapsed(
+      movement.vehicleMovedAtMs,
+      point.timestampMs,
+      MIN_EXIT_DELAY_MS,
+    );
+  return (
+    endsManeuver ||
+    (isNewStop && (movement.vehicleStoppedAtMs === null || isInVehicle))
+  );
 }
 
 export function addPointToMovement(
@@ -131,17 +91,21 @@ export function addPointToMovement(
   point: TrackPoint,
   isInVehicle: boolean,
 ): void {
+  const { lastPoint } = movement;
+  const wasMoving =
+    lastPoint !== null && isMovementSustained(movement, lastPoint);
   updateSpeedRuns(movement, point);
   updateStop(movement, point);
   updateStartTime(movement, point);
-  if (isSpeedConfirmed(movement.drivingSinceMs, point)) {
-    movement.walkingSinceMs = null;
-  }
-  if (
-    movement.walkingSinceMs === null ||
-    point.timestampMs <= movement.walkingSinceMs
-  ) {
-    updateVehicleTimes(movement, point, isInVehicle);
+  if (point.timestampMs > (movement.walkingSinceMs ?? Infinity)) {
+    if (isRunConfirmed(movement.drivingSinceMs, lastPoint, point)) {
+      movement.walkingSinceMs = null;
+    }
+  } else if (isVehicleMoving(movement, point, isInVehicle)) {
+    movement.vehicleMovedAtMs = point.timestampMs;
+    movement.vehicleStoppedAtMs = null;
+  } else if (hasVehicleStopped(movement, point, isInVehicle, wasMoving)) {
+    movement.vehicleStoppedAtMs = point.timestampMs;
   }
   movement.lastPoint = point;
 }

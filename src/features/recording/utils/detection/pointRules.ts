@@ -1,6 +1,6 @@
 import type { TrackPoint } from '../../../../shared/types/drive';
 import { flushFix } from '../fixFilter';
-import { computeImpliedSpeedMps } from '../resolveSpeed';
+import { computeImpliedSpeedMps, isWithinParkingRadius } from '../fixGeometry';
 import {
   AUTO_STATIONARY_TIMEOUT_MS,
   IDLE_CAPTURE_TIMEOUT_MS,
@@ -9,7 +9,7 @@ import {
 } from '../thresholds';
 import type { Detection } from './detectionState';
 import { endMovement, getSampleBuffer, startDrive } from './driveTransitions';
-import { addPointToMovement, isWithinParkingRadius } from './movementTracking';
+import { addPointToMovement } from './movementTracking';
 import { advanceTime } from './timeoutRules';
 
 function getStationaryTimeoutMs({

@@ -3,24 +3,22 @@ import type {
   SensorSample,
 } from '../../../../shared/types/sensorSample';
 import { pushFix } from '../fixFilter';
-import { MAX_FIX_AGE_MS } from '../thresholds';
+import { MAX_TIMESTAMP_SKEW_MS } from '../thresholds';
 import { applyActivity } from './activityRules';
-import {
-  applyCaptureStart,
-  applyCaptureStop,
-  applyDeviceState,
-} from './captureRules';
+import { applyCaptureStart, applyCaptureStop } from './captureRules';
 import type {
   Detection,
   DetectionEvent,
   DetectionState,
 } from './detectionState';
+import { applyDeviceState } from './deviceStateRules';
 import { getSampleBuffer } from './driveTransitions';
 import { applyPendingFix, applyPoint } from './pointRules';
 import { advanceTime } from './timeoutRules';
 
 function applyFix(detection: Detection, fix: LocationSample): void {
-  const isCached = detection.timeMs - fix.timestampMs > MAX_FIX_AGE_MS;
+  const isCached =
+    detection.captureStartedAtMs - fix.timestampMs > MAX_TIMESTAMP_SKEW_MS;
   const point = isCached ? null : pushFix(detection.fixFilter, fix);
   if (point) {
     applyPoint(detection, point);

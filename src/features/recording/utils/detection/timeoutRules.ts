@@ -1,21 +1,21 @@
 import type { EndReason } from '../../../../shared/types/drive';
 import {
-  BATTERY_SAVER_ONSET_MS,
   INTERRUPTION_TIMEOUT_MS,
   NO_FIX_TIMEOUT_MS,
   SPEED_CONFIRMATION_MS,
   WALKING_CONFIRMATION_MS,
 } from '../thresholds';
 import type { Detection, DetectionState } from './detectionState';
+import { findInterruptionReason } from './deviceStateRules';
 import { endMovement } from './driveTransitions';
-import { hasElapsed } from './movementTracking';
+import { hasElapsed } from './speedRuns';
 
-function getLastFixTimeMs({ movement, drive }: DetectionState): number | null {
-  return movement.lastPoint?.timestampMs ?? drive?.startedAtMs ?? null;
-}
-
-function hasNoFixFor(state: DetectionState, durationMs: number): boolean {
-  return hasElapsed(getLastFixTimeMs(state), state.timeMs, durationMs);
+function hasNoFixFor(
+  { movement, drive, timeMs }: DetectionState,
+  durationMs: number,
+): boolean {
+  const sinceMs = movement.lastPoint?.timestampMs ?? drive?.startedAtMs ?? null;
+  return hasElapsed(sinceMs, timeMs, durationMs);
 }
 
 function isWalkingConfirmed({ movement, timeMs }: DetectionState): boolean {
@@ -38,25 +38,30 @@ function findAutomaticEndReason(state: DetectionState): EndReason | null {
   return hasNoFixFor(state, NO_FIX_TIMEOUT_MS) ? 'signal_lost' : null;
 }
 
+/**
+ * If fixes have arrived with battery saver on, their absence may be a tunnel or a garage. Battery
+ * saver is the cause only if they stopped at driving speed and never resumed.
+ */
+function hasLostFixesToBatterySaver(
+  state: DetectionState,
+  endReason: EndReason | null,
+): boolean {
+  return (
+    state.deviceState?.isBatterySaverOn === true &&
+    state.movement.drivingSinceMs !== null &&
+    (endReason !== null || hasNoFixFor(state, NO_FIX_TIMEOUT_MS))
+  );
+}
+
 function findTimeoutEndReason(state: DetectionState): EndReason | null {
-  const { deviceRestriction, movement } = state;
   const endReason = findAutomaticEndReason(state);
-  if (!deviceRestriction || !hasNoFixFor(state, INTERRUPTION_TIMEOUT_MS)) {
+  if (!hasNoFixFor(state, INTERRUPTION_TIMEOUT_MS)) {
     return endReason;
   }
-  if (
-    deviceRestriction.reason !== 'battery_saver' ||
-    Math.abs(deviceRestriction.sinceMs - getLastFixTimeMs(state)!) <=
-      BATTERY_SAVER_ONSET_MS
-  ) {
-    return deviceRestriction.reason;
-  }
-  // Fixes have arrived with battery saver on, so this may be a tunnel or a garage. Battery saver
-  // is the cause only if they stopped at driving speed and never resumed.
-  const isEnding = endReason !== null || hasNoFixFor(state, NO_FIX_TIMEOUT_MS);
-  return isEnding && movement.drivingSinceMs !== null
-    ? 'battery_saver'
-    : endReason;
+  return (
+    findInterruptionReason(state) ??
+    (hasLostFixesToBatterySaver(state, endReason) ? 'battery_saver' : endReason)
+  );
 }
 
 /** Applies the rules that need no fix, only elapsed time. */
