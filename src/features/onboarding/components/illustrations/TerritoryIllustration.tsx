@@ -1,0 +1,69 @@
+import { colors } from '../../../../shared/constants/theme';
+import { createGroundPlane, type GridCell } from '../../utils/groundPlane';
+import { Canvas } from '../shapes/Canvas';
+import { CanvasIcon } from '../shapes/CanvasIcon';
+import { Glow } from '../shapes/Glow';
+import { HexGrid } from '../shapes/HexGrid';
+import { HexPrism } from '../shapes/HexPrism';
+
+const GROUND = createGroundPlane({
+  originY: 258,
+  tiltDeg: 56,
+  cameraDistance: 1000,
+  cellRadius: 31,
+});
+
+const { ownCellColor, clubCellColor, otherCellColor } = colors;
+const MAX_HEIGHT = 112;
+const TROPHY_CENTER = { x: 195, y: 112 };
+
+/** In drawing order: rows from back to front, and each row from its ends to its middle. */
+const PRISMS: [cell: GridCell, height: number, color: string][] = [
+  [[-2, -1], 16, clubCellColor],
+  [[3, -1], 22, otherCellColor],
+  [[-1, -1], 46, clubCellColor],
+  [[2, -1], 52, otherCellColor],
+  [[0, -1], 68, ownCellColor],
+  [[1, -1], 80, ownCellColor],
+  [[-2, 0], 28, clubCellColor],
+  [[2, 0], 32, otherCellColor],
+  [[-1, 0], 56, ownCellColor],
+  [[1, 0], 64, ownCellColor],
+  [[0, 0], MAX_HEIGHT, ownCellColor],
+  [[2, 1], 8, otherCellColor],
+  [[-2, 1], 14, clubCellColor],
+  [[1, 1], 20, ownCellColor],
+  [[-1, 1], 44, ownCellColor],
+  [[0, 1], 34, ownCellColor],
+  [[-2, 2], 8, ownCellColor],
+  [[-1, 2], 16, ownCellColor],
+];
+
+/** A skyline of raised cells in the three holder colours, with a trophy on the highest. */
+export function TerritoryIllustration() {
+  return (
+    <>
+      <Canvas>
+        <Glow center={{ x: 195, y: 205 }} radiusX={195} opacity={0.18} />
+        <HexGrid ground={GROUND} centerY={265} radiusY={100} />
+        <Glow
+          center={TROPHY_CENTER}
+          radiusX={90}
+          color={colors.gold}
+          opacity={0.3}
+        />
+        {PRISMS.map(([cell, height, color]) => (
+          <HexPrism
+            key={cell.join()}
+            ground={GROUND}
+            cell={cell}
+            height={height}
+            color={color}
+            brightness={0.3 + (0.6 * height) / MAX_HEIGHT}
+          />
+        ))}
+      </Canvas>
+      <CanvasIcon name="trophy" center={TROPHY_CENTER} size={84} color="gold" />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { Path } from 'react-native-svg';
+import { colors } from '../../../../shared/constants/theme';
+import type { GridCell, GroundPlane } from '../../utils/groundPlane';
+
+interface ClaimedCellsProps {
+  ground: GroundPlane;
+  cells: readonly GridCell[];
+  color?: string;
+  opacity?: number;
+}
+
+export function ClaimedCells({
+  ground,
+  cells,
+  color = colors.ownCellColor,
+  opacity = 1,
+}: ClaimedCellsProps) {
+  return (
+    <Path
+      d={ground.buildCellsPath(cells, 1.5)}
+      fill={color}
+      fillOpacity={0.32 * opacity}
+      stroke={color}
+      strokeOpacity={0.85 * opacity}
+      strokeWidth={1.25}
+    />
+  );
+}
