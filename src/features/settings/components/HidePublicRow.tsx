@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useSettings } from '../../../shared/hooks/useSettings';
+import { useSetHidePublic } from '../../account/hooks/useAccountActions';
+import { useServerAccess } from '../../account/hooks/useSession';
+import { SwitchRow } from './SwitchRow';
+
+export function HidePublicRow() {
+  const { t } = useTranslation('settings');
+  const hidePublic = useSettings(settings => settings.hidePublic);
+  const serverAccess = useServerAccess();
+  const setHidePublicAction = useSetHidePublic();
+
+  return (
+    <SwitchRow
+      icon="eye-off"
+      title={t('hidePublic.title')}
+      subtitle={t(`hidePublic.description.${serverAccess}`)}
+      isOn={hidePublic}
+      isPending={setHidePublicAction.isPending}
+      isDisabled={serverAccess !== 'ready'}
+      onChange={setHidePublicAction.run}
+    />
+  );
+}

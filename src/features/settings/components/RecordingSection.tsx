@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../shared/components/ListRow';
+import { useSettings } from '../../../shared/hooks/useSettings';
+import { PermissionBanner } from '../../permissions/components/PermissionBanner';
+import { PermissionChecklistSheet } from '../../permissions/components/PermissionChecklistSheet';
+import { useDetectionStatus } from '../../permissions/hooks/useDetectionStatus';
+import { useUnmetRequirement } from '../../permissions/hooks/useUnmetRequirement';
+import { ALL_REQUIREMENTS } from '../../permissions/utils/requirements';
+import { useSaveSettings } from '../hooks/useSaveSettings';
+import { SettingsSection } from './SettingsSection';
+import { SwitchRow } from './SwitchRow';
+
+export function RecordingSection() {
+  const { t } = useTranslation(['settings', 'permissions']);
+  const autoDetect = useSettings(settings => settings.autoDetect);
+  const saveSettings = useSaveSettings();
+  const detectionStatus = useDetectionStatus();
+  const unmetRequirement = useUnmetRequirement(ALL_REQUIREMENTS);
+  const [isChecklistVisible, setIsChecklistVisible] = useState(false);
+
+  return (
+    <>
+      <SettingsSection title={t('sections.recording')}>
+        <SwitchRow
+          icon="car-connected"
+          title={t('autoDetect')}
+          subtitle={t(`permissions:detection.${detectionStatus}.description`)}
+          isOn={autoDetect}
+          onChange={isOn => saveSettings({ autoDetect: isOn })}
+        />
+        <ListRow
+          icon={unmetRequirement ? 'map-marker-alert' : 'map-marker-check'}
+          title={t('permissions:checklist.title')}
+          subtitle={
+            unmetRequirement
+              ? t(`permissions:requirements.${unmetRequirement.name}.title`)
+              : t('permissions:checklist.allMet')
+          }
+          onPress={() => setIsChecklistVisible(true)}
+        />
+      </SettingsSection>
+      <PermissionBanner />
+      <PermissionChecklistSheet
+        isVisible={isChecklistVisible}
+        onClose={() => setIsChecklistVisible(false)}
+      />
+    </>
+  );
+}
