@@ -1,15 +1,11 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { Coordinate } from '../../common/geo';
-import { mountedFakeMaps, type FakeMap } from '../../dev/fakes/map/FakeMapView';
+import { FakeMapView } from '../../dev/fakes/map/FakeMapView';
 import type { MapCamera, MapFeature } from '../../src/shared/types/map';
 
-/** Returns the most recently mounted FakeMapView's state. */
-export function getFakeMap(): FakeMap {
-  const map = [...mountedFakeMaps].at(-1);
-  if (!map) {
-    throw new Error('No FakeMapView is mounted');
-  }
-  return map;
+/** Returns the map of the topmost screen that has one. */
+export function getFakeMap(): FakeMapView {
+  return screen.UNSAFE_getAllByType(FakeMapView).at(-1)!.instance;
 }
 
 /** Returns an empty array if the map has no source with `sourceId`. */

@@ -1,9 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useState,
-} from 'react';
+import { Component } from 'react';
 import { View } from 'react-native';
 import type { Coordinate } from '../../../common/geo';
 import type {
@@ -16,16 +11,22 @@ import type {
 /** A FakeMapView with this `accessToken` never calls `onLoad`, like a map with a revoked token. */
 export const REVOKED_ACCESS_TOKEN = 'pk.revoked';
 
-/** Records the props and commands that a FakeMapView has received. */
-export class FakeMap implements MapViewHandle {
-  camera: MapCamera;
+/** The map of the Jest tests. It draws nothing and records the commands that it receives. */
+export class FakeMapView
+  extends Component<MapViewProps>
+  implements MapViewHandle
+{
+  camera = this.props.initialCamera;
   transition: CameraTransition | undefined;
   progress = 0;
   marker: Coordinate | null = null;
   renderCount = 0;
 
-  constructor(public props: MapViewProps) {
-    this.camera = props.initialCamera;
+  override componentDidMount(): void {
+    if (this.props.accessToken !== REVOKED_ACCESS_TOKEN) {
+      // Waits for one more commit, because React attaches the parent's ref after this method.
+      this.forceUpdate(() => this.props.onLoad());
+    }
   }
 
   setCamera(camera: MapCamera, transition?: CameraTransition): void {
@@ -40,32 +41,9 @@ export class FakeMap implements MapViewHandle {
   setMarker(coordinate: Coordinate | null): void {
     this.marker = coordinate;
   }
-}
 
-/** In the order of mounting, so the last one belongs to the top screen. */
-export const mountedFakeMaps = new Set<FakeMap>();
-
-export function FakeMapView(props: MapViewProps) {
-  const [map] = useState(() => new FakeMap(props));
-  useImperativeHandle(props.ref, () => map, [map]);
-
-  useEffect(() => {
-    map.props = props;
-    map.renderCount++;
-  });
-
-  const reportLoad = useEffectEvent(() => {
-    if (props.accessToken !== REVOKED_ACCESS_TOKEN) {
-      props.onLoad();
-    }
-  });
-  useEffect(() => {
-    mountedFakeMaps.add(map);
-    reportLoad();
-    return () => {
-      mountedFakeMaps.delete(map);
-    };
-  }, [map]);
-
-  return <View testID="fake-map" />;
+  override render() {
+    this.renderCount++;
+    return <View testID="fake-map" />;
+  }
 }

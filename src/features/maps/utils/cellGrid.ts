@@ -22,7 +22,7 @@ interface Tile {
 /** Smaller cells would merge into a solid tint. */
 const MIN_EDGE_LENGTH = 6;
 const MIN_TILE_SIZE = 72;
-const MAX_TILE_SIZE = 160;
+const MAX_TILE_SIZE = 400;
 /** Neighbouring tiles overlap, so that no cell on their border is missing from both. */
 const TILE_OVERLAP = 2;
 

@@ -3,6 +3,7 @@ import {
   METERS_PER_KILOMETER,
   METERS_PER_MILE,
 } from '../../../../common/units';
+import { floorToTickStep } from '../../../shared/utils/floorToTickStep';
 import type { Units } from '../../../store/settingsStore';
 
 const UNIT_LENGTHS_M = {
@@ -28,8 +29,6 @@ export function computeScaleBar(
   const maxLengthM = MAX_BAR_WIDTH * metersPerPoint;
   const unit = maxLengthM >= UNIT_LENGTHS_M[units] ? units : SHORT_UNITS[units];
   const maxValue = maxLengthM / UNIT_LENGTHS_M[unit];
-  const magnitude = 10 ** Math.floor(Math.log10(maxValue));
-  const value =
-    magnitude * ([5, 2].find(factor => factor * magnitude <= maxValue) ?? 1);
+  const value = floorToTickStep(maxValue);
   return { value, unit, width: (MAX_BAR_WIDTH * value) / maxValue };
 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Screen } from '../../../shared/components/Screen';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { radii } from '../../../shared/constants/theme';
 
@@ -6,9 +7,11 @@ const PANEL_HEIGHT = 208;
 
 export function ReplaySkeleton() {
   return (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={PANEL_HEIGHT} borderRadius={radii.panel} />
-    </Skeleton>
+    <Screen>
+      <Skeleton style={styles.skeleton}>
+        <SkeletonBlock height={PANEL_HEIGHT} borderRadius={radii.panel} />
+      </Skeleton>
+    </Screen>
   );
 }
 

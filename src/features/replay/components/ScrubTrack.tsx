@@ -1,10 +1,15 @@
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg from 'react-native-svg';
+import { AreaSeries } from '../../../shared/components/AreaSeries';
 import { radii } from '../../../shared/constants/theme';
-import { buildProfilePath } from '../utils/profilePath';
+import {
+  computeProfileDomain,
+  createProfileProjection,
+} from '../../../shared/utils/profileProjection';
 
 interface ScrubTrackProps {
+  /** One altitude per keyframe. */
   altitudesM: readonly number[] | null;
   width: number;
   color: string;
@@ -14,48 +19,39 @@ export const RAIL_HEIGHT = 4;
 export const PROFILE_HEIGHT = 44;
 
 const LINE_WIDTH = 1.5;
-/** The space between the lowest point of the profile and the rail. */
-const BASE_HEIGHT = 8;
+/** Leaves space between the lowest point of the profile and the rail. */
+const LINE_FRAME = { left: 0, top: LINE_WIDTH, height: PROFILE_HEIGHT - 10 };
+const KEYFRAMES_PER_VERTEX = 6;
+
+/** The horizontal axis is replay time, so the keyframe index takes the role of the distance. */
+function projectAltitudes(altitudesM: readonly number[], width: number) {
+  const profile = altitudesM
+    .filter((_, index) => index % KEYFRAMES_PER_VERTEX === 0)
+    .map((altitudeM, index) => ({ altitudeM, distanceM: index }));
+  const { projectPoint } = createProfileProjection(
+    computeProfileDomain(profile),
+    { ...LINE_FRAME, width },
+  );
+  return profile.map(projectPoint);
+}
 
 /** The elevation profile above a rail, in one colour. */
 export const ScrubTrack = memo(
-  ({ altitudesM, width, color }: ScrubTrackProps) => {
-    const gradientId = useId();
-    const line =
-      altitudesM &&
-      buildProfilePath(altitudesM, {
-        width,
-        height: PROFILE_HEIGHT - BASE_HEIGHT - LINE_WIDTH,
-      });
-    return (
-      <View style={[styles.track, { width }]}>
-        {line && (
-          <Svg width={width} height={PROFILE_HEIGHT}>
-            <Defs>
-              <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-                <Stop offset={0} stopColor={color} stopOpacity={0.45} />
-                <Stop offset={1} stopColor={color} stopOpacity={0.06} />
-              </LinearGradient>
-            </Defs>
-            <G transform={`translate(0 ${LINE_WIDTH})`}>
-              <Path
-                d={`${line}V${PROFILE_HEIGHT}H0Z`}
-                fill={`url(#${gradientId})`}
-              />
-              <Path
-                d={line}
-                fill="none"
-                stroke={color}
-                strokeWidth={LINE_WIDTH}
-                strokeLinejoin="round"
-              />
-            </G>
-          </Svg>
-        )}
-        <View style={[styles.rail, { backgroundColor: color }]} />
-      </View>
-    );
-  },
+  ({ altitudesM, width, color }: ScrubTrackProps) => (
+    <View style={[styles.track, { width }]}>
+      {altitudesM && (
+        <Svg width={width} height={PROFILE_HEIGHT}>
+          <AreaSeries
+            points={projectAltitudes(altitudesM, width)}
+            baselineY={PROFILE_HEIGHT}
+            lineWidth={LINE_WIDTH}
+            color={color}
+          />
+        </Svg>
+      )}
+      <View style={[styles.rail, { backgroundColor: color }]} />
+    </View>
+  ),
 );
 
 const styles = StyleSheet.create({

@@ -1,0 +1,206 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { REVOKED_ACCESS_TOKEN } from '../../../dev/fakes/map/FakeMapView';
+import { MAP_LOAD_TIMEOUT_MS } from '../../../src/features/maps/hooks/useMapFallback';
+import { computeCenterOffset } from '../../../src/features/maps/utils/camera';
+import { createSettingsStore } from '../../../src/store/settingsStore';
+import { advanceTime } from '../../support/advanceTime';
+import { storeTestDrive } from '../../support/createTestDrive';
+import {
+  createTestPlatform,
+  type TestPlatform,
+} from '../../support/createTestPlatform';
+import { getFakeMap } from '../../support/fakeMap';
+import { openReplay } from '../../support/openReplay';
+import { pressControl } from '../../support/renderApp';
+
+let platform: TestPlatform;
+
+function getScrubBar() {
+  return screen.getByRole('adjustable', { name: 'Moment in the drive' });
+}
+
+/** Returns the fraction of the flat map's route that is drawn bright. */
+function getFlatRouteFraction(): number {
+  const [revealedLength, totalLength] =
+    screen.getByTestId('replay-route-core').props.strokeDasharray;
+  return revealedLength / totalLength;
+}
+
+// The stored drive has a constant speed, so the map's progress equals the played fraction.
+beforeEach(async () => {
+  platform = await createTestPlatform();
+  platform.animationSupport.isMotionReduced = () => false;
+  await storeTestDrive(platform.database);
+});
+
+describe('the replay screen', () => {
+  it('starts by itself and shows the values at the current moment', async () => {
+    await openReplay(platform);
+
+    await advanceTime(15_000);
+
+    for (const label of [
+      'Distance, 2.5 km',
+      'Time, 3:20',
+      'Speed, 45 km/h',
+      'Altitude, 40 m',
+    ]) {
+      expect(screen.getByLabelText(label)).toBeVisible();
+    }
+    expect(getFakeMap()).toMatchObject({
+      props: { styleName: 'satellite' },
+      camera: { pitchDeg: 75 },
+      transition: { easing: 'linear' },
+    });
+  });
+
+  it('does not render the map again during playback', async () => {
+    await openReplay(platform);
+    const { renderCount } = getFakeMap();
+
+    for (let stepIndex = 0; stepIndex < 10; stepIndex++) {
+      await advanceTime(600);
+    }
+
+    expect(getFakeMap()).toMatchObject({
+      renderCount,
+      progress: expect.closeTo(0.2),
+    });
+  });
+
+  it('continues from the same position when the speed changes', async () => {
+    await openReplay(platform);
+    await advanceTime(15_000);
+
+    await pressControl('0.25×', 'tab');
+    await advanceTime(12_000);
+
+    expect(getFakeMap().progress).toBeCloseTo(0.6);
+  });
+
+  it('ends on an overview, and jumps back to the car for "Replay again"', async () => {
+    await openReplay(platform);
+
+    await advanceTime(31_000);
+    expect(getFakeMap()).toMatchObject({
+      progress: 1,
+      marker: null,
+      transition: { easing: 'ease' },
+    });
+    expect(getFakeMap().camera.pitchDeg).toBeUndefined();
+    expect(screen.getByLabelText('Highest, 60 m')).toBeVisible();
+
+    await pressControl('Replay again');
+    const { camera, marker, transition } = getFakeMap();
+    expect(computeCenterOffset(camera, marker!).x).toBeCloseTo(0);
+    expect(transition).toBeUndefined();
+    await advanceTime(3000);
+    expect(getFakeMap().progress).toBeCloseTo(0.1);
+  });
+
+  it('pauses and resumes', async () => {
+    await openReplay(platform);
+    await advanceTime(3000);
+
+    await pressControl('Pause');
+    await advanceTime(9000);
+    await pressControl('Play');
+    await advanceTime(3000);
+
+    expect(getFakeMap().progress).toBeCloseTo(0.2);
+  });
+
+  it('pauses in the background and stays paused on return', async () => {
+    await openReplay(platform);
+    await advanceTime(3000);
+
+    await act(async () => platform.appLifecycle.setForeground(false));
+    await act(async () => platform.appLifecycle.setForeground(true));
+    await advanceTime(3000);
+
+    expect(getFakeMap().progress).toBeCloseTo(0.1);
+  });
+
+  it('pauses when a recording starts', async () => {
+    const { recorder } = await openReplay(platform);
+    await advanceTime(3000);
+
+    await act(() => recorder.startManualDrive());
+    await advanceTime(3000);
+
+    expect(getFakeMap().progress).toBeCloseTo(0.1);
+  });
+
+  it('follows a finger on the scrub bar and resumes on release', async () => {
+    await openReplay(platform);
+    fireEvent(getScrubBar(), 'layout', {
+      nativeEvent: { layout: { width: 300, height: 56 } },
+    });
+    const gesture = createGestureController('scrub-gesture');
+
+    act(() => gesture.begin({ x: 240 }));
+    await advanceTime(3000);
+    expect(getFakeMap().progress).toBeCloseTo(0.8);
+
+    act(() => {
+      gesture.activate({ x: 240 });
+      gesture.update({ x: -20 });
+      gesture.end();
+    });
+    await advanceTime(3000);
+    expect(getFakeMap().progress).toBeCloseTo(0.1);
+  });
+
+  it('lets a screen reader adjust the position', async () => {
+    await openReplay(platform);
+
+    for (const actionName of [
+      'increment',
+      'increment',
+      'increment',
+      'decrement',
+    ]) {
+      fireEvent(getScrubBar(), 'accessibilityAction', {
+        nativeEvent: { actionName },
+      });
+    }
+
+    expect(getScrubBar()).toHaveAccessibilityValue({
+      now: 10,
+      text: '0:40 of 6:40',
+    });
+  });
+
+  it.each([
+    [/You’re offline/, () => platform.networkStatus.setOnline(false)],
+    [/has no 3D map/, () => (platform.configuration.mapboxAccessToken = null)],
+    [
+      /Device-only mode/,
+      () =>
+        createSettingsStore(platform.keyValueStore, 'IE').saveState({
+          deviceOnly: true,
+        }),
+    ],
+  ])('plays on the flat map under the notice %s', async (notice, arrange) => {
+    await arrange();
+    await openReplay(platform);
+
+    await advanceTime(3000);
+
+    expect(screen.getByText(notice)).toBeVisible();
+    expect(getFlatRouteFraction()).toBeCloseTo(0.1);
+  });
+
+  it('waits for the map, and starts on the flat map after the load timeout', async () => {
+    platform.configuration.mapboxAccessToken = REVOKED_ACCESS_TOKEN;
+    await openReplay(platform);
+    expect(screen.getByText('Loading the 3D map…')).toBeVisible();
+
+    await advanceTime(MAP_LOAD_TIMEOUT_MS);
+    await advanceTime(3000);
+
+    expect(screen.getByText(/took too long to load/)).toBeVisible();
+    expect(getFlatRouteFraction()).toBeCloseTo(0.1, 1);
+  });
+});
