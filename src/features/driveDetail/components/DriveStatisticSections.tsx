@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import type { Drive } from '../../../shared/types/drive';
+import type {
+  DriveEventType,
+  ElevationPoint,
+} from '../../../shared/types/driveStatistics';
+import { buildStatisticItems } from '../utils/statisticItems';
+import { ElevationChart } from './ElevationChart';
+import { CHART_HEIGHT } from './ElevationPlot';
+import { StatisticSection } from './StatisticSection';
+
+interface DriveStatisticSectionsProps {
+  drive: Drive;
+  /** Undefined while the route is loading. */
+  elevationProfile: ElevationPoint[] | undefined;
+  onSelectPoint(point: ElevationPoint): void;
+  onShowEvents(eventType: DriveEventType): void;
+}
+
+export function DriveStatisticSections({
+  drive,
+  elevationProfile,
+  onSelectPoint,
+  onShowEvents,
+}: DriveStatisticSectionsProps) {
+  const { t } = useTranslation('driveDetail');
+  const items = buildStatisticItems(drive, useFormatters());
+  const hasAltitude = drive.maxAltM !== null;
+  const hasMotion = drive.laneChanges !== null;
+
+  return (
+    <>
+      <StatisticSection
+        title={t('sections.elevation')}
+        items={items.elevation}
+        footnote={hasAltitude ? undefined : t('noAltitude')}
+        onShowEvents={onShowEvents}
+      >
+        {hasAltitude && !elevationProfile && (
+          <Skeleton>
+            <SkeletonBlock height={CHART_HEIGHT} />
+          </Skeleton>
+        )}
+        {elevationProfile && elevationProfile.length > 1 && (
+          <ElevationChart
+            profile={elevationProfile}
+            totalDistanceM={drive.distanceM}
+            onSelectPoint={onSelectPoint}
+          />
+        )}
+      </StatisticSection>
+      <StatisticSection
+        title={t('sections.pace')}
+        items={items.pace}
+        onShowEvents={onShowEvents}
+      />
+      <StatisticSection
+        title={t('sections.handling')}
+        items={items.handling}
+        footnote={hasMotion ? undefined : t('noMotion')}
+        onShowEvents={onShowEvents}
+      />
+    </>
+  );
+}

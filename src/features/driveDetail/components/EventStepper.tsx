@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Text } from '../../../shared/components/Text';
+import { spacing } from '../../../shared/constants/theme';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import type {
+  DriveEvent,
+  DriveEventType,
+} from '../../../shared/types/driveStatistics';
+
+interface EventStepperProps {
+  eventType: DriveEventType;
+  /** At least one event, in chronological order. */
+  events: readonly DriveEvent[];
+  utcOffsetMinutes: number;
+  onSelectEvent(event: DriveEvent): void;
+}
+
+/** Steps through `events`, wrapping around at both ends. */
+export function EventStepper({
+  eventType,
+  events,
+  utcOffsetMinutes,
+  onSelectEvent,
+}: EventStepperProps) {
+  const { t } = useTranslation('driveDetail');
+  const { formatTime } = useFormatters();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+
+  function selectIndex(index: number) {
+    const wrappedIndex = (index + events.length) % events.length;
+    setSelectedIndex(wrappedIndex);
+    onSelectEvent(events[wrappedIndex]!);
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <View style={styles.text}>
+        <Text variant="heading">
+          {t(`eventCount.${eventType}`, { count: events.length })}
+        </Text>
+        <Text aria-live="polite" variant="caption" color="textSecondary">
+          {selectedIndex === null
+            ? t('stepper.hint')
+            : t('stepper.position', {
+                position: selectedIndex + 1,
+                total: events.length,
+                time: formatTime(
+                  events[selectedIndex]!.timestampMs,
+                  utcOffsetMinutes,
+                ),
+              })}
+        </Text>
+      </View>
+      <IconButton
+        icon="chevron-left"
+        accessibilityLabel={t('stepper.previous')}
+        onPress={() => selectIndex((selectedIndex ?? 0) - 1)}
+      />
+      <IconButton
+        icon="chevron-right"
+        accessibilityLabel={t('stepper.next')}
+        onPress={() => selectIndex((selectedIndex ?? -1) + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

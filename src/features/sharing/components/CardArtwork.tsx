@@ -1,0 +1,80 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { colors } from '../../../shared/constants/theme';
+import type { MapInsets } from '../../../shared/types/map';
+import type { CardRoute } from '../utils/buildCardRoute';
+import { CARD_SIZE, type CardVariant } from '../utils/cardLayout';
+import { convertToPoints } from '../utils/convertToPoints';
+import { projectCardRoute } from '../utils/projectCardRoute';
+import { CardBackdrop } from './CardBackdrop';
+import { CardRouteLine } from './CardRouteLine';
+
+interface CardArtworkProps {
+  route: CardRoute;
+  variant: CardVariant;
+  insetsPx: MapInsets;
+}
+
+const LINE_WIDTHS_PX = { withCells: 9, withoutCells: 14 };
+
+/** Covers the whole card, because the glow and the halo extend beyond the route's area. */
+export function CardArtwork({ route, variant, insetsPx }: CardArtworkProps) {
+  const gradientId = useId();
+  const paint = `url(#${gradientId})`;
+  const drawing = projectCardRoute(route, variant, insetsPx);
+  const hasCells = drawing !== null && drawing.cellLayers.length > 0;
+  const areaHeightPx = CARD_SIZE.heightPx - insetsPx.top - insetsPx.bottom;
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg
+        width={convertToPoints(CARD_SIZE.widthPx)}
+        height={convertToPoints(CARD_SIZE.heightPx)}
+        viewBox={`0 0 ${CARD_SIZE.widthPx} ${CARD_SIZE.heightPx}`}
+      >
+        <CardBackdrop
+          centerY={insetsPx.top + areaHeightPx / 2}
+          heightPx={areaHeightPx}
+          hasLattice={!hasCells}
+        />
+        {drawing && (
+          <>
+            <Defs>
+              <LinearGradient
+                id={gradientId}
+                gradientUnits="userSpaceOnUse"
+                {...drawing.gradientAxis}
+              >
+                <Stop offset={0} stopColor={colors.clubCellColor} />
+                <Stop offset={0.55} stopColor={colors.accent} />
+                <Stop offset={1} stopColor={colors.accent} />
+              </LinearGradient>
+            </Defs>
+            {drawing.cellLayers.map(({ path, ...opacities }, index) => (
+              <Path
+                key={index}
+                d={path}
+                fill={paint}
+                stroke={paint}
+                strokeWidth={2}
+                strokeLinejoin="round"
+                {...opacities}
+              />
+            ))}
+            <CardRouteLine
+              linePath={drawing.linePath}
+              gapPath={drawing.gapPath}
+              paint={paint}
+              widthPx={
+                hasCells
+                  ? LINE_WIDTHS_PX.withCells
+                  : LINE_WIDTHS_PX.withoutCells
+              }
+            />
+          </>
+        )}
+      </Svg>
+    </View>
+  );
+}

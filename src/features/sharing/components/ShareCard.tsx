@@ -1,0 +1,92 @@
+import { memo, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, shareCardGradient } from '../../../shared/constants/theme';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useServices } from '../../../shared/hooks/useServices';
+import type { Drive } from '../../../shared/types/drive';
+import type { CardRoute } from '../utils/buildCardRoute';
+import { buildCardContent } from '../utils/cardContent';
+import {
+  CARD_MARGINS_PX,
+  CARD_SIZE,
+  computeRouteInsetsPx,
+  type CardVariant,
+} from '../utils/cardLayout';
+import { convertToPoints } from '../utils/convertToPoints';
+import { CardArtwork } from './CardArtwork';
+import { CardHeader } from './CardHeader';
+import { CardProfile } from './CardProfile';
+import { CardStatisticGrid } from './CardStatisticGrid';
+import { CardTotals } from './CardTotals';
+
+interface ShareCardProps {
+  /** The view to capture. */
+  ref: Ref<View>;
+  drive: Drive;
+  route: CardRoute;
+  variant: CardVariant;
+}
+
+export const ShareCard = memo(function ShareCardContent({
+  ref,
+  drive,
+  route,
+  variant,
+}: ShareCardProps) {
+  const { GradientView } = useServices();
+  const { distance, totals, statistics, ...header } = buildCardContent(
+    drive,
+    variant,
+    useFormatters(),
+  );
+  const profile = variant === 'detailed' ? route.elevationProfile : null;
+  const insetsPx = computeRouteInsetsPx({
+    variant,
+    hasSubtitle: header.subtitle !== null,
+    hasProfile: profile !== null,
+    statisticCount: statistics.length,
+  });
+
+  return (
+    <View
+      ref={ref}
+      testID="share-card"
+      accessible
+      collapsable={false}
+      style={styles.card}
+    >
+      <GradientView
+        colors={shareCardGradient}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 0.8, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <CardArtwork route={route} variant={variant} insetsPx={insetsPx} />
+      <View style={styles.content}>
+        <CardHeader {...header} />
+        <View>
+          <CardTotals variant={variant} distance={distance} totals={totals} />
+          {profile && <CardProfile profile={profile} />}
+          {statistics.length > 0 && (
+            <CardStatisticGrid statistics={statistics} />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    width: convertToPoints(CARD_SIZE.widthPx),
+    height: convertToPoints(CARD_SIZE.heightPx),
+    backgroundColor: colors.background,
+  },
+  content: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingTop: convertToPoints(CARD_MARGINS_PX.top),
+    paddingHorizontal: convertToPoints(CARD_MARGINS_PX.side),
+    paddingBottom: convertToPoints(CARD_MARGINS_PX.bottom),
+  },
+});

@@ -1,0 +1,84 @@
+import { cellToLatLng, getHexagonEdgeLengthAvg, gridDisk, UNITS } from 'h3-js';
+import { CELL_RESOLUTION } from '../../../../common/cells';
+import type { DriveRoute } from '../../../shared/types/drive';
+import type { MapFeature } from '../../../shared/types/map';
+import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
+import { buildCellFeature } from '../../maps/utils/mapFeatures';
+import { groupCellsByParent } from '../../maps/utils/routeCells';
+import { isOutsideZones, type PrivacyZone } from './privacyZones';
+
+export interface CardCells {
+  newCells: MapFeature[];
+  repeatedCells: MapFeature[];
+  /** Decorative rings of neighbours, innermost first. They depend on the visible cells only. */
+  haloRings: MapFeature[][];
+}
+
+const MIN_EDGE_LENGTH_PX = 11;
+const MAX_CELL_COUNT = 160;
+const HALO_RING_COUNT = 3;
+/** No part of a cell or of its children is more than this many average edges from its centre. */
+const MAX_CELL_RADIUS_FACTOR = 1.25;
+
+function getEdgeLengthM(resolution: number): number {
+  return getHexagonEdgeLengthAvg(resolution, UNITS.m);
+}
+
+/** Returns the finest resolution at which the route's cells are legible and few enough. */
+function selectResolution(cellCount: number, metersPerPixel: number): number {
+  const minEdgeLengthM = Math.max(
+    MIN_EDGE_LENGTH_PX * metersPerPixel,
+    (getEdgeLengthM(CELL_RESOLUTION) * cellCount) / MAX_CELL_COUNT,
+  );
+  let resolution = CELL_RESOLUTION;
+  while (resolution > 0 && getEdgeLengthM(resolution) < minEdgeLengthM) {
+    resolution--;
+  }
+  return resolution;
+}
+
+function buildCellFeatures(cellIds: readonly string[]): MapFeature[] {
+  return cellIds.map(cellId => buildCellFeature(cellId));
+}
+
+async function buildHaloRings(
+  cellIds: readonly string[],
+): Promise<MapFeature[][]> {
+  const visitedIds = new Set(cellIds);
+  const rings: MapFeature[][] = [];
+  let ringIds = cellIds;
+  while (rings.length < HALO_RING_COUNT) {
+    await yieldToEventLoop();
+    const neighborIds = new Set(ringIds.flatMap(cellId => gridDisk(cellId, 1)));
+    ringIds = [...neighborIds].filter(cellId => !visitedIds.has(cellId));
+    ringIds.forEach(cellId => visitedIds.add(cellId));
+    rings.push(buildCellFeatures(ringIds));
+  }
+  return rings;
+}
+
+/** Builds the route's cells, or their parents on a long drive, without those that touch a zone. */
+export async function buildCardCells(
+  { cellIds, newCellIds }: DriveRoute,
+  zones: readonly PrivacyZone[],
+  metersPerPixel: number,
+): Promise<CardCells> {
+  const resolution = selectResolution(cellIds.length, metersPerPixel);
+  const cellRadiusM = MAX_CELL_RADIUS_FACTOR * getEdgeLengthM(resolution);
+  const childIdsByCell = groupCellsByParent(cellIds, resolution);
+  const visibleIds = [...childIdsByCell.keys()].filter(cellId => {
+    const [latitude, longitude] = cellToLatLng(cellId);
+    return isOutsideZones({ latitude, longitude }, zones, cellRadiusM);
+  });
+  const newIds = new Set(newCellIds);
+  const isNew = (cellId: string) =>
+    childIdsByCell.get(cellId)!.some(childId => newIds.has(childId));
+
+  return {
+    newCells: buildCellFeatures(visibleIds.filter(isNew)),
+    repeatedCells: buildCellFeatures(
+      visibleIds.filter(cellId => !isNew(cellId)),
+    ),
+    haloRings: await buildHaloRings(visibleIds),
+  };
+}
