@@ -66,12 +66,14 @@ export function simulateDrive(
   const { sections, startHeadingRad } = computeRoadSections(route);
   const trafficSections = addTrafficStops(sections, random);
   const legs = planLegs(trafficSections, random);
-  const endMs = computeTimestampMs(
-    startMs,
-    Math.ceil(legs.reduce((sum, leg) => sum + leg.durationS, 0)),
-  );
+  const drivingS = legs.reduce((sum, leg) => sum + leg.durationS, 0);
+  const arrivalFixS = Math.ceil(drivingS);
+  const endMs = computeTimestampMs(startMs, arrivalFixS);
   const trajectory = computeTrajectory(
-    [...legs, standStill({ durationS: parkingDurationS })],
+    [
+      ...legs,
+      standStill({ durationS: arrivalFixS - drivingS + parkingDurationS }),
+    ],
     startHeadingRad,
   );
 

@@ -19,7 +19,7 @@ export interface SimulatedDrive {
   /** The fixes up to `endMs`. With `motionSamples`, they are the input of `analyzeDrive`. */
   trackPoints: TrackPoint[];
   motionSamples: MotionSample[];
-  /** The end of the last leg. */
+  /** The timestamp of the last track point. */
   endMs: number;
 }
 

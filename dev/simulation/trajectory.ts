@@ -1,5 +1,8 @@
 import type { Leg } from './legs';
 
+/** Absorbs the rounding error in a sum of leg durations. */
+const TIME_TOLERANCE_S = 1e-9;
+
 /** A position on the tangent plane of the drive's origin. */
 export interface Pose {
   elapsedS: number;
@@ -69,7 +72,7 @@ export function computeTrajectory(
 ): PositionedLeg[] {
   let start: Pose = { elapsedS: 0, eastM: 0, northM: 0, upM: 0, headingRad };
   return legs
-    .filter(leg => leg.durationS > 0)
+    .filter(leg => leg.durationS > TIME_TOLERANCE_S)
     .map(leg => {
       const positionedLeg = { leg, start };
       start = computeVehicleState(positionedLeg, leg.durationS);
@@ -84,7 +87,10 @@ export function sampleTrajectory(
   const states: VehicleState[] = [];
   for (const positionedLeg of trajectory) {
     const { leg, start } = positionedLeg;
-    while (states.length / rateHz <= start.elapsedS + leg.durationS) {
+    while (
+      states.length / rateHz <=
+      start.elapsedS + leg.durationS + TIME_TOLERANCE_S
+    ) {
       states.push(
         computeVehicleState(
           positionedLeg,

@@ -42,7 +42,7 @@ function isAdditionalBrake(drop: SpeedDrop, motion: MotionAnalysis): boolean {
   }
   return (
     drop.peakDecelerationMps2 > BRAKE_DECELERATION_MPS2 &&
-    !motion.steadyIntervals.some(containsDrop) &&
+    !motion.calibratedIntervals.some(containsDrop) &&
     !motion.brakes.some(overlapsDrop)
   );
 }

@@ -51,9 +51,12 @@ function filterRun(
       const isSteep =
         Math.abs(changeM) > MAX_STEP_GRADE * (distanceM - previous.distanceM);
       const acceptedM = isSteep ? 0 : changeM;
+      const discardedChangeM = Math.abs(
+        altitudeM - previous.altitudeM - acceptedM,
+      );
       relativeAltitudeM += acceptedM;
-      discardedM += Math.abs(altitudeM - previous.altitudeM - acceptedM);
-      if (isSteep && distanceM <= convergenceEndM) {
+      discardedM += discardedChangeM;
+      if (discardedChangeM > 0 && distanceM <= convergenceEndM) {
         run = [];
       }
     }

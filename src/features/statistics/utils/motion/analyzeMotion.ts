@@ -20,6 +20,8 @@ export interface MotionAnalysis {
   sampledIntervals: TimeInterval[];
   /** The parts of `sampledIntervals` in which the phone was not being handled. */
   steadyIntervals: TimeInterval[];
+  /** The parts of `steadyIntervals` for which the vehicle axes are known. */
+  calibratedIntervals: TimeInterval[];
 }
 
 function getRunInterval(frames: readonly MotionFrame[]): TimeInterval {
@@ -51,13 +53,13 @@ export function analyzeMotion(
   );
   const steadyRuns = sampledRuns.flatMap(selectSteadyRuns);
   // The phone's orientation can differ after each handling, so each run has its own axes.
-  const vehicleMotions = steadyRuns
-    .flatMap(calibrateAxes)
-    .map(computeVehicleMotion);
+  const calibratedRuns = steadyRuns.flatMap(calibrateAxes);
+  const vehicleMotions = calibratedRuns.map(computeVehicleMotion);
   return {
     brakes: vehicleMotions.flatMap(detectMotionBrakes),
     laneChanges: vehicleMotions.flatMap(detectLaneChanges),
     sampledIntervals: sampledRuns.map(getRunInterval),
     steadyIntervals: steadyRuns.map(getRunInterval),
+    calibratedIntervals: calibratedRuns.map(run => getRunInterval(run.frames)),
   };
 }

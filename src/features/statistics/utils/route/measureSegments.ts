@@ -4,20 +4,12 @@ import { isStationaryStep } from '../speed/detectStops';
 
 /** Summing shorter chords would add the position jitter to the distance. */
 const MIN_CHORD_M = 15;
-/** A longer step between two stationary points means that the car moved between the fixes. */
-const MAX_DRIFT_STEP_M = 50;
 
 /** A part of the track without gaps. */
 export interface MeasuredSegment {
   points: readonly TrackPoint[];
   /** The distance of each point from the start of the drive, excluding gaps and drift. */
   distancesM: readonly number[];
-}
-
-function isDrift(from: TrackPoint, to: TrackPoint): boolean {
-  return (
-    isStationaryStep(from, to) && computeDistanceM(from, to) <= MAX_DRIFT_STEP_M
-  );
 }
 
 function accumulateDistancesM(
@@ -29,7 +21,7 @@ function accumulateDistancesM(
   let distanceM = startDistanceM;
   return points.map((point, index) => {
     const chordM =
-      index > 0 && isDrift(points[index - 1]!, point)
+      index > 0 && isStationaryStep(points[index - 1]!, point)
         ? null
         : computeDistanceM(chordStart, point);
     distanceM = Math.max(distanceM, chordStartDistanceM + (chordM ?? 0));

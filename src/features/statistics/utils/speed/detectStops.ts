@@ -5,9 +5,15 @@ import { getDurationMs, type TimeInterval } from '../timeInterval';
 
 const STOP_SPEED_MPS = convertKmhToMps(2);
 const MIN_STOP_DURATION_MS = 5 * SECOND_MS;
+/** A longer step between two stationary points means that the car moved between the fixes. */
+const MAX_DRIFT_STEP_M = 50;
 
 export function isStationaryStep(from: TrackPoint, to: TrackPoint): boolean {
-  return from.speedMps < STOP_SPEED_MPS && to.speedMps < STOP_SPEED_MPS;
+  return (
+    from.speedMps < STOP_SPEED_MPS &&
+    to.speedMps < STOP_SPEED_MPS &&
+    computeDistanceM(from, to) <= MAX_DRIFT_STEP_M
+  );
 }
 
 /** iOS delivers no fixes while the position is unchanged, so the fixes around a stop can be moving. */
