@@ -30,6 +30,7 @@ import {
   createAnimationSupport,
   nativeAppLifecycle,
   nativeBackButton,
+  nativeWebBrowser,
 } from './src/platform/reactNativeCore';
 import { systemClock } from './src/platform/systemClock';
 import { createViewShotImageCapture } from './src/platform/viewShotImageCapture';
@@ -59,6 +60,7 @@ const services = createAppServices({
   shareSheet: createNativeShareSheet(),
   sqlExecutor: createOpSqliteExecutor(),
   tokenStore: createKeychainTokenStore(),
+  webBrowser: nativeWebBrowser,
   GradientView: LinearGradientView,
   MapView: LazyMapboxMapView,
   SafeAreaProvider,

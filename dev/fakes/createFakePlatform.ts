@@ -18,6 +18,7 @@ import {
   FakeForegroundLocation,
   FakeHaptics,
   FakeNetworkStatus,
+  FakeWebBrowser,
 } from './deviceFakes';
 import { FakeDriveSensor } from './FakeDriveSensor';
 import { FakeNotifications } from './FakeNotifications';
@@ -91,6 +92,7 @@ export function createFakePlatform<PlatformClock extends Clock>({
     shareSheet: new FakeShareSheet(fileSystem),
     sqlExecutor,
     tokenStore: new InMemoryTokenStore(),
+    webBrowser: new FakeWebBrowser(),
     GradientView: SvgGradientView,
     MapView: FakeMapView,
     SafeAreaProvider,

@@ -5,6 +5,7 @@ import type {
   ForegroundLocation,
   Haptics,
   NetworkStatus,
+  WebBrowser,
 } from '../../src/shared/types/device';
 import type { Unsubscribe } from '../../src/shared/types/subscription';
 import { ListenerSet } from './ListenerSet';
@@ -60,6 +61,14 @@ export class FakeBackButton implements BackButton {
     const handler = this.handlers.at(-1);
     handler?.();
     return handler !== undefined;
+  }
+}
+
+export class FakeWebBrowser implements WebBrowser {
+  readonly openedUrls: string[] = [];
+
+  async openUrl(url: string): Promise<void> {
+    this.openedUrls.push(url);
   }
 }
 

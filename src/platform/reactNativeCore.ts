@@ -1,8 +1,14 @@
-import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  Linking,
+} from 'react-native';
 import type {
   AnimationSupport,
   AppLifecycle,
   BackButton,
+  WebBrowser,
 } from '../shared/types/device';
 import { logRejection } from '../shared/utils/logError';
 
@@ -27,6 +33,10 @@ export const nativeBackButton: BackButton = {
     );
     return () => subscription.remove();
   },
+};
+
+export const nativeWebBrowser: WebBrowser = {
+  openUrl: url => Linking.openURL(url),
 };
 
 export function createAnimationSupport(): AnimationSupport {

@@ -44,6 +44,7 @@ export function Chip({
           color={color}
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
+          style={styles.label}
         >
           {label}
         </Text>
@@ -53,7 +54,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  label: { flexShrink: 1 },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

@@ -36,6 +36,10 @@ export interface ForegroundLocation {
   getCurrentCoordinate(): Promise<Coordinate>;
 }
 
+export interface WebBrowser {
+  openUrl(url: string): Promise<void>;
+}
+
 export interface Haptics {
   triggerButtonFeedback(): void;
 }

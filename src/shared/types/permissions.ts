@@ -12,6 +12,8 @@ export type PermissionStatus = 'granted' | 'denied' | 'blocked' | 'unavailable';
 export type SystemSettingsPage = 'app' | 'locationServices' | 'battery';
 
 export interface Permissions {
+  /** Selects the wording of prompts and of paths in the system settings. */
+  readonly operatingSystem: 'ios' | 'android';
   /** Returns `granted` where the platform does not require the permission. */
   checkPermission(name: PermissionName): Promise<PermissionStatus>;
   requestPermission(name: PermissionName): Promise<PermissionStatus>;

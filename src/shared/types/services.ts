@@ -18,6 +18,7 @@ import type {
   GradientViewProps,
   Haptics,
   NetworkStatus,
+  WebBrowser,
 } from './device';
 import type { DriveSensor } from './driveSensor';
 import type { FilePicker, FileSystem } from './files';
@@ -54,6 +55,7 @@ export interface PlatformServices {
   shareSheet: ShareSheet;
   sqlExecutor: SqlExecutor;
   tokenStore: TokenStore;
+  webBrowser: WebBrowser;
   GradientView: ComponentType<GradientViewProps>;
   MapView: ComponentType<MapViewProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;

@@ -1,0 +1,44 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+import {
+  getDriveCells,
+  listDrivesByStatus,
+} from '../../src/database/driveQueries';
+import { updateDriveSync } from '../../src/database/driveRepository';
+import { buildDriveUpload } from '../../src/features/sync/utils/buildDriveUpload';
+import type { DevelopmentBackend } from '../backend/startDevelopmentBackend';
+import { SAMPLE_DRIVER_EMAIL } from '../backend/testLogins';
+import { storeSession } from '../fakes/storeSession';
+import type { Installation } from './createInstallation';
+
+/** Uploads the drives of `installation` to the sample driver's account, and stores her session. */
+export async function signInSampleDriver(
+  installation: Installation,
+  backend: DevelopmentBackend,
+): Promise<void> {
+  const { database } = installation;
+  const drives = await listDrivesByStatus(database, 'done');
+  const uploads = await Promise.all(
+    drives.map(async drive => ({
+      ...buildDriveUpload(
+        drive,
+        (await getDriveCells(database, drive.id))!.cellIds,
+      ),
+      // Each start of the server records the drives anew. A stable ID keeps them from counting twice.
+      id: createNameBasedUuid(
+        String(drive.startedAtMs),
+        createNameBasedUuid.URL,
+      ),
+    })),
+  );
+  const results = await backend.seedDriveUploads(SAMPLE_DRIVER_EMAIL, uploads);
+  const session = await backend.createTestSession(SAMPLE_DRIVER_EMAIL);
+
+  for (const [index, drive] of drives.entries()) {
+    await updateDriveSync(database, drive.id, {
+      syncState: 'sent',
+      syncAccountId: session.account.id,
+      takenOverCellCount: results[index]?.takenOverCellCount ?? 0,
+    });
+  }
+  await storeSession(installation, session);
+}

@@ -1,0 +1,109 @@
+import type { SensorSample } from '../../src/shared/types/sensorSample';
+import { memoize } from '../../src/shared/utils/memoize';
+import roadsUrl from '../basemap/roads.geojson?url';
+import { MONTEVIDEO_ROUTES } from '../simulation/montevideoRoutes';
+import { PHONE_ORIENTATIONS } from '../simulation/phonePose';
+import { simulateDrive } from '../simulation/simulateDrive';
+import { createStreetRouter } from '../simulation/streets/createStreetRouter';
+import type { PreviewPlatform } from './createPreviewPlatform';
+
+const TICK_INTERVAL_MS = 200;
+
+const loadRouter = memoize(async () =>
+  createStreetRouter(await (await fetch(roadsUrl)).json()),
+);
+
+/** Feeds samples to the fake sensor as the clock reaches them, and accelerates the clock. */
+export class DrivePlayer {
+  playbackRate = 30;
+  /** An index into MONTEVIDEO_ROUTES. */
+  routeIndex = 1;
+  private nextIndex: number;
+  private lastTickMs = Date.now();
+
+  /** Resumes `samples` after the last one that the sensor has journaled. */
+  constructor(
+    private readonly platform: PreviewPlatform,
+    public samples: SensorSample[],
+  ) {
+    this.nextIndex = this.findIndexAfter(
+      platform.driveSensor.state.lastTimestampMs,
+    );
+    setInterval(() => this.handleTick(), TICK_INTERVAL_MS);
+  }
+
+  get isPlaying(): boolean {
+    return this.nextIndex < this.samples.length;
+  }
+
+  get progress(): number {
+    return this.isPlaying ? this.nextIndex / this.samples.length : 0;
+  }
+
+  /** Shifts the timestamps of `samples` so that the first is the current time. */
+  playSamples(samples: readonly SensorSample[]): void {
+    const shiftMs =
+      this.platform.driveSensor.getTimeMs() - (samples[0]?.timestampMs ?? 0);
+    this.samples = samples.map(sample => ({
+      ...sample,
+      timestampMs: sample.timestampMs + shiftMs,
+    }));
+    this.nextIndex = 0;
+  }
+
+  async playSelectedRoute(): Promise<void> {
+    const router = await loadRouter();
+    const startMs = this.platform.clock.getTimeMs();
+    const { samples } = simulateDrive({
+      route: router.findRoute(...MONTEVIDEO_ROUTES[this.routeIndex]!.waypoints),
+      seed: startMs,
+      startMs,
+      phoneOrientation: PHONE_ORIENTATIONS.upright,
+    });
+    this.playSamples(samples);
+  }
+
+  stop(): void {
+    this.playSamples([]);
+  }
+
+  /** Moves the clock forward and emits every sample that is then due. */
+  skipTime(durationMs: number): void {
+    const { clock, driveSensor, foregroundLocation } = this.platform;
+    clock.offsetMs += durationMs;
+    const timeMs = clock.getTimeMs();
+    const dueSamples = this.samples.slice(
+      this.nextIndex,
+      this.findIndexAfter(timeMs),
+    );
+    this.nextIndex += dueSamples.length;
+
+    if (dueSamples.length > 0) {
+      driveSensor.emitSamples(dueSamples);
+      foregroundLocation.coordinate =
+        dueSamples.findLast(sample => sample.type === 'location') ??
+        foregroundLocation.coordinate;
+    }
+    if (driveSensor.mode === 'capturing') {
+      driveSensor.emitHeartbeatsUntil(timeMs);
+    }
+    if (dueSamples.length > 0 && !this.isPlaying) {
+      this.stop();
+    }
+  }
+
+  private findIndexAfter(timeMs: number): number {
+    const index = this.samples.findIndex(sample => sample.timestampMs > timeMs);
+    return index === -1 ? this.samples.length : index;
+  }
+
+  private handleTick(): void {
+    const elapsedMs = Date.now() - this.lastTickMs;
+    this.lastTickMs += elapsedMs;
+    // The limit keeps a suspended tab from skipping days.
+    const acceleratedMs = this.isPlaying
+      ? Math.min(elapsedMs, 10 * TICK_INTERVAL_MS)
+      : 0;
+    this.skipTime(acceleratedMs * (this.playbackRate - 1));
+  }
+}

@@ -1,0 +1,46 @@
+import type { Locator, Page } from 'playwright-core';
+import type { SensorSample } from '../../../src/shared/types/sensorSample';
+
+/** Presses the first control of the top screen whose name equals the string or matches the pattern. */
+export function pressControl(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
+): Promise<void> {
+  return page
+    .locator('body')
+    .getByRole(role, { name, exact: true })
+    .first()
+    .click();
+}
+
+/** Locates visible text of the app. Covered screens stay in the DOM and are ignored. */
+export function locateText(page: Page, text: string | RegExp): Locator {
+  return page.locator('body').getByText(text).filter({ visible: true }).first();
+}
+
+export function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  return locateText(page, text).waitFor();
+}
+
+/** Emits `samples` as if they started now, advances the clock past them and waits for the recorder. */
+export function recordSamples(
+  page: Page,
+  samples: readonly SensorSample[],
+): Promise<void> {
+  return page.evaluate(samplesJson => {
+    const { player, services } = window.hexmilePreview;
+    player.playSamples(JSON.parse(samplesJson));
+    player.skipTime(
+      player.samples.at(-1)!.timestampMs - player.samples[0]!.timestampMs,
+    );
+    return services.recorder.processPendingSamples();
+  }, JSON.stringify(samples));
+}
+
+export function setOnline(page: Page, isOnline: boolean): Promise<void> {
+  return page.evaluate(
+    value => window.hexmilePreview.platform.networkStatus.setOnline(value),
+    isOnline,
+  );
+}
