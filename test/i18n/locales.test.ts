@@ -1,0 +1,17 @@
+import { en } from '../../src/i18n/locales/en';
+import { es } from '../../src/i18n/locales/es';
+
+/** Returns one line per message: its key path and the names that it interpolates. */
+function listSignatures(messages: object, keyPrefix = ''): string[] {
+  return Object.entries(messages)
+    .flatMap(([key, value]) =>
+      typeof value === 'string'
+        ? `${keyPrefix}${key} ${(value.match(/{{\w+/g) ?? []).sort()}`
+        : listSignatures(value, `${keyPrefix}${key}.`),
+    )
+    .sort();
+}
+
+it('defines the same keys and placeholders in Spanish as in English', () => {
+  expect(listSignatures(es)).toEqual(listSignatures(en));
+});
