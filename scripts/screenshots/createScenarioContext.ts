@@ -1,3 +1,5 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
 import { createInstallation } from '../../dev/installation/createInstallation';
@@ -51,6 +53,11 @@ export function createScenarioContext({
       pages.push(page);
       await page.addStyleTag({ content: 'aside { display: none }' });
       return page;
+    },
+
+    async saveImage(name, pngBytes) {
+      await mkdir(path.dirname(outputPathPrefix), { recursive: true });
+      await writeFile(`${outputPathPrefix}${name}.png`, pngBytes);
     },
 
     async saveScreenshot(page, name, options) {

@@ -13,6 +13,7 @@ export interface ScenarioContext {
     name: InstallationName,
     arrange?: (installation: Installation) => Promise<unknown>,
   ): Promise<Page>;
+  saveImage(name: string, pngBytes: Uint8Array): Promise<void>;
   /** Waits for maps, and for skeletons and spinners unless `isLoading`, then saves a PNG. */
   saveScreenshot(
     page: Page,

@@ -50,7 +50,7 @@ export async function renderApp(platform: TestPlatform): Promise<AppServices> {
 /** Waits for the control named `name` on the top screen, and presses it. */
 export async function pressControl(
   name: string | RegExp,
-  role: 'button' | 'tab' | 'radio' = 'button',
+  role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
 ): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await act(async () => {

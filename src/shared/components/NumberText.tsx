@@ -34,7 +34,7 @@ export function NumberText({
         styles.number,
         {
           fontSize: size,
-          lineHeight: Math.round(size * 1.2),
+
           color: colors[color],
         },
         style,
@@ -51,5 +51,9 @@ export function NumberText({
 }
 
 const styles = StyleSheet.create({
-  number: { fontFamily: fonts.number, fontVariant: ['tabular-nums'] },
+  number: {
+    fontFamily: fonts.number,
+    fontVariant: ['tabular-nums'],
+    includeFontPadding: false,
+  },
 });
