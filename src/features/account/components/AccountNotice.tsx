@@ -1,3 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../shared/components/Notice';
+import { useAccessAction } from '../hooks/useAccessAction';
+import { useServerAccess } from '../hooks/useSession';
+
+/** Tells a driver with an account why drives are not syncing. */
 export function AccountNotice() {
-  return null;
-} // PLACEHOLDER
+  const { t } = useTranslation('account');
+  const access = useServerAccess();
+  const action = useAccessAction(access);
+
+  if (access !== 'expired' && access !== 'profileMissing') {
+    return null;
+  }
+  return (
+    <Notice
+      icon="account-alert"
+      title={t(`notice.${access}.title`)}
+      message={t(`notice.${access}.message`)}
+      action={action}
+    />
+  );
+}

@@ -28,3 +28,8 @@ export function useServerAccess(): ServerAccess {
   const sessionStatus = useSessionStatus();
   return isDeviceOnly ? 'deviceOnly' : sessionStatus;
 }
+
+/** Returns the address for which this phone last requested a sign-in link. */
+export function useSignInEmail(): string | null {
+  return useStore(useServices().sessionStore, state => state.signInEmail);
+}

@@ -1,3 +1,95 @@
-export function ProfileFormScreen() {
-  return null;
-} // PLACEHOLDER
+import { useEffect, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DISPLAY_NAME_LENGTH } from '../../../../common/api';
+import { Button } from '../../../shared/components/Button';
+import { FormTextField } from '../../../shared/components/FormTextField';
+import { Notice } from '../../../shared/components/Notice';
+import { Screen } from '../../../shared/components/Screen';
+import { useToast } from '../../../shared/hooks/useToast';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { AccountGate } from '../components/AccountGate';
+import { CityField } from '../components/CityField';
+import { DiscardChangesSheet } from '../components/DiscardChangesSheet';
+import { ProfileHeader } from '../components/ProfileHeader';
+import { useProfileForm } from '../hooks/useProfileForm';
+import { useProfile, useServerAccess } from '../hooks/useSession';
+import { getFieldErrorMessage } from '../utils/apiErrors';
+
+export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
+  const { t } = useTranslation('account');
+  const showToast = useToast();
+  const access = useServerAccess();
+  const [initialProfile] = useState(useProfile());
+  const { control, saveAction, isSaved, hasUnsavedChanges } =
+    useProfileForm(initialProfile);
+  const displayName = useWatch({ control, name: 'displayName' });
+  const cityField = useController({ control, name: 'city' }).field;
+  const mode = initialProfile ? 'edit' : 'create';
+
+  // The screen closes after the render in which DiscardChangesSheet stops blocking that.
+  useEffect(() => {
+    if (isSaved) {
+      showToast(t(`profileForm.${mode}.done`));
+      navigation.goBack();
+    }
+  }, [isSaved, mode, navigation, showToast, t]);
+
+  if (access !== 'ready' && access !== 'profileMissing') {
+    return (
+      <Screen title={t(`profileForm.${mode}.title`)}>
+        <AccountGate
+          icon="account"
+          title={t('profile.gateTitle')}
+          message={t('profile.gateMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t(`profileForm.${mode}.title`)}
+      footer={
+        <>
+          {saveAction.errorMessage !== null && (
+            <Notice
+              color="error"
+              icon="alert-circle"
+              message={saveAction.errorMessage}
+            />
+          )}
+          <Button
+            label={t(`profileForm.${mode}.submit`)}
+            isLoading={saveAction.isPending}
+            onPress={saveAction.run}
+          />
+        </>
+      }
+    >
+      <ProfileHeader displayName={displayName.trim()} city={cityField.value} />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('profileForm.name')}
+        hint={t('profileForm.nameHint', DISPLAY_NAME_LENGTH)}
+        icon="account-outline"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        getErrorMessage={getFieldErrorMessage}
+      />
+      <CityField
+        label={t('profileForm.city')}
+        hint={t(
+          cityField.value
+            ? 'profileForm.cityHint'
+            : 'profileForm.emptyCityHint',
+        )}
+        value={cityField.value}
+        onChange={cityField.onChange}
+        onClear={() => cityField.onChange(null)}
+      />
+      <DiscardChangesSheet hasUnsavedChanges={hasUnsavedChanges} />
+    </Screen>
+  );
+}

@@ -9,6 +9,7 @@ import {
   type SessionState,
   type SessionStore,
 } from '../../../store/sessionStore';
+import { invalidateServerQueries } from '../api/serverQueries';
 import { logUnexpectedError } from '../utils/apiErrors';
 
 const EMPTY_PROFILE: ProfileInput = {
@@ -63,7 +64,11 @@ export function createSession(
   return {
     getAccountId,
     refreshAccount: () => synchronizeAccount(),
-    updateProfile: synchronizeAccount,
+
+    async updateProfile(changes) {
+      await synchronizeAccount(changes);
+      invalidateServerQueries(queryClient);
+    },
 
     async storeSignIn({ sessionToken, account }) {
       await tokenStore.writeToken(sessionToken);

@@ -1,3 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAX_SEARCH_QUERY_LENGTH } from '../../../../common/api';
+import { DAY_MS } from '../../../../common/units';
+import { Button } from '../../../shared/components/Button';
+import { Screen } from '../../../shared/components/Screen';
+import { SearchField } from '../../../shared/components/SearchField';
+import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
+import { sizes, spacing } from '../../../shared/constants/theme';
+import { AccountGate } from '../../account/components/AccountGate';
+import { ServerQueryView } from '../../account/components/ServerQueryView';
+import { useApiQuery } from '../../account/hooks/useApiQuery';
+import { CarCatalog } from '../components/CarCatalog';
+import { CarShowcase } from '../components/CarShowcase';
+import { useGarage } from '../hooks/useGarage';
+
 export function GarageScreen() {
-  return null;
-} // PLACEHOLDER
+  const { t } = useTranslation('garage');
+  const garage = useGarage();
+  const catalog = useApiQuery('listCarModels', {}, { staleTime: DAY_MS });
+  const { openMake, ownCar } = garage;
+
+  const showcase = garage.query === '' && openMake === null && (
+    <CarShowcase
+      car={ownCar}
+      action={
+        ownCar && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('remove')}
+            isLoading={garage.isRemovingCar}
+            onPress={() => garage.saveCar(null)}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      title={openMake ?? t('title')}
+      onBack={openMake === null ? undefined : () => garage.setOpenMake(null)}
+    >
+      <AccountGate
+        icon="garage-variant"
+        title={t('gate.title')}
+        message={t('gate.message')}
+      >
+        <View style={styles.section}>
+          <SearchField
+            maxLength={MAX_SEARCH_QUERY_LENGTH}
+            placeholder={t('search')}
+            value={garage.searchText}
+            onChangeText={garage.changeSearchText}
+          />
+        </View>
+        <ServerQueryView
+          query={catalog}
+          noticeStyle={styles.section}
+          skeleton={
+            <View style={styles.section}>
+              {showcase}
+              <Skeleton style={styles.skeleton}>
+                {[0, 1, 2, 3].map(index => (
+                  <SkeletonBlock key={index} height={48} />
+                ))}
+              </Skeleton>
+            </View>
+          }
+        >
+          {({ carModels }) => (
+            <CarCatalog cars={carModels} garage={garage} header={showcase} />
+          )}
+        </ServerQueryView>
+      </AccountGate>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {
+    gap: spacing.xl,
+    marginHorizontal: sizes.screenMargin,
+    marginTop: spacing.xs,
+    marginBottom: spacing.md,
+  },
+  skeleton: { gap: spacing.sm },
+});

@@ -1,0 +1,42 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
+
+interface DiscardChangesSheetProps {
+  hasUnsavedChanges: boolean;
+}
+
+/** Asks for confirmation before the screen closes with unsaved input. */
+export function DiscardChangesSheet({
+  hasUnsavedChanges,
+}: DiscardChangesSheetProps) {
+  const { t } = useTranslation('account');
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  return (
+    blockedAction && (
+      <ConfirmationSheet
+        isVisible
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DAY_MS } from '../../../../common/units';
+import { cardStyles } from '../../../shared/components/Card';
+import { Icon } from '../../../shared/components/Icon';
+import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
+import { Statistic } from '../../../shared/components/Statistic';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { radii, spacing } from '../../../shared/constants/theme';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useServices } from '../../../shared/hooks/useServices';
+import { useApiQuery } from '../hooks/useApiQuery';
+
+const CARD_HEIGHT = 116;
+const NUMBER_SIZE = 32;
+
+/** The driver's cells this season. It has no error state, because the trophy shelf below shows one. */
+export function SeasonHoldingsCard() {
+  const { t } = useTranslation('account');
+  const { clock } = useServices();
+  const navigation = useAppNavigation();
+  const { formatArea, formatMonth, formatNumber } = useFormatters();
+  const { data: season, isFetching } = useApiQuery('getSeason', {});
+  const remainingMs = season
+    ? Date.parse(season.endsAt) - clock.getTimeMs()
+    : 0;
+
+  // The holdings of a cached season that has since ended no longer exist.
+  if (!season || remainingMs <= 0) {
+    return (
+      isFetching && (
+        <Skeleton>
+          <SkeletonBlock height={CARD_HEIGHT} borderRadius={radii.card} />
+        </Skeleton>
+      )
+    );
+  }
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Territory', { tab: 'season' })}
+      style={[cardStyles.card, styles.card]}
+    >
+      <View style={styles.row}>
+        <Text variant="label" color="textMuted" style={styles.column}>
+          {t('profile.season', { month: formatMonth(season.seasonId) })}
+        </Text>
+        <Icon name="chevron-right" color="textMuted" />
+      </View>
+      <View style={styles.row}>
+        <Statistic
+          label={t('profile.cells')}
+          value={formatNumber(season.cellCount)}
+          size={NUMBER_SIZE}
+          color="accent"
+          style={styles.column}
+        />
+        <Statistic
+          label={t('profile.area')}
+          {...formatArea(season.areaM2)}
+          size={NUMBER_SIZE}
+          style={styles.column}
+        />
+        <Statistic
+          label={t('profile.daysLeft')}
+          value={formatNumber(Math.ceil(remainingMs / DAY_MS))}
+          size={NUMBER_SIZE}
+          style={styles.column}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: CARD_HEIGHT, gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  column: { flexGrow: 1 },
+});

@@ -1,0 +1,51 @@
+import { useDeferredValue, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useServices } from '../../../shared/hooks/useServices';
+import { useApiAction } from '../../account/hooks/useAccountActions';
+import { useProfile } from '../../account/hooks/useSession';
+
+export type Garage = ReturnType<typeof useGarage>;
+
+/** Holds the garage's filters, and saves the chosen car. */
+export function useGarage() {
+  const { backButton, session } = useServices();
+  const ownCar = useProfile()?.car ?? null;
+  const [searchText, setSearchText] = useState('');
+  const [openMake, setOpenMake] = useState<string | null>(null);
+  const [requestedCarId, setRequestedCarId] = useState<number | null>(null);
+  const query = useDeferredValue(searchText.trim());
+
+  const saveAction = useApiAction(async (carModelId: number | null) => {
+    Keyboard.dismiss();
+    setRequestedCarId(carModelId);
+    await session.updateProfile({ carModelId });
+    changeSearchText('');
+  });
+
+  /** A search covers every make. */
+  function changeSearchText(text: string) {
+    setSearchText(text);
+    setOpenMake(null);
+  }
+
+  useEffect(
+    () =>
+      openMake === null
+        ? undefined
+        : backButton.intercept(() => setOpenMake(null)),
+    [backButton, openMake],
+  );
+
+  return {
+    ownCar,
+    searchText,
+    changeSearchText,
+    query,
+    openMake,
+    setOpenMake,
+    /** A null `carModelId` removes the car. */
+    saveCar: saveAction.run,
+    savingCarId: saveAction.isPending ? requestedCarId : null,
+    isRemovingCar: saveAction.isPending && requestedCarId === null,
+  };
+}

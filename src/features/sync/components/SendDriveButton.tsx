@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
+import { useServices } from '../../../shared/hooks/useServices';
+import { useSettings } from '../../../shared/hooks/useSettings';
+import {
+  useApiAction,
+  useInlineApiAction,
+} from '../../account/hooks/useAccountActions';
+
+interface SendDriveButtonProps {
+  driveId: string;
+}
+
+function DeviceOnlyOptInSheet({
+  driveId,
+  onClose,
+}: SendDriveButtonProps & { onClose(): void }) {
+  const { t } = useTranslation('sync');
+  const { syncQueue } = useServices();
+  const sendAction = useInlineApiAction(async () => {
+    await syncQueue.sendDrive(driveId);
+    onClose();
+  });
+
+  return (
+    <ConfirmationSheet
+      isVisible
+      isDestructive={false}
+      title={t('optIn.title')}
+      message={t('optIn.message')}
+      confirmLabel={t('optIn.confirm')}
+      isPending={sendAction.isPending}
+      errorMessage={sendAction.errorMessage}
+      onConfirm={sendAction.run}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Sends a skipped or rejected drive. In device-only mode it asks for confirmation first. */
+export function SendDriveButton({ driveId }: SendDriveButtonProps) {
+  const { t } = useTranslation('sync');
+  const { syncQueue } = useServices();
+  const isDeviceOnly = useSettings(settings => settings.deviceOnly);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sendAction = useApiAction(() => syncQueue.sendDrive(driveId));
+
+  return (
+    <>
+      <Button
+        isCompact
+        variant="secondary"
+        icon="cloud-upload"
+        label={t('send')}
+        isLoading={sendAction.isPending}
+        onPress={isDeviceOnly ? () => setIsSheetVisible(true) : sendAction.run}
+      />
+      {isSheetVisible && (
+        <DeviceOnlyOptInSheet
+          driveId={driveId}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import type { IconName } from '../../../shared/components/Icon';
+import type { ColorName } from '../../../shared/constants/theme';
+import type { SyncStatus } from '../utils/getSyncStatus';
+
+export const SYNC_STATUS_ICONS: Record<
+  SyncStatus,
+  { name: IconName; color: ColorName }
+> = {
+  sent: { name: 'cloud-check', color: 'success' },
+  pending: { name: 'cloud-upload', color: 'warning' },
+  awaitingSignIn: { name: 'cloud-lock', color: 'warning' },
+  awaitingProfile: { name: 'cloud-lock', color: 'warning' },
+  otherAccount: { name: 'account-switch', color: 'textSecondary' },
+  seasonEnded: { name: 'calendar-remove', color: 'error' },
+  rejected: { name: 'cloud-alert', color: 'error' },
+  skipped: { name: 'cellphone-lock', color: 'textSecondary' },
+  skippedInPastSeason: { name: 'cellphone-lock', color: 'textSecondary' },
+  imported: { name: 'file-import', color: 'textSecondary' },
+};
