@@ -60,6 +60,22 @@ export async function listCellRollups(
   return rows.map(([cellId, cellCount]) => ({ cellId, cellCount }));
 }
 
+/** Counts the stored cells of `resolution` under `ancestorIds`, and stops at `maxCount`. */
+export async function countDescendants(
+  database: Queryable,
+  ancestorIds: readonly string[],
+  resolution: number,
+  maxCount: number,
+): Promise<number> {
+  const [row] = await database.values<[number]>(sql`
+    SELECT count(*) FROM (
+      SELECT 1 FROM ${selectDescendantRanges(ancestorIds, resolution)}
+      CROSS JOIN ${resolution === CELL_RESOLUTION ? localCells : cellRollups}
+      WHERE ${IS_IN_RANGE} LIMIT ${maxCount}
+    )`);
+  return row![0];
+}
+
 /**
  * Returns cells that together contain every held cell, at the finest resolution that needs at most
  * `maxCount` of them, or else at resolution 0.

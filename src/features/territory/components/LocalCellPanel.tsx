@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { getSeasonId } from '../../../../common/seasons';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useClaimTimeFormatter } from '../hooks/useClaimTimeFormatter';
+import { useLocalCell } from '../hooks/useLocalTerritory';
+import { LocalErrorPanel } from './ErrorPanels';
+import { MapPanel } from './MapPanel';
+import { PanelField } from './PanelField';
+import { PanelBadge, PanelHeading } from './PanelHeading';
+import { CellSkeletonPanel } from './SkeletonPanels';
+import { UnclaimedCellPanel } from './UnclaimedCellPanel';
+
+interface LocalCellPanelProps {
+  cellId: string;
+  onClose(): void;
+}
+
+/** Shows the driver's own history of one cell. */
+export function LocalCellPanel({ cellId, onClose }: LocalCellPanelProps) {
+  const { t } = useTranslation('territory');
+  const { formatMonth } = useFormatters();
+  const formatClaimTime = useClaimTimeFormatter();
+  const { data: cell, isError } = useLocalCell(cellId);
+
+  if (isError) {
+    return <LocalErrorPanel onClose={onClose} />;
+  }
+  if (cell === undefined) {
+    return <CellSkeletonPanel />;
+  }
+  if (cell === null) {
+    return (
+      <UnclaimedCellPanel
+        title={t('cell.unexplored.title')}
+        message={t('cell.unexplored.message')}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <MapPanel
+      footer={
+        <>
+          <PanelField
+            label={t('cell.firstHeld')}
+            value={formatClaimTime(cell.firstHeldAtMs).day}
+          />
+          <PanelField
+            label={t('cell.lastClaimed')}
+            value={t('cell.exactTime', formatClaimTime(cell.lastClaimedAtMs))}
+          />
+          <PanelField
+            label={t('cell.season')}
+            value={formatMonth(getSeasonId(cell.lastClaimedAtMs))}
+          />
+        </>
+      }
+    >
+      <PanelHeading
+        badge={<PanelBadge icon="steering" color="ownCellColor" />}
+        label={t('cell.explored')}
+        title={
+          cell.driveCount > 0
+            ? t('cell.driveCount', { count: cell.driveCount })
+            : t('cell.restored')
+        }
+        onClose={onClose}
+      />
+    </MapPanel>
+  );
+}

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Notice } from '../../../shared/components/Notice';
+import { Text } from '../../../shared/components/Text';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
+import { useServices } from '../../../shared/hooks/useServices';
+import { invalidateServerQueries } from '../../account/api/serverQueries';
+import { StaleDataNotice } from '../../account/components/ServerQueryView';
+import { getApiErrorMessage } from '../../account/utils/apiErrors';
+import { useSeasonCountdown } from '../hooks/useSeasonCountdown';
+import type { SeasonTerritory } from '../hooks/useSeasonTerritory';
+import { formatRemainingTime } from '../utils/formatRemainingTime';
+import { MapBadge } from './MapBadge';
+import { OwnershipLegend } from './OwnershipLegend';
+
+interface SeasonStatusProps {
+  season: SeasonTerritory;
+}
+
+function SeasonCountdown({ endsAt }: { endsAt: string }) {
+  const remainingMs = useSeasonCountdown(endsAt);
+  return (
+    <MapBadge>
+      <Text variant="small" maxFontSizeMultiplier={1.3}>
+        {formatRemainingTime(remainingMs)}
+      </Text>
+    </MapBadge>
+  );
+}
+
+function SeasonNotice({
+  season: { seasonQuery, tileQuery },
+}: SeasonStatusProps) {
+  const { t } = useTranslation(['territory', 'common']);
+  const { queryClient } = useServices();
+  const refetch = () => invalidateServerQueries(queryClient);
+  // A badge that appeared on every pan would flicker.
+  const isLoadingSlowly =
+    useDebouncedValue(tileQuery.isLoading) && tileQuery.isLoading;
+
+  if (isLoadingSlowly) {
+    return (
+      <View style={styles.loading}>
+        <MapBadge>
+          <ActivityIndicator color={colors.accent} />
+          <Text variant="small" color="textSecondary">
+            {t('season.loading')}
+          </Text>
+        </MapBadge>
+      </View>
+    );
+  }
+  if (tileQuery.isLoadingError) {
+    return (
+      <Notice
+        icon="cloud-alert"
+        title={t('season.loadError')}
+        message={getApiErrorMessage(tileQuery.error)}
+        action={{ label: t('common:retry'), onPress: refetch }}
+      />
+    );
+  }
+  const { dataUpdatedAt, error } = seasonQuery.error ? seasonQuery : tileQuery;
+  return (
+    <StaleDataNotice query={{ data: null, dataUpdatedAt, error, refetch }} />
+  );
+}
+
+/** The legend, the time left, and the loading or error state of the season's cells. */
+export function SeasonStatus({ season }: SeasonStatusProps) {
+  const endsAt = season.seasonQuery.data?.endsAt;
+  return (
+    <>
+      <View style={styles.row}>
+        <OwnershipLegend />
+        {endsAt ? <SeasonCountdown endsAt={endsAt} /> : null}
+      </View>
+      <SeasonNotice season={season} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    pointerEvents: 'none',
+  },
+  loading: { alignSelf: 'center', pointerEvents: 'none' },
+});

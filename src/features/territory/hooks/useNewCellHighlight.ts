@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useServices } from '../../../shared/hooks/useServices';
+import { clamp } from '../../../shared/utils/clamp';
+import { logRejection } from '../../../shared/utils/logError';
+import { LOCAL_QUERY_KEY } from '../../../shared/utils/queryClient';
+import type { AppMapHandle } from '../../maps/components/AppMap';
+import { startFrameLoop } from '../../maps/utils/frameLoop';
+import { markCellsSeen, readUnseenCells } from '../services/unseenCells';
+import { useIsScreenVisible } from './useIsScreenVisible';
+
+/** Lets the camera arrive at the new drive first. */
+const REVEAL_DELAY_MS = 600;
+const REVEAL_DURATION_MS = 1800;
+
+/** Calls `onProgress` with values from 0 to 1. Returns a function that stops the animation. */
+function startRevealAnimation(
+  onProgress: (progress: number) => void,
+): () => void {
+  let elapsedMs = 0;
+  const stopAnimation = startFrameLoop(frameDurationMs => {
+    elapsedMs += frameDurationMs;
+    const progress = clamp(
+      (elapsedMs - REVEAL_DELAY_MS) / REVEAL_DURATION_MS,
+      0,
+      1,
+    );
+    if (progress === 1) {
+      stopAnimation();
+    }
+    onProgress(progress);
+  });
+  return stopAnimation;
+}
+
+/**
+ * Returns the IDs of the new cells that the driver has not seen, if any, and reveals them through
+ * `setProgress` once the map is ready and visible. They count as seen when the screen is next hidden.
+ */
+export function useNewCellHighlight(
+  mapRef: RefObject<AppMapHandle | null>,
+  isMapReady: boolean,
+): string[] | undefined {
+  const { animationSupport, database, keyValueStore } = useServices();
+  const { data: unseenCells, refetch } = useQuery({
+    queryKey: [LOCAL_QUERY_KEY, 'unseenCells'],
+    queryFn: () => readUnseenCells(database, keyValueStore),
+  });
+  const isVisible = useIsScreenVisible() && isMapReady;
+
+  useEffect(() => {
+    const setProgress = (progress: number) =>
+      mapRef.current?.setProgress(progress);
+    if (!unseenCells) {
+      setProgress(0);
+    } else if (animationSupport.isMotionReduced()) {
+      setProgress(1);
+    } else if (isVisible) {
+      return startRevealAnimation(setProgress);
+    }
+  }, [animationSupport, isVisible, mapRef, unseenCells]);
+
+  const endHighlight = useEffectEvent(() => {
+    if (unseenCells) {
+      logRejection(
+        'Marking the new cells as seen',
+        markCellsSeen(keyValueStore, unseenCells).then(() => refetch()),
+      );
+    }
+  });
+  useEffect(() => {
+    if (isVisible) {
+      return () => endHighlight();
+    }
+  }, [isVisible]);
+
+  return unseenCells?.cellIds;
+}

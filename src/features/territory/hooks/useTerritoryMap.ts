@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { CELL_RESOLUTION } from '../../../../common/cells';
+import type { Coordinate } from '../../../../common/geo';
+import type { RootStackParamList } from '../../../shared/types/navigation';
+import { createCellTarget } from '../services/cameraTargets';
+import { findPressedCell } from '../utils/findPressedCell';
+import { useCellSelection } from './useCellSelection';
+import { useLocalSource } from './useLocalTerritory';
+import { useSeasonTerritory } from './useSeasonTerritory';
+import { useTerritoryCamera } from './useTerritoryCamera';
+
+export type TerritoryTab = NonNullable<RootStackParamList['Territory']>['tab'];
+
+/** Loads the cells of `tab` for the one map that both tabs share, and handles taps on it. */
+export function useTerritoryMap(tab: TerritoryTab) {
+  const { mapRef, defaultTarget, viewport, setViewport } = useTerritoryCamera();
+  const localQuery = useLocalSource(tab === 'allTime' ? viewport : null);
+  const season = useSeasonTerritory(tab === 'season' ? viewport : null);
+  const selection = useCellSelection();
+  const source = tab === 'season' ? season.source : localQuery.data;
+  const sources = useMemo(
+    () => [source, selection.source].filter(entry => entry !== undefined),
+    [selection.source, source],
+  );
+  const isAggregated =
+    source !== undefined && source.cellResolution < CELL_RESOLUTION;
+
+  /** Selects a single cell, or zooms in on a parent cell. */
+  function handlePress(coordinate: Coordinate) {
+    if (!source || !viewport) {
+      return;
+    }
+    const cellId = findPressedCell(source, coordinate, viewport.zoom);
+    if (!isAggregated) {
+      selection.toggleCell(cellId);
+      return;
+    }
+    selection.clearCell();
+    if (source.indexByCellId.has(cellId)) {
+      mapRef.current?.showTarget(createCellTarget([cellId])!);
+    }
+  }
+
+  return {
+    mapRef,
+    defaultTarget,
+    sources,
+    isAggregated,
+    hasLocalError: localQuery.isError,
+    season,
+    selection,
+    setViewport,
+    handlePress,
+  };
+}
