@@ -20,8 +20,9 @@ const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_HEARTBEAT_SPAN_MS = HOUR_MS;
 
 export interface FakeDeviceState {
-  /** Stops fixes, like the Android mode that disables GPS. */
   isBatterySaverOn: boolean;
+  /** True for the Android modes that disable GPS, false for iOS's Low Power Mode. */
+  doesBatterySaverStopFixes: boolean;
   isLocationEnabled: boolean;
   hasLocationPermission: boolean;
   isBackgroundRestricted: boolean;
@@ -47,6 +48,7 @@ function createInitialState(): FakeDriveSensorState {
     geofenceCenter: null,
     device: {
       isBatterySaverOn: false,
+      doesBatterySaverStopFixes: true,
       isLocationEnabled: true,
       hasLocationPermission: true,
       isBackgroundRestricted: false,
@@ -185,7 +187,7 @@ export class FakeDriveSensor implements DriveSensor {
     return (
       device.isLocationEnabled &&
       device.hasLocationPermission &&
-      !device.isBatterySaverOn
+      !(device.isBatterySaverOn && device.doesBatterySaverStopFixes)
     );
   }
 

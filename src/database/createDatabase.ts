@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlExecutor } from '../shared/types/storage';
 
@@ -51,7 +52,8 @@ export function createDatabase(executor: SqlExecutor): Database {
         return result;
       } catch (error) {
         await rollBackTransaction(executor);
-        throw error;
+        // drizzle's error message lists the parameters, which would put the route in the log.
+        throw error instanceof DrizzleQueryError ? error.cause : error;
       }
     });
 

@@ -30,6 +30,7 @@ async function updateCapture(
 export function createRecordingCycle(
   dependencies: RecorderDependencies,
 ): () => Promise<void> {
+  const failedDriveIds = new Set<string>();
   let hasDriveStatusChanged = true;
   const processJournal = createJournalProcessor(dependencies, () => {
     hasDriveStatusChanged = true;
@@ -41,7 +42,7 @@ export function createRecordingCycle(
     }
     if (hasDriveStatusChanged) {
       await loadActiveDrive(dependencies);
-      await finalizeDrives(dependencies);
+      await finalizeDrives(dependencies, failedDriveIds);
       hasDriveStatusChanged = false;
     }
   };

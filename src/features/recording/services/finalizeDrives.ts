@@ -46,19 +46,31 @@ async function finalizeDrive(
   await notifyIfInterrupted(notifications, drive.endReason);
 }
 
-/** Finalizes every ended drive, oldest first. A failure rejects only after the others are done. */
+/**
+ * Finalizes the ended drives oldest first, so that the first drive through a cell gets it as new.
+ * A failure adds the drive to `failedDriveIds`. Only its first failure blocks the later drives.
+ */
 export async function finalizeDrives(
   dependencies: RecorderDependencies,
+  failedDriveIds: Set<string>,
 ): Promise<void> {
   const drives = await listDrivesByStatus(dependencies.database, 'finalizing');
   if (drives.length > 0) {
     dependencies.onDrivesChanged();
   }
-  const errors: unknown[] = [];
+  const repeatedErrors: unknown[] = [];
   for (const drive of drives) {
-    await finalizeDrive(dependencies, drive).catch(error => errors.push(error));
+    try {
+      await finalizeDrive(dependencies, drive);
+    } catch (error) {
+      if (!failedDriveIds.has(drive.id)) {
+        failedDriveIds.add(drive.id);
+        throw error;
+      }
+      repeatedErrors.push(error);
+    }
   }
-  if (errors.length > 0) {
-    throw errors[0];
+  if (repeatedErrors.length > 0) {
+    throw repeatedErrors[0];
   }
 }

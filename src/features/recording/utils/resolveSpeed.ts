@@ -53,16 +53,11 @@ function isClearlyMoving(history: readonly TrackPoint[], fix: Fix): boolean {
 }
 
 /** Covers the first fixes after the reported speed drops out, before a window has filled. */
-function extrapolateSpeedMps(
-  previous: TrackPoint,
-  fix: LocationSample,
-): number {
-  const isPlausibleStop =
-    fix.speedMps === 0 && previous.speedMps <= DRIVING_SPEED_MPS;
-  return !isPlausibleStop &&
-    matchesDisplacement(previous.speedMps, previous, fix)
-    ? previous.speedMps
-    : 0;
+function extrapolateSpeedMps(previous: TrackPoint, fix: Fix): number {
+  const isStillDriving =
+    previous.speedMps > DRIVING_SPEED_MPS &&
+    matchesDisplacement(previous.speedMps, previous, fix);
+  return isStillDriving ? previous.speedMps : 0;
 }
 
 function deriveSpeedMps(
