@@ -34,6 +34,22 @@ async function ignoreEmptyBodyType({ headers }: FastifyRequest): Promise<void> {
   }
 }
 
+/**
+ * Closing waits for every connection, and ends only those that are idle at that moment. This ends
+ * the other keep-alive connections after their current response.
+ */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
+  });
+}
+
 export async function createApp(
   config: Config,
   context: ServiceContext,
@@ -82,6 +98,7 @@ export async function createApp(
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  closeConnectionsOnShutdown(app);
 
   registerApiRoutes(app, context);
   registerAppLinkRoutes(app, config);

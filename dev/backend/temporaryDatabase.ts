@@ -7,7 +7,6 @@ import {
 } from './databaseAdministration';
 
 export interface TemporaryDatabase {
-  name: string;
   url: string;
   drop(): Promise<void>;
 }
@@ -18,7 +17,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const url = replaceDatabaseName(getDatabaseUrl(), name);
   await createDatabase(url);
   return {
-    name,
     url,
     drop: () => executeOnServer(url, `DROP DATABASE ${name}`),
   };

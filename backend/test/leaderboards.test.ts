@@ -1,0 +1,298 @@
+import { LEADERBOARD_METRICS, LEADERBOARD_SCOPES } from '../../common/api';
+import { findLargestCitiesInBounds } from '../../common/cities';
+import { PERIODS } from '../../common/seasons';
+import {
+  createFriendship,
+  formatRows,
+  getLeaderboard,
+} from './support/driverActions';
+import { setUpTestServer, type TestDriver } from './support/setUpTestServer';
+import {
+  DEFAULT_TIME,
+  getCellIds,
+  PRAGUE_ID,
+  SALTO_ID,
+} from './support/testData';
+
+const server = setUpTestServer();
+let hana: TestDriver;
+
+beforeEach(async () => {
+  hana = await server.createDriver('hana');
+});
+
+describe('metrics and periods', () => {
+  it.each([
+    ['distance', [1000, 5000, 7000, 15_000]],
+    ['longest_ride', [1000, 4000, 4000, 8000]],
+    ['area', [105_000, 210_000, 315_000, 420_000]],
+  ] as const)(
+    'computes %s by local day for today, week and month, and in UTC for the season',
+    async (metric, expectedValues) => {
+      const drives = [
+        {
+          distanceM: 8000,
+          claimedAt: '2026-10-01T01:00:00Z',
+          day: '2026-09-30',
+        },
+        {
+          distanceM: 2000,
+          claimedAt: '2026-10-12T01:00:00Z',
+          day: '2026-10-11',
+        },
+        { distanceM: 4000, claimedAt: '2026-10-12T12:00:00Z' },
+        { distanceM: 1000 },
+      ];
+      for (const [index, drive] of drives.entries()) {
+        await hana.uploadDrive({ ...drive, cellIds: getCellIds(index, 1) });
+      }
+      const boards = await Promise.all(
+        PERIODS.map(period => getLeaderboard(hana, { metric, period })),
+      );
+      expect(boards.map(board => board.ownRow.value)).toEqual(expectedValues);
+    },
+  );
+
+  it("selects today by the viewer's day", async () => {
+    await hana.uploadDrive({ day: '2026-10-15' });
+    expect(formatRows(await getLeaderboard(hana, { period: 'today' }))).toEqual(
+      [],
+    );
+    expect(
+      formatRows(
+        await getLeaderboard(hana, { period: 'today', day: '2026-10-15' }),
+      ),
+    ).toEqual(['1 hana 10000']);
+  });
+
+  it('removes a lost cell from the area of the period in which it was claimed', async () => {
+    await hana.uploadDrive({
+      cellIds: getCellIds(0, 3),
+      claimedAt: '2026-10-12T12:00:00Z',
+    });
+    await hana.uploadDrive({ cellIds: getCellIds(3, 1) });
+    await (
+      await server.createDriver('detour')
+    ).uploadDrive({ cellIds: getCellIds(0, 3) });
+    for (const period of PERIODS) {
+      expect(
+        formatRows(await getLeaderboard(hana, { metric: 'area', period })),
+      ).toEqual(['1 detour 315000', '2 hana 105000']);
+    }
+  });
+
+  it('ranks all-time trophies among the drivers who drove in the period', async () => {
+    const abroad = await server.createDriver('abroad', { cityId: PRAGUE_ID });
+    await hana.uploadDrive({ cellIds: getCellIds(1, 2) });
+    await abroad.uploadDrive();
+    server.currentTime = '2026-11-10T12:00:00Z';
+    await hana.uploadDrive({ claimedAt: '2026-11-02T12:00:00Z' });
+    await abroad.uploadDrive();
+    expect(
+      formatRows(await getLeaderboard(hana, { metric: 'trophies' })),
+    ).toEqual(['1 hana 2', '2 abroad 1']);
+    expect(
+      formatRows(
+        await getLeaderboard(hana, { metric: 'trophies', period: 'today' }),
+      ),
+    ).toEqual(['1 abroad 1']);
+  });
+
+  it('returns only rank, driver and value on each of the 64 boards', async () => {
+    server.currentTime = '2026-09-20T12:00:00Z';
+    await hana.uploadDrive();
+    server.currentTime = DEFAULT_TIME;
+    await hana.uploadDrive();
+    const queries = LEADERBOARD_METRICS.flatMap(metric =>
+      LEADERBOARD_SCOPES.flatMap(scope =>
+        PERIODS.map(period => ({ metric, scope, period })),
+      ),
+    );
+    for (const query of queries) {
+      const { rows, ownRow } = await getLeaderboard(hana, query);
+      expect(ownRow).toEqual({
+        rank: 1,
+        userId: hana.userId,
+        displayName: 'hana',
+        car: null,
+        value: expect.any(Number),
+      });
+      expect(rows).toEqual([ownRow]);
+    }
+  });
+
+  it('has no speed metric', async () => {
+    const query = { metric: 'speed', scope: 'world', period: 'season' };
+    expect(await hana.getRouteError('getLeaderboard', { query })).toMatchObject(
+      { status: 400, field: 'metric' },
+    );
+  });
+});
+
+describe('scopes', () => {
+  it.each([
+    ['friends', null, ['1 abroad 4000', '2 hana 1000']],
+    ['city', 'Montevideo', ['1 local 2000', '2 hana 1000']],
+    ['country', 'Uruguay', ['1 national 3000', '2 local 2000', '3 hana 1000']],
+    [
+      'world',
+      null,
+      ['1 abroad 4000', '2 national 3000', '3 local 2000', '4 hana 1000'],
+    ],
+  ] as const)(
+    'lists the drivers of the %s scope',
+    async (scope, expectedName, expectedRows) => {
+      const local = await server.createDriver('local');
+      const national = await server.createDriver('national', {
+        cityId: SALTO_ID,
+      });
+      const abroad = await server.createDriver('abroad', { cityId: PRAGUE_ID });
+      await createFriendship(hana, abroad);
+      await hana.callRoute('sendFriendRequest', local.asTarget);
+      for (const [index, driver] of [hana, local, national, abroad].entries()) {
+        await driver.uploadDrive({ distanceM: (index + 1) * 1000 });
+      }
+      const board = await getLeaderboard(hana, { scope });
+      expect(formatRows(board)).toEqual(expectedRows);
+      expect(board).toMatchObject({
+        scopeName: expectedName,
+        ownRow: { rank: expectedRows.length },
+      });
+    },
+  );
+
+  it("moves a driver's values to a new home city", async () => {
+    const abroad = await server.createDriver('abroad', { cityId: PRAGUE_ID });
+    await hana.uploadDrive();
+    await hana.updateProfile({ cityId: PRAGUE_ID });
+    expect(formatRows(await getLeaderboard(abroad, { scope: 'city' }))).toEqual(
+      ['1 hana 10000'],
+    );
+  });
+
+  it.each(['city', 'country'] as const)(
+    'returns an empty %s board to a driver without a city',
+    async scope => {
+      await hana.updateProfile({ cityId: null });
+      await hana.uploadDrive({ cityId: null });
+      expect(await getLeaderboard(hana, { scope })).toMatchObject({
+        rows: [],
+        scopeName: null,
+        ownRow: { rank: null, value: 0 },
+      });
+    },
+  );
+});
+
+describe.each(['city', 'country', 'world'] as const)(
+  'a hidden leader on the %s board',
+  scope => {
+    let hidden: TestDriver;
+
+    beforeEach(async () => {
+      hidden = await server.createDriver('hidden');
+      await hidden.uploadDrive({ distanceM: 9000 });
+      await hidden.updateProfile({ hidePublic: true });
+      await hana.uploadDrive({ distanceM: 1000 });
+    });
+
+    it('is absent for a non-friend and takes no rank', async () => {
+      const board = await getLeaderboard(hana, { scope });
+      expect(formatRows(board)).toEqual(['1 hana 1000']);
+      expect(board.ownRow.rank).toBe(1);
+    });
+
+    it('is present for a friend', async () => {
+      await createFriendship(hana, hidden);
+      expect(formatRows(await getLeaderboard(hana, { scope }))).toEqual([
+        '1 hidden 9000',
+        '2 hana 1000',
+      ]);
+    });
+
+    it('is present in their own view', async () => {
+      expect(formatRows(await getLeaderboard(hidden, { scope }))).toEqual([
+        '1 hidden 9000',
+        '2 hana 1000',
+      ]);
+    });
+  },
+);
+
+describe('GET /leaderboard/cities', () => {
+  it('ranks cities by the cells that their drivers hold', async () => {
+    await hana.uploadDrive({ cellIds: getCellIds(0, 2) });
+    await (
+      await server.createDriver('local')
+    ).uploadDrive({ cellIds: getCellIds(2, 2) });
+    await (
+      await server.createDriver('abroad', { cityId: PRAGUE_ID })
+    ).uploadDrive({ cellIds: getCellIds(4, 3) });
+    const { rows, ownRow } = await hana.callRoute('getCityStandings');
+    expect(rows).toMatchObject([
+      {
+        rank: 1,
+        city: { name: 'Montevideo' },
+        cellCount: 4,
+        areaM2: 420_000,
+        driverCount: 2,
+      },
+      { rank: 2, city: { name: 'Prague' }, cellCount: 3, driverCount: 1 },
+    ]);
+    expect(ownRow).toEqual(rows[0]);
+  });
+
+  it('returns an unranked own city if its drivers hold no cell', async () => {
+    expect((await hana.callRoute('getCityStandings')).ownRow).toMatchObject({
+      rank: null,
+      city: { name: 'Montevideo' },
+      cellCount: 0,
+    });
+  });
+});
+
+describe('paging with 51 tied leaders', () => {
+  beforeEach(async () => {
+    const cities = await findLargestCitiesInBounds(
+      { west: 0, south: 0, east: 180, north: 90 },
+      51,
+    );
+    await Promise.all(
+      cities.map(async (city, index) => {
+        const driver = await server.createDriver(`driver${index}`, {
+          cityId: city.id,
+        });
+        await driver.uploadDrive({ cellIds: getCellIds(1 + 2 * index, 2) });
+      }),
+    );
+    await hana.uploadDrive();
+  });
+
+  it.each([
+    [
+      'drivers',
+      (offset: number) => getLeaderboard(hana, { metric: 'area', offset }),
+    ],
+    [
+      'cities',
+      (offset: number) =>
+        hana.callRoute('getCityStandings', { query: { offset } }),
+    ],
+  ])(
+    'continues the shared rank of %s on the second page',
+    async (_description, getPage) => {
+      const firstPage = await getPage(0);
+      const lastPage = await getPage(50);
+      expect(firstPage).toMatchObject({
+        rows: Array(50).fill({ rank: 1 }),
+        ownRow: { rank: 52 },
+        nextOffset: 50,
+      });
+      expect(lastPage).toMatchObject({
+        rows: [{ rank: 1 }, { rank: 52 }],
+        nextOffset: null,
+      });
+      expect(firstPage.rows).not.toContainEqual(lastPage.rows[0]);
+    },
+  );
+});
