@@ -56,7 +56,7 @@ export const StepIllustration = memo(function StepIllustrationContent({
 });
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 140, pointerEvents: 'none' },
+  container: { flexGrow: 1, minHeight: 120, pointerEvents: 'none' },
   canvas: {
     position: 'absolute',
     top: '50%',

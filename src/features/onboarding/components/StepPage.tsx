@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   text: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
   },
 });

@@ -16,6 +16,9 @@ export type GridCell = readonly [column: number, row: number];
 
 export type GroundPlane = ReturnType<typeof createGroundPlane>;
 
+/** Leaves a gap between adjacent cells. */
+const CELL_INSET = 1.5;
+
 /** Creates a hexagon grid seen in perspective. Ground `y` increases toward the camera. */
 export function createGroundPlane({
   originY,
@@ -39,18 +42,16 @@ export function createGroundPlane({
     return { x: (column + row / 2) * columnWidth, y: row * rowHeight };
   }
 
-  /** Returns the vertices clockwise from the farthest. `inset` shrinks the radius. */
-  function projectCell(cell: GridCell, inset = 0, height = 0): Point[] {
+  /** Returns the vertices clockwise from the farthest. */
+  function projectCell(cell: GridCell, height = 0): Point[] {
     const { x, y } = getCellCenter(cell);
-    return listHexagonVertices(x, y, cellRadius - inset).map(vertex =>
+    return listHexagonVertices(x, y, cellRadius - CELL_INSET).map(vertex =>
       projectPoint(vertex, height),
     );
   }
 
-  function buildCellsPath(cells: readonly GridCell[], inset = 0): string {
-    return cells
-      .map(cell => buildPolygonPath(projectCell(cell, inset)))
-      .join('');
+  function buildCellPath(cell: GridCell): string {
+    return buildPolygonPath(projectCell(cell));
   }
 
   function findCell({ x, y }: Point): GridCell {
@@ -81,7 +82,7 @@ export function createGroundPlane({
     projectPoint,
     getCellCenter,
     projectCell,
-    buildCellsPath,
+    buildCellPath,
     listCrossedCells,
   };
 }

@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useDetectionStatus } from '../hooks/useDetectionStatus';
 
 const STATUS_ICONS = {
-  on: { icon: 'circle-medium', iconColor: 'success' },
+  on: { icon: 'record', iconColor: 'success' },
   limited: { icon: 'alert', iconColor: 'warning' },
   manual: { icon: 'alert', iconColor: 'warning' },
   off: { icon: 'pause', iconColor: 'textMuted' },

@@ -55,7 +55,7 @@ export function MotionIllustration() {
           strokeOpacity={0.35}
           strokeWidth={4}
         />
-        <CarRear transform="translate(195 206) scale(0.78)" />
+        <CarRear transform="translate(195 205) scale(0.7)" />
       </Canvas>
       <CanvasIcon
         name="walk"

@@ -16,18 +16,19 @@ const GROUND = createGroundPlane({
 });
 
 const STARS_PATH =
-  'M58 92h0M96 58h0M128 96h0M268 56h0M300 98h0M338 76h0M150 36h0M30 128h0M362 122h0';
+  'M58 92h0.1M96 58h0.1M112 96h0.1M268 56h0.1M300 98h0.1M338 76h0.1M150 36h0.1M30 128h0.1M362 122h0.1';
 const HILLS_PATH =
   'M6 180L52 150L76 160L112 134L160 168L195 176L236 164L286 128L322 156L342 148L384 180Z';
 const ROAD_PATH = 'M190 176H200L352 384H38Z';
 const ROAD_EDGES_PATH =
   'M189.5 176H190.5L42 384H34ZM199.5 176H200.5L356 384H348Z';
-const LANE_MARKS_PATH =
-  'M194.6 182H195.4L195.6 188H194.4ZM194.3 195H195.7L196.1 205H193.9ZM193.7 215H196.3L196.9 231H193.1Z';
+const LANE_MARKS_PATH = 'M190 183L116 348M200 183L274 348';
+/** Dashes and gaps grow toward the camera. */
+const LANE_DASH_LENGTHS = [3, 7, 7, 11, 12, 16, 19, 22, 26, 28, 34];
 
 /** A car on a straight road toward a hexagonal moon. */
 export function SafetyIllustration() {
-  const moonPath = createHexagonPath(195, 118, 66);
+  const moonPath = createHexagonPath(195, 138, 80);
   return (
     <Canvas>
       <Glow
@@ -42,15 +43,10 @@ export function SafetyIllustration() {
         strokeOpacity={0.6}
         strokeWidth={2}
       />
-      <Path
-        d={createHexagonPath(195, 118, 82)}
-        stroke={colors.accent}
-        strokeOpacity={0.14}
-      />
       <FadingShape
         path={moonPath}
         color={colors.accent}
-        opacities={[1, 0.55, 0]}
+        opacities={[1, 0.8, 0.45, 0, 0]}
       />
       <Path d={HILLS_PATH} fill={colors.background} />
       <FadingShape
@@ -74,8 +70,14 @@ export function SafetyIllustration() {
         color={colors.accent}
         opacities={[1, 1, 1, 0.8, 0]}
       />
-      <Path d={LANE_MARKS_PATH} fill={colors.textPrimary} />
-      <CarRear transform="translate(195 330)" />
+      <Path
+        d={LANE_MARKS_PATH}
+        stroke={colors.textPrimary}
+        strokeOpacity={0.5}
+        strokeWidth={1.5}
+        strokeDasharray={LANE_DASH_LENGTHS}
+      />
+      <CarRear transform="translate(195 334) scale(0.92)" />
     </Canvas>
   );
 }

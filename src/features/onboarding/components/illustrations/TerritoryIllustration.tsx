@@ -1,13 +1,13 @@
 import { colors } from '../../../../shared/constants/theme';
 import { createGroundPlane, type GridCell } from '../../utils/groundPlane';
 import { Canvas } from '../shapes/Canvas';
-import { CanvasIcon } from '../shapes/CanvasIcon';
 import { Glow } from '../shapes/Glow';
 import { HexGrid } from '../shapes/HexGrid';
 import { HexPrism } from '../shapes/HexPrism';
+import { TrophyCup } from '../shapes/TrophyCup';
 
 const GROUND = createGroundPlane({
-  originY: 258,
+  originY: 268,
   tiltDeg: 56,
   cameraDistance: 1000,
   cellRadius: 31,
@@ -15,7 +15,6 @@ const GROUND = createGroundPlane({
 
 const { ownCellColor, clubCellColor, otherCellColor } = colors;
 const MAX_HEIGHT = 112;
-const TROPHY_CENTER = { x: 195, y: 112 };
 
 /** In drawing order: rows from back to front, and each row from its ends to its middle. */
 const PRISMS: [cell: GridCell, height: number, color: string][] = [
@@ -42,28 +41,20 @@ const PRISMS: [cell: GridCell, height: number, color: string][] = [
 /** A skyline of raised cells in the three holder colours, with a trophy on the highest. */
 export function TerritoryIllustration() {
   return (
-    <>
-      <Canvas>
-        <Glow center={{ x: 195, y: 205 }} radiusX={195} opacity={0.18} />
-        <HexGrid ground={GROUND} centerY={265} radiusY={100} />
-        <Glow
-          center={TROPHY_CENTER}
-          radiusX={90}
-          color={colors.gold}
-          opacity={0.3}
+    <Canvas>
+      <Glow center={{ x: 195, y: 205 }} radiusX={195} opacity={0.18} />
+      <HexGrid ground={GROUND} centerY={275} radiusY={100} />
+      {PRISMS.map(([cell, height, color]) => (
+        <HexPrism
+          key={cell.join()}
+          ground={GROUND}
+          cell={cell}
+          height={height}
+          color={color}
+          brightness={0.3 + (0.6 * height) / MAX_HEIGHT}
         />
-        {PRISMS.map(([cell, height, color]) => (
-          <HexPrism
-            key={cell.join()}
-            ground={GROUND}
-            cell={cell}
-            height={height}
-            color={color}
-            brightness={0.3 + (0.6 * height) / MAX_HEIGHT}
-          />
-        ))}
-      </Canvas>
-      <CanvasIcon name="trophy" center={TROPHY_CENTER} size={84} color="gold" />
-    </>
+      ))}
+      <TrophyCup transform="translate(195 160)" />
+    </Canvas>
   );
 }

@@ -17,9 +17,9 @@ export function ClaimedCells({
 }: ClaimedCellsProps) {
   return (
     <Path
-      d={ground.buildCellsPath(cells, 1.5)}
+      d={cells.map(ground.buildCellPath).join('')}
       fill={color}
-      fillOpacity={0.32 * opacity}
+      fillOpacity={0.38 * opacity}
       stroke={color}
       strokeOpacity={0.85 * opacity}
       strokeWidth={1.25}

@@ -13,7 +13,6 @@ interface HexPrismProps {
   brightness: number;
 }
 
-const CELL_INSET = 2.5;
 /** The faces that can face the camera, back to front. Each spans two consecutive vertices. */
 const SIDE_FACES = [
   { vertexIndex: 1, shading: 0.3 },
@@ -30,8 +29,8 @@ export function HexPrism({
   color,
   brightness,
 }: HexPrismProps) {
-  const baseVertices = ground.projectCell(cell, CELL_INSET);
-  const topVertices = ground.projectCell(cell, CELL_INSET, height);
+  const baseVertices = ground.projectCell(cell);
+  const topVertices = ground.projectCell(cell, height);
   const topPath = buildPolygonPath(topVertices);
 
   return (
