@@ -8,7 +8,8 @@ const MINUTES_BETWEEN_STOPS = 45;
 /** Sums waves of unrelated periods, so that the road bends at every scale. */
 function computeHeadingDeg(minuteIndex: number): number {
   return (
-    30 * Math.sin(minuteIndex * 1.3) +
+    14 * Math.sin(minuteIndex * 1.3) +
+    16 * Math.sin(minuteIndex / 1.9) +
     30 * Math.sin(minuteIndex / 6) +
     45 * Math.sin(minuteIndex / 37)
   );
@@ -30,7 +31,9 @@ export function buildRoadTrip(
         distanceM: 1250,
         speedKmh: SPEED_KMH,
         gradePct:
-          0.6 * Math.sin(minuteIndex / 5) + 0.2 * Math.sin(minuteIndex / 60),
+          0.4 * Math.sin(minuteIndex / 5) +
+          0.4 * Math.sin(minuteIndex / 13) +
+          0.2 * Math.sin(minuteIndex / 60),
       }),
       driveCurve({
         angleDeg:

@@ -21,7 +21,7 @@ export const MONTEVIDEO_ENDPOINTS = {
   union: { latitude: -34.8802, longitude: -56.1377 },
 } satisfies Record<string, Coordinate>;
 
-export interface NamedRoute {
+interface NamedRoute {
   name: string;
   waypoints: Coordinate[];
 }

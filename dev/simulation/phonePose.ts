@@ -35,7 +35,7 @@ export interface PhoneMove {
 type DeviceAxes = readonly [x: Vector3, y: Vector3, z: Vector3];
 
 /** All vectors are in vehicle axes (right, forward, up) and relative to the vehicle. */
-export interface PhonePose {
+interface PhonePose {
   axes: DeviceAxes;
   accelerationMps2: Vector3;
   rotationRateRadS: Vector3;

@@ -27,7 +27,7 @@ const DEFAULT_PARKING_DURATION_S = 240;
 const MIN_LABEL_DELAY_S = 25;
 const MAX_LABEL_DELAY_S = 55;
 
-export interface SimulateDriveOptions extends MotionOptions {
+interface SimulateDriveOptions extends MotionOptions {
   /** A result of `StreetRouter.findRoute`. */
   route: readonly RoutePoint[];
   seed: number;

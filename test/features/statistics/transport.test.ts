@@ -92,6 +92,19 @@ describe('isProbablyNotCar for rail', () => {
     expect(isProbablyNotCar(trackPoints, [])).toBe(expected);
   });
 
+  it.each([
+    { distanceM: 9900, expected: false },
+    { distanceM: 10_100, expected: true },
+  ])(
+    'is $expected for one gap of $distanceM m that ends at a standstill',
+    ({ distanceM, expected }) => {
+      const tunnel = omitFixes(
+        createLeg((2 * distanceM) / SPEED_MPS, SPEED_MPS, 0),
+      );
+      expect(classifyLegs([CRUISE, tunnel])).toBe(expected);
+    },
+  );
+
   it('is false for an empty track', () => {
     expect(classifyLegs([])).toBe(false);
   });

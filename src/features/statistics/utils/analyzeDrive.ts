@@ -24,7 +24,7 @@ const EVENT_TYPES: readonly DriveEventType[] = [
   'stop',
 ];
 
-export interface DriveAnalysis {
+interface DriveAnalysis {
   statistics: DriveStatistics;
   /** In chronological order. */
   events: DriveEvent[];

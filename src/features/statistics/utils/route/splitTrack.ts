@@ -3,7 +3,7 @@ import type { TrackPoint } from '../../../../shared/types/drive';
 import { splitRuns } from '../splitRuns';
 
 /** Consecutive track points that are further apart in time than this enclose a gap. */
-export const GAP_THRESHOLD_MS = 60 * SECOND_MS;
+const GAP_THRESHOLD_MS = 60 * SECOND_MS;
 
 export interface TrackGap {
   from: TrackPoint;

@@ -15,8 +15,11 @@ const ACCELERATION_WINDOW_MS = 5 * SECOND_MS;
 /** The time that braking, dwelling and accelerating add to a journey. */
 const DELAY_PER_STATION_S = 40;
 const MIN_STATION_SPACING_M = 500;
-/** Less than the count that indicates rail, because one gap can be congestion in a road tunnel. */
-const MAX_STATIONS_PER_GAP = 2;
+const TYPICAL_STATION_SPACING_M = 3000;
+/** Few road tunnels are longer. */
+const MAX_ROAD_TUNNEL_LENGTH_M = 10_000;
+/** Less than the count that indicates rail, because the delay can be congestion in a road tunnel. */
+const MAX_STATIONS_PER_SHORT_GAP = 2;
 const CONSTANT_SPEED_TOLERANCE = 0.15;
 
 function isRailAcceleration(from: TrackPoint, to: TrackPoint): boolean {
@@ -50,7 +53,7 @@ function countMeasuredStops(points: readonly TrackPoint[]): number {
   }).length;
 }
 
-/** Infers underground stations from the time that `gap` took beyond travel at `topSpeedMps`. */
+/** Infers unmeasured stations from the length of `gap`, or from its delay relative to `topSpeedMps`. */
 function countInferredStops(
   { from, to }: TrackGap,
   topSpeedMps: number,
@@ -63,14 +66,18 @@ function countInferredStops(
       Math.abs(point.speedMps - meanSpeedMps) <=
       CONSTANT_SPEED_TOLERANCE * meanSpeedMps,
   );
-  if (isConstantSpeed || meanSpeedMps >= topSpeedMps) {
+  if (isConstantSpeed) {
     return 0;
   }
-  const delayS = durationS - distanceM / topSpeedMps;
+  if (distanceM > MAX_ROAD_TUNNEL_LENGTH_M) {
+    return Math.floor(distanceM / TYPICAL_STATION_SPACING_M);
+  }
+  const delayS =
+    meanSpeedMps < topSpeedMps ? durationS - distanceM / topSpeedMps : 0;
   return Math.min(
     Math.ceil(delayS / DELAY_PER_STATION_S),
     Math.floor(distanceM / MIN_STATION_SPACING_M),
-    MAX_STATIONS_PER_GAP,
+    MAX_STATIONS_PER_SHORT_GAP,
   );
 }
 
