@@ -7,6 +7,10 @@ import { cellRollups, localCells } from './schema';
 
 export type CellRollup = typeof cellRollups.$inferSelect;
 
+function getCellTable(resolution: number) {
+  return resolution === CELL_RESOLUTION ? localCells : cellRollups;
+}
+
 /** A table with one `[firstId, lastId]` row for the descendants of each ancestor. */
 function selectDescendantRanges(
   ancestorIds: readonly string[],
@@ -70,7 +74,7 @@ export async function countDescendants(
   const [row] = await database.values<[number]>(sql`
     SELECT count(*) FROM (
       SELECT 1 FROM ${selectDescendantRanges(ancestorIds, resolution)}
-      CROSS JOIN ${resolution === CELL_RESOLUTION ? localCells : cellRollups}
+      CROSS JOIN ${getCellTable(resolution)}
       WHERE ${IS_IN_RANGE} LIMIT ${maxCount}
     )`);
   return row![0];
@@ -86,7 +90,7 @@ export async function listCoveringCellIds(
 ): Promise<string[]> {
   for (let resolution = CELL_RESOLUTION; ; resolution--) {
     const rows = await database.values<[string]>(sql`
-      SELECT cell_id FROM ${resolution === CELL_RESOLUTION ? localCells : cellRollups}
+      SELECT cell_id FROM ${getCellTable(resolution)}
       WHERE ${hasResolution(resolution)}
       LIMIT ${resolution === 0 ? -1 : maxCount + 1}`);
     if (rows.length <= maxCount || resolution === 0) {

@@ -133,6 +133,28 @@ describe('Stop during an automatic drive', () => {
     expect(drives).toMatchObject([STOPPED_DRIVE, { startS: 200 }]);
   });
 
+  it.each([
+    { walkS: 110, vehicleS: 200, expectedCount: 2 },
+    { walkS: -200, vehicleS: 0, expectedCount: 1 },
+  ])(
+    'detects $expectedCount drive(s) if the activity history has a walk at $walkS s',
+    async ({ walkS, vehicleS, expectedCount }) => {
+      const samples = buildSamples([holdSpeed(50, 400)]);
+      const sensor = createMonitoringSensor();
+      sensor.emitSamples(splitSamples(samples, 100)[0]);
+      await sensor.stopCapture('user');
+
+      await sensor.startCapture('automatic');
+      sensor.emitSamples([
+        createLabel(walkS, 'walking'),
+        createLabel(vehicleS, 'in_vehicle'),
+        ...splitSamples(samples, 220)[1],
+      ]);
+
+      expect(detectJournalDrives(sensor)).toHaveLength(expectedCount);
+    },
+  );
+
   it('starts a drive after parking that no capture observed', async () => {
     const drives = await detectAfterStop(
       [holdSpeed(0, 590), holdSpeed(50, 90)],

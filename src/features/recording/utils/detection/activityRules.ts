@@ -2,19 +2,25 @@ import type { ActivitySample } from '../../../../shared/types/sensorSample';
 import {
   IDLE_CAPTURE_TIMEOUT_MS,
   START_SPEED_DURATION_MS,
+  WALKING_CONFIRMATION_MS,
 } from '../thresholds';
 import type { Detection } from './detectionState';
 import { endMovement, getSampleBuffer } from './driveTransitions';
 import { startDriveIfDetected } from './pointRules';
 
-function applyVehicleLabel(detection: Detection): void {
+function applyVehicleLabel(detection: Detection, timestampMs: number): void {
   const { movement } = detection;
   if (!movement.hasVehicleLabel) {
     movement.hasVehicleLabel = true;
     detection.captureDeadlineMs = detection.timeMs + IDLE_CAPTURE_TIMEOUT_MS;
   }
   // In a tunnel, no speed can contradict a false walking label.
-  if ((movement.lastPoint?.timestampMs ?? 0) < (movement.walkingSinceMs ?? 0)) {
+  const { lastPoint, walkingSinceMs } = movement;
+  if (
+    walkingSinceMs !== null &&
+    (lastPoint?.timestampMs ?? 0) < walkingSinceMs &&
+    timestampMs - walkingSinceMs < WALKING_CONFIRMATION_MS
+  ) {
     movement.walkingSinceMs = null;
   }
   startDriveIfDetected(detection);
@@ -47,7 +53,7 @@ export function applyActivity(
   const isOutdated =
     sample.timestampMs < (detection.movement.vehicleMovedAtMs ?? 0);
   if (detection.isInVehicle) {
-    applyVehicleLabel(detection);
+    applyVehicleLabel(detection, sample.timestampMs);
   } else if (
     (activity === 'walking' || activity === 'running') &&
     !isOutdated

@@ -76,11 +76,17 @@ export function applyCaptureStop(
   } else if (!isAutomaticDrive) {
     endMovement(detection, 'signal_lost');
   }
-  if (isStartSuppressed || (isAutomaticDrive && reason === 'user')) {
+  const shouldSuppressStart =
+    isStartSuppressed || (isAutomaticDrive && reason === 'user');
+  if (shouldSuppressStart && movement.lastPoint) {
+    // The next capture needs these fields to tell whether the user has parked or walked since.
+    const { lastPoint, stopPoint, vehicleMovedAtMs } = movement;
+    Object.assign(detection.movement, {
+      lastPoint,
+      stopPoint,
+      vehicleMovedAtMs,
+    });
     detection.isStartSuppressed = true;
-    // The next capture compares its first fix with these points to tell whether the car parked.
-    detection.movement.lastPoint = movement.lastPoint;
-    detection.movement.stopPoint = movement.stopPoint;
   }
   detection.isCapturing = false;
 }

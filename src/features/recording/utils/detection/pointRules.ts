@@ -3,9 +3,9 @@ import { flushFix } from '../fixFilter';
 import { computeImpliedSpeedMps, isWithinParkingRadius } from '../fixGeometry';
 import {
   AUTO_STATIONARY_TIMEOUT_MS,
+  DRIVING_SPEED_MPS,
   IDLE_CAPTURE_TIMEOUT_MS,
   MANUAL_STATIONARY_TIMEOUT_MS,
-  MAX_WALKING_SPEED_MPS,
 } from '../thresholds';
 import type { Detection } from './detectionState';
 import { endMovement, getSampleBuffer, startDrive } from './driveTransitions';
@@ -38,7 +38,7 @@ function hasParkedWithoutFixes(
   // Without a drive the capture may have stopped, and the next one starts far outside the radius.
   return detection.drive
     ? isWithinParkingRadius(lastPoint, point)
-    : computeImpliedSpeedMps(lastPoint, point) <= MAX_WALKING_SPEED_MPS;
+    : computeImpliedSpeedMps(lastPoint, point) <= DRIVING_SPEED_MPS;
 }
 
 function hasParked(detection: Detection, point: TrackPoint): boolean {
