@@ -1,40 +1,24 @@
 import { t } from 'i18next';
 import type { Page } from 'playwright-core';
+import { HOUR_MS } from '../../common/units';
+import { REVOKED_ACCESS_TOKEN } from '../../dev/fakes/map/revokedAccessToken';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { buildRoadTrip } from '../../dev/simulation/buildRoadTrip';
-import { computeSimulatedResult } from '../../dev/simulation/computeSimulatedResult';
 import {
   driveCurve,
   driveStraight,
   omitFixes,
 } from '../../dev/simulation/legs';
-import type { SimulatedDrive } from '../../dev/simulation/simulatedDrive';
-import {
-  createSettingsStore,
-  type Settings,
-} from '../../src/store/settingsStore';
+import { MONTEVIDEO_ENDPOINTS } from '../../dev/simulation/montevideoRoutes';
+import { simulateDrive } from '../../dev/simulation/simulateDrive';
+import { loadStreetRouter } from '../../dev/simulation/streets/loadStreetRouter';
 import {
   pressControl,
   setOnline,
   waitForText,
 } from '../../test/support/browser/pageActions';
-import { storeTestDrive } from '../../test/support/createTestDrive';
-import type { ScenarioContext, Scenarios } from './scenario';
-
-async function openSimulatedDrive(
-  { openApp }: ScenarioContext,
-  name: string,
-  drive: SimulatedDrive,
-  settings: Partial<Settings> = {},
-): Promise<Page> {
-  const page = await openApp('empty', async ({ database, keyValueStore }) => {
-    const { summary, route } = await computeSimulatedResult(drive);
-    await storeTestDrive(database, { ...summary, name }, route);
-    await createSettingsStore(keyValueStore, 'UY').saveState(settings);
-  });
-  await pressControl(page, new RegExp(name));
-  return page;
-}
+import { openSimulatedDrive } from './openSimulatedDrive';
+import type { Scenarios } from './scenario';
 
 function openReplay(page: Page): Promise<void> {
   return pressControl(page, t('driveDetail:actions.replay'));
@@ -67,14 +51,31 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'offline');
   },
 
-  async roadTrip(context) {
-    const drive = buildRoadTrip(300, { headingDeg: 5, altitudeM: 900 });
+  async errand(context) {
+    const { parqueRodo, pocitos } = MONTEVIDEO_ENDPOINTS;
+    const route = loadStreetRouter().findRoute(parqueRodo, pocitos);
     const page = await openSimulatedDrive(
       context,
-      'The long way north to my grandmother’s farm',
-      drive,
-      { units: 'mi' },
+      simulateDrive({ route, seed: 1, startMs: Date.now() - HOUR_MS }),
     );
+    await openReplay(page);
+    await scrubTo(page, 0.45);
+    await pressControl(page, t('replay:actions.play'));
+    await page.waitForFunction(
+      () =>
+        Number(document.querySelector('[aria-valuemax="100"]')?.ariaValueNow) >=
+        55,
+    );
+    await pressControl(page, t('replay:actions.pause'));
+    await context.saveScreenshot(page, 'errand');
+  },
+
+  async roadTrip(context) {
+    const drive = buildRoadTrip(300, { headingDeg: 5, altitudeM: 900 });
+    const page = await openSimulatedDrive(context, drive, {
+      overrides: { name: 'The long way north to my grandmother’s farm' },
+      settings: { units: 'mi' },
+    });
     await openReplay(page);
     await scrubTo(page, 0.7);
     await context.saveScreenshot(page, 'road-trip');
@@ -98,12 +99,10 @@ export const scenarios: Scenarios = {
       ],
       { altitudeM: null },
     );
-    const page = await openSimulatedDrive(
-      context,
-      'Through the tunnel',
-      drive,
-      { deviceOnly: true },
-    );
+    const page = await openSimulatedDrive(context, drive, {
+      overrides: { name: 'Through the tunnel' },
+      settings: { deviceOnly: true },
+    });
     await openReplay(page);
     await scrubTo(page, 0.55);
     await context.saveScreenshot(page, 'device-only');
@@ -112,12 +111,14 @@ export const scenarios: Scenarios = {
   async loadTimeout(context) {
     const page = await openSimulatedDrive(
       context,
-      'Out of town',
+
       buildRoadTrip(20, { headingDeg: 0 }),
     );
-    // Requests for the base map never complete.
-    await page.context().route('**/*.geojson', () => {});
+    await page.evaluate(token => {
+      window.hexmilePreview.platform.configuration.mapboxAccessToken = token;
+    }, REVOKED_ACCESS_TOKEN);
     await openReplay(page);
+    await context.saveScreenshot(page, 'loading', { isLoading: true });
     await waitForText(page, t('replay:fallback.load_timeout'));
     await context.saveScreenshot(page, 'load-timeout');
   },

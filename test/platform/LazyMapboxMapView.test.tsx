@@ -116,7 +116,7 @@ describe('LazyMapboxMapView', () => {
     });
   });
 
-  it("draws the dark style in the app's colours, with sources below its labels", async () => {
+  it("draws the dark style in the app's colours, with cells below its labels", async () => {
     await renderMap({ sources });
 
     const { styleJSON, styleURL } = getProps('MapView');
@@ -124,8 +124,9 @@ describe('LazyMapboxMapView', () => {
       JSON.parse(styleJSON).layers;
     expect(styleURL).toBeUndefined();
     expect(layers[0]!.paint).toEqual({ 'background-color': mapColors.land });
-    expect(getProps('LineLayer:replay-route-core').belowLayerID).toBe(
-      layers.find(layer => layer.type === 'symbol')!.id,
+    const { belowLayerID } = getProps('FillLayer:replay-entered-cells-fill');
+    expect(layers.find(layer => layer.id === belowLayerID)!.type).toBe(
+      'symbol',
     );
   });
 

@@ -7,9 +7,7 @@ import type {
   MapViewHandle,
   MapViewProps,
 } from '../../../src/shared/types/map';
-
-/** A FakeMapView with this `accessToken` never calls `onLoad`, like a map with a revoked token. */
-export const REVOKED_ACCESS_TOKEN = 'pk.revoked';
+import { REVOKED_ACCESS_TOKEN } from './revokedAccessToken';
 
 /** The map of the Jest tests. It draws nothing and records the commands that it receives. */
 export class FakeMapView

@@ -17,8 +17,10 @@ import {
 import { computeOrnamentPosition } from '../../../src/features/maps/utils/ornamentPosition';
 import { colors, fonts } from '../../../src/shared/constants/theme';
 import type { MapCamera, MapViewProps } from '../../../src/shared/types/map';
+import { REVOKED_ACCESS_TOKEN } from './revokedAccessToken';
 import { MapLibreSources } from './MapLibreSources';
 import { buildPreviewStyle } from './previewStyle';
+import { showCityLabels } from './showCityLabels';
 
 setWorkerUrl(workerUrl);
 
@@ -82,10 +84,16 @@ export function MapLibreMapView(props: MapViewProps) {
         getProps().onCameraIdle({ center, zoom: map.getZoom() });
       }
     });
-    map.on('load', () => {
+    // `load` would also wait for tiles, which software rendering can delay past the load timeout.
+    map.on('style.load', () => {
+      if (getProps().accessToken === REVOKED_ACCESS_TOKEN) {
+        return;
+      }
+
       loaded.current = { map, sources: new MapLibreSources(map) };
       loaded.current.sources.setSources(getProps().sources);
       getProps().onLoad();
+      showCityLabels(map);
     });
     return () => {
       loaded.current = null;

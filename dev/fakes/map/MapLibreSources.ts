@@ -1,7 +1,7 @@
 import type { FeatureCollection } from 'geojson';
 import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 import type { Coordinate } from '../../../common/geo';
-import { DISTRICT_LABEL_LAYER_ID } from '../../../src/features/maps/utils/baseMapStyle';
+import { findUpperLayerId } from '../../../src/features/maps/utils/baseMapStyle';
 import { buildMarkerSource } from '../../../src/features/maps/utils/pointSources';
 import { findRevealThreshold } from '../../../src/features/maps/utils/reveal';
 import { buildRevealFilter } from '../../../src/features/maps/utils/styleExpressions';
@@ -39,13 +39,13 @@ export class MapLibreSources {
         this.map.removeSource(previous.id);
       }
     }
-    for (const source of sources) {
+    for (const [index, source] of sources.entries()) {
       if (!this.map.getSource(source.id)) {
         this.addSource(source);
       } else if (!previousSources.includes(source)) {
         this.updateSource(source);
       }
-      this.addLayers(source, DISTRICT_LABEL_LAYER_ID);
+      this.addLayers(source, findUpperLayerId(sources, index));
     }
     this.sources = sources;
     this.setProgress(this.progress);

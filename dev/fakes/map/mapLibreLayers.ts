@@ -1,5 +1,8 @@
 import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
-import { convertToExpression } from '../../../src/features/maps/utils/styleExpressions';
+import {
+  buildLineWidth,
+  convertToExpression,
+} from '../../../src/features/maps/utils/styleExpressions';
 import { colors } from '../../../src/shared/constants/theme';
 import type { MapLayer } from '../../../src/shared/types/map';
 
@@ -32,7 +35,7 @@ export function convertToLayerSpecification(
         paint: {
           'line-color': color,
           'line-opacity': opacity,
-          'line-width': layer.width,
+          'line-width': buildLineWidth(layer),
           ...(layer.dashPattern && { 'line-dasharray': layer.dashPattern }),
         },
       };

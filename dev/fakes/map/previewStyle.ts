@@ -10,9 +10,11 @@ import placesUrl from '../../basemap/places.geojson?url';
 import roadsUrl from '../../basemap/roads.geojson?url';
 import waterUrl from '../../basemap/water.geojson?url';
 import { buildCountryOutlines } from './countryOutlines';
+import { EDGE_FADE_STRIPS, STREET_EXTENT } from './streetExtent';
 
-/** The extent of the street data in dev/basemap. */
-const [WEST, SOUTH, EAST, NORTH] = [-56.33789, -34.9575, -55.98633, -34.8138];
+/** Initially empty. It receives the largest cities of the current view. */
+export const CITY_SOURCE_ID = 'cities';
+
 const MIN_STREET_ZOOM = 8;
 const MAJOR_ROAD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary'];
 
@@ -35,7 +37,9 @@ export function buildPreviewStyle(): StyleSpecification {
     sky: {
       'sky-color': mapColors.sky,
       'horizon-color': mapColors.horizon,
+      'fog-color': mapColors.sky,
       'sky-horizon-blend': 0.5,
+      'horizon-fog-blend': 0.6,
     },
     sources: {
       countries: {
@@ -43,20 +47,11 @@ export function buildPreviewStyle(): StyleSpecification {
         data: buildCountryOutlines(),
         maxzoom: MIN_STREET_ZOOM,
       },
-      extent: {
+      extent: { type: 'geojson', data: STREET_EXTENT },
+      'edge-fade': { type: 'geojson', data: EDGE_FADE_STRIPS },
+      [CITY_SOURCE_ID]: {
         type: 'geojson',
-        data: {
-          type: 'Polygon',
-          coordinates: [
-            [
-              [WEST, SOUTH],
-              [EAST, SOUTH],
-              [EAST, NORTH],
-              [WEST, NORTH],
-              [WEST, SOUTH],
-            ],
-          ],
-        },
+        data: { type: 'FeatureCollection', features: [] },
       },
       green: { type: 'geojson', data: greenUrl, maxzoom: 14 },
       water: { type: 'geojson', data: waterUrl, maxzoom: 14 },
@@ -93,14 +88,25 @@ export function buildPreviewStyle(): StyleSpecification {
         filter: filterByClass(...MAJOR_ROAD_CLASSES),
       },
       {
+        ...land,
+        ...streetLevel,
+        id: 'edge-fade',
+        source: 'edge-fade',
+        paint: { ...land.paint, 'fill-opacity': ['get', 'opacity'] },
+      },
+      {
+        ...labelLayers.streets,
+        source: 'roads',
+        filter: filterByClass(...MAJOR_ROAD_CLASSES, 'tertiary'),
+      },
+      {
         ...labelLayers.districts,
         source: 'places',
         filter: filterByClass('suburb'),
       },
       {
         ...labelLayers.cities,
-        source: 'places',
-        filter: filterByClass('city'),
+        source: CITY_SOURCE_ID,
         maxzoom: labelLayers.districts.minzoom,
       },
     ],

@@ -11,7 +11,7 @@ import type { Position } from 'geojson';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { wrapDegrees, type Coordinate } from '../../../common/geo';
-import { DISTRICT_LABEL_LAYER_ID } from '../../features/maps/utils/baseMapStyle';
+import { findUpperLayerId } from '../../features/maps/utils/baseMapStyle';
 import {
   MAX_PITCH_DEG,
   MAX_ZOOM,
@@ -154,7 +154,7 @@ export function MapboxMapView({
           source={source}
           frameStore={frameStore}
           upperLayerId={
-            isSatellite ? MARKER_LAYERS[0].id : DISTRICT_LABEL_LAYER_ID
+            isSatellite ? MARKER_LAYERS[0].id : findUpperLayerId(sources, index)
           }
         />
       ))}

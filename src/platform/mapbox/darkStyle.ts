@@ -18,16 +18,20 @@ const MINOR_ROAD_CLASSES = [
   'track',
 ];
 
-/** Selects the features of a Mapbox Streets v8 layer whose `property` is one of `values`. */
-function selectFeatures(
-  sourceLayer: string,
-  values: (string | number)[],
-  property = 'class',
-) {
+/** Selects the national land borders that are the same in every worldview. */
+const LAND_BORDER_FILTER = [
+  'all',
+  ['==', ['get', 'admin_level'], 0],
+  ['==', ['get', 'maritime'], 'false'],
+  ['==', ['get', 'worldview'], 'all'],
+];
+
+/** Selects the features of a Mapbox Streets v8 layer whose class is one of `classes`. */
+function selectFeatures(sourceLayer: string, classes: string[]) {
   return {
     source: 'streets',
     'source-layer': sourceLayer,
-    filter: ['match', ['get', property], values, true, false],
+    filter: ['match', ['get', 'class'], classes, true, false],
   };
 }
 
@@ -51,9 +55,18 @@ export const DARK_STYLE_JSON = JSON.stringify({
       ...baseLayers.waterways,
       ...selectFeatures('waterway', ['river', 'canal']),
     },
-    { ...baseLayers.borders, ...selectFeatures('admin', [0], 'admin_level') },
+    {
+      ...baseLayers.borders,
+      source: 'streets',
+      'source-layer': 'admin',
+      filter: LAND_BORDER_FILTER,
+    },
     { ...baseLayers.minorRoads, ...selectFeatures('road', MINOR_ROAD_CLASSES) },
     { ...baseLayers.majorRoads, ...selectFeatures('road', MAJOR_ROAD_CLASSES) },
+    {
+      ...labelLayers.streets,
+      ...selectFeatures('road', [...MAJOR_ROAD_CLASSES, 'tertiary', 'street']),
+    },
     {
       ...labelLayers.districts,
       ...selectFeatures('place_label', ['settlement_subdivision']),

@@ -3,7 +3,10 @@ import type {
   FillLayerStyle,
   LineLayerStyle,
 } from '@rnmapbox/maps';
-import { convertToExpression } from '../../features/maps/utils/styleExpressions';
+import {
+  buildLineWidth,
+  convertToExpression,
+} from '../../features/maps/utils/styleExpressions';
 import type { CircleLayer, FillLayer, LineLayer } from '../../shared/types/map';
 
 export function buildFillStyle(layer: FillLayer): FillLayerStyle {
@@ -21,7 +24,7 @@ export function buildLineStyle(
   return {
     lineColor: convertToExpression(layer.color),
     lineOpacity: convertToExpression(layer.opacity ?? 1),
-    lineWidth: layer.width,
+    lineWidth: buildLineWidth(layer),
     lineJoin: 'round',
     lineCap: layer.dashPattern ? 'butt' : 'round',
     lineDasharray: layer.dashPattern,

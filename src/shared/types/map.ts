@@ -30,6 +30,8 @@ export interface FillLayer extends BaseLayer {
 export interface LineLayer extends BaseLayer {
   type: 'line';
   width: number;
+  /** The line widens over the 2 zoom levels below this one. The flat map ignores it. */
+  wideningZoom?: number;
   /** In multiples of `width`. */
   dashPattern?: [dash: number, gap: number];
 }

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, type ComponentProps } from 'react';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
@@ -5,7 +6,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { REVOKED_ACCESS_TOKEN } from '../../../dev/fakes/map/FakeMapView';
+import { REVOKED_ACCESS_TOKEN } from '../../../dev/fakes/map/revokedAccessToken';
 import { createAppServices } from '../../../src/app/createAppServices';
 import {
   AppMap,
@@ -43,14 +44,16 @@ function createMapElement(props: AppMapProps) {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
-        <AppMap
-          ref={mapRef}
-          accessibilityLabel="Map"
-          sources={SOURCES}
-          initialTarget={{ center: CENTER, zoom: 12 }}
-          onViewportChange={value => (viewport = value)}
-          {...props}
-        />
+        <NavigationContainer>
+          <AppMap
+            ref={mapRef}
+            accessibilityLabel="Map"
+            sources={SOURCES}
+            initialTarget={{ center: CENTER, zoom: 12 }}
+            onViewportChange={value => (viewport = value)}
+            {...props}
+          />
+        </NavigationContainer>
       </GestureHandlerRootView>
     </ServicesContext>
   );
@@ -118,6 +121,16 @@ describe('AppMap', () => {
     expect(screen.getByTestId('flat-map')).toBeOnTheScreen();
 
     fireEvent.press(screen.getByText('Try again'));
+    expect(screen.getByTestId('fake-map')).toBeOnTheScreen();
+  });
+
+  it('does not time out in the background', async () => {
+    platform.configuration.mapboxAccessToken = REVOKED_ACCESS_TOKEN;
+    platform.appLifecycle.setForeground(false);
+    await renderMap();
+
+    await advanceTime(MAP_LOAD_TIMEOUT_MS);
+
     expect(screen.getByTestId('fake-map')).toBeOnTheScreen();
   });
 

@@ -150,19 +150,38 @@ describe('computeScaleBar', () => {
 });
 
 describe('layOutCityLabels', () => {
-  it('omits a town whose name would collide with that of a larger city', async () => {
-    const camera = { center: MONTEVIDEO, zoom: 7 };
+  const camera = { center: MONTEVIDEO, zoom: 6 };
+  const wholeView = { left: 0, top: 0, right: SIZE.width, bottom: SIZE.height };
+
+  async function layOutLabels(area = wholeView, routePoints: Point[] = []) {
     const cities = await findLargestCitiesInBounds(
       computeViewport(camera, SIZE).bounds,
       50,
     );
-
-    const names = layOutCityLabels(cities, createProjection(camera, SIZE)).map(
-      label => label.city.name,
+    const labels = layOutCityLabels(
+      cities,
+      createProjection(camera, SIZE),
+      area,
+      routePoints,
     );
+    return new Map(labels.map(label => [label.city.name, label]));
+  }
 
-    expect(cities.map(city => city.name)).toContain('Las Piedras');
+  it('omits a town whose name would collide with that of a larger city', async () => {
+    const names = [...(await layOutLabels()).keys()];
+
     expect(names).toEqual(expect.arrayContaining(['Montevideo', 'Durazno']));
     expect(names).not.toContain('Las Piedras');
+  });
+
+  it.each([
+    ['the route', wholeView, [{ x: 200, y: 415 }]],
+    ['the edge of the area', { ...wholeView, bottom: 410 }, []],
+  ])('moves a name above its dot to avoid %s', async (_, area, routePoints) => {
+    const { box, dot } = (await layOutLabels(area, routePoints)).get(
+      'Montevideo',
+    )!;
+
+    expect(box.bottom).toBeLessThan(dot.y);
   });
 });

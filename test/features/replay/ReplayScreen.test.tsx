@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { REVOKED_ACCESS_TOKEN } from '../../../dev/fakes/map/FakeMapView';
+import { REVOKED_ACCESS_TOKEN } from '../../../dev/fakes/map/revokedAccessToken';
 import { MAP_LOAD_TIMEOUT_MS } from '../../../src/features/maps/hooks/useMapFallback';
 import { computeCenterOffset } from '../../../src/features/maps/utils/camera';
 import { createSettingsStore } from '../../../src/store/settingsStore';

@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { Fragment, memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   findLargestCitiesInBounds,
@@ -12,63 +12,92 @@ import {
   radii,
   spacing,
 } from '../../../shared/constants/theme';
-import type { MapCamera } from '../../../shared/types/map';
+import type {
+  MapCamera,
+  MapInsets,
+  MapSource,
+} from '../../../shared/types/map';
 import { logRejection } from '../../../shared/utils/logError';
 import { computeViewport, createProjection, type Size } from '../utils/camera';
-import { CITY_LABEL_WIDTH, layOutCityLabels } from '../utils/cityLabels';
+import { layOutCityLabels } from '../utils/cityLabels';
 
-interface CityLabelsProps {
+/** The names stay inside the insets. */
+interface CityLabelsProps extends MapInsets {
   camera: MapCamera;
   size: Size;
+  sources: readonly MapSource[];
 }
 
-const CANDIDATE_COUNT = 80;
+const CANDIDATE_COUNT = 60;
 const DOT_SIZE = 5;
+/** Lets a name be wider than its estimated box. */
+const NAME_OVERFLOW = 24;
 
-export const CityLabels = memo(({ camera, size }: CityLabelsProps) => {
-  const [cities, setCities] = useState<City[]>([]);
+export const CityLabels = memo(
+  ({ camera, size, sources, ...insets }: CityLabelsProps) => {
+    const [cities, setCities] = useState<City[]>([]);
 
-  useEffect(() => {
-    const { bounds } = computeViewport(camera, size);
-    logRejection(
-      'Loading city labels',
-      findLargestCitiesInBounds(bounds, CANDIDATE_COUNT).then(setCities),
+    useEffect(() => {
+      const { bounds } = computeViewport(camera, size);
+      logRejection(
+        'Loading city labels',
+        findLargestCitiesInBounds(bounds, CANDIDATE_COUNT).then(setCities),
+      );
+    }, [camera, size]);
+
+    const projection = createProjection(camera, size);
+    const area = {
+      ...insets,
+      right: size.width - insets.right,
+      bottom: size.height - insets.bottom,
+    };
+    const routePoints = sources
+      .flatMap(source => source.features)
+      .flatMap(({ geometry }) =>
+        geometry.type === 'LineString'
+          ? projection.projectPositions(geometry.coordinates)
+          : [],
+      );
+
+    return layOutCityLabels(cities, projection, area, routePoints).map(
+      ({ city, dot, box }) => (
+        <Fragment key={city.id}>
+          <View style={[styles.dot, { left: dot.x, top: dot.y }]} />
+          <View
+            style={[
+              styles.nameBox,
+              { top: box.top, left: box.left, right: size.width - box.right },
+            ]}
+          >
+            <Text
+              variant="label"
+              color="textSecondary"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.name}
+            >
+              {city.name}
+            </Text>
+          </View>
+        </Fragment>
+      ),
     );
-  }, [camera, size]);
-
-  return layOutCityLabels(cities, createProjection(camera, size)).map(
-    ({ city, x, y }) => (
-      <View key={city.id} style={[styles.label, { left: x, top: y }]}>
-        <View style={styles.dot} />
-        <Text
-          variant="label"
-          color="textSecondary"
-          align="center"
-          numberOfLines={2}
-          allowFontScaling={false}
-          style={styles.name}
-        >
-          {city.name}
-        </Text>
-      </View>
-    ),
-  );
-});
+  },
+);
 
 const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    width: CITY_LABEL_WIDTH,
-    marginLeft: -CITY_LABEL_WIDTH / 2,
-    marginTop: -DOT_SIZE / 2,
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
   dot: {
+    position: 'absolute',
     width: DOT_SIZE,
     height: DOT_SIZE,
+    margin: -DOT_SIZE / 2,
     borderRadius: radii.full,
     backgroundColor: colors.textSecondary,
+  },
+  nameBox: {
+    position: 'absolute',
+    alignItems: 'center',
+    marginHorizontal: -NAME_OVERFLOW,
   },
   name: {
     paddingHorizontal: spacing.xs,

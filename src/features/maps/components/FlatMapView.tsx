@@ -13,6 +13,7 @@ import { useFlatMapGesture } from '../hooks/useFlatMapGesture';
 import {
   computeCenterOffset,
   createProjection,
+  NO_INSETS,
   type Size,
 } from '../utils/camera';
 import { createFrameStore } from '../utils/frameStore';
@@ -93,7 +94,12 @@ export function FlatMapView({
             frameStore={frameStore}
           />
           {!isBackdrop && (
-            <CityLabels camera={drawnCamera} size={drawingSize} />
+            <CityLabels
+              camera={drawnCamera}
+              size={drawingSize}
+              sources={sources}
+              {...(isInteractive ? NO_INSETS : insets)}
+            />
           )}
         </View>
         <FlatMapMarker

@@ -15,6 +15,7 @@ import {
   resolveCamera,
   type Size,
 } from '../utils/camera';
+import { ORNAMENT_HEIGHT } from '../utils/ornamentPosition';
 
 const DEFAULT_TRANSITION_MS = 600;
 
@@ -52,7 +53,9 @@ export function useMapCommands({
   const { animationSupport } = useServices();
 
   function getCamera(): MapCamera {
-    return resolveCamera(state.target, size, insets);
+    const bottom =
+      insets.bottom + ('bounds' in state.target ? ORNAMENT_HEIGHT : 0);
+    return resolveCamera(state.target, size, { ...insets, bottom });
   }
 
   function applyTarget(transition?: CameraTransition) {

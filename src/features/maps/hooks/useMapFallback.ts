@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
+import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useSettings } from '../../../shared/hooks/useSettings';
 
@@ -25,23 +26,25 @@ function useUnavailableReason(): MapFallbackReason | null {
 
 /**
  * `fallbackReason` is null while the injected map may be mounted. A timeout is the only portable
- * sign of a failed load: Mapbox reports no load error on Android.
+ * sign of a failed load: Mapbox reports no load error on Android. The timeout runs only while the
+ * screen is visible, because a hidden map does not load.
  */
 export function useMapFallback() {
   const unavailableReason = useUnavailableReason();
+  const isVisible = useIsScreenVisible();
   const [loadState, setLoadState] = useState<LoadState>('loading');
 
   useEffect(() => {
     if (unavailableReason) {
       setLoadState('loading');
-    } else if (loadState === 'loading') {
+    } else if (loadState === 'loading' && isVisible) {
       const timer = setTimeout(
         () => setLoadState('timed_out'),
         MAP_LOAD_TIMEOUT_MS,
       );
       return () => clearTimeout(timer);
     }
-  }, [unavailableReason, loadState]);
+  }, [unavailableReason, loadState, isVisible]);
 
   const markLoaded = useCallback(() => setLoadState('loaded'), []);
   const retryLoad = useCallback(() => setLoadState('loading'), []);

@@ -1,21 +1,10 @@
 // The paint and layout of the dark base map, independent of the source of its data.
 import { colors, mapColors } from '../../../shared/constants/theme';
+import type { MapSource } from '../../../shared/types/map';
+import { MARKER_LAYERS } from './pointSources';
+import { interpolateByZoom } from './styleExpressions';
 
-type ZoomInterpolation = [
-  'interpolate',
-  ['exponential', number],
-  ['zoom'],
-  ...number[],
-];
-
-function interpolateByZoom(
-  ...stops: [zoom: number, value: number][]
-): ZoomInterpolation {
-  return ['interpolate', ['exponential', 1.5], ['zoom'], ...stops.flat()];
-}
-
-/** The lowest label layer. The app's sources are drawn below it. */
-export const DISTRICT_LABEL_LAYER_ID = 'district-labels';
+const DISTRICT_LABEL_LAYER_ID = 'district-labels';
 
 const ROAD_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
@@ -75,10 +64,22 @@ export const baseLayers = {
 export function buildLabelLayers(...fontNames: string[]) {
   const layout = { 'text-field': '{name}', 'text-font': fontNames };
   return {
+    streets: {
+      id: 'street-labels',
+      type: 'symbol',
+      minzoom: 14,
+      paint: { ...LABEL_PAINT, 'text-color': colors.textMuted },
+      layout: {
+        ...layout,
+        'text-size': 12,
+        'text-padding': 16,
+        'symbol-placement': 'line',
+      },
+    },
     districts: {
       id: DISTRICT_LABEL_LAYER_ID,
       type: 'symbol',
-      minzoom: 11,
+      minzoom: 10.3,
       paint: LABEL_PAINT,
       layout: {
         ...layout,
@@ -92,7 +93,24 @@ export function buildLabelLayers(...fontNames: string[]) {
       id: 'city-labels',
       type: 'symbol',
       paint: LABEL_PAINT,
-      layout: { ...layout, 'text-size': 14, 'text-padding': 24 },
+      layout: {
+        ...layout,
+        'text-size': 14,
+        'text-padding': 24,
+        'text-anchor': 'top',
+        'text-radial-offset': 0.6,
+      },
     },
   } as const;
+}
+
+/** Returns the layer to insert `sources[index]` below. Place names cover cells, but not routes. */
+export function findUpperLayerId(
+  sources: readonly MapSource[],
+  index: number,
+): string {
+  const isAtOrBelowFill = sources
+    .slice(index)
+    .some(({ layers }) => layers.some(layer => layer.type === 'fill'));
+  return isAtOrBelowFill ? DISTRICT_LABEL_LAYER_ID : MARKER_LAYERS[0].id;
 }

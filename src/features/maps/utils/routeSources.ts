@@ -8,22 +8,31 @@ import { buildLineFeature, buildPointFeature } from './mapFeatures';
 import { groupCellsByParent, selectRouteCellResolution } from './routeCells';
 import { selectToleranceM, simplifyPath } from './simplifyPath';
 
-const ROUTE_WIDTH = 3;
-const NEW_CELL_STYLE = { fillOpacity: 0.34, outlineOpacity: 0.7 };
-const REPEATED_CELL_STYLE = { fillOpacity: 0.12, outlineOpacity: 0.38 };
+export const ROUTE_WIDTH = 2.5;
+const STREET_ZOOM = 16;
+const NEW_CELL_STYLE = { fillOpacity: 0.4, outlineOpacity: 0.8 };
+const REPEATED_CELL_STYLE = { fillOpacity: 0.17, outlineOpacity: 0.45 };
 
-/** Returns the halo, casing and core of a route line whose core is `width` points wide. */
-export function buildRouteLayers(sourceId: string, width: number): LineLayer[] {
-  const line = { type: 'line', color: colors.accent } as const;
+/** Returns the halo, casing and core of a route line. */
+export function buildRouteLayers(
+  sourceId: string,
+  wideningZoom: number,
+): LineLayer[] {
+  const line = { type: 'line', color: colors.accent, wideningZoom } as const;
   return [
-    { ...line, id: `${sourceId}-halo`, width: width * 4, opacity: 0.14 },
+    {
+      ...line,
+      id: `${sourceId}-halo`,
+      width: ROUTE_WIDTH * 3.5,
+      opacity: 0.14,
+    },
     {
       ...line,
       id: `${sourceId}-casing`,
-      width: width + 3,
+      width: ROUTE_WIDTH + 2,
       color: colors.background,
     },
-    { ...line, id: `${sourceId}-core`, width },
+    { ...line, id: `${sourceId}-core`, width: ROUTE_WIDTH },
   ];
 }
 
@@ -84,7 +93,7 @@ export function buildRouteSources(
     features: segments
       .filter(segment => segment.length > 1)
       .map(segment => buildLineFeature(simplifyPath(segment, toleranceM))),
-    layers: buildRouteLayers('route', ROUTE_WIDTH),
+    layers: buildRouteLayers('route', STREET_ZOOM),
   };
   return [gapSource, lineSource, ...buildEndpointSources(trackPoints)];
 }

@@ -22,7 +22,7 @@ interface ReplayHeaderProps {
 }
 
 /** The fade keeps the title legible over a bright sky, and ends this far below it. */
-const FADE_EXTENSION = 64;
+const FADE_EXTENSION = 40;
 
 export function ReplayHeader({
   drive,

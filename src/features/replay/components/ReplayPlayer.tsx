@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EdgeFade } from '../../../shared/components/EdgeFade';
 import { colors, sizes } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
@@ -31,6 +32,7 @@ export function ReplayPlayer({ drive, replay }: ReplayPlayerProps) {
   const mapRef = useReplayMap(replay, playbackStore, fallbackReason !== null);
   const header = useLayoutSize();
   const footer = useLayoutSize();
+  const footerHeight = footer.size?.height ?? 0;
   const paddingBottom = useBottomPadding();
 
   return (
@@ -44,12 +46,13 @@ export function ReplayPlayer({ drive, replay }: ReplayPlayerProps) {
         insets={{
           ...NO_INSETS,
           top: header.size?.height ?? 0,
-          bottom: footer.size?.height ?? 0,
+          bottom: footerHeight,
         }}
         isInteractive={false}
         onLoad={() => setIsMapLoaded(true)}
         onFallbackChange={setFallbackReason}
       />
+      <EdgeFade edge="bottom" height={footerHeight} />
       {!isMapLoaded && <MapLoadingOverlay />}
       <View onLayout={header.onLayout}>
         <ReplayHeader

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Statistic } from '../../../shared/components/Statistic';
+import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { Drive } from '../../../shared/types/drive';
 import { formatElapsedTime } from '../../../shared/utils/quantityFormatters';
@@ -71,6 +72,6 @@ export function ReplayStatistics({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginRight: -spacing.sm },
   column: { flex: 1 },
 });

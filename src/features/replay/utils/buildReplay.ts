@@ -38,12 +38,19 @@ export function buildReplay({
   const routeFractions = path.lengths.map(length =>
     totalLength > 0 ? length / totalLength : 0,
   );
+  const cameras = buildCameraPath(path);
+  const minChaseZoom = Math.min(...cameras.map(camera => camera.zoom));
   return {
     keyframes,
-    cameras: buildCameraPath(path),
+    cameras,
     routeFractions,
     altitudesM: sampleAltitudes(elevationProfile, keyframes),
-    sources: buildReplaySources(keyframes, routeFractions, cellIds),
+    sources: buildReplaySources(
+      keyframes,
+      routeFractions,
+      cellIds,
+      minChaseZoom,
+    ),
     bounds: computeBounds(coordinates)!,
   };
 }

@@ -5,19 +5,21 @@ import { buildLineFeature } from '../../maps/utils/mapFeatures';
 import {
   buildEndpointSources,
   buildRouteLayers,
+  ROUTE_WIDTH,
 } from '../../maps/utils/routeSources';
 import { selectRuns } from '../../statistics/utils/splitRuns';
 import type { Keyframe } from './keyframes';
 import { findReplayCells } from './replayCells';
-
-const ROUTE_WIDTH = 4.5;
 
 function buildKeyframeLine(keyframes: readonly Keyframe[]) {
   return buildLineFeature(keyframes.map(keyframe => keyframe.coordinate));
 }
 
 /** Dark dashes over the route line make it look dashed, both ahead of the car and behind it. */
-function buildGapSource(keyframes: readonly Keyframe[]): MapSource {
+function buildGapSource(
+  keyframes: readonly Keyframe[],
+  wideningZoom: number,
+): MapSource {
   return {
     id: 'replay-gaps',
     features: selectRuns(keyframes, keyframe => keyframe.trackPoint === null)
@@ -29,6 +31,7 @@ function buildGapSource(keyframes: readonly Keyframe[]): MapSource {
         type: 'line',
         color: colors.background,
         width: ROUTE_WIDTH + 1,
+        wideningZoom,
         dashPattern: [1, 1.5],
       },
     ],
@@ -40,6 +43,7 @@ export function buildReplaySources(
   keyframes: readonly Keyframe[],
   routeFractions: readonly number[],
   cellIds: readonly string[],
+  wideningZoom: number,
 ): MapSource[] {
   const enteredCells = buildCellSource(
     'replay-entered-cells',
@@ -62,7 +66,7 @@ export function buildReplaySources(
         id: 'replay-cells-outline',
         type: 'line',
         color: colors.ownCellColor,
-        opacity: 0.2,
+        opacity: 0.3,
         width: 1,
       },
     ],
@@ -75,10 +79,11 @@ export function buildReplaySources(
         id: 'replay-route-remaining',
         type: 'line',
         color: colors.textPrimary,
-        opacity: 0.4,
-        width: 3,
+        opacity: 0.5,
+        width: 2,
+        wideningZoom,
       },
-      ...buildRouteLayers('replay-route', ROUTE_WIDTH).map(layer => ({
+      ...buildRouteLayers('replay-route', wideningZoom).map(layer => ({
         ...layer,
         reveal: 'length' as const,
       })),
@@ -88,7 +93,7 @@ export function buildReplaySources(
     allCells,
     enteredCells,
     route,
-    buildGapSource(keyframes),
+    buildGapSource(keyframes, wideningZoom),
     ...buildEndpointSources(keyframes.map(keyframe => keyframe.coordinate)),
   ];
 }

@@ -1,0 +1,26 @@
+import { t } from 'i18next';
+import {
+  pressControl,
+  setOnline,
+  waitForText,
+} from '../../test/support/browser/pageActions';
+import type { Scenarios } from './scenario';
+
+export const scenarios: Scenarios = {
+  async flatMap({ openApp, saveScreenshot }) {
+    const page = await openApp('sample');
+    await pressControl(page, /Along the Rambla/);
+    await setOnline(page, false);
+    await pressControl(page, t('driveDetail:map.open'));
+    await saveScreenshot(page, 'flat');
+
+    const map = page.getByTestId('flat-map').filter({ visible: true });
+    for (const scale of [/^1 km$/, /^500 m$/]) {
+      await map.dblclick({
+        position: { x: 110, y: page.viewportSize()!.height * 0.47 },
+      });
+      await waitForText(page, scale);
+    }
+    await saveScreenshot(page, 'flat-zoomed');
+  },
+};
