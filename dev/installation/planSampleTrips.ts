@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../common/geo';
+import { offsetCoordinate, type Coordinate } from '../../common/geo';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../common/units';
 import {
   MONTEVIDEO_ENDPOINTS,
@@ -13,6 +13,9 @@ export interface SampleTrip {
 }
 
 const HISTORY_DAY_COUNT = 42;
+const [COASTAL_ROUTE, ...OTHER_ROUTES] = MONTEVIDEO_ROUTES;
+/** Scatters the destinations, so that recent drives still add cells. */
+const MAX_DESTINATION_OFFSET_M = 2500;
 const HOME = MONTEVIDEO_ENDPOINTS.pocitos;
 const DESTINATIONS = Object.values(MONTEVIDEO_ENDPOINTS).filter(
   endpoint => endpoint !== HOME,
@@ -31,12 +34,20 @@ function planDay(dayNumber: number, utcOffsetMinutes: number): SampleTrip[] {
     return [];
   }
   if (dayNumber % 3 === 2) {
-    const route = MONTEVIDEO_ROUTES[dayNumber % MONTEVIDEO_ROUTES.length]!;
+    const route =
+      OTHER_ROUTES[Math.floor(dayNumber / 3) % OTHER_ROUTES.length]!;
     return [{ ...route, startMs: sampleStartMs(10, 17) }];
   }
-  const destination = random.sampleBoolean(0.4)
+  const destination = random.sampleBoolean(0.3)
     ? MONTEVIDEO_ENDPOINTS.ciudadVieja
-    : DESTINATIONS[dayNumber % DESTINATIONS.length]!;
+    : offsetCoordinate(
+        DESTINATIONS[dayNumber % DESTINATIONS.length]!,
+        random.sampleUniform(
+          -MAX_DESTINATION_OFFSET_M,
+          MAX_DESTINATION_OFFSET_M,
+        ),
+        random.sampleUniform(0, MAX_DESTINATION_OFFSET_M),
+      );
   return [
     {
       name: null,
@@ -64,5 +75,5 @@ export function planSampleTrips(
   )
     .flat()
     .filter(trip => trip.startMs < nowMs - HOUR_MS);
-  return trips.with(-1, { ...trips.at(-1)!, ...MONTEVIDEO_ROUTES[0] });
+  return trips.with(-1, { ...trips.at(-1)!, ...COASTAL_ROUTE });
 }
