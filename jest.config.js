@@ -17,6 +17,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      sandboxInjectedGlobals: nodeProject.sandboxInjectedGlobals,
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
       transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },

@@ -4,6 +4,8 @@ const TRANSFORMED_PACKAGES = ['jose', 'uuid', 'cookie'];
 /** Jest options for tests that run on plain Node.js, without React Native. */
 module.exports = {
   testEnvironment: 'node',
+  // Global lookups are slow in Jest's sandbox, and the geometry code makes millions of them.
+  sandboxInjectedGlobals: ['Math'],
   transform: {
     '\\.(ts|js|mjs)$': [
       'babel-jest',
