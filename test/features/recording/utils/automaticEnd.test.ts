@@ -153,6 +153,19 @@ describe('walking', () => {
     expect(drives).toMatchObject([{ endS: 100, endReason: 'parked' }]);
   });
 
+  it('does not apply an in_vehicle label to the walk that is delivered after it', () => {
+    const samples = buildSamples(
+      [...LEGS_TO_STOP, ...WALK_LEGS, holdSpeed(0, 200)],
+      [createLabel(0, 'in_vehicle'), createLabel(110, 'unknown', 'low')],
+    );
+
+    const drives = detectDrives(
+      samples.toSpliced(260, 0, createLabel(290, 'in_vehicle')),
+    );
+
+    expect(drives).toMatchObject([{ endS: 100 }]);
+  });
+
   it('keeps an unlabelled crawl of over 5 minutes', () => {
     const drives = detectAfterStop(
       [holdSpeed(6, 400), holdSpeed(0, 200)],

@@ -48,11 +48,14 @@ export function applyActivity(
   sample: ActivitySample,
 ): void {
   const activity = sample.confidence === 'high' ? sample.activity : 'unknown';
-  detection.isInVehicle = activity === 'in_vehicle';
+  detection.inVehicleSinceMs =
+    activity === 'in_vehicle'
+      ? (detection.inVehicleSinceMs ?? sample.timestampMs)
+      : null;
   // iOS delivers its activity history late, possibly after the car has driven off.
   const isOutdated =
     sample.timestampMs < (detection.movement.vehicleMovedAtMs ?? 0);
-  if (detection.isInVehicle) {
+  if (activity === 'in_vehicle') {
     applyVehicleLabel(detection, sample.timestampMs);
   } else if (
     (activity === 'walking' || activity === 'running') &&

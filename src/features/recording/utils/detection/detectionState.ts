@@ -47,8 +47,8 @@ export interface DetectionState {
   deviceState: DeviceStateSample | null;
   /** Null unless battery saver was switched on during a capture. */
   batterySaverEnabledAtMs: number | null;
-  /** True if the latest activity label is `in_vehicle` with high confidence. */
-  isInVehicle: boolean;
+  /** Null unless the latest activity label is `in_vehicle` with high confidence. */
+  inVehicleSinceMs: number | null;
   /** True after Stop, until the user has parked or walked. */
   isStartSuppressed: boolean;
   fixFilter: FixFilter;
@@ -94,7 +94,7 @@ export function createDetectionState(): DetectionState {
     captureDeadlineMs: 0,
     deviceState: null,
     batterySaverEnabledAtMs: null,
-    isInVehicle: false,
+    inVehicleSinceMs: null,
     isStartSuppressed: false,
     fixFilter: createFixFilter(),
     movement: createMovement(false),

@@ -58,7 +58,7 @@ function findStopTimeMs(
 export function resetMovement(detection: Detection): void {
   detection.events.push({ type: 'buffer_cleared' });
   detection.isStartSuppressed = false;
-  detection.movement = createMovement(detection.isInVehicle);
+  detection.movement = createMovement(detection.inVehicleSinceMs !== null);
 }
 
 /** Ends the open drive, if there is one, and starts a new movement. */

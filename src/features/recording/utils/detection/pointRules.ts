@@ -76,7 +76,10 @@ export function applyPoint(detection: Detection, point: TrackPoint): void {
   if (hasParked(detection, point)) {
     endMovement(detection, 'parked');
   }
-  addPointToMovement(detection.movement, point, detection.isInVehicle);
+  // Fixes can be delivered after a label that follows them in time.
+  const isInVehicle =
+    point.timestampMs >= (detection.inVehicleSinceMs ?? Infinity);
+  addPointToMovement(detection.movement, point, isInVehicle);
   getSampleBuffer(detection).trackPoints.push(point);
   if (detection.movement.vehicleMovedAtMs === point.timestampMs) {
     detection.captureDeadlineMs = point.timestampMs + IDLE_CAPTURE_TIMEOUT_MS;
