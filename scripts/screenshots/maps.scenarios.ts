@@ -21,6 +21,11 @@ export const scenarios: Scenarios = {
       });
       await waitForText(page, scale);
     }
+    await page.mouse.down();
+    await page.mouse.move(150, page.viewportSize()!.height * 0.55, {
+      steps: 30,
+    });
+    await page.mouse.up();
     await saveScreenshot(page, 'flat-zoomed');
   },
 };

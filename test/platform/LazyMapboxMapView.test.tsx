@@ -69,6 +69,7 @@ async function renderMap(
       ref={ref}
       accessToken="pk.test"
       styleName="dark"
+      hasLabels
       sources={[]}
       initialCamera={CAMERA}
       insets={NO_INSETS}
@@ -128,6 +129,19 @@ describe('LazyMapboxMapView', () => {
     expect(layers.find(layer => layer.id === belowLayerID)!.type).toBe(
       'symbol',
     );
+  });
+
+  it('hides every label layer if hasLabels is false', async () => {
+    await renderMap({ hasLabels: false });
+
+    const layers: { type: string; layout: { visibility: string } }[] =
+      JSON.parse(getProps('MapView').styleJSON).layers;
+    const labelLayers = layers.filter(layer => layer.type === 'symbol');
+    expect(labelLayers.map(layer => layer.layout.visibility)).toEqual([
+      'none',
+      'none',
+      'none',
+    ]);
   });
 
   it('adds terrain and atmosphere to the satellite style', async () => {

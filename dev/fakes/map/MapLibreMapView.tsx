@@ -47,7 +47,7 @@ function convertToCoordinate({ lat, lng }: { lat: number; lng: number }) {
  * `data-map-state` attribute is `idle` once everything has been drawn, and `busy` before.
  */
 export function MapLibreMapView(props: MapViewProps) {
-  const { ref, sources, insets, isInteractive } = props;
+  const { ref, sources, insets, isInteractive, hasLabels } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const loaded = useRef<{ map: MapLibreMap; sources: MapLibreSources }>(null);
   const getProps = useEffectEvent(() => props);
@@ -57,7 +57,7 @@ export function MapLibreMapView(props: MapViewProps) {
     const map = new MapLibreMap({
       ...convertToCameraOptions(getProps().initialCamera),
       container,
-      style: buildPreviewStyle(),
+      style: buildPreviewStyle(hasLabels),
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
       maxPitch: MAX_PITCH_DEG,
@@ -93,13 +93,15 @@ export function MapLibreMapView(props: MapViewProps) {
       loaded.current = { map, sources: new MapLibreSources(map) };
       loaded.current.sources.setSources(getProps().sources);
       getProps().onLoad();
-      showCityLabels(map);
+      if (hasLabels) {
+        showCityLabels(map);
+      }
     });
     return () => {
       loaded.current = null;
       map.remove();
     };
-  }, [isInteractive]);
+  }, [isInteractive, hasLabels]);
 
   useEffect(() => loaded.current?.sources.setSources(sources), [sources]);
 

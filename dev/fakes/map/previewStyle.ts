@@ -23,8 +23,8 @@ function filterByClass(...classes: string[]): FilterSpecification {
 }
 
 /** Builds the dark map from local files: Montevideo's streets over the outlines of all countries. */
-export function buildPreviewStyle(): StyleSpecification {
-  const labelLayers = buildLabelLayers(fonts.semiBold);
+export function buildPreviewStyle(hasLabels: boolean): StyleSpecification {
+  const labelLayers = buildLabelLayers([fonts.semiBold], hasLabels);
   const land = {
     type: 'fill',
     paint: { 'fill-color': mapColors.land, 'fill-antialias': false },

@@ -26,7 +26,7 @@ import type {
   MapSource,
   MapViewProps,
 } from '../../shared/types/map';
-import { DARK_STYLE_JSON } from './darkStyle';
+import { buildDarkStyleJson } from './darkStyle';
 import { MapboxMarker, MapboxSource } from './MapboxSource';
 import { MapboxTerrain } from './MapboxTerrain';
 
@@ -70,6 +70,7 @@ function buildSourceKey(sources: readonly MapSource[], index: number): string {
 export function MapboxMapView({
   ref,
   styleName,
+  hasLabels,
   sources,
   initialCamera,
   insets,
@@ -82,6 +83,7 @@ export function MapboxMapView({
   const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [isLoaded, setIsLoaded] = useState(false);
   const [frameStore] = useState(createFrameStore);
+  const [darkStyleJson] = useState(() => buildDarkStyleJson(hasLabels));
   const [initialStop] = useState(() => convertToCameraStop(initialCamera));
 
   useImperativeHandle(ref, () => ({
@@ -112,7 +114,7 @@ export function MapboxMapView({
       style={StyleSheet.absoluteFill}
       {...(isSatellite
         ? { styleURL: StyleURL.Satellite }
-        : { styleJSON: DARK_STYLE_JSON })}
+        : { styleJSON: darkStyleJson })}
       projection="mercator"
       // A SurfaceView on Android ignores the clipping and transitions of its parents.
       surfaceView={false}

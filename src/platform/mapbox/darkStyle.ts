@@ -3,6 +3,7 @@ import {
   buildLabelLayers,
 } from '../../features/maps/utils/baseMapStyle';
 
+const LABEL_FONTS = ['DIN Pro Medium', 'Arial Unicode MS Regular'];
 const PARK_CLASSES = ['park', 'grass', 'wood', 'scrub', 'cemetery', 'pitch'];
 const MAJOR_ROAD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary'];
 const MINOR_ROAD_CLASSES = [
@@ -35,42 +36,53 @@ function selectFeatures(sourceLayer: string, classes: string[]) {
   };
 }
 
-const labelLayers = buildLabelLayers(
-  'DIN Pro Medium',
-  'Arial Unicode MS Regular',
-);
-
-/** Mapbox Streets data in the app's colours. */
-export const DARK_STYLE_JSON = JSON.stringify({
-  version: 8,
-  glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
-  sources: {
-    streets: { type: 'vector', url: 'mapbox://mapbox.mapbox-streets-v8' },
-  },
-  layers: [
-    baseLayers.land,
-    { ...baseLayers.parks, ...selectFeatures('landuse', PARK_CLASSES) },
-    { ...baseLayers.water, source: 'streets', 'source-layer': 'water' },
-    {
-      ...baseLayers.waterways,
-      ...selectFeatures('waterway', ['river', 'canal']),
+/** Returns a style that draws Mapbox Streets data in the app's colours. */
+export function buildDarkStyleJson(hasLabels: boolean): string {
+  const labelLayers = buildLabelLayers(LABEL_FONTS, hasLabels);
+  return JSON.stringify({
+    version: 8,
+    glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
+    sources: {
+      streets: { type: 'vector', url: 'mapbox://mapbox.mapbox-streets-v8' },
     },
-    {
-      ...baseLayers.borders,
-      source: 'streets',
-      'source-layer': 'admin',
-      filter: LAND_BORDER_FILTER,
-    },
-    { ...baseLayers.minorRoads, ...selectFeatures('road', MINOR_ROAD_CLASSES) },
-    { ...baseLayers.majorRoads, ...selectFeatures('road', MAJOR_ROAD_CLASSES) },
-    {
-      ...labelLayers.streets,
-      ...selectFeatures('road', [...MAJOR_ROAD_CLASSES, 'tertiary', 'street']),
-    },
-    {
-      ...labelLayers.districts,
-      ...selectFeatures('place_label', ['settlement_subdivision']),
-    },
-    { ...labelLayers.cities, ...selectFeatures('place_label', ['settlement']) },
-  ],
-});
+    layers: [
+      baseLayers.land,
+      { ...baseLayers.parks, ...selectFeatures('landuse', PARK_CLASSES) },
+      { ...baseLayers.water, source: 'streets', 'source-layer': 'water' },
+      {
+        ...baseLayers.waterways,
+        ...selectFeatures('waterway', ['river', 'canal']),
+      },
+      {
+        ...baseLayers.borders,
+        source: 'streets',
+        'source-layer': 'admin',
+        filter: LAND_BORDER_FILTER,
+      },
+      {
+        ...baseLayers.minorRoads,
+        ...selectFeatures('road', MINOR_ROAD_CLASSES),
+      },
+      {
+        ...baseLayers.majorRoads,
+        ...selectFeatures('road', MAJOR_ROAD_CLASSES),
+      },
+      {
+        ...labelLayers.streets,
+        ...selectFeatures('road', [
+          ...MAJOR_ROAD_CLASSES,
+          'tertiary',
+          'street',
+        ]),
+      },
+      {
+        ...labelLayers.districts,
+        ...selectFeatures('place_label', ['settlement_subdivision']),
+      },
+      {
+        ...labelLayers.cities,
+        ...selectFeatures('place_label', ['settlement']),
+      },
+    ],
+  });
+}

@@ -106,6 +106,8 @@ export interface MapViewProps {
   accessToken: string;
   /** `satellite` includes 3D terrain and the sky. */
   styleName: MapStyleName;
+  /** Shows place and street names. Read once, on mount. */
+  hasLabels: boolean;
   /** In drawing order, bottom first. */
   sources: readonly MapSource[];
   initialCamera: MapCamera;

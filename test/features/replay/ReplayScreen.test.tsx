@@ -192,6 +192,20 @@ describe('the replay screen', () => {
     expect(getFlatRouteFraction()).toBeCloseTo(0.1);
   });
 
+  it('continues in 3D from the same position when the network returns', async () => {
+    platform.networkStatus.setOnline(false);
+    await openReplay(platform);
+    await advanceTime(3000);
+
+    await act(async () => platform.networkStatus.setOnline(true));
+    await advanceTime(3000);
+
+    expect(getFakeMap()).toMatchObject({
+      progress: expect.closeTo(0.2),
+      camera: { pitchDeg: 75 },
+    });
+  });
+
   it('waits for the map, and starts on the flat map after the load timeout', async () => {
     platform.configuration.mapboxAccessToken = REVOKED_ACCESS_TOKEN;
     await openReplay(platform);

@@ -18,10 +18,7 @@ import type {
   MapViewport,
 } from '../../../shared/types/map';
 import { useMapCommands, type MapCommands } from '../hooks/useMapCommands';
-import {
-  useMapFallback,
-  type MapFallbackReason,
-} from '../hooks/useMapFallback';
+import { useMapFallback, type MapStatus } from '../hooks/useMapFallback';
 import { NO_INSETS } from '../utils/camera';
 import { FlatMapView } from './FlatMapView';
 import { MapFallbackNotice } from './MapFallbackNotice';
@@ -41,11 +38,11 @@ interface AppMapProps {
   insets?: MapInsets;
   styleName?: MapStyleName;
   isInteractive?: boolean;
-  /** Omits the flat map's city names, scale and notice, for a map behind other content. */
+  /** Omits place names, the scale and the notice, for a map behind other content. */
   isBackdrop?: boolean;
   onLoad?(): void;
-  /** A screen that passes this shows its own notice instead of the map's. */
-  onFallbackChange?(reason: MapFallbackReason | null): void;
+  /** A screen that passes this shows its own fallback notice instead of the map's. */
+  onStatusChange?(status: MapStatus): void;
   /** Called on mount, after a gesture and on `showTarget`. */
   onViewportChange?(viewport: MapViewport): void;
   onPress?(coordinate: Coordinate): void;
@@ -62,22 +59,22 @@ export function AppMap({
   isInteractive = true,
   isBackdrop = false,
   onLoad,
-  onFallbackChange,
+  onStatusChange,
   onViewportChange,
   onPress,
 }: AppMapProps) {
   const { MapView, configuration } = useServices();
-  const { fallbackReason, markLoaded, retryLoad } = useMapFallback();
+  const { fallbackReason, isLoading, markLoaded, retryLoad } = useMapFallback();
   const screenFrame = useSafeAreaFrame();
   const { size: layoutSize, onLayout } = useLayoutSize();
   const size = layoutSize ?? screenFrame;
   const map = useMapCommands({ initialTarget, size, insets, onViewportChange });
   useImperativeHandle(ref, () => ({ ...map.commands, retryLoad }));
 
-  const reportFallback = useEffectEvent(() =>
-    onFallbackChange?.(fallbackReason),
+  const reportStatus = useEffectEvent(() =>
+    onStatusChange?.({ fallbackReason, isLoading }),
   );
-  useEffect(() => reportFallback(), [fallbackReason]);
+  useEffect(() => reportStatus(), [fallbackReason, isLoading]);
 
   function handleLoad() {
     if (!fallbackReason) {
@@ -101,6 +98,7 @@ export function AppMap({
     initialCamera: map.getCamera(),
     insets,
     isInteractive,
+    hasLabels: !isBackdrop,
     onLoad: handleLoad,
     onCameraIdle: map.recordCamera,
     onPress: handlePress,
@@ -116,7 +114,7 @@ export function AppMap({
         style={StyleSheet.absoluteFill}
       />
       {fallbackReason || !configuration.mapboxAccessToken ? (
-        <FlatMapView {...mapProps} size={size} isBackdrop={isBackdrop} />
+        <FlatMapView {...mapProps} size={size} />
       ) : (
         <MapView
           {...mapProps}
@@ -124,7 +122,7 @@ export function AppMap({
           styleName={styleName}
         />
       )}
-      {fallbackReason && !isBackdrop && !onFallbackChange && (
+      {fallbackReason && !isBackdrop && !onStatusChange && (
         <MapFallbackNotice
           reason={fallbackReason}
           insets={insets}

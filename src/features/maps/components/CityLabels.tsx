@@ -20,6 +20,7 @@ import type {
 import { logRejection } from '../../../shared/utils/logError';
 import { computeViewport, createProjection, type Size } from '../utils/camera';
 import { layOutCityLabels } from '../utils/cityLabels';
+import { ORNAMENT_HEIGHT } from '../utils/ornamentPosition';
 
 /** The names stay inside the insets. */
 interface CityLabelsProps extends MapInsets {
@@ -49,7 +50,7 @@ export const CityLabels = memo(
     const area = {
       ...insets,
       right: size.width - insets.right,
-      bottom: size.height - insets.bottom,
+      bottom: size.height - insets.bottom - ORNAMENT_HEIGHT,
     };
     const routePoints = sources
       .flatMap(source => source.features)

@@ -27,7 +27,6 @@ interface FlatMapViewProps extends Omit<
   'accessToken' | 'styleName'
 > {
   size: Size;
-  isBackdrop: boolean;
 }
 
 /** A north-up SVG map that needs no network. */
@@ -38,7 +37,7 @@ export function FlatMapView({
   insets,
   size,
   isInteractive,
-  isBackdrop,
+  hasLabels,
   onLoad,
   onCameraIdle,
   onPress,
@@ -93,7 +92,7 @@ export function FlatMapView({
             size={drawingSize}
             frameStore={frameStore}
           />
-          {!isBackdrop && (
+          {hasLabels && (
             <CityLabels
               camera={drawnCamera}
               size={drawingSize}
@@ -106,7 +105,7 @@ export function FlatMapView({
           projection={createProjection(camera, size)}
           frameStore={frameStore}
         />
-        {!isBackdrop && <ScaleBar camera={camera} insets={insets} />}
+        {hasLabels && <ScaleBar camera={camera} insets={insets} />}
       </View>
     </GestureDetector>
   );

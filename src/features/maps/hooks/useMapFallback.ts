@@ -7,6 +7,12 @@ import { useSettings } from '../../../shared/hooks/useSettings';
 export type MapFallbackReason =
   'device_only' | 'no_token' | 'offline' | 'load_timeout';
 
+export interface MapStatus {
+  /** Null while the injected map is mounted. */
+  fallbackReason: MapFallbackReason | null;
+  isLoading: boolean;
+}
+
 export const MAP_LOAD_TIMEOUT_MS = 10_000;
 
 type LoadState = 'loading' | 'loaded' | 'timed_out';
@@ -25,9 +31,8 @@ function useUnavailableReason(): MapFallbackReason | null {
 }
 
 /**
- * `fallbackReason` is null while the injected map may be mounted. A timeout is the only portable
- * sign of a failed load: Mapbox reports no load error on Android. The timeout runs only while the
- * screen is visible, because a hidden map does not load.
+ * A timeout is the only portable sign of a failed load: Mapbox reports no load error on Android.
+ * It runs only while the screen is visible, because a hidden map does not load.
  */
 export function useMapFallback() {
   const unavailableReason = useUnavailableReason();
@@ -50,5 +55,6 @@ export function useMapFallback() {
   const retryLoad = useCallback(() => setLoadState('loading'), []);
   const fallbackReason: MapFallbackReason | null =
     unavailableReason ?? (loadState === 'timed_out' ? 'load_timeout' : null);
-  return { fallbackReason, markLoaded, retryLoad };
+  const isLoading = !fallbackReason && loadState === 'loading';
+  return { fallbackReason, isLoading, markLoaded, retryLoad };
 }

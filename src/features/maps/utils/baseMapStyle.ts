@@ -61,8 +61,12 @@ export const baseLayers = {
 } as const;
 
 /** `fontNames` must exist in the style's glyphs. Features need a `name` property. */
-export function buildLabelLayers(...fontNames: string[]) {
-  const layout = { 'text-field': '{name}', 'text-font': fontNames };
+export function buildLabelLayers(fontNames: string[], isVisible: boolean) {
+  const layout = {
+    'text-field': '{name}',
+    'text-font': fontNames,
+    visibility: isVisible ? 'visible' : 'none',
+  } as const;
   return {
     streets: {
       id: 'street-labels',
@@ -74,6 +78,7 @@ export function buildLabelLayers(...fontNames: string[]) {
         'text-size': 12,
         'text-padding': 16,
         'symbol-placement': 'line',
+        'text-pitch-alignment': 'viewport',
       },
     },
     districts: {

@@ -1,7 +1,7 @@
 import { sizes, spacing } from '../../../shared/constants/theme';
 import type { MapInsets } from '../../../shared/types/map';
 
-/** Fitted bounds leave this much space for the attribution or the scale bar. */
+/** The space above the bottom inset that the attribution or the scale bar takes. */
 export const ORNAMENT_HEIGHT = 20;
 
 /** Returns the bottom left position at which a map shows its attribution or its scale bar. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EdgeFade } from '../../../shared/components/EdgeFade';
+import { IconButton } from '../../../shared/components/IconButton';
 import { Notice } from '../../../shared/components/Notice';
 import {
   SCREEN_HEADER_HEIGHT,
@@ -29,7 +30,7 @@ export function ReplayHeader({
   fallbackReason,
   onRetry,
 }: ReplayHeaderProps) {
-  const { t } = useTranslation(['replay', 'common']);
+  const { t } = useTranslation('replay');
   const insets = useSafeAreaInsets();
   const { formatDay } = useFormatters();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
@@ -40,6 +41,15 @@ export function ReplayHeader({
         height={insets.top + SCREEN_HEADER_HEIGHT + FADE_EXTENSION}
       />
       <ScreenHeader
+        action={
+          fallbackReason === 'load_timeout' && (
+            <IconButton
+              icon="refresh"
+              accessibilityLabel={t('retryMap')}
+              onPress={onRetry}
+            />
+          )
+        }
         content={
           <>
             <Text role="heading" variant="heading" {...textProps}>
@@ -58,11 +68,7 @@ export function ReplayHeader({
           icon={FALLBACK_ICONS[fallbackReason]}
           color="textSecondary"
           message={t(`fallback.${fallbackReason}`)}
-          action={
-            fallbackReason === 'load_timeout'
-              ? { label: t('common:retry'), onPress: onRetry }
-              : undefined
-          }
+
           style={styles.notice}
         />
       )}

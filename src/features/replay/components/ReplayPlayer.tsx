@@ -7,7 +7,7 @@ import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import type { Drive } from '../../../shared/types/drive';
 import { AppMap } from '../../maps/components/AppMap';
-import type { MapFallbackReason } from '../../maps/hooks/useMapFallback';
+import type { MapStatus } from '../../maps/hooks/useMapFallback';
 import { NO_INSETS } from '../../maps/utils/camera';
 import { usePlaybackStore } from '../hooks/usePlaybackStore';
 import { useReplayMap } from '../hooks/useReplayMap';
@@ -25,10 +25,11 @@ interface ReplayPlayerProps {
 /** Does not re-render during playback: frames reach the map and the panel through the store. */
 export function ReplayPlayer({ drive, replay }: ReplayPlayerProps) {
   const { t } = useTranslation('replay');
-  const [isMapLoaded, setIsMapLoaded] = useState(false);
-  const [fallbackReason, setFallbackReason] =
-    useState<MapFallbackReason | null>(null);
-  const playbackStore = usePlaybackStore(isMapLoaded);
+  const [{ fallbackReason, isLoading }, setMapStatus] = useState<MapStatus>({
+    fallbackReason: null,
+    isLoading: true,
+  });
+  const playbackStore = usePlaybackStore(isLoading);
   const mapRef = useReplayMap(replay, playbackStore, fallbackReason !== null);
   const header = useLayoutSize();
   const footer = useLayoutSize();
@@ -49,11 +50,10 @@ export function ReplayPlayer({ drive, replay }: ReplayPlayerProps) {
           bottom: footerHeight,
         }}
         isInteractive={false}
-        onLoad={() => setIsMapLoaded(true)}
-        onFallbackChange={setFallbackReason}
+        onStatusChange={setMapStatus}
       />
       <EdgeFade edge="bottom" height={footerHeight} />
-      {!isMapLoaded && <MapLoadingOverlay />}
+      {isLoading && <MapLoadingOverlay />}
       <View onLayout={header.onLayout}>
         <ReplayHeader
           drive={drive}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { HOUR_MS, SECOND_MS } from '../../../../common/units';
 import { Statistic } from '../../../shared/components/Statistic';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -28,7 +29,8 @@ export function ReplayStatistics({
   playbackStore,
 }: ReplayStatisticsProps) {
   const { t } = useTranslation('replay');
-  const { formatDistance, formatSpeed, formatAltitude } = useFormatters();
+  const { formatDistance, formatDuration, formatSpeed, formatAltitude } =
+    useFormatters();
   const hasEnded = useStore(playbackStore, selectHasEnded);
   const index = useKeyframeIndex(
     playbackStore,
@@ -43,7 +45,9 @@ export function ReplayStatistics({
     { label: t('statistics.distance'), ...formatDistance(keyframe.distanceM) },
     {
       label: t('statistics.time'),
-      value: formatElapsedTime(keyframe.elapsedS),
+      ...(keyframe.elapsedS < HOUR_MS / SECOND_MS
+        ? { value: formatElapsedTime(keyframe.elapsedS) }
+        : formatDuration(keyframe.elapsedS)),
     },
     {
       label: t(hasEnded ? 'statistics.averageSpeed' : 'statistics.speed'),

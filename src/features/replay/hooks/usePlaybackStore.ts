@@ -10,25 +10,17 @@ import {
 } from '../utils/playbackStore';
 
 /**
- * Creates a playback store and advances it on each frame. Playback starts when `isMapLoaded`
- * becomes true, unless motion is reduced. It pauses in the background and when a recording starts.
+ * Creates a playback store and advances it on each frame once the map has loaded. Playback starts
+ * by itself unless motion is reduced. It pauses in the background and when a recording starts.
  */
-export function usePlaybackStore(isMapLoaded: boolean): PlaybackStore {
+export function usePlaybackStore(isMapLoading: boolean): PlaybackStore {
   const { animationSupport, appLifecycle } = useServices();
-  const [playbackStore] = useState(createPlaybackStore);
+  const [playbackStore] = useState(() =>
+    createPlaybackStore({ isPlaying: !animationSupport.isMotionReduced() }),
+  );
   const isAdvancing = useStore(playbackStore, selectIsAdvancing);
   const isRecording = useIsRecording();
-  const { play, pause, advanceBy } = playbackStore.getState();
-
-  useEffect(() => {
-    if (
-      isMapLoaded &&
-      appLifecycle.isForeground() &&
-      !animationSupport.isMotionReduced()
-    ) {
-      play();
-    }
-  }, [isMapLoaded, animationSupport, appLifecycle, play]);
+  const { pause, advanceBy } = playbackStore.getState();
 
   useEffect(
     () =>
@@ -43,10 +35,10 @@ export function usePlaybackStore(isMapLoaded: boolean): PlaybackStore {
   useEffect(() => {
     if (isRecording) {
       pause();
-    } else if (isAdvancing) {
+    } else if (isAdvancing && !isMapLoading) {
       return startFrameLoop(advanceBy);
     }
-  }, [isAdvancing, isRecording, advanceBy, pause]);
+  }, [isAdvancing, isMapLoading, isRecording, advanceBy, pause]);
 
   return playbackStore;
 }

@@ -28,11 +28,13 @@ export function selectHasEnded(state: PlaybackState): boolean {
   return state.position === 1 && !state.isScrubbing;
 }
 
-export function createPlaybackStore(): PlaybackStore {
+export function createPlaybackStore({
+  isPlaying,
+}: Pick<PlaybackState, 'isPlaying'>): PlaybackStore {
   return createStore<PlaybackState>((set, get) => ({
     position: 0,
     speed: 1,
-    isPlaying: false,
+    isPlaying,
     isScrubbing: false,
     play: () =>
       set({

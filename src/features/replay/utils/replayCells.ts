@@ -9,7 +9,7 @@ import type { Keyframe } from './keyframes';
 /** A cell lights up at most this many keyframes late. Each sample costs a call to H3. */
 const SAMPLE_INTERVAL = 3;
 
-export interface ReplayCell {
+interface ReplayCell {
   cellId: string;
   /** Ascending from one cell to the next. */
   entryKeyframeIndex: number;
