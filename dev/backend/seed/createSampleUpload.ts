@@ -1,4 +1,3 @@
-import { v5 as createNameBasedUuid } from 'uuid';
 import type { DriveUpload } from '../../../common/api';
 import { findCityById } from '../../../common/cities';
 import {
@@ -74,7 +73,7 @@ async function createPath(
 export async function createSampleUpload(
   router: StreetRouter,
   driver: SampleDriver,
-  { key, seed, endMs }: PlannedDrive,
+  { id, seed, endMs }: PlannedDrive,
 ): Promise<DriveUpload> {
   const path = await createPath(router, driver, seed);
   const distanceM = path
@@ -84,7 +83,7 @@ export async function createSampleUpload(
       0,
     );
   return {
-    id: createNameBasedUuid(key, createNameBasedUuid.URL),
+    id,
     day: getLocalDay(endMs),
     claimedAt: new Date(endMs).toISOString(),
     distanceM,

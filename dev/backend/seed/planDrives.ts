@@ -1,13 +1,18 @@
 import dayjs from 'dayjs';
+import { v5 as createNameBasedUuid } from 'uuid';
 import { getSeasonBounds, getSeasonId } from '../../../common/seasons';
 import { createRandom } from '../../simulation/random';
 
 export interface PlannedDrive {
-  /** Determines the drive ID, so that planning the same key again uploads nothing new. */
-  key: string;
+  /** The same on each run, so that a drive is seeded only once. */
+  id: string;
   /** Determines the route. */
   seed: number;
   endMs: number;
+}
+
+function createDriveId(name: string): string {
+  return createNameBasedUuid(name, createNameBasedUuid.URL);
 }
 
 export function getLocalDay(timestampMs: number): string {
@@ -23,7 +28,7 @@ export function planSeasonDrives(
   const seasonId = getSeasonId(nowMs);
   const random = createRandom(firstSeed);
   return Array.from({ length: driveCount }, (_, index) => ({
-    key: `${seasonId}/${index}`,
+    id: createDriveId(`${seasonId}/${index}`),
     seed: firstSeed + index,
     endMs: random.sampleUniform(getSeasonBounds(seasonId).startsAtMs, nowMs),
   }));
@@ -38,7 +43,7 @@ export function planDailyDrive(firstSeed: number, nowMs: number): PlannedDrive {
   );
   const seed = firstSeed + midnight.unix();
   return {
-    key: `${getSeasonId(nowMs)}/${getLocalDay(nowMs)}`,
+    id: createDriveId(`${getSeasonId(nowMs)}/${getLocalDay(nowMs)}`),
     seed,
     endMs: createRandom(seed).sampleUniform(earliestEndMs, nowMs),
   };

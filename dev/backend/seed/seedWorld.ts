@@ -1,3 +1,4 @@
+import { findDrive } from '../../../backend/src/repositories/driveRepository';
 import type { ServiceContext } from '../../../backend/src/services/serviceContext';
 import { getSeasonBounds, getSeasonId } from '../../../common/seasons';
 import { loadStreetRouter } from '../../simulation/streets/loadStreetRouter';
@@ -51,11 +52,12 @@ export async function seedWorld(context: ServiceContext): Promise<void> {
       getCurrentTime: () => new Date(uploadTimeMs),
     };
     for (const [index, driver] of drivers.entries()) {
-      const plans = planDrives(driver, index * SEEDS_PER_DRIVER);
-      const uploads = await Promise.all(
-        plans.map(plan => createSampleUpload(router, driver, plan)),
-      );
-      await seedDriveUploads(uploadContext, driver.userId, uploads);
+      for (const plan of planDrives(driver, index * SEEDS_PER_DRIVER)) {
+        if (!(await findDrive(context.database, driver.userId, plan.id))) {
+          const upload = await createSampleUpload(router, driver, plan);
+          await seedDriveUploads(uploadContext, driver.userId, [upload]);
+        }
+      }
     }
   }
 
