@@ -25,14 +25,16 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'sign-out');
   },
 
-  async serverStates({ openApp, saveScreenshot }) {
+  async hidePublicPending({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await pressControl(page, t('drives:settings'));
     await page.route('**/profile', () => {});
     await pressControl(page, t('settings:hidePublic.title'), 'switch');
     await saveScreenshot(page, 'hide-public-pending', { isLoading: true });
+  },
 
-    await page.reload();
+  async sessionExpired({ openApp, saveScreenshot }) {
+    const page = await openApp('sample');
     await pressControl(page, t('drives:settings'));
     await page.evaluate(() =>
       window.hexmilePreview.services.sessionStore.saveState({

@@ -1,5 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { version } from '../../../package.json';
+import { DeleteAccountScreen } from '../../../src/features/account/screens/DeleteAccountScreen';
+import { ProfileScreen } from '../../../src/features/account/screens/ProfileScreen';
+import { TransferScreen } from '../../../src/features/transfer/screens/TransferScreen';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { storeTestDrive } from '../../support/createTestDrive';
 import {
@@ -123,7 +126,7 @@ describe(HIDE_PUBLIC, () => {
     await openSettings(await createTestPlatform());
 
     expect(getSwitch(HIDE_PUBLIC)).toBeDisabled();
-    expect(screen.getByText(/until you sign in/)).toBeOnTheScreen();
+    expect(screen.getByText('Sign in to change this.')).toBeOnTheScreen();
   });
 });
 
@@ -178,22 +181,30 @@ describe('the account', () => {
   });
 });
 
-it('opens the profile, transfer, privacy and account deletion screens', async () => {
-  await openSettings((await createSignedInPlatform()).platform);
+it.each([
+  { button: /^Ana,/, ExpectedScreen: ProfileScreen },
+  { button: 'Export drives', ExpectedScreen: TransferScreen },
+  { button: 'Import drives', ExpectedScreen: TransferScreen },
+  { button: 'Delete account', ExpectedScreen: DeleteAccountScreen },
+])(
+  'opens $ExpectedScreen.name from $button',
+  async ({ button, ExpectedScreen }) => {
+    await openSettings((await createSignedInPlatform()).platform);
 
-  for (const [button, heading] of [
-    [/^Ana,/, 'Profile'],
-    ['Export drives', /Export/],
-    ['Import drives', /Import/i],
-    ['What leaves your phone', 'Maps come from Mapbox'],
-    ['Delete account', 'Delete account'],
-  ] as const) {
     await pressControl(button);
-    expect(
-      await screen.findAllByRole('heading', { name: heading }),
-    ).not.toEqual([]);
-    await pressControl('Back');
-  }
+
+    await waitFor(() =>
+      expect(screen.UNSAFE_queryAllByType(ExpectedScreen)).toHaveLength(1),
+    );
+  },
+);
+
+it('names what Mapbox receives on the privacy screen', async () => {
+  await openSettings(await createTestPlatform());
+
+  await pressControl('What leaves your phone');
+
+  expect(screen.getByText(/Mapbox receives/)).toBeOnTheScreen();
 });
 
 describe('About', () => {
