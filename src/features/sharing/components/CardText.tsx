@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  View,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 import { colors, fonts, type ColorName } from '../../../shared/constants/theme';
 import { convertToPoints } from '../utils/convertToPoints';
 
@@ -71,18 +77,22 @@ export function CardLabel({
 export function CardNumber({ value, unit, sizePx }: CardNumberProps) {
   const unitSizePx = Math.max(LABEL_SIZE_PX, sizePx * UNIT_SIZE_FACTOR);
   return (
-    <CardText sizePx={sizePx} font="number">
-      {value}
+    <View style={styles.number}>
+      <CardText sizePx={sizePx} font="number">
+        {value}
+      </CardText>
       {unit ? (
-        <Text
-          style={[styles.unit, { fontSize: convertToPoints(unitSizePx) }]}
-        >{` ${unit}`}</Text>
+        <CardText
+          sizePx={unitSizePx}
+          font="number"
+          color="textSecondary"
+        >{`\u00A0${unit}`}</CardText>
       ) : null}
-    </CardText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   label: { letterSpacing: convertToPoints(3), textTransform: 'uppercase' },
-  unit: { color: colors.textSecondary },
+  number: { flexDirection: 'row', alignItems: 'baseline' },
 });

@@ -1,4 +1,8 @@
-import { computeBounds, type Bounds } from '../../../../common/geo';
+import {
+  computeBounds,
+  type Bounds,
+  type Coordinate,
+} from '../../../../common/geo';
 import type { DriveRoute } from '../../../shared/types/drive';
 import type { ElevationPoint } from '../../../shared/types/driveStatistics';
 import type { MapFeature } from '../../../shared/types/map';
@@ -17,8 +21,8 @@ import { computePrivacyZones, isOutsideZones } from './privacyZones';
 export interface CardRoute extends CardCells {
   lines: MapFeature[];
   gaps: MapFeature[];
-  /** Covers `lines` and `gaps`. Null if both are empty. */
-  bounds: Bounds | null;
+  /** The vertices of `lines` and `gaps`. */
+  lineVertices: Coordinate[];
   /** Null if too few points remain for a chart. */
   elevationProfile: ElevationPoint[] | null;
 }
@@ -63,7 +67,7 @@ export async function buildCardRoute(
   return {
     lines: linePaths.map(buildLineFeature),
     gaps: gapPaths.map(buildLineFeature),
-    bounds: computeBounds([...linePaths, ...gapPaths].flat()),
+    lineVertices: [...linePaths, ...gapPaths].flat(),
     elevationProfile: profile.length < MIN_PROFILE_POINT_COUNT ? null : profile,
     ...(await buildCardCells(route, zones, metersPerPixel)),
   };

@@ -1,5 +1,12 @@
-import { cellToLatLng, getHexagonEdgeLengthAvg, gridDisk, UNITS } from 'h3-js';
+import {
+  cellToBoundary,
+  cellToLatLng,
+  getHexagonEdgeLengthAvg,
+  gridDisk,
+  UNITS,
+} from 'h3-js';
 import { CELL_RESOLUTION } from '../../../../common/cells';
+import type { Coordinate } from '../../../../common/geo';
 import type { DriveRoute } from '../../../shared/types/drive';
 import type { MapFeature } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
@@ -10,11 +17,13 @@ import { isOutsideZones, type PrivacyZone } from './privacyZones';
 export interface CardCells {
   newCells: MapFeature[];
   repeatedCells: MapFeature[];
+  /** The vertices of `newCells` and `repeatedCells`. */
+  cellVertices: Coordinate[];
   /** Decorative rings of neighbours, innermost first. They depend on the visible cells only. */
   haloRings: MapFeature[][];
 }
 
-const MIN_EDGE_LENGTH_PX = 11;
+const MIN_EDGE_LENGTH_PX = 15;
 const MAX_CELL_COUNT = 160;
 const HALO_RING_COUNT = 3;
 /** No part of a cell or of its children is more than this many average edges from its centre. */
@@ -79,6 +88,9 @@ export async function buildCardCells(
     repeatedCells: buildCellFeatures(
       visibleIds.filter(cellId => !isNew(cellId)),
     ),
+    cellVertices: visibleIds
+      .flatMap(cellId => cellToBoundary(cellId))
+      .map(([latitude, longitude]) => ({ latitude, longitude })),
     haloRings: await buildHaloRings(visibleIds),
   };
 }

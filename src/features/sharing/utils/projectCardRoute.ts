@@ -1,3 +1,4 @@
+import { computeBounds } from '../../../../common/geo';
 import type { MapInsets } from '../../../shared/types/map';
 import { createProjection, resolveCamera } from '../../maps/utils/camera';
 import { buildSvgPath } from '../../maps/utils/svgPaths';
@@ -33,7 +34,10 @@ export function projectCardRoute(
   variant: CardVariant,
   insetsPx: MapInsets,
 ) {
-  const { bounds } = route;
+  const hasCells = variant === 'detailed';
+  const bounds = computeBounds(
+    route.lineVertices.concat(hasCells ? route.cellVertices : []),
+  );
   if (!bounds) {
     return null;
   }
@@ -52,7 +56,7 @@ export function projectCardRoute(
     latitude: bounds.north,
     longitude: bounds.east,
   });
-  const cellLayers = variant === 'detailed' ? listCellLayers(route) : [];
+  const cellLayers = hasCells ? listCellLayers(route) : [];
 
   return {
     linePath: buildSvgPath(route.lines, projection),

@@ -1,0 +1,129 @@
+import { t } from 'i18next';
+import type { Page } from 'playwright-core';
+import { buildDrive } from '../../dev/simulation/buildDrive';
+import { buildRoadTrip } from '../../dev/simulation/buildRoadTrip';
+import {
+  driveCurve,
+  driveStraight,
+  omitFixes,
+} from '../../dev/simulation/legs';
+import { MONTEVIDEO_ENDPOINTS } from '../../dev/simulation/montevideoRoutes';
+import { PHONE_ORIENTATIONS } from '../../dev/simulation/phonePose';
+import { simulateDrive } from '../../dev/simulation/simulateDrive';
+import { loadStreetRouter } from '../../dev/simulation/streets/loadStreetRouter';
+import { pressControl } from '../../test/support/browser/pageActions';
+import { saveShareCard } from '../../test/support/browser/saveShareCard';
+import { openSimulatedDrive } from './openSimulatedDrive';
+import type { ScenarioContext, Scenarios } from './scenario';
+
+function openShareScreen(page: Page): Promise<void> {
+  return pressControl(page, t('driveDetail:actions.share'));
+}
+
+/** Stores the files that the app saves for the drive whose detail is open. */
+async function saveCardImages(
+  { saveImage }: ScenarioContext,
+  page: Page,
+  name: string,
+): Promise<void> {
+  await openShareScreen(page);
+  for (const variant of ['simple', 'detailed'] as const) {
+    const image = await saveShareCard(
+      page,
+      t(`sharing:variant.${variant}`),
+      t('sharing:save.label'),
+    );
+    await saveImage(`card-${name}-${variant}`, image);
+  }
+}
+
+export const scenarios: Scenarios = {
+  async screen({ openApp, saveScreenshot }) {
+    const page = await openApp('sample', async ({ permissions }) => {
+      permissions.statuses.photoLibraryAdd = 'blocked';
+    });
+    await pressControl(page, /Along the Rambla/);
+    await openShareScreen(page);
+    await saveScreenshot(page, 'simple');
+    await pressControl(page, t('sharing:variant.detailed'), 'tab');
+    await saveScreenshot(page, 'detailed');
+    await pressControl(page, t('sharing:save.label'));
+    await saveScreenshot(page, 'permission-denied');
+  },
+
+  async loop(context) {
+    const { ciudadVieja, lighthouse, malvin, prado } = MONTEVIDEO_ENDPOINTS;
+    const drive = simulateDrive({
+      route: loadStreetRouter().findRoute(
+        prado,
+        ciudadVieja,
+        lighthouse,
+        malvin,
+        prado,
+      ),
+      seed: 1,
+      startMs: Date.UTC(2027, 0, 3, 18),
+      phoneOrientation: PHONE_ORIENTATIONS.upright,
+    });
+    const page = await openSimulatedDrive(context, drive);
+    await saveCardImages(context, page, 'loop');
+    await context.saveScreenshot(page, 'saved');
+  },
+
+  async shortDrive(context) {
+    const street = driveStraight({ distanceM: 286, speedKmh: 16, gradePct: 2 });
+    const drive = buildDrive([street, driveCurve({ angleDeg: -90 }), street], {
+      headingDeg: 110,
+    });
+    await saveCardImages(
+      context,
+      await openSimulatedDrive(context, drive),
+      'short',
+    );
+  },
+
+  async motorway(context) {
+    const legs = [1, -0.5, 0.8, -1].map(gradePct =>
+      driveStraight({ distanceM: 12_000, speedKmh: 110, gradePct }),
+    );
+    const page = await openSimulatedDrive(
+      context,
+      buildDrive(legs, { headingDeg: 88 }),
+      {
+        overrides: { startPlace: 'San Fernando del Valle de Catamarca' },
+        settings: { units: 'mi' },
+      },
+    );
+    await saveCardImages(context, page, 'motorway');
+  },
+
+  async roadTrip(context) {
+    const page = await openSimulatedDrive(
+      context,
+      buildRoadTrip(630, { headingDeg: 5, altitudeM: 1200 }),
+      {
+        overrides: {
+          name: 'The long way north to my grandmother’s farm in the hills',
+        },
+      },
+    );
+    await saveCardImages(context, page, 'road-trip');
+  },
+
+  async unmeasured(context) {
+    const street = driveStraight({ distanceM: 900, speedKmh: 35 });
+    const legs = [
+      street,
+      driveCurve({ angleDeg: -80 }),
+      omitFixes(street),
+      driveCurve({ angleDeg: 70 }),
+      street,
+    ];
+    const page = await openSimulatedDrive(
+      context,
+      buildDrive(legs, { altitudeM: null }),
+      { overrides: { startPlace: null } },
+    );
+    await saveCardImages(context, page, 'unmeasured');
+  },
+};
