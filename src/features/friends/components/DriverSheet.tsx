@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Driver, FriendRelation } from '../../../../common/api';
+import { BottomSheet } from '../../../shared/components/BottomSheet';
+import { Button } from '../../../shared/components/Button';
+import { HexAvatar } from '../../../shared/components/HexAvatar';
+import { Notice } from '../../../shared/components/Notice';
+import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
+import { Text } from '../../../shared/components/Text';
+import { radii, sizes, spacing } from '../../../shared/constants/theme';
+import { ServerQueryView } from '../../account/components/ServerQueryView';
+import { useInlineApiAction } from '../../account/hooks/useAccountActions';
+import { useApiQuery } from '../../account/hooks/useApiQuery';
+import { formatCarName } from '../../garage/utils/formatCarName';
+import {
+  useFriendRequestUpdate,
+  type FriendRequestAction,
+} from '../hooks/useFriendRequestUpdate';
+import { getRelation } from '../utils/friendRelations';
+
+interface DriverSheetProps {
+  driver: Driver;
+  onClose(): void;
+}
+
+const AVATAR_SIZE = 64;
+
+const ACTIONS_BY_RELATION: Record<FriendRelation, FriendRequestAction[]> = {
+  none: ['send'],
+  incoming: ['accept', 'decline'],
+  outgoing: ['cancel'],
+  friend: [],
+};
+
+function RelationDetails({
+  driver,
+  relation,
+  onClose,
+}: DriverSheetProps & { relation: FriendRelation }) {
+  const { t } = useTranslation('friends');
+  const { updateRequest, isActionPending } = useFriendRequestUpdate(driver);
+  const { run, errorMessage } = useInlineApiAction(
+    async (action: FriendRequestAction) => {
+      await updateRequest(action);
+      onClose();
+    },
+  );
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <HexAvatar name={driver.displayName} size={AVATAR_SIZE} />
+        <View style={styles.text}>
+          {driver.car && <Text variant="row">{formatCarName(driver.car)}</Text>}
+          <Text variant="caption" color="textSecondary">
+            {t(`relations.${relation}`)}
+          </Text>
+        </View>
+      </View>
+      {errorMessage !== null && (
+        <Notice color="error" icon="alert-circle" message={errorMessage} />
+      )}
+      {ACTIONS_BY_RELATION[relation].map(action => (
+        <Button
+          key={action}
+          label={t(`actions.${action}.label`)}
+          variant={
+            action === 'send' || action === 'accept' ? 'primary' : 'secondary'
+          }
+          isLoading={isActionPending(action)}
+          onPress={() => run(action)}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Shows another driver, with the friend request actions that apply. It is visible while mounted. */
+export function DriverSheet({ driver, onClose }: DriverSheetProps) {
+  const friendListQuery = useApiQuery('listFriends', {}, { staleTime: 0 });
+  return (
+    <BottomSheet isVisible title={driver.displayName} onClose={onClose}>
+      <ServerQueryView
+        isCompact
+        query={friendListQuery}
+        skeleton={
+          <Skeleton style={styles.skeleton}>
+            <SkeletonBlock height={AVATAR_SIZE} />
+            <SkeletonBlock height={sizes.button} borderRadius={radii.full} />
+          </Skeleton>
+        }
+      >
+        {friendList => (
+          <RelationDetails
+            driver={driver}
+            relation={getRelation(friendList, driver.userId)}
+            onClose={onClose}
+          />
+        )}
+      </ServerQueryView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  text: { flex: 1 },
+  skeleton: { gap: spacing.lg },
+});

@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Driver } from '../../../../common/api';
+import { HexAvatar } from '../../../shared/components/HexAvatar';
+import { NumberText } from '../../../shared/components/NumberText';
+import { Text } from '../../../shared/components/Text';
+import { spacing } from '../../../shared/constants/theme';
+import { useDriverLabels } from '../../game/hooks/useDriverLabels';
+import {
+  getLeadingSide,
+  SIDE_COLORS,
+  type ComparisonSide,
+  type ComparisonValues,
+} from '../../game/utils/comparison';
+
+interface ScoreboardProps {
+  own: Driver;
+  friend: Driver;
+  /** Undefined until the statistics have loaded. */
+  score: ComparisonValues | undefined;
+}
+
+const AVATAR_SIZE = 76;
+
+function DriverColumn({
+  driver,
+  side,
+}: {
+  driver: Driver;
+  side: ComparisonSide;
+}) {
+  const { name, carName } = useDriverLabels(driver);
+  return (
+    <View style={styles.column}>
+      <HexAvatar
+        name={driver.displayName}
+        size={AVATAR_SIZE}
+        color={SIDE_COLORS[side]}
+      />
+      <Text variant="row" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+      {carName ? (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {carName}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function Score({ score }: Pick<ScoreboardProps, 'score'>) {
+  const { t } = useTranslation(['friends', 'leaderboards']);
+  if (!score) {
+    return (
+      <NumberText
+        value={t('leaderboards:versus')}
+        size={28}
+        color="textMuted"
+      />
+    );
+  }
+  const leader = t(`headToHead.leader.${getLeadingSide(score) ?? 'none'}`);
+  return (
+    <View
+      accessible
+      aria-label={t('headToHead.score', { leader, ...score })}
+      style={styles.score}
+    >
+      <NumberText
+        value={`${score.own}–${score.rival}`}
+        size={46}
+        allowFontScaling={false}
+      />
+      <Text variant="label" color="textMuted" allowFontScaling={false}>
+        {leader}
+      </Text>
+    </View>
+  );
+}
+
+export function Scoreboard({ own, friend, score }: ScoreboardProps) {
+  return (
+    <View style={styles.scoreboard}>
+      <DriverColumn driver={own} side="own" />
+      <DriverColumn driver={friend} side="rival" />
+      <View style={styles.scoreArea}>
+        <Score score={score} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scoreboard: { flexDirection: 'row', gap: spacing.xxl + spacing.lg },
+  column: { flex: 1, alignItems: 'center' },
+  name: { marginTop: spacing.xs },
+  // The score overlaps the columns, so that the names below it can be wider than the avatars.
+  scoreArea: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: AVATAR_SIZE + spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  score: { alignItems: 'center' },
+});

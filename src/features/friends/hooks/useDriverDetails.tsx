@@ -1,0 +1,41 @@
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { Driver } from '../../../../common/api';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
+import { useApiQuery } from '../../account/hooks/useApiQuery';
+import { useAccount } from '../../account/hooks/useSession';
+import { DriverSheet } from '../components/DriverSheet';
+import { getRelation } from '../utils/friendRelations';
+
+/**
+ * `openDriver` opens the own profile, the head-to-head with a friend, or a sheet for anyone else.
+ * The caller renders `driverSheet`.
+ */
+export function useDriverDetails() {
+  const navigation = useAppNavigation();
+  const ownUserId = useAccount()?.id;
+  const { data: friendList } = useApiQuery('listFriends', {});
+  const [sheetDriver, setSheetDriver] = useState<Driver | null>(null);
+
+  const openDriver = useCallback(
+    (driver: Driver) => {
+      const { userId } = driver;
+      Keyboard.dismiss();
+      if (userId === ownUserId) {
+        navigation.navigate('Profile');
+      } else if (friendList && getRelation(friendList, userId) === 'friend') {
+        navigation.navigate('HeadToHead', { userId });
+      } else {
+        setSheetDriver(driver);
+      }
+    },
+    [friendList, navigation, ownUserId],
+  );
+
+  return {
+    openDriver,
+    driverSheet: sheetDriver && (
+      <DriverSheet driver={sheetDriver} onClose={() => setSheetDriver(null)} />
+    ),
+  };
+}

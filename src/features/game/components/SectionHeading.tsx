@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../shared/components/Text';
+import { spacing } from '../../../shared/constants/theme';
+
+interface SectionHeadingProps {
+  title: string;
+  /** Shown at the trailing edge, such as a count. */
+  detail?: string;
+}
+
+export function SectionHeading({ title, detail }: SectionHeadingProps) {
+  return (
+    <View style={styles.heading}>
+      <Text
+        role="heading"
+        variant="label"
+        color="textMuted"
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="label" color="textMuted">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flex: 1 },
+});

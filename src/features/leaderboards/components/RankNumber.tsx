@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { NumberText } from '../../../shared/components/NumberText';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { getMedalColor } from '../../game/utils/getMedalColor';
+
+interface RankNumberProps {
+  rank: number | null;
+}
+
+export function RankNumber({ rank }: RankNumberProps) {
+  const { formatNumber } = useFormatters();
+  return (
+    <NumberText
+      value={rank === null ? '–' : formatNumber(rank)}
+      size={18}
+      color={getMedalColor(rank) ?? 'textSecondary'}
+      style={styles.rank}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ rank: { minWidth: 24, flexShrink: 0 } });

@@ -1,0 +1,40 @@
+import type {
+  LeaderboardMetric,
+  LeaderboardPage,
+} from '../../../../common/api';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useDriverLabels } from '../../game/hooks/useDriverLabels';
+import { formatScore, type ScoreDimension } from '../../game/utils/formatScore';
+import { formatRank } from '../utils/formatRank';
+
+const DIMENSION_BY_METRIC: Record<LeaderboardMetric, ScoreDimension> = {
+  distance: 'distance',
+  area: 'area',
+  longest_ride: 'distance',
+  trophies: 'count',
+};
+
+/** Returns the text of one leaderboard entry, for the podium and for a row. */
+export function useRowLabels(
+  row: LeaderboardPage['ownRow'],
+  metric: LeaderboardMetric,
+) {
+  const driverLabels = useDriverLabels(row);
+  const score = formatScore(
+    useFormatters(),
+    DIMENSION_BY_METRIC[metric],
+    row.value,
+  );
+  return {
+    ...driverLabels,
+    score,
+    accessibilityLabel: [
+      formatRank(row.rank),
+      driverLabels.name,
+      driverLabels.carName,
+      score.text,
+    ]
+      .filter(Boolean)
+      .join(', '),
+  };
+}

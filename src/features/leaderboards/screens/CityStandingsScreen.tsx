@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import type { CityStanding } from '../../../../common/api';
+import { SkeletonBlock } from '../../../shared/components/Skeleton';
+import { radii } from '../../../shared/constants/theme';
+import { useApiPages } from '../../account/hooks/useApiQuery';
+import { GameScreen } from '../../game/components/GameScreen';
+import { RowsSkeleton } from '../../game/components/RowsSkeleton';
+import { ServerList } from '../../game/components/ServerList';
+import { CityStandingRow } from '../components/CityStandingRow';
+import { CityStandingsSummary } from '../components/CityStandingsSummary';
+import { usePagedRows } from '../hooks/usePagedRows';
+
+function getCityId(standing: CityStanding): string {
+  return standing.city.id;
+}
+
+export function CityStandingsScreen() {
+  const { t } = useTranslation('leaderboards');
+  const query = useApiPages('getCityStandings', { query: {} });
+  const { rows, listProps } = usePagedRows(query, getCityId);
+  const firstPage = query.data?.pages[0];
+  const maxCellCount = rows[0]?.cellCount ?? 0;
+
+  return (
+    <GameScreen
+      title={t('cities.title')}
+      isScrollable={false}
+      gate={{
+        icon: 'city-variant',
+        title: t('cities.gate.title'),
+        message: t('cities.gate.message'),
+      }}
+    >
+      <ServerList
+        {...listProps}
+        items={rows}
+        renderItem={({ item }) => (
+          <CityStandingRow
+            standing={item}
+            maxCellCount={maxCellCount}
+            isOwn={item.city.id === firstPage?.ownRow?.city.id}
+          />
+        )}
+        skeleton={
+          <RowsSkeleton>
+            <SkeletonBlock width="36%" height={14} />
+            <SkeletonBlock height={168} borderRadius={radii.card} />
+          </RowsSkeleton>
+        }
+      >
+        {firstPage && (
+          <CityStandingsSummary
+            seasonId={firstPage.seasonId}
+            ownRow={firstPage.ownRow}
+            rows={rows}
+          />
+        )}
+      </ServerList>
+    </GameScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  LEADERBOARD_SCOPES,
+  type LeaderboardScope,
+} from '../../../../common/api';
+import { IconButton } from '../../../shared/components/IconButton';
+import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { sizes, spacing } from '../../../shared/constants/theme';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { useProfile } from '../../account/hooks/useSession';
+import { GameScreen } from '../../game/components/GameScreen';
+import { DEFAULT_BOARD_SELECTION } from '../components/BoardFilters';
+import { ScopeLeaderboard } from '../components/ScopeLeaderboard';
+
+export function LeaderboardsScreen({
+  navigation,
+}: ScreenProps<'Leaderboards'>) {
+  const { t } = useTranslation('leaderboards');
+  const defaultScope = useProfile()?.city ? 'city' : 'world';
+  const [selectedScope, setSelectedScope] = useState<LeaderboardScope>();
+  const [selection, setSelection] = useState(DEFAULT_BOARD_SELECTION);
+  const scope = selectedScope ?? defaultScope;
+
+  return (
+    <GameScreen
+      title={t('title')}
+      isScrollable={false}
+      gate={{
+        icon: 'podium',
+        title: t('gate.title'),
+        message: t('gate.message'),
+      }}
+      action={
+        <IconButton
+          icon="city-variant-outline"
+          accessibilityLabel={t('cities.title')}
+          onPress={() => navigation.navigate('CityStandings')}
+        />
+      }
+    >
+      <SegmentedControl<LeaderboardScope>
+        options={LEADERBOARD_SCOPES.map(value => ({
+          value,
+          label: t(`scopes.${value}`),
+        }))}
+        value={scope}
+        onChange={setSelectedScope}
+        accessibilityLabel={t('scope')}
+        style={styles.scopes}
+      />
+      {/* The key resets the scroll position for another scope. */}
+      <ScopeLeaderboard
+        key={scope}
+        scope={scope}
+        selection={selection}
+        onSelectionChange={setSelection}
+      />
+    </GameScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scopes: { marginHorizontal: sizes.screenMargin, marginVertical: spacing.xs },
+});
