@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../shared/components/Text';
+import { spacing } from '../../../shared/constants/theme';
+import { getAvatarColor } from '../../../shared/utils/avatar';
+import { TintedCard } from '../../game/components/TintedCard';
+import { ClubCrest } from './ClubCrest';
+
+interface ClubIdentityCardProps {
+  /** An empty name shows a placeholder. */
+  name: string;
+  caption: string | undefined;
+  /** The driver's own club has the colour of its cells on the map. */
+  isOwn: boolean;
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+export function ClubIdentityCard({
+  name,
+  caption,
+  isOwn,
+  trailing,
+  children,
+}: ClubIdentityCardProps) {
+  const { t } = useTranslation('clubs');
+  const color = isOwn ? 'clubCellColor' : getAvatarColor(name);
+
+  return (
+    <TintedCard color={color} style={styles.card}>
+      <View style={styles.identity}>
+        <ClubCrest name={name} size={68} color={color} />
+        <View style={styles.text}>
+          <Text
+            variant="title"
+            color={name ? 'textPrimary' : 'textMuted'}
+            numberOfLines={3}
+          >
+            {name || t('form.namePlaceholder')}
+          </Text>
+          {caption ? (
+            <Text variant="caption" color="textSecondary">
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {children}
+    </TintedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  identity: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, marginLeft: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Club } from '../../../../common/api';
+import { useApiPages } from '../../account/hooks/useApiQuery';
+import { useDriverDetails } from '../../friends/hooks/useDriverDetails';
+import { ServerList } from '../../game/components/ServerList';
+import { usePeriodQuery } from '../../game/hooks/usePeriodQuery';
+import { getUserId } from '../../game/utils/getUserId';
+import {
+  BoardFilters,
+  DEFAULT_BOARD_SELECTION,
+} from '../../leaderboards/components/BoardFilters';
+import { EmptyBoardState } from '../../leaderboards/components/EmptyBoardState';
+import { RankedDriverRow } from '../../leaderboards/components/RankedDriverRow';
+import { usePagedRows } from '../../leaderboards/hooks/usePagedRows';
+
+interface ClubLeaderboardProps {
+  club: Club;
+  header: ReactNode;
+}
+
+export function ClubLeaderboard({ club, header }: ClubLeaderboardProps) {
+  const { t } = useTranslation('clubs');
+  const { openDriver, driverSheet } = useDriverDetails();
+  const [selection, setSelection] = useState(DEFAULT_BOARD_SELECTION);
+  const { metric, period } = selection;
+  const query = useApiPages('getClubLeaderboard', {
+    params: { clubId: club.id },
+    query: { metric, ...usePeriodQuery(period) },
+  });
+  const { rows, listProps } = usePagedRows(query, getUserId);
+
+  return (
+    <>
+      <ServerList
+        {...listProps}
+        items={rows}
+        renderItem={({ item }) => (
+          <RankedDriverRow row={item} metric={metric} onPress={openDriver} />
+        )}
+        header={
+          <>
+            {header}
+            <BoardFilters
+              title={t('club.topDrivers')}
+              value={selection}
+              onChange={setSelection}
+            />
+          </>
+        }
+      >
+        {rows.length === 0 && (
+          <EmptyBoardState
+            metric={metric}
+            isEligible={club.viewerRole !== 'none'}
+          />
+        )}
+      </ServerList>
+      {driverSheet}
+    </>
+  );
+}

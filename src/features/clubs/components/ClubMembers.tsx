@@ -1,0 +1,67 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Club, Driver } from '../../../../common/api';
+import { Notice } from '../../../shared/components/Notice';
+import { useDriverDetails } from '../../friends/hooks/useDriverDetails';
+import { SectionHeading } from '../../game/components/SectionHeading';
+import { ServerList } from '../../game/components/ServerList';
+import { getUserId } from '../../game/utils/getUserId';
+import { MemberRow } from './MemberRow';
+import { RemoveMemberSheet } from './RemoveMemberSheet';
+
+interface ClubMembersProps {
+  club: Club;
+  /** The query that returned `club`. */
+  query: UseQueryResult<Club>;
+  header: ReactNode;
+}
+
+export function ClubMembers({ club, ...listProps }: ClubMembersProps) {
+  const { t } = useTranslation('clubs');
+  const { openDriver, driverSheet } = useDriverDetails();
+  const [memberToRemove, setMemberToRemove] = useState<Driver | null>(null);
+  const hiddenMemberCount = club.memberCount - club.members.length;
+
+  return (
+    <>
+      <ServerList
+        {...listProps}
+        items={club.members}
+        keyExtractor={getUserId}
+        renderItem={({ item }) => (
+          <MemberRow
+            member={item}
+            onPress={openDriver}
+            onRemove={
+              club.viewerRole === 'owner' && !item.isOwner
+                ? setMemberToRemove
+                : undefined
+            }
+          />
+        )}
+        ListFooterComponent={
+          hiddenMemberCount > 0 ? (
+            <Notice
+              icon="eye-off"
+              color="textSecondary"
+              message={t('club.hiddenMemberCount', {
+                count: hiddenMemberCount,
+              })}
+            />
+          ) : null
+        }
+      >
+        <SectionHeading title={t('memberCount', { count: club.memberCount })} />
+      </ServerList>
+      {driverSheet}
+      {memberToRemove && (
+        <RemoveMemberSheet
+          clubId={club.id}
+          member={memberToRemove}
+          onClose={() => setMemberToRemove(null)}
+        />
+      )}
+    </>
+  );
+}

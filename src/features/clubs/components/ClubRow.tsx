@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ClubSummary } from '../../../../common/api';
+import { NumberText } from '../../../shared/components/NumberText';
+import { Text } from '../../../shared/components/Text';
+import { spacing } from '../../../shared/constants/theme';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { RowCard } from '../../game/components/RowCard';
+import { ClubCrest } from './ClubCrest';
+
+interface ClubRowProps {
+  club: ClubSummary;
+}
+
+export const ClubRow = memo(function ClubRowContent({ club }: ClubRowProps) {
+  const { t } = useTranslation('clubs');
+  const navigation = useAppNavigation();
+  const { formatNumber } = useFormatters();
+
+  return (
+    <RowCard onPress={() => navigation.navigate('Club', { clubId: club.id })}>
+      <ClubCrest name={club.name} size={44} />
+      <View style={styles.text}>
+        <Text variant="row" numberOfLines={1}>
+          {club.name}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {`${t('memberCount', { count: club.memberCount })} · ${club.city.name}`}
+        </Text>
+      </View>
+      <NumberText
+        value={formatNumber(club.cellCount)}
+        unit={t('cellUnit', { count: club.cellCount })}
+        size={21}
+        style={styles.cellCount}
+      />
+    </RowCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  text: { flex: 1, marginLeft: spacing.xs },
+  cellCount: { marginHorizontal: spacing.xs },
+});

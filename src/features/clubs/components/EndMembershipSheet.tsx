@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import type { Club } from '../../../../common/api';
+import { useToast } from '../../../shared/hooks/useToast';
+import { useApiMutation } from '../../account/hooks/useApiMutation';
+import { ApiConfirmationSheet } from '../../game/components/ApiConfirmationSheet';
+import { useCloseScreen } from '../../game/hooks/useCloseScreen';
+
+interface EndMembershipSheetProps {
+  club: Club;
+  action: 'leave' | 'delete';
+  onClose(): void;
+}
+
+/** Confirms leaving or deleting `club`, and then closes its screen. */
+export function EndMembershipSheet({
+  club,
+  action,
+  onClose,
+}: EndMembershipSheetProps) {
+  const { t } = useTranslation('clubs');
+  const showToast = useToast();
+  const closeScreen = useCloseScreen();
+  const mutation = useApiMutation(
+    action === 'leave' ? 'leaveClub' : 'deleteClub',
+    {
+      onSuccess() {
+        showToast(t(`${action}.done`, { name: club.name }));
+        closeScreen();
+      },
+    },
+  );
+
+  function getMessage(): string {
+    if (action === 'delete' || club.viewerRole !== 'owner') {
+      return t(`${action}.message`);
+    }
+    // The members are in joining order, and the longest-standing one becomes the owner.
+    const successor = club.members.find(member => !member.isOwner);
+    return successor
+      ? t('leave.ownerMessage', { name: successor.displayName })
+      : t('leave.lastMemberMessage');
+  }
+
+  return (
+    <ApiConfirmationSheet
+      title={t(`${action}.title`, { name: club.name })}
+      message={getMessage()}
+      confirmLabel={t(`${action}.confirm`)}
+      onConfirm={() => mutation.mutateAsync({ params: { clubId: club.id } })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import type { Club } from '../../../../common/api';
+import { Button } from '../../../shared/components/Button';
+import { Text } from '../../../shared/components/Text';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
+import { useToast } from '../../../shared/hooks/useToast';
+import { useApiAction } from '../../account/hooks/useAccountActions';
+import { useApiMutation } from '../../account/hooks/useApiMutation';
+import { useOwnClub } from '../hooks/useClubSearch';
+
+interface JoinClubFooterProps {
+  club: Club;
+}
+
+export function JoinClubFooter({ club }: JoinClubFooterProps) {
+  const { t } = useTranslation('clubs');
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const ownClub = useOwnClub();
+  const mutation = useApiMutation('joinClub', {
+    onSuccess: ({ name }) => showToast(t('join.done', { name })),
+  });
+  const joinAction = useApiAction(() =>
+    mutation.mutateAsync({ params: { clubId: club.id } }),
+  );
+
+  // The cached `ownClub` is still this club just after its owner has removed the driver.
+  if (!ownClub || ownClub.id === club.id) {
+    return (
+      <Button
+        label={t('join.action')}
+        isLoading={joinAction.isPending}
+        onPress={joinAction.run}
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('alreadyInClub.joinMessage', { name: ownClub.name })}
+      </Text>
+      <Button
+        variant="secondary"
+        label={t('alreadyInClub.action')}
+        onPress={() => navigation.push('Club', { clubId: ownClub.id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { Driver } from '../../../../common/api';
+import { useToast } from '../../../shared/hooks/useToast';
+import { useApiMutation } from '../../account/hooks/useApiMutation';
+import { ApiConfirmationSheet } from '../../game/components/ApiConfirmationSheet';
+
+interface RemoveMemberSheetProps {
+  clubId: string;
+  member: Driver;
+  onClose(): void;
+}
+
+export function RemoveMemberSheet({
+  clubId,
+  member: { userId, displayName: name },
+  onClose,
+}: RemoveMemberSheetProps) {
+  const { t } = useTranslation('clubs');
+  const showToast = useToast();
+  const mutation = useApiMutation('removeClubMember', {
+    onSuccess: () => showToast(t('removeMember.done', { name })),
+  });
+
+  return (
+    <ApiConfirmationSheet
+      title={t('removeMember.title', { name })}
+      message={t('removeMember.message')}
+      confirmLabel={t('removeMember.confirm')}
+      onConfirm={() => mutation.mutateAsync({ params: { clubId, userId } })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { apiRoutes, type Club } from '../../../../common/api';
+import { BottomSheet } from '../../../shared/components/BottomSheet';
+import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
+import { useInlineApiAction } from '../../account/hooks/useAccountActions';
+import { useApiMutation } from '../../account/hooks/useApiMutation';
+import { reportNameConflict } from '../utils/reportNameConflict';
+import { ClubNameField } from './ClubNameField';
+
+interface RenameClubSheetProps {
+  club: Club;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+/** Keep it mounted while hidden, so that it retains an unsaved name. */
+export function RenameClubSheet({
+  club,
+  isVisible,
+  onClose,
+}: RenameClubSheetProps) {
+  const { t } = useTranslation(['clubs', 'common']);
+  const mutation = useApiMutation('renameClub');
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(apiRoutes.renameClub.body),
+    values: { name: club.name },
+  });
+  const submitForm = handleSubmit(body =>
+    mutation
+      .mutateAsync({ params: { clubId: club.id }, body })
+      .then(onClose, error => reportNameConflict(error, setError)),
+  );
+  const renameAction = useInlineApiAction(() => submitForm());
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('rename.action')}
+      onClose={onClose}
+    >
+      <ClubNameField
+        autoFocus
+        control={control}
+        name="name"
+        onSubmitEditing={() => renameAction.run()}
+      />
+      {renameAction.errorMessage !== null && (
+        <Notice
+          color="error"
+          icon="alert-circle"
+          message={renameAction.errorMessage}
+        />
+      )}
+      <Button
+        label={t('common:save')}
+        isLoading={renameAction.isPending}
+        onPress={renameAction.run}
+      />
+    </BottomSheet>
+  );
+}

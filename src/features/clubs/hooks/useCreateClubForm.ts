@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { citySummarySchema, clubInputSchema } from '../../../../common/api';
+import { useInlineApiAction } from '../../account/hooks/useAccountActions';
+import { useApiMutation } from '../../account/hooks/useApiMutation';
+import { useProfile } from '../../account/hooks/useSession';
+import { reportNameConflict } from '../utils/reportNameConflict';
+
+const formSchema = z.object({
+  name: clubInputSchema.shape.name,
+  /** The field holds a city, and the parsed value is its ID. */
+  city: citySummarySchema
+    .nullable()
+    .transform(city => city?.id)
+    .pipe(clubInputSchema.shape.cityId),
+});
+
+export function useCreateClubForm() {
+  const homeCity = useProfile()?.city ?? null;
+  const [createdClubId, setCreatedClubId] = useState<string | null>(null);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: '', city: homeCity },
+  });
+  const mutation = useApiMutation('createClub', {
+    onSuccess: club => setCreatedClubId(club.id),
+  });
+
+  const submitForm = form.handleSubmit(({ name, city: cityId }) =>
+    mutation
+      .mutateAsync({ body: { name, cityId } })
+      .catch(error => reportNameConflict(error, form.setError)),
+  );
+
+  return {
+    control: form.control,
+    createAction: useInlineApiAction(() => submitForm()),
+    createdClubId,
+    hasUnsavedChanges: form.formState.isDirty && createdClubId === null,
+  };
+}

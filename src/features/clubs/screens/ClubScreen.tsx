@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Club } from '../../../../common/api';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { isPermanentRejection } from '../../account/api/ApiError';
+import { useApiQuery } from '../../account/hooks/useApiQuery';
+import { GameScreen } from '../../game/components/GameScreen';
+import { ClubContent } from '../components/ClubContent';
+import { ClubStatus } from '../components/ClubStatus';
+import { EndMembershipSheet } from '../components/EndMembershipSheet';
+import { JoinClubFooter } from '../components/JoinClubFooter';
+import { RenameClubSheet } from '../components/RenameClubSheet';
+
+const ACTION_ICONS = {
+  rename: 'pencil-outline',
+  leave: 'logout',
+  delete: 'trash-can-outline',
+} as const;
+type ClubAction = keyof typeof ACTION_ICONS;
+
+const ACTIONS_BY_ROLE: Record<Club['viewerRole'], ClubAction[]> = {
+  owner: ['rename', 'leave', 'delete'],
+  member: ['leave'],
+  none: [],
+};
+
+export function ClubScreen({ route }: ScreenProps<'Club'>) {
+  const { t } = useTranslation('clubs');
+  const query = useApiQuery(
+    'getClub',
+    { params: route.params },
+    { staleTime: 0 },
+  );
+  const club = isPermanentRejection(query.error) ? undefined : query.data;
+  const [selectedAction, setSelectedAction] = useState<ClubAction | null>(null);
+  const closeSheet = () => setSelectedAction(null);
+
+  return (
+    <GameScreen
+      title={t('club.title')}
+      isScrollable={false}
+      gate={{
+        icon: 'shield-star',
+        title: t('gate.title'),
+        message: t('gate.message'),
+      }}
+      menuItems={ACTIONS_BY_ROLE[club?.viewerRole ?? 'none'].map(action => ({
+        title: t(`${action}.action`),
+        icon: ACTION_ICONS[action],
+        isDestructive: action !== 'rename',
+        onPress: () => setSelectedAction(action),
+      }))}
+      footer={club?.viewerRole === 'none' && <JoinClubFooter club={club} />}
+    >
+      {club ? (
+        <>
+          <ClubContent club={club} query={query} />
+          <RenameClubSheet
+            club={club}
+            isVisible={selectedAction === 'rename'}
+            onClose={closeSheet}
+          />
+          {(selectedAction === 'leave' || selectedAction === 'delete') && (
+            <EndMembershipSheet
+              club={club}
+              action={selectedAction}
+              onClose={closeSheet}
+            />
+          )}
+        </>
+      ) : (
+        <ClubStatus query={query} />
+      )}
+    </GameScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../shared/components/IconButton';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { DebouncedSearchField } from '../../game/components/DebouncedSearchField';
+import { GameScreen } from '../../game/components/GameScreen';
+import { ClubDirectory } from '../components/ClubDirectory';
+
+export function ClubsScreen({ navigation }: ScreenProps<'Clubs'>) {
+  const { t } = useTranslation('clubs');
+  const [searchText, setSearchText] = useState('');
+
+  return (
+    <GameScreen
+      title={t('title')}
+      isScrollable={false}
+      gate={{
+        icon: 'shield-star',
+        title: t('gate.title'),
+        message: t('gate.message'),
+      }}
+      action={
+        <IconButton
+          icon="plus"
+          accessibilityLabel={t('newClub')}
+          onPress={() => navigation.navigate('CreateClub')}
+        />
+      }
+    >
+      <DebouncedSearchField
+        placeholder={t('search')}
+        onSearch={setSearchText}
+      />
+      <ClubDirectory searchText={searchText} />
+    </GameScreen>
+  );
+}
