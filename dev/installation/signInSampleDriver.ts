@@ -1,10 +1,12 @@
 import { v5 as createNameBasedUuid } from 'uuid';
+import { getPreviousSeasonId, getSeasonId } from '../../common/seasons';
 import {
   getDriveCells,
   listDrivesByStatus,
 } from '../../src/database/driveQueries';
 import { updateDriveSync } from '../../src/database/driveRepository';
 import { buildDriveUpload } from '../../src/features/sync/utils/buildDriveUpload';
+import { markRecapSeen } from '../../src/features/trophies/services/seenRecaps';
 import type { DevelopmentBackend } from '../backend/startDevelopmentBackend';
 import { SAMPLE_DRIVER_EMAIL } from '../backend/testLogins';
 import { storeSession } from '../fakes/storeSession';
@@ -41,4 +43,10 @@ export async function signInSampleDriver(
     });
   }
   await storeSession(installation, session);
+  // The preview opens on the home screen. Her profile links to the recap.
+  await markRecapSeen(
+    installation.keyValueStore,
+    session.account.id,
+    getPreviousSeasonId(getSeasonId(Date.now())),
+  );
 }

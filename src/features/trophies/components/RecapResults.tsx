@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SeasonRecap } from '../../../../common/api';
+import { Card } from '../../../shared/components/Card';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Statistic } from '../../../shared/components/Statistic';
+import { spacing } from '../../../shared/constants/theme';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { TintedCard } from '../../game/components/TintedCard';
+import { TROPHY_COLORS, TrophyArtwork } from './TrophyArtwork';
+
+interface RecapResultsProps {
+  recap: SeasonRecap;
+}
+
+/** The season's totals, and one card per trophy. */
+export function RecapResults({ recap }: RecapResultsProps) {
+  const { t } = useTranslation('trophies');
+  const { formatArea, formatDistance, formatNumber } = useFormatters();
+  const totals = [
+    { label: t('recap.area'), ...formatArea(recap.areaM2) },
+    { label: t('recap.cells'), value: formatNumber(recap.cellCount) },
+    { label: t('recap.distance'), ...formatDistance(recap.distanceM) },
+    { label: t('recap.drives'), value: formatNumber(recap.driveCount) },
+  ];
+
+  return (
+    <View style={styles.results}>
+      <Card style={styles.totals}>
+        {totals.map(total => (
+          <Statistic
+            key={total.label}
+            {...total}
+            size={30}
+            style={styles.total}
+          />
+        ))}
+      </Card>
+      {recap.trophies.map(({ id, kind, city }) => (
+        <TintedCard key={id} color={TROPHY_COLORS[kind]} style={styles.trophy}>
+          <ListRow
+            leading={<TrophyArtwork kind={kind} size={60} />}
+            title={t(`kinds.${kind}.name`)}
+            subtitle={t(`kinds.${kind}.result`, { city: city?.name })}
+          />
+        </TintedCard>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { gap: spacing.sm },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  total: { width: '50%', alignItems: 'center' },
+  trophy: { paddingVertical: 0 },
+});
