@@ -8,9 +8,15 @@ import type { Unsubscribe } from '../../src/shared/types/subscription';
 import { ListenerSet } from './ListenerSet';
 
 export class InMemoryTokenStore implements TokenStore {
+  /** If set, every read rejects with this error, as the keychain does before the first unlock. */
+  readError: Error | null = null;
+
   constructor(public sessionToken: string | null = null) {}
 
   async readToken(): Promise<string | null> {
+    if (this.readError) {
+      throw this.readError;
+    }
     return this.sessionToken;
   }
 

@@ -1,12 +1,12 @@
-import { describeApiContract } from '../apiContract';
+import { API_CONTRACTS } from '../apiContract';
 import { InMemoryApiServer } from './InMemoryApiServer';
 
-describe('InMemoryApiServer', () => {
+describe.each(API_CONTRACTS)('$name contract', ({ describeContract }) => {
   let server: InMemoryApiServer;
 
   beforeEach(() => {
     server = new InMemoryApiServer();
   });
 
-  describeApiContract(() => server);
+  describeContract(() => server);
 });

@@ -1,16 +1,21 @@
 import { apiRoutes } from '../../../../common/api';
 import type { ApiClient } from '../../../shared/types/accountServices';
-import type { CoreServices } from '../../../shared/types/services';
 import {
   hasValidSession,
   type SessionStore,
 } from '../../../store/sessionStore';
 import { ApiError, hasErrorCode } from './ApiError';
 import { createHttpClient } from './createHttpClient';
+import type { AccountDependencies } from '../services/accountDependencies';
 
 /** Every request of the app passes through this client, which enforces device-only mode. */
 export function createApiClient(
-  { configuration, httpAdapter, settingsStore, tokenStore }: CoreServices,
+  {
+    configuration,
+    httpAdapter,
+    settingsStore,
+    tokenStore,
+  }: AccountDependencies,
   sessionStore: SessionStore,
 ): ApiClient {
   const httpClient = createHttpClient(configuration.apiBaseUrl, httpAdapter);

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   MAX_SEARCH_QUERY_LENGTH,
   type CitySearchResult,
@@ -22,7 +22,7 @@ interface CitySearchProps {
 }
 
 /** Keeps the sheet from resizing with each keystroke. */
-const RESULTS_MIN_HEIGHT = 300;
+const RESULTS_HEIGHT = 316;
 
 function formatRegion({ regionCode, countryName }: CitySearchResult): string {
   return regionCode ? `${regionCode}, ${countryName}` : countryName;
@@ -87,7 +87,11 @@ export function CitySearch({ onSelect }: CitySearchProps) {
         value={text}
         onChangeText={setText}
       />
-      <View style={styles.results}>
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={styles.results}
+      >
         {query === '' ? (
           <MessageState
             isCompact
@@ -98,12 +102,12 @@ export function CitySearch({ onSelect }: CitySearchProps) {
         ) : (
           <CityResults query={query} onSelect={onSelect} />
         )}
-      </View>
+      </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  results: { minHeight: RESULTS_MIN_HEIGHT },
+  results: { height: RESULTS_HEIGHT },
   skeleton: { gap: spacing.sm },
 });

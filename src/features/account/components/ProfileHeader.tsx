@@ -15,6 +15,9 @@ interface ProfileHeaderProps {
 
 const AVATAR_SIZE = 80;
 
+/** A longer name would not fit on one line in the title size. */
+const MAX_TITLE_LENGTH = 14;
+
 export function ProfileHeader({ displayName, city }: ProfileHeaderProps) {
   const { t } = useTranslation('account');
   return (
@@ -28,7 +31,7 @@ export function ProfileHeader({ displayName, city }: ProfileHeaderProps) {
       )}
       <View style={styles.text}>
         <Text
-          variant="title"
+          variant={displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
           color={displayName ? 'textPrimary' : 'textMuted'}
           numberOfLines={2}
         >

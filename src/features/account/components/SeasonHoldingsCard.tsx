@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DAY_MS } from '../../../../common/units';
 import { cardStyles } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
@@ -11,6 +10,8 @@ import { radii, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useServices } from '../../../shared/hooks/useServices';
+import { useLocalCellCount } from '../../territory/hooks/useLocalCellCount';
+import { formatRemainingTime } from '../../territory/utils/formatRemainingTime';
 import { useApiQuery } from '../hooks/useApiQuery';
 
 const CARD_HEIGHT = 116;
@@ -23,6 +24,7 @@ export function SeasonHoldingsCard() {
   const navigation = useAppNavigation();
   const { formatArea, formatMonth, formatNumber } = useFormatters();
   const { data: season, isFetching } = useApiQuery('getSeason', {});
+  const allTimeCellCount = useLocalCellCount().data;
   const remainingMs = season
     ? Date.parse(season.endsAt) - clock.getTimeMs()
     : 0;
@@ -46,6 +48,9 @@ export function SeasonHoldingsCard() {
         <Text variant="label" color="textMuted" style={styles.column}>
           {t('profile.season', { month: formatMonth(season.seasonId) })}
         </Text>
+        <Text variant="captionStrong" color="textSecondary">
+          {formatRemainingTime(remainingMs)}
+        </Text>
         <Icon name="chevron-right" color="textMuted" />
       </View>
       <View style={styles.row}>
@@ -62,12 +67,14 @@ export function SeasonHoldingsCard() {
           size={NUMBER_SIZE}
           style={styles.column}
         />
-        <Statistic
-          label={t('profile.daysLeft')}
-          value={formatNumber(Math.ceil(remainingMs / DAY_MS))}
-          size={NUMBER_SIZE}
-          style={styles.column}
-        />
+        {allTimeCellCount !== undefined && (
+          <Statistic
+            label={t('profile.allTimeCells')}
+            value={formatNumber(allTimeCellCount)}
+            size={NUMBER_SIZE}
+            style={styles.column}
+          />
+        )}
       </View>
     </Touchable>
   );
@@ -79,7 +86,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.xs,
   },
   column: { flexGrow: 1 },
 });

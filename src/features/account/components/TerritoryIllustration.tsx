@@ -1,17 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { colors, sizes } from '../../../shared/constants/theme';
 import { createHexagonPath } from '../../../shared/utils/hexagonPath';
 
 /** One character per cell: Y is the driver's, C the club's and O another driver's. */
 const ROWS = [
-  '. . . . . . . O . . . . . .',
-  ' . . C C . . . O . . Y Y . ',
-  '. . . . C . . O O Y Y . . .',
-  ' . . . . C Y Y Y Y . . . . ',
-  '. . . . Y Y C . O O O . . .',
-  ' . Y Y Y . . C . . . O O . ',
-  '. . . . . . . C . . . . . .',
+  '. . . . . . . . . . . . . .',
+  ' . . . C C . . . . . . . . ',
+  '. . C C C C . . . . Y Y . .',
+  ' . . C C C C . . . Y . . . ',
+  '. . . C C C . . . Y . . . .',
+  ' . . . . Y Y Y Y Y O . . . ',
+  '. . . . Y . . O O O O O . .',
+  ' . . . Y . . O O O O O O . ',
+  '. . Y Y . . . . O O O . . .',
+  ' . . . . . . . . O . . . . ',
+  '. . . . . . . . . . . . . .',
 ];
 
 const COLOR_BY_OWNER: Record<string, string> = {
@@ -27,26 +31,36 @@ const VIEW_WIDTH = (ROWS[0]!.length + 1) * COLUMN_WIDTH;
 const VIEW_HEIGHT = (ROWS.length - 1) * ROW_HEIGHT + 2 * CELL_RADIUS;
 
 const CELLS = ROWS.flatMap((row, rowIndex) =>
-  [...row].flatMap((owner, columnIndex) => {
-    if (owner === ' ') {
-      return [];
-    }
-    const x = (columnIndex + 1) * COLUMN_WIDTH;
-    const y = rowIndex * ROW_HEIGHT + CELL_RADIUS;
-    const centerDistance =
-      2 * Math.hypot(x / VIEW_WIDTH - 0.5, y / VIEW_HEIGHT - 0.5);
-    const color = COLOR_BY_OWNER[owner];
-    return {
-      d: createHexagonPath(x, y, CELL_RADIUS - 2),
-      fill: color ?? 'none',
-      fillOpacity: owner === 'Y' ? 0.6 : 0.3,
-      stroke: color ?? colors.border,
-      opacity: Math.min(1, (color ? 1.5 : 1.3) - centerDistance),
-    };
-  }),
-);
+  [...row].map((owner, columnIndex) => ({
+    owner,
+    x: (columnIndex + 1) * COLUMN_WIDTH,
+    y: rowIndex * ROW_HEIGHT + CELL_RADIUS,
+  })),
+).filter(cell => cell.owner !== ' ');
 
-/** Three drivers' cells that cross each other. It fills the remaining height. */
+const ROUTE = CELLS.filter(cell => cell.owner === 'Y').sort(
+  (first, second) => first.x - second.x,
+);
+const ROUTE_PATH = `M${ROUTE.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+const ROUTE_START = ROUTE[0]!;
+const ROUTE_END = ROUTE.at(-1)!;
+
+function Cell({ owner, x, y }: (typeof CELLS)[number]) {
+  const color = COLOR_BY_OWNER[owner];
+  const centerDistance =
+    2 * Math.hypot(x / VIEW_WIDTH - 0.5, y / VIEW_HEIGHT - 0.5);
+  return (
+    <Path
+      d={createHexagonPath(x, y, CELL_RADIUS - 2)}
+      fill={color ?? 'none'}
+      fillOpacity={owner === 'Y' ? 0.36 : 0.36 * (1 - centerDistance)}
+      stroke={color ?? colors.border}
+      strokeOpacity={owner === 'Y' ? 1 : 1 - 0.75 * centerDistance}
+    />
+  );
+}
+
+/** A route that claims cells between two territories. It fills the remaining height. */
 export function TerritoryIllustration() {
   return (
     <View aria-hidden style={styles.illustration}>
@@ -56,14 +70,29 @@ export function TerritoryIllustration() {
         viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
         style={StyleSheet.absoluteFill}
       >
-        {CELLS.map(cell => (
-          <Path
-            key={cell.d}
-            {...cell}
-            strokeWidth={1.25}
-            strokeLinejoin="round"
+        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+          {CELLS.map((cell, index) => (
+            <Cell key={index} {...cell} />
+          ))}
+          <Path d={ROUTE_PATH} stroke={colors.background} strokeWidth={8} />
+          <Path d={ROUTE_PATH} stroke={colors.accent} strokeWidth={4} />
+          <Circle
+            cx={ROUTE_START.x}
+            cy={ROUTE_START.y}
+            r={5}
+            fill={colors.background}
+            stroke={colors.textPrimary}
+            strokeWidth={3}
           />
-        ))}
+          <Circle
+            cx={ROUTE_END.x}
+            cy={ROUTE_END.y}
+            r={7}
+            fill={colors.textPrimary}
+            stroke={colors.background}
+            strokeWidth={2}
+          />
+        </G>
       </Svg>
     </View>
   );

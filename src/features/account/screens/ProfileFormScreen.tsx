@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DISPLAY_NAME_LENGTH } from '../../../../common/api';
 import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
@@ -66,7 +67,12 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
         </>
       }
     >
-      <ProfileHeader displayName={displayName.trim()} city={cityField.value} />
+      <Card>
+        <ProfileHeader
+          displayName={displayName.trim()}
+          city={cityField.value}
+        />
+      </Card>
       <FormTextField
         control={control}
         name="displayName"

@@ -1,10 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { skipPendingDrives } from '../../../database/driveRepository';
 import type { AccountServices } from '../../../shared/types/accountServices';
-import type {
-  CoreServices,
-  ServiceLifecycle,
-} from '../../../shared/types/services';
+import type { ServiceLifecycle } from '../../../shared/types/services';
 import type { Unsubscribe } from '../../../shared/types/subscription';
 import { logError } from '../../../shared/utils/logError';
 import { invalidateLocalQueries } from '../../../shared/utils/queryClient';
@@ -22,10 +19,11 @@ import { invalidateServerQueries } from '../api/serverQueries';
 import { logUnexpectedError } from '../utils/apiErrors';
 import { createServerCache } from './createServerCache';
 import { createSession } from './createSession';
+import type { AccountDependencies } from './accountDependencies';
 
 /** Creates the services that use the server, and connects them to the events that trigger them. */
 export function createAccountServices(
-  core: CoreServices,
+  core: AccountDependencies,
 ): AccountServices & ServiceLifecycle {
   const { appLifecycle, database, networkStatus, queryClient, settingsStore } =
     core;
@@ -43,8 +41,11 @@ export function createAccountServices(
   async function downloadAccountData() {
     await session.refreshAccount();
     if (!sessionStore.getState().isCellHistoryRestored) {
+      const accountId = session.getAccountId();
       await restoreCellHistory(database, apiClient);
-      await sessionStore.saveState({ isCellHistoryRestored: true });
+      await sessionStore.saveState({
+        isCellHistoryRestored: accountId === session.getAccountId(),
+      });
       await invalidateLocalQueries(queryClient);
     }
   }

@@ -6,11 +6,11 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS, SECOND_MS } from '../../../../common/units';
-import type { CoreServices } from '../../../shared/types/services';
 import type { Unsubscribe } from '../../../shared/types/subscription';
 import { logError, logRejection } from '../../../shared/utils/logError';
 import type { SessionStore } from '../../../store/sessionStore';
 import { SERVER_QUERY_KEY } from '../api/serverQueries';
+import type { AccountDependencies } from './accountDependencies';
 
 /** Increment it when a response schema changes incompatibly. */
 const CACHE_VERSION = 1;
@@ -40,15 +40,17 @@ function serializeNewestQueries(client: PersistedClient): string {
       (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
     )
     .filter(query => {
-      totalLength += JSON.stringify(query).length;
-      return totalLength <= MAX_SERIALIZED_LENGTH;
+      const { length } = JSON.stringify(query);
+      const isWithinLimit = totalLength + length <= MAX_SERIALIZED_LENGTH;
+      totalLength += isWithinLimit ? length : 0;
+      return isWithinLimit;
     });
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
 /** Keeps one account's server queries in storage, so that screens have content while offline. */
 export function createServerCache(
-  { keyValueStore, queryClient }: CoreServices,
+  { keyValueStore, queryClient }: AccountDependencies,
   sessionStore: SessionStore,
 ) {
   const persister = createAsyncStoragePersister({

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { ProfileInput } from '../../../../common/api';
 import { resetAccountDriveSync } from '../../../database/driveRepository';
 import type { ApiClient, Session } from '../../../shared/types/accountServices';
-import type { CoreServices } from '../../../shared/types/services';
+import { logError } from '../../../shared/utils/logError';
 import { invalidateLocalQueries } from '../../../shared/utils/queryClient';
 import {
   SIGNED_OUT_STATE,
@@ -11,6 +11,7 @@ import {
 } from '../../../store/sessionStore';
 import { invalidateServerQueries } from '../api/serverQueries';
 import { logUnexpectedError } from '../utils/apiErrors';
+import type { AccountDependencies } from './accountDependencies';
 
 const EMPTY_PROFILE: ProfileInput = {
   displayName: '',
@@ -20,12 +21,14 @@ const EMPTY_PROFILE: ProfileInput = {
 };
 
 export function createSession(
-  { database, queryClient, settingsStore, tokenStore }: CoreServices,
+  { database, queryClient, settingsStore, tokenStore }: AccountDependencies,
   sessionStore: SessionStore,
   apiClient: ApiClient,
 ): Session {
   // Keeps a slow refresh from overwriting the result of a later update.
   const accountMutex = new Mutex();
+  // Incremented when a sign-in or sign-out begins, so that an earlier response is not stored.
+  let sessionVersion = 0;
 
   const getAccountId = () => sessionStore.getState().account?.id ?? null;
 
@@ -41,6 +44,7 @@ export function createSession(
   /** Fetches the account, applies `changes` to its profile if given, and stores the result. */
   function synchronizeAccount(changes?: Partial<ProfileInput>) {
     return accountMutex.runExclusive(async () => {
+      const requestedVersion = sessionVersion;
       // PUT /profile replaces every field, and another phone may have changed some of them.
       const account = await apiClient.sendRequest('getAccount', {});
       if (changes) {
@@ -50,13 +54,17 @@ export function createSession(
           body: { displayName, cityId, carModelId, hidePublic, ...changes },
         });
       }
-      if (account.id === getAccountId()) {
+      if (
+        requestedVersion === sessionVersion &&
+        account.id === getAccountId()
+      ) {
         await saveSessionState({ account });
       }
     });
   }
 
   async function clearSession() {
+    sessionVersion++;
     await saveSessionState(SIGNED_OUT_STATE);
     await tokenStore.deleteToken();
   }
@@ -71,14 +79,18 @@ export function createSession(
     },
 
     async storeSignIn({ sessionToken, account }) {
+      sessionVersion++;
       await tokenStore.writeToken(sessionToken);
       await saveSessionState({ ...SIGNED_OUT_STATE, account });
     },
 
     async signOut() {
-      const sessionToken = await tokenStore.readToken();
+      // Signing out is the user's remedy for a keychain entry that has become unreadable.
+      const sessionToken = await tokenStore
+        .readToken()
+        .catch(error => logError('Reading the session token', error));
       await clearSession();
-      if (sessionToken !== null) {
+      if (sessionToken) {
         apiClient
           .sendRequest('signOut', {}, { sessionToken })
           .catch(error => logUnexpectedError('Revoking the session', error));

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CarModel } from '../../../../common/api';
@@ -21,6 +21,8 @@ interface CarCatalogProps {
   header: ReactNode;
 }
 
+type CatalogItem = CarModel | CarMake;
+
 function RowSeparator() {
   return <View style={styles.separator} />;
 }
@@ -34,7 +36,7 @@ export function CarCatalog({ cars, garage, header }: CarCatalogProps) {
 
   const { title, items } = useMemo((): {
     title: string;
-    items: (CarModel | CarMake)[];
+    items: CatalogItem[];
   } => {
     if (query !== '') {
       return { title: t('matches'), items: searchCars(query) };
@@ -47,7 +49,12 @@ export function CarCatalog({ cars, garage, header }: CarCatalogProps) {
         };
   }, [cars, openMake, query, searchCars, t]);
 
-  function renderItem({ item }: { item: CarModel | CarMake }) {
+  const listRef = useRef<FlashListRef<CatalogItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [openMake, query]);
+
+  function renderItem({ item }: { item: CatalogItem }) {
     return 'id' in item ? (
       <CarRow
         car={item}
@@ -72,11 +79,12 @@ export function CarCatalog({ cars, garage, header }: CarCatalogProps) {
 
   return (
     <FlashList
-      // Each new list starts at its top.
-      key={`${openMake}/${query}`}
+      ref={listRef}
+      maintainVisibleContentPosition={{ disabled: true }}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => ('id' in item ? String(item.id) : item.make)}
+      getItemType={item => ('id' in item ? 'model' : 'make')}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}

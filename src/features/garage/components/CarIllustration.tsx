@@ -20,12 +20,12 @@ interface CarIllustrationProps {
   bodyStyle: BodyStyle | null;
 }
 
-const VIEW_HEIGHT = 180;
+const VIEW_HEIGHT = 184;
 const CENTER_X = CAR_VIEW_WIDTH / 2;
-const CELL_RADIUS = 30;
+const CELL_RADIUS = 28;
 const FLOOR_RADIUS = 215;
 /** The vertical scale that lays the grid flat. */
-const FLOOR_SCALE_Y = 0.26;
+const FLOOR_SCALE_Y = 0.38;
 
 const FLOOR_CELLS = [-2, -1, 0, 1, 2].flatMap(row =>
   [-4, -3, -2, -1, 0, 1, 2, 3].flatMap(column => {
@@ -74,17 +74,17 @@ export const CarIllustration = memo(function CarIllustrationContent({
           fill={`url(#${id}glow)`}
         />
         <G
-          transform={`translate(${CENTER_X} ${GROUND_Y + 4}) scale(1 ${FLOOR_SCALE_Y})`}
+          transform={`translate(${CENTER_X} ${GROUND_Y}) scale(1 ${FLOOR_SCALE_Y})`}
         >
           {FLOOR_CELLS.map(({ d, opacity }) => (
             <Path
               key={d}
               d={d}
               fill={lightColor}
-              fillOpacity={0.25 * opacity}
+              fillOpacity={0.16 * opacity}
               stroke={lightColor}
-              strokeOpacity={opacity}
-              strokeWidth={1.5}
+              strokeOpacity={0.7 * opacity}
+              vectorEffect="non-scaling-stroke"
             />
           ))}
         </G>

@@ -5,12 +5,12 @@ import type {
   RequestOptions,
 } from '../../../shared/types/accountServices';
 import type { Drive, DriveSync } from '../../../shared/types/drive';
-import type { CoreServices } from '../../../shared/types/services';
 import { invalidateLocalQueries } from '../../../shared/utils/queryClient';
 import { ApiError, isPermanentRejection } from '../../account/api/ApiError';
 import { buildDriveUpload } from '../utils/buildDriveUpload';
+import type { AccountDependencies } from '../../account/services/accountDependencies';
 
-export type SyncDependencies = CoreServices &
+export type SyncDependencies = AccountDependencies &
   Omit<AccountServices, 'syncQueue'>;
 
 export async function storeDriveSync(
