@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
   '@react-navigation',
+  '@exodus/bytes',
   '@shopify/flash-list',
   'intl-pluralrules',
   'uuid',
