@@ -3,9 +3,12 @@ import type {
   FileSystem,
   PickedFile,
 } from '../../src/shared/types/files';
+import { yieldToEventLoop } from '../../src/shared/utils/yieldToEventLoop';
 
 export class InMemoryFileSystem implements FileSystem {
   readonly files = new Map<string, Uint8Array>();
+  /** While set, every append rejects with it, as on a full disk. */
+  writeError: Error | null = null;
 
   getTemporaryPath(fileName: string): string {
     return `/cache/${fileName}`;
@@ -20,13 +23,21 @@ export class InMemoryFileSystem implements FileSystem {
     return bytes;
   }
 
-  async appendText(path: string, text: string): Promise<void> {
-    const existingBytes = this.files.get(path) ?? new Uint8Array();
-    const addedBytes = new TextEncoder().encode(text);
-    const bytes = new Uint8Array(existingBytes.length + addedBytes.length);
-    bytes.set(existingBytes);
-    bytes.set(addedBytes, existingBytes.length);
-    this.files.set(path, bytes);
+  async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    await yieldToEventLoop();
+    if (this.writeError) {
+      throw this.writeError;
+    }
+    const content = this.files.get(path) ?? new Uint8Array();
+    const sizeBytes = content.length + bytes.length;
+    let storage = new Uint8Array(content.buffer, content.byteOffset);
+    if (storage.length < sizeBytes) {
+      // Doubling the capacity keeps a sequence of appends linear.
+      storage = new Uint8Array(2 * sizeBytes);
+      storage.set(content);
+    }
+    storage.set(bytes, content.length);
+    this.files.set(path, storage.subarray(0, sizeBytes));
   }
 
   async readBytes(
@@ -34,7 +45,12 @@ export class InMemoryFileSystem implements FileSystem {
     offset: number,
     byteCount: number,
   ): Promise<Uint8Array> {
+    await yieldToEventLoop();
     return this.readFile(path).slice(offset, offset + byteCount);
+  }
+
+  async getSizeBytes(path: string): Promise<number> {
+    return this.readFile(path).length;
   }
 
   async deleteFile(path: string): Promise<void> {
@@ -50,11 +66,13 @@ export class FakeFilePicker implements FilePicker {
 
   async pickFile(): Promise<PickedFile | null> {
     const bytes = await this.selectFile();
-    if (!bytes) {
-      return null;
-    }
-    const path = this.fileSystem.getTemporaryPath('picked-file');
-    this.fileSystem.files.set(path, bytes);
-    return { path, sizeBytes: bytes.length };
+    return (
+      bytes && {
+        sizeBytes: bytes.length,
+        copyToPath: async path => {
+          this.fileSystem.files.set(path, bytes);
+        },
+      }
+    );
   }
 }
