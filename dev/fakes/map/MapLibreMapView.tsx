@@ -57,7 +57,7 @@ export function MapLibreMapView(props: MapViewProps) {
     const map = new MapLibreMap({
       ...convertToCameraOptions(getProps().initialCamera),
       container,
-      style: buildPreviewStyle(hasLabels),
+      style: buildPreviewStyle(getProps()),
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
       maxPitch: MAX_PITCH_DEG,

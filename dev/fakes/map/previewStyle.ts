@@ -5,6 +5,7 @@ import {
 } from '../../../src/features/maps/utils/baseMapStyle';
 import labelFontUrl from '../../../src/shared/assets/fonts/Barlow-SemiBold.ttf?url';
 import { fonts, mapColors } from '../../../src/shared/constants/theme';
+import type { MapViewProps } from '../../../src/shared/types/map';
 import greenUrl from '../../basemap/green.geojson?url';
 import placesUrl from '../../basemap/places.geojson?url';
 import roadsUrl from '../../basemap/roads.geojson?url';
@@ -23,8 +24,15 @@ function filterByClass(...classes: string[]): FilterSpecification {
 }
 
 /** Builds the dark map from local files: Montevideo's streets over the outlines of all countries. */
-export function buildPreviewStyle(hasLabels: boolean): StyleSpecification {
+export function buildPreviewStyle({
+  styleName,
+  hasLabels,
+}: Pick<MapViewProps, 'styleName' | 'hasLabels'>): StyleSpecification {
   const labelLayers = buildLabelLayers([fonts.semiBold], hasLabels);
+  const streetLabelLayer = buildLabelLayers(
+    [fonts.semiBold],
+    hasLabels && styleName === 'dark',
+  ).streets;
   const land = {
     type: 'fill',
     paint: { 'fill-color': mapColors.land, 'fill-antialias': false },
@@ -95,7 +103,7 @@ export function buildPreviewStyle(hasLabels: boolean): StyleSpecification {
         paint: { ...land.paint, 'fill-opacity': ['get', 'opacity'] },
       },
       {
-        ...labelLayers.streets,
+        ...streetLabelLayer,
         source: 'roads',
         filter: filterByClass(...MAJOR_ROAD_CLASSES, 'tertiary'),
       },

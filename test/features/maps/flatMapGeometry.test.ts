@@ -35,6 +35,17 @@ function parseVertices(path: string): Point[] {
 }
 
 describe('buildGridPaths', () => {
+  it('draws meridians and parallels in a view of a continent', () => {
+    const [path] = buildGridPaths(
+      { center: { latitude: 0, longitude: 0 }, zoom: 3 },
+      SIZE,
+      2,
+    );
+
+    expect(path).toContain('M200 0V800');
+    expect(path).toContain('M0 400H400');
+  });
+
   it.each([
     ['a street', MONTEVIDEO, 16],
     ['a city', MONTEVIDEO, 11],

@@ -214,7 +214,7 @@ describe('the replay screen', () => {
     await advanceTime(MAP_LOAD_TIMEOUT_MS);
     await advanceTime(3000);
 
-    expect(screen.getByText(/took too long to load/)).toBeVisible();
+    expect(screen.getByText(/3D map didn’t load/)).toBeVisible();
     expect(getFlatRouteFraction()).toBeCloseTo(0.1, 1);
   });
 });

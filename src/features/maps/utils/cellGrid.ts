@@ -2,8 +2,8 @@
 // grid is periodic within a small tile, so each tile repeats the outline of a single cell.
 import { getHexagonEdgeLengthAvg, gridDisk, latLngToCell, UNITS } from 'h3-js';
 import type { MapCamera } from '../../../shared/types/map';
-import { clamp } from '../../../shared/utils/clamp';
 import { createProjection, type Projection, type Size } from './camera';
+import { buildGraticulePath } from './graticule';
 import { buildCellFeature } from './mapFeatures';
 import {
   computeMetersPerPoint,
@@ -21,7 +21,8 @@ interface Tile {
 
 /** Smaller cells would merge into a solid tint. */
 const MIN_EDGE_LENGTH = 6;
-const MIN_TILE_SIZE = 72;
+/** In wider views the projection distorts cells too much for tiles to join. */
+const MIN_CELL_GRID_ZOOM = 4.5;
 const MAX_TILE_SIZE = 400;
 /** Neighbouring tiles overlap, so that no cell on their border is missing from both. */
 const TILE_OVERLAP = 2;
@@ -112,17 +113,22 @@ function repeatHexagon(
   return path;
 }
 
-/** Returns SVG path data for the outlines of all cells in the view, one string per row of tiles. */
+/**
+ * Returns SVG path data for the outlines of all cells in the view, one string per row of tiles.
+ * A view of a continent gets a graticule instead.
+ */
 export function buildGridPaths(
   camera: MapCamera,
   size: Size,
   resolution: number,
 ): string[] {
+  if (camera.zoom < MIN_CELL_GRID_ZOOM) {
+    return [buildGraticulePath(camera, size)];
+  }
   const projection = createProjection(camera, size);
   // The deviation from a periodic grid grows with tileSize² / worldSize. This keeps it near 1 point.
-  const tileSize = clamp(
+  const tileSize = Math.min(
     Math.sqrt(computeWorldSize(camera.zoom)),
-    MIN_TILE_SIZE,
     MAX_TILE_SIZE,
   );
   const margin =

@@ -51,8 +51,8 @@ export function buildReplaySources(
       ({ cellId, entryKeyframeIndex }) => ({
         cellId,
         color: colors.ownCellColor,
-        fillOpacity: 0.24,
-        outlineOpacity: 0.7,
+        fillOpacity: 0.2,
+        outlineOpacity: 0.8,
         progress: routeFractions[entryKeyframeIndex],
       }),
     ),
