@@ -1,10 +1,9 @@
 import DataLoader from 'dataloader';
 import type { ApiClient } from '../../../shared/types/accountServices';
-import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { splitIntoTiles, type SeasonTile } from '../utils/seasonTiles';
 
 /** Below the API's limit, because validating a larger response could block a touch. */
-const MAX_PARENTS_PER_REQUEST = 16;
+const MAX_PARENTS_PER_REQUEST = 12;
 
 /** Batches the parent IDs that are loaded in one task. The query client does the caching. */
 export function createTileLoader(apiClient: ApiClient) {
@@ -14,7 +13,6 @@ export function createTileLoader(apiClient: ApiClient) {
         // Sorted, because the order of a covering starts at the centre of the view.
         query: { parentIds: [...parentIds].sort().join() },
       });
-      await yieldToEventLoop();
       return splitIntoTiles(parentIds, cells);
     },
     { cache: false, maxBatchSize: MAX_PARENTS_PER_REQUEST },

@@ -18,7 +18,8 @@ interface HomeMapProps {
 export function HomeMap({ topInset }: HomeMapProps) {
   const { t } = useTranslation('territory');
   const navigation = useAppNavigation();
-  const { mapRef, defaultTarget, viewport, setViewport } = useTerritoryCamera();
+  const { mapRef, defaultTarget, viewport, setViewport } =
+    useTerritoryCamera('drive');
   const [isLoaded, setIsLoaded] = useState(false);
   const source = useLocalSource(viewport).data;
   const newCellIds = useNewCellHighlight(mapRef, isLoaded);

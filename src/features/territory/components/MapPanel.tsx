@@ -10,7 +10,7 @@ interface MapPanelProps {
 }
 
 /** Most contents fit in it, so the panel and the buttons above it stay in place when they change. */
-export const MIN_PANEL_HEIGHT = 144;
+export const MIN_PANEL_HEIGHT = 140;
 
 /** The card that floats at the bottom of the territory map. */
 export function MapPanel({ footer, children }: MapPanelProps) {
@@ -35,13 +35,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   footer: {
-    minHeight: 56,
+    minHeight: 52,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

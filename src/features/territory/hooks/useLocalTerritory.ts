@@ -11,17 +11,15 @@ import type { MapViewport } from '../../../shared/types/map';
 import { LOCAL_QUERY_KEY } from '../../../shared/utils/queryClient';
 import { readLocalSource } from '../services/readLocalSource';
 import { getMonthStartMs } from '../utils/getMonthStartMs';
+import { SOURCE_QUERY_OPTIONS } from '../utils/sourceQueryOptions';
 
-/** Keeps the cells of the previous viewport while loading. A null `viewport` disables the query. */
+/** A null `viewport` disables the query. */
 export function useLocalSource(viewport: MapViewport | null) {
   const { database } = useServices();
   return useQuery({
+    ...SOURCE_QUERY_OPTIONS,
     queryKey: [LOCAL_QUERY_KEY, 'territorySource', viewport],
     queryFn: viewport ? () => readLocalSource(database, viewport) : skipToken,
-    placeholderData: keepPreviousData,
-    // A source is large, and a viewport rarely repeats.
-    structuralSharing: false,
-    gcTime: 0,
   });
 }
 

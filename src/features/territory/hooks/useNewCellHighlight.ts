@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { useServices } from '../../../shared/hooks/useServices';
 import { clamp } from '../../../shared/utils/clamp';
 import { logRejection } from '../../../shared/utils/logError';
@@ -7,7 +8,6 @@ import { LOCAL_QUERY_KEY } from '../../../shared/utils/queryClient';
 import type { AppMapHandle } from '../../maps/components/AppMap';
 import { startFrameLoop } from '../../maps/utils/frameLoop';
 import { markCellsSeen, readUnseenCells } from '../services/unseenCells';
-import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Lets the camera arrive at the new drive first. */
 const REVEAL_DELAY_MS = 600;

@@ -1,18 +1,15 @@
-import { useEffect, useMemo, useState } from 'react';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { MapViewport } from '../../../shared/types/map';
-import { logRejection } from '../../../shared/utils/logError';
 import { useApiQuery } from '../../account/hooks/useApiQuery';
 import { computeSeasonRegion } from '../utils/cellRegion';
 import { buildSeasonSource } from '../utils/seasonTiles';
-import type { TerritorySource } from '../utils/territorySources';
+import { SOURCE_QUERY_OPTIONS } from '../utils/sourceQueryOptions';
 import { useSeasonTiles } from './useSeasonTiles';
 
 export type SeasonTerritory = ReturnType<typeof useSeasonTerritory>;
 
-/**
- * Loads the current season and its cells. `source` keeps the cells of the previous viewport while
- * loading. A null `viewport` disables all requests.
- */
+/** Loads the current season and its cells. A null `viewport` disables all requests. */
 export function useSeasonTerritory(viewport: MapViewport | null) {
   const seasonQuery = useApiQuery(
     'getSeason',
@@ -23,28 +20,21 @@ export function useSeasonTerritory(viewport: MapViewport | null) {
     () => viewport && computeSeasonRegion(viewport),
     [viewport],
   );
-  const { tiles, ...tileQuery } = useSeasonTiles(
+  const { tiles, updateTimesMs, ...tileQuery } = useSeasonTiles(
     seasonQuery.data?.seasonId,
     region?.ancestorIds ?? [],
   );
-  const [source, setSource] = useState<TerritorySource>();
-
-  useEffect(() => {
-    if (!viewport || !region) {
-      setSource(undefined);
-    } else if (!tileQuery.isLoading) {
-      let isCurrent = true;
-      logRejection(
-        'Building the season map',
-        buildSeasonSource(tiles, region, viewport).then(
-          nextSource => isCurrent && setSource(nextSource),
-        ),
-      );
-      return () => {
-        isCurrent = false;
-      };
-    }
-  }, [region, tileQuery.isLoading, tiles, viewport]);
+  const { data: source } = useQuery({
+    ...SOURCE_QUERY_OPTIONS,
+    // `updateTimesMs` identifies `tiles`, which are too large for a key.
+    queryKey: ['seasonSource', viewport, updateTimesMs],
+    queryFn:
+      viewport && region && !tileQuery.isLoading
+        ? () => buildSeasonSource(tiles, region, viewport)
+        : skipToken,
+    // The function does no I/O, so a rejection is a defect for the error boundary.
+    throwOnError: true,
+  });
 
   return { seasonQuery, tileQuery, source };
 }

@@ -12,6 +12,7 @@ function combineTileQueries(queries: UseQueryResult<SeasonTile>[]) {
     .map(query => query.dataUpdatedAt);
   return {
     tiles: queries.flatMap(query => query.data ?? []),
+    updateTimesMs,
     /** True while a tile without cached data is being fetched. */
     isLoading: queries.some(query => query.isLoading),
     /** True if a tile without cached data has failed. */

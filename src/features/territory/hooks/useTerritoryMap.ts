@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { CELL_RESOLUTION } from '../../../../common/cells';
 import type { Coordinate } from '../../../../common/geo';
 import type { RootStackParamList } from '../../../shared/types/navigation';
-import { createCellTarget } from '../services/cameraTargets';
+import { DISTRICT_ZOOM } from '../services/cameraTargets';
+import { computeCellBounds } from '../utils/cellBounds';
 import { findPressedCell } from '../utils/findPressedCell';
 import { useCellSelection } from './useCellSelection';
 import { useLocalSource } from './useLocalTerritory';
@@ -13,7 +14,8 @@ export type TerritoryTab = NonNullable<RootStackParamList['Territory']>['tab'];
 
 /** Loads the cells of `tab` for the one map that both tabs share, and handles taps on it. */
 export function useTerritoryMap(tab: TerritoryTab) {
-  const { mapRef, defaultTarget, viewport, setViewport } = useTerritoryCamera();
+  const { mapRef, defaultTarget, viewport, setViewport } =
+    useTerritoryCamera('cells');
   const localQuery = useLocalSource(tab === 'allTime' ? viewport : null);
   const season = useSeasonTerritory(tab === 'season' ? viewport : null);
   const selection = useCellSelection();
@@ -30,14 +32,17 @@ export function useTerritoryMap(tab: TerritoryTab) {
     if (!source || !viewport) {
       return;
     }
-    const cellId = findPressedCell(source, coordinate, viewport.zoom);
+    const cellId = findPressedCell(source, coordinate, viewport);
     if (!isAggregated) {
       selection.toggleCell(cellId);
       return;
     }
     selection.clearCell();
     if (source.indexByCellId.has(cellId)) {
-      mapRef.current?.showTarget(createCellTarget([cellId])!);
+      mapRef.current?.showTarget({
+        bounds: computeCellBounds([cellId])!,
+        maxZoom: Math.max(DISTRICT_ZOOM, viewport.zoom + 1),
+      });
     }
   }
 

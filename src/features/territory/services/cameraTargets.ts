@@ -2,10 +2,14 @@ import { findCityById } from '../../../../common/cities';
 import { listCoveringCellIds } from '../../../database/cellQueries';
 import type { Queryable } from '../../../database/createDatabase';
 import { getDriveCells } from '../../../database/driveQueries';
+import { spacing } from '../../../shared/constants/theme';
 import type { CameraTarget } from '../../../shared/types/map';
 import { MIN_ZOOM } from '../../maps/utils/camera';
 import { computeCellBounds, MAX_BOUNDS_CELL_COUNT } from '../utils/cellBounds';
 import { listRecentDrives } from './listRecentDrives';
+
+/** `drive` fits the whole of the latest drive. `cells` may crop it to keep single cells tappable. */
+export type FitMode = 'drive' | 'cells';
 
 /** Shows a few kilometres, with single cells that are large enough to tap. */
 export const DISTRICT_ZOOM = 12;
@@ -15,12 +19,23 @@ export const WORLD_TARGET: CameraTarget = {
   zoom: MIN_ZOOM,
 };
 
+/** About 8 km of route. */
+const SECTION_CELL_COUNT = 32;
+/** About 40 km of route. A section of a longer drive would show a single rural road. */
+const MAX_CROPPED_CELL_COUNT = 150;
+
+function selectMiddleSection(cellIds: string[]): string[] {
+  const startIndex = Math.max(
+    0,
+    Math.floor((cellIds.length - SECTION_CELL_COUNT) / 2),
+  );
+  return cellIds.slice(startIndex, startIndex + SECTION_CELL_COUNT);
+}
+
 /** Returns null if `cellIds` is empty. */
-export function createCellTarget(
-  cellIds: readonly string[],
-): CameraTarget | null {
+function createCellTarget(cellIds: readonly string[]): CameraTarget | null {
   const bounds = computeCellBounds(cellIds);
-  return bounds && { bounds, maxZoom: DISTRICT_ZOOM };
+  return bounds && { bounds, padding: spacing.md, maxZoom: DISTRICT_ZOOM };
 }
 
 /** Fits every held cell. Returns null if there is none. */
@@ -34,10 +49,14 @@ export async function readTerritoryTarget(
 
 async function readLatestDriveTarget(
   database: Queryable,
+  fitMode: FitMode,
 ): Promise<CameraTarget | null> {
   const [drive] = await listRecentDrives(database);
   const cells = drive && (await getDriveCells(database, drive.id));
-  return createCellTarget(cells?.cellIds ?? []);
+  const cellIds = cells?.cellIds ?? [];
+  const isCropped =
+    fitMode === 'cells' && cellIds.length <= MAX_CROPPED_CELL_COUNT;
+  return createCellTarget(isCropped ? selectMiddleSection(cellIds) : cellIds);
 }
 
 async function readCityTarget(
@@ -50,10 +69,11 @@ async function readCityTarget(
 /** Returns the first that exists of the latest drive, the held cells, the home city and the world. */
 export async function readDefaultTarget(
   database: Queryable,
+  fitMode: FitMode,
   homeCityId: string | null,
 ): Promise<CameraTarget> {
   return (
-    (await readLatestDriveTarget(database)) ??
+    (await readLatestDriveTarget(database, fitMode)) ??
     (await readTerritoryTarget(database)) ??
     (await readCityTarget(homeCityId)) ??
     WORLD_TARGET

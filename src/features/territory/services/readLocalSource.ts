@@ -50,5 +50,6 @@ export async function readLocalSource(
   return buildTerritorySource(
     await readStyledCells(database, region),
     region.resolution,
+    viewport,
   );
 }

@@ -1,14 +1,11 @@
-// Edge lengths and margins are in screen points.
-import { getHexagonEdgeLengthAvg, UNITS } from 'h3-js';
 import {
   CELL_RESOLUTION,
   VIEWPORT_PARENT_DEPTH,
 } from '../../../../common/cells';
 import { wrapDegrees, type Bounds } from '../../../../common/geo';
 import type { MapViewport } from '../../../shared/types/map';
-import { clamp } from '../../../shared/utils/clamp';
-import { computeMetersPerPoint } from '../../maps/utils/mercator';
 import { computeCovering } from './cellCovering';
+import { selectResolution } from './cellSize';
 
 /** The cells of `resolution` under `ancestorIds`. All ancestors have the same resolution. */
 export interface CellRegion {
@@ -20,43 +17,21 @@ export const MAX_POLYGON_COUNT = 1200;
 
 /** One polygon is reserved for the selected cell. */
 const MAX_DRAWN_CELL_COUNT = MAX_POLYGON_COUNT - 1;
+
+// Edge lengths are in screen points.
 const MIN_LOCAL_EDGE_LENGTH = 3;
 /** All drivers together can hold every cell in view, so this also limits the size of a download. */
 const MIN_SEASON_EDGE_LENGTH = 6;
 /** Larger ancestors are fewer to compute and query, but extend further beyond the viewport. */
 const MIN_COARSE_ANCESTOR_EDGE_LENGTH = 120;
-const MIN_FINE_ANCESTOR_EDGE_LENGTH = 28;
+const MIN_FINE_ANCESTOR_EDGE_LENGTH = 32;
+
 /** Cells are read this fraction of the viewport beyond each edge, so that a pan uncovers no gap. */
-const LOCAL_OVERSCAN_FRACTION = 0.5;
-const SEASON_OVERSCAN_FRACTION = 0.1;
+const OVERSCAN_FRACTION = 0.5;
 
-/** Returns the finest resolution whose average edge measures `minEdgeLength` throughout `viewport`. */
-function selectResolution(
-  { bounds, zoom }: MapViewport,
-  minEdgeLength: number,
-): number {
-  // The Mercator projection draws cells smallest at the latitude nearest to the equator.
-  const metersPerPoint = computeMetersPerPoint(
-    clamp(0, bounds.south, bounds.north),
-    zoom,
-  );
-  let resolution = CELL_RESOLUTION;
-  while (
-    resolution > 0 &&
-    getHexagonEdgeLengthAvg(resolution, UNITS.m) <
-      minEdgeLength * metersPerPoint
-  ) {
-    resolution--;
-  }
-  return resolution;
-}
-
-function expandBounds(
-  { west, south, east, north }: Bounds,
-  fraction: number,
-): Bounds {
-  const longitudeMarginDeg = (east - west) * fraction;
-  const latitudeMarginDeg = (north - south) * fraction;
+function expandBounds({ west, south, east, north }: Bounds): Bounds {
+  const longitudeMarginDeg = (east - west) * OVERSCAN_FRACTION;
+  const latitudeMarginDeg = (north - south) * OVERSCAN_FRACTION;
   const expandedWest = wrapDegrees(west - longitudeMarginDeg);
   return {
     west: expandedWest,
@@ -70,7 +45,7 @@ function expandBounds(
 export function computeLocalRegion(viewport: MapViewport): CellRegion {
   return {
     ancestorIds: computeCovering(
-      expandBounds(viewport.bounds, LOCAL_OVERSCAN_FRACTION),
+      expandBounds(viewport.bounds),
       selectResolution(viewport, MIN_COARSE_ANCESTOR_EDGE_LENGTH),
     ),
     resolution: selectResolution(viewport, MIN_LOCAL_EDGE_LENGTH),
@@ -85,7 +60,7 @@ export function computeSeasonRegion(viewport: MapViewport): CellRegion {
   );
   return {
     ancestorIds: computeCovering(
-      expandBounds(viewport.bounds, SEASON_OVERSCAN_FRACTION),
+      viewport.bounds,
       resolution - VIEWPORT_PARENT_DEPTH,
     ),
     resolution,
@@ -122,6 +97,7 @@ export async function limitRegion(
       return { ancestorIds, resolution };
     }
   }
+  // Only a view far larger than a phone's has more ancestors than the limit.
   return {
     ancestorIds: ancestorIds.slice(0, MAX_DRAWN_CELL_COUNT),
     resolution: ancestorResolution,

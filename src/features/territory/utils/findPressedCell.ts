@@ -1,33 +1,27 @@
-import {
-  getHexagonEdgeLengthAvg,
-  gridDiskDistances,
-  latLngToCell,
-  UNITS,
-} from 'h3-js';
+import { gridDiskDistances, latLngToCell } from 'h3-js';
 import type { Coordinate } from '../../../../common/geo';
 import { sizes } from '../../../shared/constants/theme';
-import { computeMetersPerPoint } from '../../maps/utils/mercator';
+import type { MapViewport } from '../../../shared/types/map';
+import { computeEdgeLength } from './cellSize';
 import type { TerritorySource } from './territorySources';
 
-/** Limits the search while `source` still has the resolution of a much higher zoom. */
+const TOUCH_RADIUS = sizes.touchTarget / 2;
+/** Limits the search while the source still has the resolution of a much higher zoom. */
 const MAX_RING_COUNT = 4;
 
 /**
- * Returns the nearest drawn cell within half a touch target of `coordinate`, or else the cell that
- * contains `coordinate`. The result has the resolution of `source`.
+ * Returns the nearest drawn cell within TOUCH_RADIUS of the coordinate, or else the cell that
+ * contains the coordinate. The result has the source's `cellResolution`.
  */
 export function findPressedCell(
   { cellResolution, indexByCellId }: TerritorySource,
   { latitude, longitude }: Coordinate,
-  zoom: number,
+  viewport: MapViewport,
 ): string {
-  const touchRadiusM =
-    (sizes.touchTarget / 2) * computeMetersPerPoint(latitude, zoom);
-  const cellWidthM =
-    Math.sqrt(3) * getHexagonEdgeLengthAvg(cellResolution, UNITS.m);
+  const cellWidth = Math.sqrt(3) * computeEdgeLength(viewport, cellResolution);
   const ringCount = Math.min(
     MAX_RING_COUNT,
-    Math.floor(touchRadiusM / cellWidthM),
+    Math.floor(TOUCH_RADIUS / cellWidth),
   );
   const containingId = latLngToCell(latitude, longitude, cellResolution);
   return (

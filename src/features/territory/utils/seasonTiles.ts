@@ -108,5 +108,6 @@ export async function buildSeasonSource(
       ...getOwnershipStyle(cell),
     })),
     region.resolution,
+    viewport,
   );
 }

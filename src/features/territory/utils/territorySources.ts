@@ -1,8 +1,9 @@
 import { colors } from '../../../shared/constants/theme';
-import type { MapSource } from '../../../shared/types/map';
+import type { MapSource, MapViewport } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { buildCellSource, type StyledCell } from '../../maps/utils/cellSource';
 import { groupCellsByParent } from '../../maps/utils/routeCells';
+import { computeEdgeLength } from './cellSize';
 
 export interface TerritorySource extends MapSource {
   cellResolution: number;
@@ -14,11 +15,13 @@ export const TERRITORY_SOURCE_ID = 'territory';
 export const SELECTION_SOURCE_ID = 'selected-cell';
 export const NEW_CELL_SOURCE_ID = 'new-cells';
 
-/** Computing this many outlines takes about one frame on a phone. */
-const CELLS_PER_TASK = 400;
+/** Computing all outlines in one task would delay touches. */
+const CELLS_PER_TASK = 300;
+const OUTLINE_WIDTH_PER_EDGE_LENGTH = 0.14;
+const MAX_OUTLINE_WIDTH = 1.1;
 const SELECTION_STYLE = {
   color: colors.textPrimary,
-  fillOpacity: 0.16,
+  fillOpacity: 0.22,
   outlineOpacity: 1,
 };
 const SELECTION_OUTLINE_WIDTH = 2.5;
@@ -32,11 +35,17 @@ const NEW_CELL_STYLE = {
 export async function buildTerritorySource(
   cells: readonly StyledCell[],
   cellResolution: number,
+  viewport: MapViewport,
 ): Promise<TerritorySource> {
+  const outlineWidth = Math.min(
+    MAX_OUTLINE_WIDTH,
+    computeEdgeLength(viewport, cellResolution) * OUTLINE_WIDTH_PER_EDGE_LENGTH,
+  );
   const buildChunk = (startIndex: number) =>
     buildCellSource(
       TERRITORY_SOURCE_ID,
       cells.slice(startIndex, startIndex + CELLS_PER_TASK),
+      { outlineWidth },
     );
 
   const source = buildChunk(0);

@@ -1,0 +1,201 @@
+import { gridDisk, latLngToCell } from 'h3-js';
+import { t } from 'i18next';
+import type { Page } from 'playwright-core';
+import { CELL_RESOLUTION } from '../../common/cells';
+import { findLargestCitiesInBounds } from '../../common/cities';
+import type { Coordinate } from '../../common/geo';
+import { DAY_MS, HOUR_MS } from '../../common/units';
+import { MONTEVIDEO_ID } from '../../dev/backend/seed/sampleDrivers';
+import { storeSession } from '../../dev/fakes/storeSession';
+import type { Installation } from '../../dev/installation/createInstallation';
+import { MONTEVIDEO_ENDPOINTS } from '../../dev/simulation/montevideoRoutes';
+import { simulateDrive } from '../../dev/simulation/simulateDrive';
+import { loadStreetRouter } from '../../dev/simulation/streets/loadStreetRouter';
+import { computeRouteCells } from '../../src/features/statistics/utils/route/computeRouteCells';
+import { buildDriveUpload } from '../../src/features/sync/utils/buildDriveUpload';
+import { createSessionStore } from '../../src/store/sessionStore';
+import { createSettingsStore } from '../../src/store/settingsStore';
+import {
+  pressControl,
+  recordSamples,
+  setOnline,
+  waitForText,
+} from '../../test/support/browser/pageActions';
+import { pressTerritoryCell } from '../../test/support/browser/pressTerritoryCell';
+import {
+  createTestDrive,
+  storeTestDrive,
+} from '../../test/support/createTestDrive';
+import type { Scenarios } from './scenario';
+
+const { centro, pocitos } = MONTEVIDEO_ENDPOINTS;
+const BAY = { latitude: -34.888, longitude: -56.215 };
+const SUBURB = { latitude: -34.865, longitude: -56.125 };
+const SOUTHERN_CONE = { west: -71, south: -42, east: -48, north: -24 };
+const SEASON_REQUEST_PATTERN = /\/api\/(season$|territory)/;
+const TILE_REQUEST_PATTERN = /\/api\/territory/;
+
+function openTerritory(page: Page): Promise<void> {
+  return pressControl(page, t('drives:links.Territory'));
+}
+
+function pressCellAt(
+  page: Page,
+  { latitude, longitude }: Coordinate,
+): Promise<void> {
+  return pressTerritoryCell(
+    page,
+    latLngToCell(latitude, longitude, CELL_RESOLUTION),
+    t('territory:locate'),
+  );
+}
+
+/** One wheel event zooms the preview's map by at most one level. */
+async function zoomOut(page: Page, levelCount: number): Promise<void> {
+  await page.mouse.move(180, 320);
+  for (let level = 0; level < levelCount; level++) {
+    await page.mouse.wheel(0, 2000);
+    await page.waitForTimeout(400);
+  }
+}
+
+async function storeRoadTrips({ database }: Installation): Promise<void> {
+  const cities = await findLargestCitiesInBounds(SOUTHERN_CONE, 24);
+  for (const [index, city] of cities.slice(1).entries()) {
+    const cellIds = computeRouteCells([cities[Math.floor(index / 4)]!, city]);
+    await storeTestDrive(
+      database,
+      { startedAtMs: Date.now() - (3 * index + 1) * DAY_MS },
+      { cellIds: [...new Set([...cellIds, ...gridDisk(cellIds.at(-1)!, 36)])] },
+    );
+  }
+}
+
+export const scenarios: Scenarios = {
+  async allTime({ openApp, saveScreenshot }) {
+    const page = await openApp('sample');
+    await openTerritory(page);
+    await pressControl(page, t('territory:tabs.allTime'), 'tab');
+    await saveScreenshot(page, 'all-time');
+    await pressControl(page, t('territory:fit'));
+    await saveScreenshot(page, 'all-time-city');
+    await pressCellAt(page, pocitos);
+    await saveScreenshot(page, 'all-time-cell');
+    await pressCellAt(page, BAY);
+    await saveScreenshot(page, 'all-time-unexplored');
+  },
+
+  async continent({ openApp, saveScreenshot }) {
+    const page = await openApp('empty', storeRoadTrips);
+    await saveScreenshot(page, 'home-road-trip');
+    await openTerritory(page);
+    await pressControl(page, t('territory:fit'));
+    await saveScreenshot(page, 'all-time-continent');
+  },
+
+  async season({ backend, openApp, saveScreenshot }) {
+    const email = 'hidden-holder@example.com';
+    await backend.createTestSession(email, {
+      displayName: 'unlisted',
+      hidePublic: true,
+    });
+    await backend.seedDriveUploads(email, [
+      buildDriveUpload(
+        createTestDrive({ startedAtMs: Date.now() }),
+        computeRouteCells([SUBURB, SUBURB]),
+      ),
+    ]);
+    const page = await openApp('sample');
+    await openTerritory(page);
+    await saveScreenshot(page, 'season');
+    await pressControl(page, t('territory:fit'));
+    await saveScreenshot(page, 'season-city');
+    await zoomOut(page, 6);
+    await saveScreenshot(page, 'season-continent');
+    await pressCellAt(page, centro);
+    await saveScreenshot(page, 'season-cell');
+    await pressCellAt(page, SUBURB);
+    await saveScreenshot(page, 'season-hidden-holder');
+    await pressCellAt(page, BAY);
+    await saveScreenshot(page, 'season-unclaimed');
+  },
+
+  async seasonFailures({ openApp, saveScreenshot }) {
+    const page = await openApp('sample');
+    await page.route(SEASON_REQUEST_PATTERN, route => route.abort());
+    await openTerritory(page);
+    await waitForText(page, t('account:query.offlineTitle'));
+    await saveScreenshot(page, 'season-error');
+
+    await page.unrouteAll();
+    await page.route(TILE_REQUEST_PATTERN, route =>
+      route.fulfill({ status: 502 }),
+    );
+    await pressControl(page, t('retry'));
+    await waitForText(page, t('territory:season.loadError'));
+    await saveScreenshot(page, 'season-cells-error');
+
+    await page.unrouteAll();
+    await pressControl(page, t('retry'));
+    await saveScreenshot(page, 'season-recovered');
+    await setOnline(page, false);
+    await saveScreenshot(page, 'season-offline');
+  },
+
+  async seasonLoading({ openApp, saveScreenshot }) {
+    for (const [name, pattern] of [
+      ['season-loading', SEASON_REQUEST_PATTERN],
+      ['season-cells-loading', TILE_REQUEST_PATTERN],
+    ] as const) {
+      const page = await openApp('sample');
+      // Matching requests never complete.
+      await page.route(pattern, () => {});
+      await openTerritory(page);
+      await saveScreenshot(page, name, { isLoading: true });
+    }
+  },
+
+  async empty({ backend, openApp, saveScreenshot }) {
+    const signedOutPage = await openApp('empty');
+    await openTerritory(signedOutPage);
+    await saveScreenshot(signedOutPage, 'all-time-empty');
+
+    const session = await backend.createTestSession('no-cells@example.com', {
+      displayName: 'first_gear',
+      cityId: MONTEVIDEO_ID,
+    });
+    const page = await openApp('empty', installation =>
+      storeSession(installation, session),
+    );
+    await openTerritory(page);
+    await saveScreenshot(page, 'season-empty');
+  },
+
+  async signedOut({ openApp, saveScreenshot }) {
+    const page = await openApp('sample', ({ keyValueStore }) =>
+      createSessionStore(keyValueStore).saveState({ account: null }),
+    );
+    await openTerritory(page);
+    await saveScreenshot(page, 'signed-out');
+  },
+
+  async deviceOnly({ openApp, saveScreenshot }) {
+    const page = await openApp('sample', ({ keyValueStore }) =>
+      createSettingsStore(keyValueStore, 'US').saveState({ deviceOnly: true }),
+    );
+    await saveScreenshot(page, 'home-device-only');
+    await openTerritory(page);
+    await saveScreenshot(page, 'device-only');
+  },
+
+  async home({ openApp, saveScreenshot }) {
+    const page = await openApp('sample');
+    await saveScreenshot(page, 'home');
+    const route = loadStreetRouter().findRoute(centro, SUBURB);
+    await recordSamples(
+      page,
+      simulateDrive({ route, seed: 1, startMs: Date.now() - HOUR_MS }).samples,
+    );
+    await saveScreenshot(page, 'home-new-cells');
+  },
+};

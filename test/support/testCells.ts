@@ -1,0 +1,39 @@
+import { cellToLatLng, gridDisk, latLngToCell } from 'h3-js';
+import { CELL_RESOLUTION } from '../../common/cells';
+import type { Coordinate } from '../../common/geo';
+import { mergeRestoredCells } from '../../src/database/cellRepository';
+import type { Database } from '../../src/database/createDatabase';
+
+export function getCellId({ latitude, longitude }: Coordinate): string {
+  return latLngToCell(latitude, longitude, CELL_RESOLUTION);
+}
+
+export function getCellCenter(cellId: string): Coordinate {
+  const [latitude, longitude] = cellToLatLng(cellId);
+  return { latitude, longitude };
+}
+
+/** Returns the `cellCount` cells nearest to `center`, from the centre outwards. */
+export function createCellDisk(
+  center: Coordinate,
+  cellCount: number,
+): string[] {
+  const ringCount = Math.ceil(Math.sqrt(cellCount / 3));
+  return gridDisk(getCellId(center), ringCount).slice(0, cellCount);
+}
+
+/** Adds cells to the all-time map without a drive. */
+export function storeCells(
+  database: Database,
+  cellIds: string[],
+  heldAtMs = 0,
+): Promise<void> {
+  return mergeRestoredCells(
+    database,
+    cellIds.map(cellId => ({
+      cellId,
+      firstHeldAtMs: heldAtMs,
+      lastClaimedAtMs: heldAtMs,
+    })),
+  );
+}
