@@ -141,7 +141,11 @@ it('separates new cells from repeated ones', async () => {
 it('draws nothing for a route of one point', async () => {
   const route = createTestRoute();
   const cardRoute = await buildCardRoute(
-    { ...route, trackPoints: route.trackPoints.slice(0, 1) },
+    {
+      ...route,
+      trackPoints: route.trackPoints.slice(0, 1),
+      cellIds: route.cellIds.slice(0, 1),
+    },
     'drive-1',
   );
   expect(projectCardRoute(cardRoute, 'detailed', INSETS_PX)).toBeNull();
@@ -170,8 +174,8 @@ it.each([
       'detailed',
       INSETS_PX,
     )!;
-    const pathData = linePath + cellLayers.map(layer => layer.path).join('');
-    const yValues = [...pathData.matchAll(/ (-?[\d.]+)/g)].map(match =>
+    const pathData = linePath + cellLayers.map(layer => layer.d).join('');
+    const yValues = [...pathData.matchAll(/[\d.]+ (-?[\d.]+)/g)].map(match =>
       Number(match[1]),
     );
 

@@ -7,7 +7,7 @@ import type { CardRoute } from '../utils/buildCardRoute';
 import { CARD_SIZE, type CardVariant } from '../utils/cardLayout';
 import { convertToPoints } from '../utils/convertToPoints';
 import { projectCardRoute } from '../utils/projectCardRoute';
-import { CardBackdrop } from './CardBackdrop';
+import { CardGlow } from './CardGlow';
 import { CardRouteLine } from './CardRouteLine';
 
 interface CardArtworkProps {
@@ -23,8 +23,6 @@ export function CardArtwork({ route, variant, insetsPx }: CardArtworkProps) {
   const gradientId = useId();
   const paint = `url(#${gradientId})`;
   const drawing = projectCardRoute(route, variant, insetsPx);
-  const hasCells = drawing !== null && drawing.cellLayers.length > 0;
-  const areaHeightPx = CARD_SIZE.heightPx - insetsPx.top - insetsPx.bottom;
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -33,11 +31,7 @@ export function CardArtwork({ route, variant, insetsPx }: CardArtworkProps) {
         height={convertToPoints(CARD_SIZE.heightPx)}
         viewBox={`0 0 ${CARD_SIZE.widthPx} ${CARD_SIZE.heightPx}`}
       >
-        <CardBackdrop
-          centerY={insetsPx.top + areaHeightPx / 2}
-          heightPx={areaHeightPx}
-          hasLattice={!hasCells}
-        />
+        <CardGlow insetsPx={insetsPx} />
         {drawing && (
           <>
             <Defs>
@@ -47,27 +41,27 @@ export function CardArtwork({ route, variant, insetsPx }: CardArtworkProps) {
                 {...drawing.gradientAxis}
               >
                 <Stop offset={0} stopColor={colors.clubCellColor} />
-                <Stop offset={0.55} stopColor={colors.accent} />
-                <Stop offset={1} stopColor={colors.accent} />
+                <Stop offset={0.7} stopColor={colors.accent} />
               </LinearGradient>
             </Defs>
-            {drawing.cellLayers.map(({ path, ...opacities }, index) => (
-              <Path
-                key={index}
-                d={path}
-                fill={paint}
-                stroke={paint}
-                strokeWidth={2}
-                strokeLinejoin="round"
-                {...opacities}
-              />
-            ))}
+            {[...drawing.latticeLayers, ...drawing.cellLayers].map(
+              (layer, index) => (
+                <Path
+                  key={index}
+                  fill={paint}
+                  stroke={paint}
+                  strokeWidth={2}
+                  strokeLinejoin="round"
+                  {...layer}
+                />
+              ),
+            )}
             <CardRouteLine
               linePath={drawing.linePath}
               gapPath={drawing.gapPath}
               paint={paint}
               widthPx={
-                hasCells
+                drawing.cellLayers.length > 0
                   ? LINE_WIDTHS_PX.withCells
                   : LINE_WIDTHS_PX.withoutCells
               }

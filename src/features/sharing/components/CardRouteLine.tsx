@@ -25,7 +25,8 @@ export function CardRouteLine({
       {gapPath !== '' && (
         <Path
           d={gapPath}
-          stroke={paint}
+          stroke={colors.textPrimary}
+          strokeOpacity={0.75}
           strokeWidth={widthPx / 2}
           strokeDasharray={[widthPx, 1.5 * widthPx]}
         />

@@ -7,6 +7,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { colors, fonts, type ColorName } from '../../../shared/constants/theme';
+import { LINE_HEIGHT_FACTOR } from '../utils/cardLayout';
 import { convertToPoints } from '../utils/convertToPoints';
 
 interface CardTextProps {
@@ -24,8 +25,6 @@ interface CardNumberProps {
   sizePx: number;
 }
 
-/** Barlow's ascent plus its descent. A smaller line height clips glyphs. */
-const LINE_HEIGHT_FACTOR = 1.2;
 const LABEL_SIZE_PX = 36;
 const UNIT_SIZE_FACTOR = 0.36;
 

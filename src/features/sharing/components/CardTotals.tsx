@@ -15,7 +15,7 @@ const NUMBER_SIZES = {
 };
 
 /** The line box extends this fraction of the font size below the digits. */
-const DESCENT_FACTOR = 0.15;
+const DESCENT_FACTOR = 0.2;
 
 export function CardTotals({ variant, distance, totals }: CardTotalsProps) {
   const { distancePx, totalPx, maxDigitCount } = NUMBER_SIZES[variant];
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-  label: { marginTop: convertToPoints(14) },
+  label: { marginTop: convertToPoints(20) },
 });

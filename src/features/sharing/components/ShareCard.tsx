@@ -1,18 +1,24 @@
 import { memo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, shareCardGradient } from '../../../shared/constants/theme';
+import {
+  applyOpacity,
+  colors,
+  shareCardGradient,
+} from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useServices } from '../../../shared/hooks/useServices';
 import type { Drive } from '../../../shared/types/drive';
 import type { CardRoute } from '../utils/buildCardRoute';
 import { buildCardContent } from '../utils/cardContent';
 import {
+  BLOCK_HEIGHTS_PX,
   CARD_MARGINS_PX,
   CARD_SIZE,
   computeRouteInsetsPx,
   type CardVariant,
 } from '../utils/cardLayout';
 import { convertToPoints } from '../utils/convertToPoints';
+import { computeTitleLayout } from '../utils/titleLayout';
 import { CardArtwork } from './CardArtwork';
 import { CardHeader } from './CardHeader';
 import { CardProfile } from './CardProfile';
@@ -27,6 +33,8 @@ interface ShareCardProps {
   variant: CardVariant;
 }
 
+const DIVIDER_MARGIN_PX = 12;
+
 export const ShareCard = memo(function ShareCardContent({
   ref,
   drive,
@@ -39,9 +47,11 @@ export const ShareCard = memo(function ShareCardContent({
     variant,
     useFormatters(),
   );
-  const profile = variant === 'detailed' ? route.elevationProfile : null;
+  const profile = route.elevationProfile;
+  const titleLayout = computeTitleLayout(header.title);
   const insetsPx = computeRouteInsetsPx({
     variant,
+    titleHeightPx: titleLayout.heightPx,
     hasSubtitle: header.subtitle !== null,
     hasProfile: profile !== null,
     statisticCount: statistics.length,
@@ -63,12 +73,18 @@ export const ShareCard = memo(function ShareCardContent({
       />
       <CardArtwork route={route} variant={variant} insetsPx={insetsPx} />
       <View style={styles.content}>
-        <CardHeader {...header} />
+        <CardHeader {...header} titleLayout={titleLayout} />
         <View>
           <CardTotals variant={variant} distance={distance} totals={totals} />
-          {profile && <CardProfile profile={profile} />}
-          {statistics.length > 0 && (
-            <CardStatisticGrid statistics={statistics} />
+          {variant === 'detailed' && (
+            <>
+              {profile ? (
+                <CardProfile profile={profile} />
+              ) : (
+                <View style={styles.divider} />
+              )}
+              <CardStatisticGrid statistics={statistics} />
+            </>
           )}
         </View>
       </View>
@@ -88,5 +104,11 @@ const styles = StyleSheet.create({
     paddingTop: convertToPoints(CARD_MARGINS_PX.top),
     paddingHorizontal: convertToPoints(CARD_MARGINS_PX.side),
     paddingBottom: convertToPoints(CARD_MARGINS_PX.bottom),
+  },
+  divider: {
+    height: convertToPoints(BLOCK_HEIGHTS_PX.divider - DIVIDER_MARGIN_PX),
+    marginBottom: convertToPoints(DIVIDER_MARGIN_PX),
+    borderBottomWidth: convertToPoints(2),
+    borderColor: applyOpacity(colors.textSecondary, 0.2),
   },
 });

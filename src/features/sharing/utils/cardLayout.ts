@@ -5,26 +5,30 @@ import type { ImageSize } from '../../../shared/types/sharing';
 export type CardVariant = 'simple' | 'detailed';
 
 export const CARD_SIZE: ImageSize = { widthPx: 1080, heightPx: 1920 };
-export const CARD_MARGINS_PX = { top: 104, side: 84, bottom: 112 };
+export const CARD_MARGINS_PX = { top: 96, side: 84, bottom: 112 };
 export const CARD_CONTENT_WIDTH_PX =
   CARD_SIZE.widthPx - 2 * CARD_MARGINS_PX.side;
 
 /** Each block has a fixed height, so the route's area is known without a layout pass. */
 export const BLOCK_HEIGHTS_PX = {
-  brand: 76,
-  title: 124,
+  brand: 92,
   subtitle: 60,
   simpleTotals: 340,
   detailedTotals: 244,
   profile: 176,
+  /** Replaces a missing profile. */
+  divider: 56,
   statisticRow: 148,
 };
 
+/** Barlow's ascent plus its descent. A smaller line height clips glyphs. */
+export const LINE_HEIGHT_FACTOR = 1.2;
 export const STATISTIC_COLUMN_COUNT = 4;
 const ROUTE_SPACING_PX = 56;
 
 interface CardBlocks {
   variant: CardVariant;
+  titleHeightPx: number;
   hasSubtitle: boolean;
   hasProfile: boolean;
   statisticCount: number;
@@ -33,17 +37,21 @@ interface CardBlocks {
 /** Returns the distance from each edge of the card to the area that the blocks leave for the route. */
 export function computeRouteInsetsPx({
   variant,
+  titleHeightPx,
   hasSubtitle,
   hasProfile,
   statisticCount,
 }: CardBlocks): MapInsets {
   const heights = BLOCK_HEIGHTS_PX;
   const headerHeightPx =
-    heights.brand + heights.title + (hasSubtitle ? heights.subtitle : 0);
+    heights.brand + titleHeightPx + (hasSubtitle ? heights.subtitle : 0);
+  const rowCount = Math.ceil(statisticCount / STATISTIC_COLUMN_COUNT);
   const footerHeightPx =
-    heights[`${variant}Totals`] +
-    (hasProfile ? heights.profile : 0) +
-    Math.ceil(statisticCount / STATISTIC_COLUMN_COUNT) * heights.statisticRow;
+    variant === 'simple'
+      ? heights.simpleTotals
+      : heights.detailedTotals +
+        (hasProfile ? heights.profile : heights.divider) +
+        rowCount * heights.statisticRow;
   return {
     top: CARD_MARGINS_PX.top + headerHeightPx + ROUTE_SPACING_PX,
     right: CARD_MARGINS_PX.side,

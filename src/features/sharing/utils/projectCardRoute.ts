@@ -1,21 +1,33 @@
 import { computeBounds } from '../../../../common/geo';
 import type { MapInsets } from '../../../shared/types/map';
-import { createProjection, resolveCamera } from '../../maps/utils/camera';
-import { buildSvgPath } from '../../maps/utils/svgPaths';
+import {
+  createProjection,
+  resolveCamera,
+  type Projection,
+} from '../../maps/utils/camera';
+import { computeMetersPerPoint } from '../../maps/utils/mercator';
+import { buildSvgPath, projectFeature } from '../../maps/utils/svgPaths';
 import type { CardRoute } from './buildCardRoute';
+import { buildLatticeLayers } from './buildLatticeLayers';
+import { buildRoundedPath } from './buildRoundedPath';
 import { CARD_SIZE, type CardVariant } from './cardLayout';
 
-/** About 0.35 m per pixel: the visible third of a 600 m drive spans half of the card. */
-const MAX_ZOOM = 17.5;
+/** About 0.25 m per pixel, at which the visible third of a 600 m drive fills the card. */
+const MAX_ZOOM = 18;
 const FIT_PADDING_PX = 24;
+const CORNER_SIZE_M = 20;
 
-const NEW_CELL_STYLE = { fillOpacity: 0.5, strokeOpacity: 0.85 };
-const REPEATED_CELL_STYLE = { fillOpacity: 0.28, strokeOpacity: 0.6 };
+const NEW_CELL_STYLE = { fillOpacity: 0.44, strokeOpacity: 0.85 };
+const REPEATED_CELL_STYLE = { fillOpacity: 0.27, strokeOpacity: 0.65 };
 const INNER_HALO_STYLE = { fillOpacity: 0.08, strokeOpacity: 0.24 };
-/** Each halo ring is this much as opaque as the one inside it. */
+/** Each halo ring has this fraction of the opacity of the ring inside it. */
 const HALO_FADE_FACTOR = 0.5;
 
-function listCellLayers({ haloRings, repeatedCells, newCells }: CardRoute) {
+/** Returns `Path` props in drawing order. */
+function buildCellLayers(
+  { haloRings, repeatedCells, newCells }: CardRoute,
+  projection: Projection,
+) {
   const haloLayers = haloRings.map((features, index) => ({
     features,
     fillOpacity: INNER_HALO_STYLE.fillOpacity * HALO_FADE_FACTOR ** index,
@@ -25,16 +37,24 @@ function listCellLayers({ haloRings, repeatedCells, newCells }: CardRoute) {
     ...haloLayers,
     { features: repeatedCells, ...REPEATED_CELL_STYLE },
     { features: newCells, ...NEW_CELL_STYLE },
-  ].filter(layer => layer.features.length > 0);
+  ]
+    .filter(layer => layer.features.length > 0)
+    .map(({ features, ...style }) => ({
+      d: buildSvgPath(features, projection),
+      ...style,
+    }));
 }
 
-/** Fits `route` inside `insetsPx` and returns its SVG path data, or null if nothing is visible. */
+/**
+ * Fits `route` inside `insetsPx` and returns its SVG path data, or null if nothing is visible. A
+ * card without cells has the decorative lattice instead.
+ */
 export function projectCardRoute(
   route: CardRoute,
   variant: CardVariant,
   insetsPx: MapInsets,
 ) {
-  const hasCells = variant === 'detailed';
+  const hasCells = variant === 'detailed' && route.cellVertices.length > 0;
   const bounds = computeBounds(
     route.lineVertices.concat(hasCells ? route.cellVertices : []),
   );
@@ -48,6 +68,12 @@ export function projectCardRoute(
     insetsPx,
   );
   const projection = createProjection(camera, size);
+  const cornerSizePx =
+    CORNER_SIZE_M / computeMetersPerPoint(camera.center.latitude, camera.zoom);
+  const lines = route.lines.map(
+    line => projectFeature(line, projection).points,
+  );
+  const gaps = route.gaps.map(gap => projectFeature(gap, projection).points);
   const bottomLeft = projection.project({
     latitude: bounds.south,
     longitude: bounds.west,
@@ -56,15 +82,14 @@ export function projectCardRoute(
     latitude: bounds.north,
     longitude: bounds.east,
   });
-  const cellLayers = hasCells ? listCellLayers(route) : [];
 
   return {
-    linePath: buildSvgPath(route.lines, projection),
+    linePath: lines.map(line => buildRoundedPath(line, cornerSizePx)).join(''),
     gapPath: buildSvgPath(route.gaps, projection),
-    cellLayers: cellLayers.map(({ features, ...style }) => ({
-      path: buildSvgPath(features, projection),
-      ...style,
-    })),
+    cellLayers: hasCells ? buildCellLayers(route, projection) : [],
+    latticeLayers: hasCells
+      ? []
+      : buildLatticeLayers([...lines, ...gaps], insetsPx),
     gradientAxis: {
       x1: bottomLeft.x,
       y1: bottomLeft.y,

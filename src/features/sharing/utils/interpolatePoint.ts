@@ -1,0 +1,12 @@
+import type { Point } from '../../maps/utils/mercator';
+
+export function interpolatePoint(
+  from: Point,
+  to: Point,
+  fraction: number,
+): Point {
+  return {
+    x: from.x + (to.x - from.x) * fraction,
+    y: from.y + (to.y - from.y) * fraction,
+  };
+}
