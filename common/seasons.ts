@@ -57,15 +57,17 @@ export function getPeriodDays(
 }
 
 /**
- * Identifies the period that contains a drive with the local date `day` and the season `seasonId`,
- * for example `2027-01-04/week`. Keys sort by the month in which the period starts.
+ * Identifies the period that contains a drive with the local date `day` and the season `seasonId`.
+ * The key starts with the period's last day, for example `2027-01-10/week`.
  */
 export function getPeriodKey(
   period: Period,
   day: string,
   seasonId: string,
 ): string {
-  const start =
-    period === 'season' ? seasonId : getPeriodDays(period, day).firstDay;
-  return `${start}/${period}`;
+  const { lastDay } =
+    period === 'season'
+      ? getPeriodDays('month', `${seasonId}-01`)
+      : getPeriodDays(period, day);
+  return `${lastDay}/${period}`;
 }

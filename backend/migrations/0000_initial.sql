@@ -41,24 +41,24 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 CREATE TABLE "closed_seasons" (
-	"id" text PRIMARY KEY NOT NULL,
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"closed_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "scores" (
 	"user_id" uuid NOT NULL,
-	"board_key" text NOT NULL,
+	"board_key" text COLLATE "C" NOT NULL,
 	"value" bigint NOT NULL,
-	"city_id" text,
-	"country_code" text,
+	"city_id" text COLLATE "C",
+	"country_code" text COLLATE "C",
 	"hide_public" boolean NOT NULL,
 	CONSTRAINT "scores_user_id_board_key_pk" PRIMARY KEY("user_id","board_key")
 );
 --> statement-breakpoint
 CREATE TABLE "season_results" (
 	"user_id" uuid NOT NULL,
-	"season_id" text NOT NULL,
-	"city_id" text,
+	"season_id" text COLLATE "C" NOT NULL,
+	"city_id" text COLLATE "C",
 	"cell_count" integer NOT NULL,
 	"city_rank" integer,
 	"world_rank" integer NOT NULL,
@@ -68,9 +68,9 @@ CREATE TABLE "season_results" (
 CREATE TABLE "trophies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
-	"season_id" text NOT NULL,
+	"season_id" text COLLATE "C" NOT NULL,
 	"kind" text NOT NULL,
-	"city_id" text,
+	"city_id" text COLLATE "C",
 	"awarded_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "trophies_award_unique" UNIQUE("user_id","season_id","kind")
 );
@@ -88,6 +88,7 @@ CREATE TABLE "clubs" (
 	"search_key" text NOT NULL,
 	"city_id" text NOT NULL,
 	"owner_id" uuid NOT NULL,
+	"member_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "clubs_city_name_key_unique" UNIQUE("city_id","name_key")
 );
@@ -103,7 +104,7 @@ CREATE TABLE "friendships" (
 );
 --> statement-breakpoint
 CREATE TABLE "cell_claims" (
-	"season_id" text NOT NULL,
+	"season_id" text COLLATE "C" NOT NULL,
 	"cell_id" bigint NOT NULL,
 	"holder_id" uuid NOT NULL,
 	"claimed_at" timestamp with time zone NOT NULL,
@@ -116,14 +117,14 @@ CREATE TABLE "cell_claims" (
 CREATE TABLE "cell_history" (
 	"user_id" uuid NOT NULL,
 	"cell_id" bigint NOT NULL,
-	"season_id" text NOT NULL,
+	"season_id" text COLLATE "C" NOT NULL,
 	"first_claimed_at" timestamp with time zone NOT NULL,
 	"last_claimed_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "cell_history_user_id_cell_id_season_id_pk" PRIMARY KEY("user_id","cell_id","season_id")
 );
 --> statement-breakpoint
 CREATE TABLE "cell_rollups" (
-	"season_id" text NOT NULL,
+	"season_id" text COLLATE "C" NOT NULL,
 	"cell_id" bigint NOT NULL,
 	"cell_count" integer NOT NULL,
 	CONSTRAINT "cell_rollups_season_id_cell_id_pk" PRIMARY KEY("season_id","cell_id")
@@ -132,12 +133,12 @@ CREATE TABLE "cell_rollups" (
 CREATE TABLE "drives" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
-	"season_id" text NOT NULL,
+	"season_id" text COLLATE "C" NOT NULL,
 	"day" date NOT NULL,
 	"claimed_at" timestamp with time zone NOT NULL,
 	"distance_m" integer NOT NULL,
 	"duration_s" integer NOT NULL,
-	"city_id" text,
+	"city_id" text COLLATE "C",
 	"cell_count" integer NOT NULL,
 	"claimed_cell_count" integer NOT NULL,
 	"taken_over_cell_count" integer NOT NULL,
@@ -165,4 +166,5 @@ CREATE INDEX "club_members_club_index" ON "club_members" USING btree ("club_id",
 CREATE INDEX "clubs_owner_index" ON "clubs" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "friendships_second_user_index" ON "friendships" USING btree ("second_user_id");--> statement-breakpoint
 CREATE INDEX "cell_claims_holder_index" ON "cell_claims" USING btree ("holder_id","season_id","cell_id");--> statement-breakpoint
-CREATE INDEX "cell_claims_previous_holder_index" ON "cell_claims" USING btree ("previous_holder_id") WHERE "cell_claims"."previous_holder_id" is not null;
+-- Ranks are counted by index-only scans, which slow down as pages change after a vacuum.
+ALTER TABLE "scores" SET (autovacuum_vacuum_scale_factor = 0.005);

@@ -9,9 +9,9 @@ import {
 } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { SECOND_MS } from '../../common/units';
 import { version } from '../package.json';
 import { ApiError } from './ApiError';
@@ -63,7 +63,12 @@ export async function createApp(
     frameworkErrors: sendErrorResponse,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing strips undeclared fields, and is faster than the type provider's `encode`.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      response =>
+        JSON.stringify(schema.parse(response)),
+  );
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(() => {

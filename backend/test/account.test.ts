@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 import { displayNameSchema } from '../../common/api';
 import { createSearchKey } from '../../common/text';
-import {
-  findTablesContaining,
-  readCounters,
-  recomputeCounters,
-} from './support/databaseInspection';
+import { readCounters, recomputeCounters } from './support/counters';
+import { findTablesContaining } from './support/databaseInspection';
 import {
   createClub,
   createFriendship,
@@ -234,11 +231,10 @@ describe('DELETE /account', () => {
   });
 
   it('keeps every counter equal to a recount', async () => {
-    const { database } = server.context;
     await hana.callRoute('deleteAccount');
     await detour.uploadDrive({ cellIds: getCellIds(6, 2) });
-    expect(await readCounters(database)).toEqual(
-      await recomputeCounters(database),
+    expect(await readCounters(server.context)).toEqual(
+      await recomputeCounters(server.context),
     );
   });
 

@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 import { getSeasonBounds } from '../../common/seasons';
 import { closeEndedSeasons } from '../src/services/seasonService';
-import {
-  findTablesContaining,
-  readCounters,
-  recomputeCounters,
-} from './support/databaseInspection';
+import { readCounters, recomputeCounters } from './support/counters';
+import { findTablesContaining } from './support/databaseInspection';
 import { createClub, getLeaderboard } from './support/driverActions';
 import { setUpTestServer } from './support/setUpTestServer';
 import { createTestClient } from './support/testClient';
@@ -98,8 +95,8 @@ it('keeps every counter exact while 16 clients on 2 instances contend, retry, mo
 
   const { database } = server.context;
   expect(statusCodes).toEqual(new Set([200, 204]));
-  expect(await readCounters(database)).toEqual(
-    await recomputeCounters(database),
+  expect(await readCounters(server.context)).toEqual(
+    await recomputeCounters(server.context),
   );
   for (const userId of deletedUserIds) {
     expect(await findTablesContaining(database, userId)).toEqual([]);

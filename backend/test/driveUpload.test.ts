@@ -4,7 +4,7 @@ import { cellToParent } from 'h3-js';
 import { getUtcDay } from '../../common/seasons';
 import { MINUTE_MS, SECOND_MS } from '../../common/units';
 import { createClaim } from '../src/services/createClaim';
-import { readCounters } from './support/databaseInspection';
+import { readCounters } from './support/counters';
 import {
   getHeldCells,
   getHistoryCellIds,
@@ -99,11 +99,11 @@ describe('repeating an upload ID', () => {
     const id = randomUUID();
     const firstResult = await hana.uploadDrive({ id });
     await detour.uploadDrive();
-    const counters = await readCounters(server.context.database);
+    const counters = await readCounters(server.context);
     expect(await hana.uploadDrive({ id, cellIds: getCellIds(0, 9) })).toEqual(
       firstResult,
     );
-    expect(await readCounters(server.context.database)).toEqual(counters);
+    expect(await readCounters(server.context)).toEqual(counters);
   });
 
   it('returns the first result after the season ended', async () => {

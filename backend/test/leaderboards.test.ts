@@ -1,6 +1,7 @@
 import { LEADERBOARD_METRICS, LEADERBOARD_SCOPES } from '../../common/api';
 import { findLargestCitiesInBounds } from '../../common/cities';
 import { PERIODS } from '../../common/seasons';
+import { runMaintenance } from '../src/services/maintenanceService';
 import {
   createFriendship,
   formatRows,
@@ -65,6 +66,37 @@ describe('metrics and periods', () => {
     ).toEqual(['1 hana 10000']);
   });
 
+  it("keeps yesterday's board while it is still today in the west", async () => {
+    await hana.uploadDrive();
+    server.currentTime = '2026-10-15T11:59:00Z';
+    await runMaintenance(server.context, new AbortController().signal);
+    await hana.uploadDrive({ day: '2026-10-14' });
+    expect(
+      formatRows(
+        await getLeaderboard(hana, { period: 'today', day: '2026-10-14' }),
+      ),
+    ).toEqual(['1 hana 20000']);
+  });
+
+  it('selects a week that is current only in the west by its first day', async () => {
+    await hana.uploadDrive();
+    server.currentTime = '2026-10-19T02:00:00Z';
+    expect(
+      formatRows(
+        await getLeaderboard(hana, { period: 'week', day: '2026-10-12' }),
+      ),
+    ).toEqual(['1 hana 10000']);
+  });
+
+  it('uses the UTC date for a day that is not current in any time zone', async () => {
+    await hana.uploadDrive();
+    expect(
+      formatRows(
+        await getLeaderboard(hana, { period: 'today', day: '0000-01-01' }),
+      ),
+    ).toEqual(['1 hana 10000']);
+  });
+
   it('removes a lost cell from the area of the period in which it was claimed', async () => {
     await hana.uploadDrive({
       cellIds: getCellIds(0, 3),
@@ -96,6 +128,19 @@ describe('metrics and periods', () => {
         await getLeaderboard(hana, { metric: 'trophies', period: 'today' }),
       ),
     ).toEqual(['1 abroad 1']);
+  });
+
+  it('lists a trophy holder in a new period from their first drive in it', async () => {
+    await hana.uploadDrive();
+    server.currentTime = '2026-11-10T12:00:00Z';
+    expect(
+      formatRows(await getLeaderboard(hana, { metric: 'trophies' })),
+    ).toEqual([]);
+    await hana.uploadDrive();
+    await hana.uploadDrive();
+    expect(
+      formatRows(await getLeaderboard(hana, { metric: 'trophies' })),
+    ).toEqual(['1 hana 2']);
   });
 
   it('returns only rank, driver and value on each of the 64 boards', async () => {

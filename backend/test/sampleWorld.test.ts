@@ -3,7 +3,7 @@ import { createTestSession } from '../../dev/backend/createTestSession';
 import { getLocalDay } from '../../dev/backend/seed/planDrives';
 import { seedWorld } from '../../dev/backend/seed/seedWorld';
 import { SAMPLE_DRIVER_EMAIL } from '../../dev/backend/testLogins';
-import { readCounters } from './support/databaseInspection';
+import { readCounters } from './support/counters';
 import { setUpTestServer } from './support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -37,8 +37,8 @@ it('seeds every game screen in the first minute of a season, and changes nothing
   );
   expect((await hana.callRoute('searchClubs')).ownClub?.memberCount).toBe(5);
 
-  const counters = await readCounters(server.context.database);
+  const counters = await readCounters(server.context);
   server.currentTime = '2027-03-01T00:05:00Z';
   await seedWorld(server.context);
-  expect(await readCounters(server.context.database)).toEqual(counters);
+  expect(await readCounters(server.context)).toEqual(counters);
 });

@@ -90,9 +90,7 @@ export const searchQuerySchema = z
   );
 
 export const idSchema = z.guid().toLowerCase();
-export const daySchema = z.iso
-  .date()
-  .startsWith('2', 'must be in the years 2000 to 2999');
+export const daySchema = z.iso.date();
 export const timestampSchema = z.iso.datetime({ offset: true });
 
 /** The language of sign-in mails and country names. */

@@ -21,7 +21,7 @@ export const LEADERBOARD_PAGE_SIZE = 50;
 
 export const periodQuerySchema = z.object({
   period: z.enum(PERIODS),
-  /** The viewer's local date. The default is the server's UTC date. */
+  /** A date in the viewer's current local period. The default is the server's UTC date. */
   day: daySchema.optional(),
 });
 

@@ -45,10 +45,10 @@ describe('periods', () => {
 
   it('keys a month by the local day and a season by its UTC ID', () => {
     expect(getPeriodKey('month', '2026-10-31', '2026-11')).toBe(
-      '2026-10-01/month',
+      '2026-10-31/month',
     );
     expect(getPeriodKey('season', '2026-10-31', '2026-11')).toBe(
-      '2026-11/season',
+      '2026-11-30/season',
     );
   });
 });

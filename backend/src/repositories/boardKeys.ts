@@ -1,7 +1,8 @@
 import type { LeaderboardMetric } from '../../../common/api';
-import { getPeriodKey, type Period } from '../../../common/seasons';
+import { getPeriodKey, getUtcDay, type Period } from '../../../common/seasons';
+import { DAY_MS } from '../../../common/units';
 
-export type ScoreMetric = Exclude<LeaderboardMetric, 'trophies'>;
+export type ScoreMetric = LeaderboardMetric | 'distinct_cells';
 
 /** Selects the period that contains the local date `day`, or the season `seasonId`. */
 export interface PeriodSelection {
@@ -10,17 +11,24 @@ export interface PeriodSelection {
   seasonId: string;
 }
 
-// Every key starts with a month or date, by which the boards of past seasons are purged.
+/** A local date is current somewhere until 12 hours after it ends in UTC. */
+const BOARD_RETENTION_MS = DAY_MS;
+
+/**
+ * Returns the earliest day whose boards are still maintained. A board key starts with the last day
+ * of its period, so the keys that sort before this day belong to expired boards.
+ */
+export function getOldestBoardDay(nowMs: number): string {
+  return getUtcDay(nowMs - BOARD_RETENTION_MS);
+}
 
 export function getBoardKey(
   metric: ScoreMetric,
   { period, day, seasonId }: PeriodSelection,
 ): string {
-  const periodKey = getPeriodKey(period, day, seasonId);
+  const boardKey = `${getPeriodKey(period, day, seasonId)}/${metric}`;
   // Holdings reset with the season, even during a day, week or month that spans the rollover.
-  return metric === 'area' && period !== 'season'
-    ? `${seasonId}/${periodKey}/area`
-    : `${periodKey}/${metric}`;
+  return metric === 'area' ? `${boardKey}/${seasonId}` : boardKey;
 }
 
 export function selectSeason(seasonId: string): PeriodSelection {
@@ -34,5 +42,5 @@ export function getHoldingsBoardKey(seasonId: string): string {
 
 /** Returns the key of the board of distinct cells claimed in the season, whether still held or not. */
 export function getDistinctCellsBoardKey(seasonId: string): string {
-  return `${seasonId}/season/distinct_cells`;
+  return getBoardKey('distinct_cells', selectSeason(seasonId));
 }

@@ -81,7 +81,10 @@ export function findClaims(
     .orderBy(cellClaims.cellId);
 }
 
-/** Removes every reference to the user, and returns the cells that became unclaimed. */
+/**
+ * Removes every reference to the user, and returns the cells that became unclaimed. It must run
+ * before the user's history is deleted.
+ */
 export async function deleteUserClaims(
   transaction: Queryable,
   userId: string,
@@ -94,10 +97,12 @@ export async function deleteUserClaims(
       DELETE FROM cell_claims WHERE holder_id = ${userId} RETURNING season_id, cell_id
     )
     SELECT season_id, array_agg(cell_id) AS cell_ids FROM deleted_claims GROUP BY season_id`);
-  await transaction
-    .update(cellClaims)
-    .set({ previousHolderId: null, previousDay: null })
-    .where(eq(cellClaims.previousHolderId, userId));
+  // The user's history lists every cell that can name them as its previous holder.
+  await transaction.execute(sql`
+    UPDATE cell_claims SET previous_holder_id = NULL, previous_day = NULL
+    WHERE previous_holder_id = ${userId}
+      AND season_id = ANY(ARRAY(SELECT DISTINCT season_id FROM cell_history WHERE user_id = ${userId}))
+      AND cell_id = ANY(ARRAY(SELECT cell_id FROM cell_history WHERE user_id = ${userId}))`);
   return rows.map(row => ({
     seasonId: row.season_id,
     cellIds: row.cell_ids.map(decodeCellId),

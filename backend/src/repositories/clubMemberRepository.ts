@@ -1,6 +1,6 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { clubMembers, profiles } from '../database/schema';
+import { clubMembers, clubs, profiles } from '../database/schema';
 
 function selectClubId(database: Queryable, userId: string) {
   return database
@@ -44,19 +44,36 @@ export function listMembers(database: Queryable, clubId: string) {
     .orderBy(clubMembers.joinedAt, clubMembers.userId);
 }
 
+/** Requires the club's row lock, so that no other membership change is in progress. */
+async function updateMemberCount(
+  transaction: Queryable,
+  clubId: string,
+): Promise<void> {
+  const memberCount = await transaction.$count(
+    clubMembers,
+    eq(clubMembers.clubId, clubId),
+  );
+  await transaction
+    .update(clubs)
+    .set({ memberCount })
+    .where(eq(clubs.id, clubId));
+}
+
 export async function insertMember(
-  database: Queryable,
+  transaction: Queryable,
   member: typeof clubMembers.$inferInsert,
 ): Promise<void> {
-  await database.insert(clubMembers).values(member);
+  await transaction.insert(clubMembers).values(member);
+  await updateMemberCount(transaction, member.clubId);
 }
 
 export async function deleteMember(
-  database: Queryable,
+  transaction: Queryable,
   clubId: string,
   userId: string,
 ): Promise<void> {
-  await database
+  await transaction
     .delete(clubMembers)
     .where(and(eq(clubMembers.clubId, clubId), eq(clubMembers.userId, userId)));
+  await updateMemberCount(transaction, clubId);
 }

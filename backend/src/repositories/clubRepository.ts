@@ -1,13 +1,12 @@
-import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
 import { createNameKey, createSearchKey } from '../../../common/text';
 import type { Queryable } from '../database/connection';
-import { clubMembers, clubs, scores, type ClubRow } from '../database/schema';
+import { clubs, type ClubRow } from '../database/schema';
 import { containsText } from '../database/sqlFragments';
 import { getHoldingsBoardKey } from './boardKeys';
 
 export interface ClubWithTotals {
   club: ClubRow;
-  memberCount: number;
   cellCount: number;
 }
 
@@ -79,12 +78,10 @@ export async function searchClubIds(
   const rows = await database
     .select({ id: clubs.id })
     .from(clubs)
-    .innerJoin(clubMembers, eq(clubMembers.clubId, clubs.id))
     .where(containsText(clubs.searchKey, createSearchKey(query)))
-    .groupBy(clubs.id)
     .orderBy(
       sql`${clubs.cityId} IS DISTINCT FROM ${preferredCityId}`,
-      desc(count()),
+      desc(clubs.memberCount),
       clubs.searchKey,
     )
     .limit(maxCount);
@@ -97,23 +94,14 @@ export async function listClubsWithTotals(
   clubIds: string[],
   seasonId: string,
 ): Promise<ClubWithTotals[]> {
+  const cellCount = sql`(
+    SELECT coalesce(sum(value), 0) FROM club_members JOIN scores USING (user_id)
+    WHERE club_id = clubs.id AND board_key = ${getHoldingsBoardKey(seasonId)}
+  )`.mapWith(Number);
   const rows = await database
-    .select({
-      club: clubs,
-      memberCount: count(),
-      cellCount: sql`coalesce(sum(${scores.value}), 0)`.mapWith(Number),
-    })
+    .select({ club: clubs, cellCount })
     .from(clubs)
-    .innerJoin(clubMembers, eq(clubMembers.clubId, clubs.id))
-    .leftJoin(
-      scores,
-      and(
-        eq(scores.userId, clubMembers.userId),
-        eq(scores.boardKey, getHoldingsBoardKey(seasonId)),
-      ),
-    )
-    .where(inArray(clubs.id, clubIds))
-    .groupBy(clubs.id);
+    .where(inArray(clubs.id, clubIds));
   return rows.sort(
     (a, b) => clubIds.indexOf(a.club.id) - clubIds.indexOf(b.club.id),
   );

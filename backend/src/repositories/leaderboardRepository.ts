@@ -1,12 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { LeaderboardMetric } from '../../../common/api';
 import type { Queryable } from '../database/connection';
 import { isAnyUser } from '../database/sqlFragments';
-import {
-  getBoardKey,
-  getHoldingsBoardKey,
-  type PeriodSelection,
-} from './boardKeys';
+import { getHoldingsBoardKey } from './boardKeys';
 
 /** A null `cityId` or `countryCode` matches no driver. */
 export type BoardScope =
@@ -17,8 +12,7 @@ export type BoardScope =
   | { kind: 'friends' };
 
 export interface Board {
-  metric: LeaderboardMetric;
-  selection: PeriodSelection;
+  boardKey: string;
   scope: BoardScope;
   /** The viewer and the viewer's friends, who are listed even if hidden. */
   knownUserIds: string[];
@@ -48,7 +42,7 @@ function isInScope({ scope, knownUserIds }: Board): SQL {
     case 'country':
       return sql`country_code = ${scope.countryCode}`;
     case 'city':
-      return sql`scores.city_id = ${scope.cityId}`;
+      return sql`city_id = ${scope.cityId}`;
     case 'club':
       return sql`user_id IN (SELECT user_id FROM club_members WHERE club_id = ${scope.clubId})`;
     case 'friends':
@@ -58,18 +52,10 @@ function isInScope({ scope, knownUserIds }: Board): SQL {
 
 /** Selects `user_id` and `value` of each driver whom the viewer sees on the board. */
 function selectVisibleScores(board: Board): SQL {
-  const isVisible = sql`${isInScope(board)}
-    AND (NOT hide_public OR ${isAnyUser(sql`user_id`, board.knownUserIds)})`;
-  if (board.metric === 'trophies') {
-    // A driver has a distance score exactly if they drove in the period.
-    return sql`
-      SELECT user_id, count(*) AS value FROM trophies JOIN scores USING (user_id)
-      WHERE board_key = ${getBoardKey('distance', board.selection)} AND ${isVisible}
-      GROUP BY user_id`;
-  }
   return sql`
     SELECT user_id, value FROM scores
-    WHERE board_key = ${getBoardKey(board.metric, board.selection)} AND value > 0 AND ${isVisible}`;
+    WHERE board_key = ${board.boardKey} AND value > 0 AND ${isInScope(board)}
+      AND (NOT hide_public OR ${isAnyUser(sql`user_id`, board.knownUserIds)})`;
 }
 
 export async function listBoardEntries(

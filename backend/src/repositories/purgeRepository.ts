@@ -9,6 +9,7 @@ import {
   sessions,
   signInTokens,
 } from '../database/schema';
+import { getOldestBoardDay } from './boardKeys';
 
 const BATCH_SIZE = 10_000;
 
@@ -25,7 +26,13 @@ export function selectExpiredCredentials(now: Date): ObsoleteRows[] {
   }));
 }
 
-/** Keeps the boards that start in `closedSeasonId`, since its last week may still be running. */
+export function selectExpiredScores(now: Date): ObsoleteRows {
+  return {
+    table: scores,
+    condition: lt(scores.boardKey, getOldestBoardDay(now.getTime())),
+  };
+}
+
 export function selectClosedSeasonRows(closedSeasonId: string): ObsoleteRows[] {
   return [
     { table: cellClaims, condition: lte(cellClaims.seasonId, closedSeasonId) },
@@ -33,7 +40,6 @@ export function selectClosedSeasonRows(closedSeasonId: string): ObsoleteRows[] {
       table: cellRollups,
       condition: lte(cellRollups.seasonId, closedSeasonId),
     },
-    { table: scores, condition: lt(scores.boardKey, closedSeasonId) },
   ];
 }
 

@@ -6,7 +6,7 @@ import { bindArray } from '../database/sqlFragments';
 export interface ScoreChange {
   userId: string;
   boardKey: string;
-  /** A candidate for the maximum on a `longest_ride` board, and an increment on any other. */
+  /** A candidate for the maximum on a `longest_ride` or `trophies` board, or else an increment. */
   value: number;
 }
 
@@ -31,7 +31,8 @@ export async function applyScoreChanges(
     JOIN profiles USING (user_id)
     ORDER BY user_id, board_key
     ON CONFLICT (user_id, board_key) DO UPDATE SET value = CASE
-      WHEN scores.board_key LIKE '%/longest_ride' THEN greatest(scores.value, excluded.value)
+      WHEN scores.board_key LIKE ANY ('{%/longest_ride,%/trophies}')
+      THEN greatest(scores.value, excluded.value)
       ELSE scores.value + excluded.value
     END`);
 }
@@ -62,4 +63,22 @@ export async function getScore(
     .from(scores)
     .where(and(eq(scores.userId, userId), eq(scores.boardKey, boardKey)));
   return score?.value ?? 0;
+}
+
+/** Updates the trophy scores of the season's winners in each period in which they drove. */
+export async function refreshTrophyScores(
+  transaction: Queryable,
+  seasonId: string,
+): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO scores (user_id, board_key, value, city_id, country_code, hide_public)
+    SELECT user_id, replace(board_key, '/distance', '/trophies'), trophy_count,
+      city_id, country_code, hide_public
+    FROM (
+      SELECT user_id, count(*) AS trophy_count FROM trophies
+      GROUP BY user_id HAVING bool_or(season_id = ${seasonId})
+    ) AS winners
+    JOIN scores USING (user_id)
+    WHERE board_key LIKE '%/distance'
+    ON CONFLICT (user_id, board_key) DO UPDATE SET value = excluded.value`);
 }

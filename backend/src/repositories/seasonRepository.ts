@@ -114,3 +114,10 @@ export function listUserTrophies(
     .where(eq(trophies.userId, userId))
     .orderBy(desc(trophies.seasonId), trophies.kind);
 }
+
+export function countUserTrophies(
+  database: Queryable,
+  userId: string,
+): Promise<number> {
+  return database.$count(trophies, eq(trophies.userId, userId));
+}

@@ -3,7 +3,6 @@ import { getResolution } from 'h3-js';
 import type { TerritoryCell } from '../../../common/api';
 import { CELL_RESOLUTION, VIEWPORT_PARENT_DEPTH } from '../../../common/cells';
 import type { Queryable } from '../database/connection';
-import { decodeCellId } from '../database/schema/columns';
 import {
   bindCellIds,
   isAnyUser,
@@ -82,16 +81,11 @@ export async function countViewportClaims(
       ${countClaims(isAnyUser(sql`holder_id`, [viewerId, ...clubmateIds]))}
     ) AS club_claims USING (cell_id)`;
 
-  const { rows } = await database.execute<{
-    cell_id: string;
-    cell_count: number;
-    own_count: number;
-    club_count: number;
-  }>(resolution > MAX_ROLLUP_RESOLUTION ? countClaims() : countFromRollups());
-  return rows.map(row => ({
-    cellId: decodeCellId(row.cell_id),
-    ownCount: row.own_count,
-    clubCount: row.club_count,
-    otherCount: row.cell_count - row.own_count - row.club_count,
-  }));
+  const counts =
+    resolution > MAX_ROLLUP_RESOLUTION ? countClaims() : countFromRollups();
+  const { rows } = await database.execute<TerritoryCell>(sql`
+    SELECT to_hex(cell_id) AS "cellId", own_count AS "ownCount", club_count AS "clubCount",
+      cell_count - own_count - club_count AS "otherCount"
+    FROM (${counts}) AS counts`);
+  return rows;
 }

@@ -1,11 +1,9 @@
 import type { DriveUpload } from '../../../common/api';
 import { getSeasonId, getUtcDay } from '../../../common/seasons';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../common/units';
+import { SECOND_MS } from '../../../common/units';
 import { createFieldError } from '../ApiError';
 import type { Claim } from '../repositories/claimRepository';
-
-const MIN_UTC_OFFSET_MS = -12 * HOUR_MS;
-const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+import { overlapsInAnyTimeZone } from './localDays';
 
 /**
  * Converts an upload to a claim. A `claimedAt` or `day` in the future is clamped to `nowMs`. Throws
@@ -19,11 +17,8 @@ export function createClaim(
   const reportedEndMs = Date.parse(upload.claimedAt);
   const endMs = Math.min(reportedEndMs, nowMs);
   const startMs = endMs - upload.durationS * SECOND_MS;
-  const dayStartMs = Date.parse(upload.day);
-  const isDayPossible =
-    dayStartMs + DAY_MS > startMs + MIN_UTC_OFFSET_MS &&
-    dayStartMs <= reportedEndMs + MAX_UTC_OFFSET_MS;
-  if (!isDayPossible) {
+  const days = { firstDay: upload.day, lastDay: upload.day };
+  if (!overlapsInAnyTimeZone(days, startMs, reportedEndMs)) {
     throw createFieldError(
       'day',
       `${upload.day} is not a local date of a drive that ended at claimedAt`,
@@ -32,7 +27,9 @@ export function createClaim(
   return {
     userId,
     seasonId: getSeasonId(endMs),
-    day: dayStartMs > nowMs + MAX_UTC_OFFSET_MS ? getUtcDay(nowMs) : upload.day,
+    day: overlapsInAnyTimeZone(days, startMs, endMs)
+      ? upload.day
+      : getUtcDay(endMs),
     claimedAt: new Date(endMs),
     cellIds: [...new Set(upload.cellIds)],
   };

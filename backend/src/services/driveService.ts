@@ -12,7 +12,10 @@ import {
 } from '../repositories/claimRepository';
 import { findDrive, insertDrive } from '../repositories/driveRepository';
 import { applyScoreChanges } from '../repositories/scoreRepository';
-import { findLastClosedSeasonId } from '../repositories/seasonRepository';
+import {
+  countUserTrophies,
+  findLastClosedSeasonId,
+} from '../repositories/seasonRepository';
 import { adjustRollups } from '../repositories/viewportRepository';
 import { createClaim } from './createClaim';
 import { fillMissingHomeCity } from './profileService';
@@ -40,12 +43,15 @@ async function applyClaim(
   transaction: Queryable,
   claim: Claim,
   distanceM: number,
+  nowMs: number,
 ): Promise<CellTransfer[]> {
+  const trophyCount = await countUserTrophies(transaction, claim.userId);
   const distinctCellCount = await upsertCellHistory(transaction, claim);
   const transfers = await upsertClaims(transaction, claim);
+  const effects = { distanceM, transfers, distinctCellCount, trophyCount };
   await applyScoreChanges(
     transaction,
-    computeScoreChanges(claim, { distanceM, transfers, distinctCellCount }),
+    computeScoreChanges(claim, effects, nowMs),
   );
   const unclaimedTransfer = transfers.find(({ source }) => source === null);
   if (unclaimedTransfer) {
@@ -65,7 +71,8 @@ async function recordDrive(
   userId: string,
   upload: DriveUpload,
 ): Promise<DriveRow> {
-  const claim = createClaim(userId, upload, context.getCurrentTime().getTime());
+  const nowMs = context.getCurrentTime().getTime();
+  const claim = createClaim(userId, upload, nowMs);
   await assertSeasonIsOpen(context, transaction, claim.seasonId);
   // The app's city table can be of another version, so an unknown cityId does not fail the drive.
   const city = await findCitySummary(upload.cityId);
@@ -73,7 +80,7 @@ async function recordDrive(
     await fillMissingHomeCity(transaction, userId, city);
   }
   const distanceM = Math.round(upload.distanceM);
-  const transfers = await applyClaim(transaction, claim, distanceM);
+  const transfers = await applyClaim(transaction, claim, distanceM, nowMs);
   const drive = {
     userId,
     id: upload.id,

@@ -8,7 +8,7 @@ import { getDriveTotals } from '../repositories/driveRepository';
 import { getRelations } from '../repositories/friendshipRepository';
 import { findProfile } from '../repositories/profileRepository';
 import { getScore } from '../repositories/scoreRepository';
-import { listUserTrophies } from '../repositories/seasonRepository';
+import { countUserTrophies } from '../repositories/seasonRepository';
 import { toDriver } from './responseMappers';
 import { closeEndedSeasons } from './seasonService';
 import {
@@ -22,17 +22,17 @@ async function getSide(
   profile: ProfileRow,
   selection: PeriodSelection,
 ): Promise<HeadToHead['own']> {
-  const [totals, heldCellCount, trophies] = await Promise.all([
+  const [totals, heldCellCount, trophyCount] = await Promise.all([
     getDriveTotals(database, profile.userId, selection),
     getScore(database, profile.userId, getBoardKey('area', selection)),
-    listUserTrophies(database, profile.userId),
+    countUserTrophies(database, profile.userId),
   ]);
   return {
     ...toDriver(profile),
     statistics: {
       ...totals,
       areaM2: computeAreaM2(heldCellCount),
-      trophyCount: trophies.length,
+      trophyCount,
     },
   };
 }

@@ -8,6 +8,7 @@ import {
 import { computeAreaM2 } from '../../../common/cells';
 import { findCitySummary, getCountryName } from '../catalog/cityCatalog';
 import type { ProfileRow } from '../database/schema';
+import { getBoardKey } from '../repositories/boardKeys';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
 import {
   findBoardRank,
@@ -41,9 +42,8 @@ export async function getBoardPage(
     await closeEndedSeasons(context);
   }
   const board = {
-    metric,
+    boardKey: getBoardKey(metric, selectPeriod(context, query)),
     scope,
-    selection: selectPeriod(context, query),
     knownUserIds: await listKnownUserIds(database, viewer.userId),
   };
   const [entries, ownEntry] = await Promise.all([

@@ -3,6 +3,7 @@ import {
   deleteBatch,
   selectClosedSeasonRows,
   selectExpiredCredentials,
+  selectExpiredScores,
 } from '../repositories/purgeRepository';
 import { findLastClosedSeasonId } from '../repositories/seasonRepository';
 import { closeEndedSeasons } from './seasonService';
@@ -13,10 +14,12 @@ export async function runMaintenance(
   context: ServiceContext,
   signal: AbortSignal,
 ): Promise<void> {
+  const now = context.getCurrentTime();
   await closeEndedSeasons(context);
   const closedSeasonId = await findLastClosedSeasonId(context.database);
   const selections = [
-    ...selectExpiredCredentials(context.getCurrentTime()),
+    ...selectExpiredCredentials(now),
+    selectExpiredScores(now),
     ...(closedSeasonId ? selectClosedSeasonRows(closedSeasonId) : []),
   ];
   for (const obsoleteRows of selections) {

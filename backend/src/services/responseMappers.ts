@@ -54,14 +54,13 @@ export async function toTrophy(row: TrophyRow): Promise<Trophy> {
 
 export async function toClubSummary({
   club,
-  memberCount,
   cellCount,
 }: ClubWithTotals): Promise<ClubSummary> {
   return {
     id: club.id,
     name: club.name,
     city: await requireCitySummary(club.cityId),
-    memberCount,
+    memberCount: club.memberCount,
     cellCount,
     areaM2: computeAreaM2(cellCount),
   };

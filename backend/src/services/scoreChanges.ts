@@ -1,8 +1,12 @@
+import {
+  LEADERBOARD_METRICS,
+  type LeaderboardMetric,
+} from '../../../common/api';
 import { PERIODS } from '../../../common/seasons';
 import {
   getBoardKey,
   getDistinctCellsBoardKey,
-  type ScoreMetric,
+  getOldestBoardDay,
 } from '../repositories/boardKeys';
 import type { CellTransfer, Claim } from '../repositories/claimRepository';
 import type { ScoreChange } from '../repositories/scoreRepository';
@@ -12,40 +16,62 @@ interface DriveEffects {
   transfers: CellTransfer[];
   /** The cells that the driver had not yet claimed in this season. */
   distinctCellCount: number;
+  trophyCount: number;
 }
 
 export function countTransferredCells(transfers: CellTransfer[]): number {
   return transfers.reduce((sum, transfer) => sum + transfer.cellIds.length, 0);
 }
 
-/** Returns what one drive changes on every board, for its driver and for the previous holders. */
+/** Returns what one drive changes on each unexpired board, for its driver and the previous holders. */
 export function computeScoreChanges(
   claim: Claim,
-  { distanceM, transfers, distinctCellCount }: DriveEffects,
+  effects: DriveEffects,
+  nowMs: number,
 ): ScoreChange[] {
   const { seasonId } = claim;
-  const changeAllPeriods = (
-    metric: ScoreMetric,
-    { userId, day }: { userId: string; day: string },
-    value: number,
-  ) =>
-    PERIODS.map(period => ({
-      userId,
-      boardKey: getBoardKey(metric, { period, day, seasonId }),
-      value,
-    }));
+  const oldestBoardDay = getOldestBoardDay(nowMs);
+  const listBoardKeys = (metric: LeaderboardMetric, day: string) =>
+    PERIODS.map(period =>
+      getBoardKey(metric, { period, day, seasonId }),
+    ).filter(boardKey => boardKey >= oldestBoardDay);
 
-  return [
-    ...changeAllPeriods('distance', claim, distanceM),
-    ...changeAllPeriods('longest_ride', claim, distanceM),
-    ...changeAllPeriods('area', claim, countTransferredCells(transfers)),
-    ...transfers.flatMap(({ source, cellIds }) =>
-      source ? changeAllPeriods('area', source, -cellIds.length) : [],
-    ),
-    {
+  const ownValues: Record<LeaderboardMetric, number> = {
+    distance: effects.distanceM,
+    area: countTransferredCells(effects.transfers),
+    longest_ride: effects.distanceM,
+    trophies: effects.trophyCount,
+  };
+  const changes = LEADERBOARD_METRICS.filter(
+    metric => metric !== 'trophies' || effects.trophyCount > 0,
+  ).flatMap(metric =>
+    listBoardKeys(metric, claim.day).map(boardKey => ({
       userId: claim.userId,
-      boardKey: getDistinctCellsBoardKey(seasonId),
-      value: distinctCellCount,
-    },
-  ];
+      boardKey,
+      value: ownValues[metric],
+    })),
+  );
+  changes.push({
+    userId: claim.userId,
+    boardKey: getDistinctCellsBoardKey(seasonId),
+    value: effects.distinctCellCount,
+  });
+
+  const areaKeysByDay: Record<string, string[]> = {};
+  for (const { source, cellIds } of effects.transfers) {
+    if (source) {
+      const boardKeys = (areaKeysByDay[source.day] ??= listBoardKeys(
+        'area',
+        source.day,
+      ));
+      changes.push(
+        ...boardKeys.map(boardKey => ({
+          userId: source.userId,
+          boardKey,
+          value: -cellIds.length,
+        })),
+      );
+    }
+  }
+  return changes;
 }

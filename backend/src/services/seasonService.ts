@@ -5,7 +5,7 @@ import { findCitySummary } from '../catalog/cityCatalog';
 import { runExclusiveTransaction } from '../database/transactions';
 import { getHoldingsBoardKey, selectSeason } from '../repositories/boardKeys';
 import { getDriveTotals } from '../repositories/driveRepository';
-import { getScore } from '../repositories/scoreRepository';
+import { getScore, refreshTrophyScores } from '../repositories/scoreRepository';
 import {
   findFirstOpenSeasonId,
   findSeasonResult,
@@ -28,6 +28,7 @@ function closeSeason(context: ServiceContext, seasonId: string): Promise<void> {
         seasonId,
         new Date(getSeasonBounds(seasonId).endsAtMs),
       );
+      await refreshTrophyScores(transaction, seasonId);
     }
   });
 }

@@ -1,9 +1,15 @@
 import type { Logger } from 'pino';
-import { getSeasonId, getUtcDay, type Period } from '../../../common/seasons';
+import {
+  getPeriodDays,
+  getSeasonId,
+  getUtcDay,
+  type Period,
+} from '../../../common/seasons';
 import type { AppleClient } from '../apple/AppleClient';
 import type { Database } from '../database/connection';
 import type { Mailer } from '../mail/mailer';
 import type { PeriodSelection } from '../repositories/boardKeys';
+import { overlapsInAnyTimeZone } from './localDays';
 
 export interface ServiceContext {
   database: Database;
@@ -31,10 +37,19 @@ export function getExpiryTime(
   return new Date(context.getCurrentTime().getTime() + lifetimeMs);
 }
 
+/** Falls back to the UTC date if the period that contains `day` is not current in any time zone. */
 export function selectPeriod(
   context: ServiceContext,
   { period, day }: PeriodQuery,
 ): PeriodSelection {
   const nowMs = context.getCurrentTime().getTime();
-  return { period, day: day ?? getUtcDay(nowMs), seasonId: getSeasonId(nowMs) };
+  const isDayUsable =
+    day !== undefined &&
+    period !== 'season' &&
+    overlapsInAnyTimeZone(getPeriodDays(period, day), nowMs, nowMs);
+  return {
+    period,
+    day: isDayUsable ? day : getUtcDay(nowMs),
+    seasonId: getSeasonId(nowMs),
+  };
 }

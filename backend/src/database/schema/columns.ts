@@ -19,3 +19,8 @@ export const cellIdColumn = customType<{ data: string; driverData: string }>({
   toDriver: encodeCellId,
   fromDriver: decodeCellId,
 });
+
+/** Text that is compared by byte, which is faster in an index and the same in every locale. */
+export const codeColumn = customType<{ data: string }>({
+  dataType: () => 'text COLLATE "C"',
+});

@@ -11,7 +11,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { TrophyKind } from '../../../../common/api';
 import { userIdColumn } from './accounts';
-import { timestampColumn } from './columns';
+import { codeColumn, timestampColumn } from './columns';
 
 /**
  * Counter: one value per driver and board, which is a metric in a period. The last three columns
@@ -21,10 +21,10 @@ export const scores = pgTable(
   'scores',
   {
     userId: userIdColumn(),
-    boardKey: text().notNull(),
+    boardKey: codeColumn().notNull(),
     value: bigint({ mode: 'number' }).notNull(),
-    cityId: text(),
-    countryCode: text(),
+    cityId: codeColumn(),
+    countryCode: codeColumn(),
     hidePublic: boolean().notNull(),
   },
   table => {
@@ -52,7 +52,7 @@ export const scores = pgTable(
 
 /** The seasons whose results and trophies are final. */
 export const closedSeasons = pgTable('closed_seasons', {
-  id: text().primaryKey(),
+  id: codeColumn().primaryKey(),
   closedAt: timestampColumn(),
 });
 
@@ -61,8 +61,8 @@ export const seasonResults = pgTable(
   'season_results',
   {
     userId: userIdColumn(),
-    seasonId: text().notNull(),
-    cityId: text(),
+    seasonId: codeColumn().notNull(),
+    cityId: codeColumn(),
     cellCount: integer().notNull(),
     cityRank: integer(),
     worldRank: integer().notNull(),
@@ -75,9 +75,9 @@ export const trophies = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     userId: userIdColumn(),
-    seasonId: text().notNull(),
+    seasonId: codeColumn().notNull(),
     kind: text().$type<TrophyKind>().notNull(),
-    cityId: text(),
+    cityId: codeColumn(),
     awardedAt: timestampColumn(),
   },
   table => [

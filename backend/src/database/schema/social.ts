@@ -2,6 +2,7 @@ import { lt } from 'drizzle-orm';
 import {
   check,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -41,6 +42,8 @@ export const clubs = pgTable(
     ownerId: uuid()
       .notNull()
       .references(() => users.id),
+    /** Counter: the number of rows in `club_members`. */
+    memberCount: integer().notNull().default(0),
     createdAt: timestampColumn(),
   },
   table => [

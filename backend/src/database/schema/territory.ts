@@ -1,27 +1,25 @@
-import { isNotNull } from 'drizzle-orm';
 import {
   date,
   index,
   integer,
   pgTable,
   primaryKey,
-  text,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { userIdColumn } from './accounts';
-import { cellIdColumn, timestampColumn } from './columns';
+import { cellIdColumn, codeColumn, timestampColumn } from './columns';
 
 export const drives = pgTable(
   'drives',
   {
     userId: userIdColumn(),
     id: uuid().notNull(),
-    seasonId: text().notNull(),
+    seasonId: codeColumn().notNull(),
     day: date().notNull(),
     claimedAt: timestampColumn(),
     distanceM: integer().notNull(),
     durationS: integer().notNull(),
-    cityId: text(),
+    cityId: codeColumn(),
     cellCount: integer().notNull(),
     claimedCellCount: integer().notNull(),
     takenOverCellCount: integer().notNull(),
@@ -35,7 +33,7 @@ export const drives = pgTable(
 export const cellClaims = pgTable(
   'cell_claims',
   {
-    seasonId: text().notNull(),
+    seasonId: codeColumn().notNull(),
     cellId: cellIdColumn().notNull(),
     holderId: uuid().notNull(),
     claimedAt: timestampColumn(),
@@ -51,9 +49,6 @@ export const cellClaims = pgTable(
       table.seasonId,
       table.cellId,
     ),
-    index('cell_claims_previous_holder_index')
-      .on(table.previousHolderId)
-      .where(isNotNull(table.previousHolderId)),
   ],
 );
 
@@ -62,7 +57,7 @@ export const cellHistory = pgTable(
   {
     userId: uuid().notNull(),
     cellId: cellIdColumn().notNull(),
-    seasonId: text().notNull(),
+    seasonId: codeColumn().notNull(),
     firstClaimedAt: timestampColumn(),
     lastClaimedAt: timestampColumn(),
   },
@@ -75,7 +70,7 @@ export const cellHistory = pgTable(
 export const cellRollups = pgTable(
   'cell_rollups',
   {
-    seasonId: text().notNull(),
+    seasonId: codeColumn().notNull(),
     cellId: cellIdColumn().notNull(),
     cellCount: integer().notNull(),
   },
