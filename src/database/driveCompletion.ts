@@ -16,6 +16,11 @@ export interface DriveResult {
   summary: DriveStatistics &
     Pick<Drive, 'needsConfirmation' | 'startPlace' | 'cityId' | 'thumbnail'>;
   route: Omit<DriveRoute, 'newCellIds'>;
+  /**
+   * The cells that were new on the phone that recorded an imported drive. This phone's map may
+   * already hold them from the server's history.
+   */
+  originalNewCellIds?: string[];
 }
 
 function claimDriveCells(
@@ -37,11 +42,12 @@ function claimDriveCells(
 async function writeDriveResult(
   transaction: Queryable,
   drive: Pick<Drive, 'id' | 'endedAtMs'>,
-  { summary, route }: DriveResult,
+  { summary, route, originalNewCellIds }: DriveResult,
 ): Promise<void> {
-  const newCellIds = summary.needsConfirmation
+  const addedCellIds = summary.needsConfirmation
     ? []
     : await claimDriveCells(transaction, route.cellIds, drive.endedAtMs);
+  const newCellIds = originalNewCellIds ?? addedCellIds;
   // Deleting first lets the route reuse the freed pages on a full disk.
   await deleteDriveSamples(transaction, drive.id);
   await transaction.insert(driveRoutes).values({

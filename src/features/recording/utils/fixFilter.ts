@@ -96,11 +96,3 @@ export function flushFix(filter: FixFilter, timeMs: number): TrackPoint | null {
     );
   return candidate ? acceptCandidate(filter, candidate) : null;
 }
-
-/** Rejects the bad fixes of a complete track and derives its missing speeds. */
-export function filterFixes(fixes: readonly LocationSample[]): TrackPoint[] {
-  const filter = createFixFilter();
-  const points = fixes.map(fix => pushFix(filter, fix));
-  points.push(flushFix(filter, Infinity));
-  return points.filter(point => point !== null);
-}

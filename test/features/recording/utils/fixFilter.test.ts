@@ -3,7 +3,11 @@ import { offsetCoordinate } from '../../../../common/geo';
 import { convertKmhToMps, HOUR_MS } from '../../../../common/units';
 import { createLeg, omitFixes } from '../../../../dev/simulation/legs';
 import { createRandom } from '../../../../dev/simulation/random';
-import { filterFixes } from '../../../../src/features/recording/utils/fixFilter';
+import {
+  createFixFilter,
+  flushFix,
+  pushFix,
+} from '../../../../src/features/recording/utils/fixFilter';
 import type { LocationSample } from '../../../../src/shared/types/sensorSample';
 import {
   buildFixes,
@@ -12,6 +16,14 @@ import {
 } from '../../../support/recordingScenarios';
 
 const FIXES = buildFixes([holdSpeed(100, 30)]);
+
+function filterFixes(fixes: readonly LocationSample[]) {
+  const filter = createFixFilter();
+  const points = fixes.map(fix => pushFix(filter, fix));
+  return [...points, flushFix(filter, Infinity)].filter(
+    point => point !== null,
+  );
+}
 
 function listTimestamps(points: { timestampMs: number }[]): number[] {
   return points.map(point => point.timestampMs);

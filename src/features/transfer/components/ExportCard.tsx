@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ExportTotals } from '../../../database/transferQueries';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { Statistic } from '../../../shared/components/Statistic';
+import { Text } from '../../../shared/components/Text';
+import { spacing } from '../../../shared/constants/theme';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+
+interface ExportCardProps {
+  totals: ExportTotals;
+  onExport(): void;
+}
+
+/** One track point, and its share of the drive's extension. */
+const ESTIMATED_BYTES_PER_SECOND = 140;
+const BYTES_PER_MEGABYTE = 1e6;
+const NUMBER_SIZE = 28;
+
+export function ExportCard({ totals, onExport }: ExportCardProps) {
+  const { t } = useTranslation('transfer');
+  const { formatDistance, formatNumber } = useFormatters();
+  const estimatedSizeMb =
+    (totals.durationS * ESTIMATED_BYTES_PER_SECOND) / BYTES_PER_MEGABYTE;
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="heading">
+        {t('export.title')}
+      </Text>
+      {totals.driveCount === 0 ? (
+        <Text variant="caption" color="textSecondary">
+          {t('export.empty')}
+        </Text>
+      ) : (
+        <>
+          <View style={styles.totals}>
+            <Statistic
+              size={NUMBER_SIZE}
+              label={t('totals.drives')}
+              value={formatNumber(totals.driveCount)}
+              style={styles.total}
+            />
+            <Statistic
+              size={NUMBER_SIZE}
+              label={t('totals.distance')}
+              {...formatDistance(totals.distanceM)}
+              style={styles.total}
+            />
+            <Statistic
+              size={NUMBER_SIZE}
+              label={t('totals.fileSize')}
+              value={
+                estimatedSizeMb < 1 ? '<1' : `~${formatNumber(estimatedSizeMb)}`
+              }
+              unit="MB"
+              style={styles.total}
+            />
+          </View>
+          <Text variant="caption" color="textSecondary">
+            {t('export.privacy')}
+          </Text>
+          <Button
+            icon="tray-arrow-up"
+            label={t('export.action')}
+            onPress={onExport}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  total: { flexGrow: 1 },
+});

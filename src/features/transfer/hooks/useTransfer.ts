@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { listExportableDriveIds } from '../../../database/transferQueries';
+import { useServices } from '../../../shared/hooks/useServices';
+import { useToast } from '../../../shared/hooks/useToast';
+import { getToday } from '../../../shared/utils/localDay';
+import { invalidateLocalQueries } from '../../../shared/utils/queryClient';
+import { exportDrives } from '../services/exportDrives';
+import { importDrives } from '../services/importDrives';
+import type { TransferOptions } from '../utils/transferTypes';
+import {
+  IDLE_STATE,
+  useTransferState,
+  type ExportPart,
+  type TransferState,
+} from './useTransferState';
+
+export function useTransfer() {
+  const { t } = useTranslation('transfer');
+  const services = useServices();
+  const showToast = useToast();
+  const { runTask, ...transferState } = useTransferState();
+
+  async function exportPart(
+    options: TransferOptions,
+    part?: ExportPart,
+  ): Promise<TransferState> {
+    const driveIds =
+      part?.driveIds ?? (await listExportableDriveIds(services.database));
+    const suffix = part ? `-${part.partNumber}` : '';
+    const fileName = `hexmile-${getToday(services.clock)}${suffix}.gpx`;
+    const remainingIds = await exportDrives(services, driveIds, {
+      ...options,
+      fileName,
+    });
+    const nextPart = {
+      partNumber: (part?.partNumber ?? 1) + 1,
+      driveIds: remainingIds,
+    };
+    return remainingIds.length > 0
+      ? { status: 'partExported', nextPart }
+      : IDLE_STATE;
+  }
+
+  async function importPickedFile({
+    signal,
+    onProgress,
+  }: Required<TransferOptions>): Promise<TransferState> {
+    const file = await services.filePicker.pickFile();
+    if (!file) {
+      return IDLE_STATE;
+    }
+    let isStoring = false;
+    try {
+      const result = await importDrives(services, file, {
+        signal,
+        onProgress(progress) {
+          isStoring = progress.phase === 'storing';
+          onProgress(progress);
+        },
+      });
+      return { status: 'imported', result };
+    } catch (error) {
+      if (signal.aborted && isStoring) {
+        showToast(t('import.cancelled'), 'info');
+      }
+      throw error;
+    } finally {
+      if (isStoring) {
+        await invalidateLocalQueries(services.queryClient);
+      }
+    }
+  }
+
+  return {
+    ...transferState,
+    /** Without `part`, it starts with the oldest drive. */
+    startExport: (part?: ExportPart) =>
+      runTask(options => exportPart(options, part), 'exportFailed'),
+    startImport: () => runTask(importPickedFile, 'importFailed'),
+  };
+}
