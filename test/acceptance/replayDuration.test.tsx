@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../support/advanceTime';
 import { storeTestDrive } from '../support/createTestDrive';
 import { createTestPlatform } from '../support/createTestPlatform';
-import { openReplay } from '../support/openReplay';
-import { pressControl } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 const TOLERANCE_MS = 200;
 
@@ -15,7 +14,10 @@ it.each([
   async (speed, expectedDurationMs) => {
     const platform = await createTestPlatform();
     await storeTestDrive(platform.database);
-    await openReplay(platform);
+    jest.useFakeTimers();
+    await renderApp(platform);
+    await pressControl(/Morning drive/);
+    await pressControl('Replay');
 
     await pressControl(speed, 'tab');
     await pressControl('Play');

@@ -1,20 +1,20 @@
 import { offsetCoordinate } from '../../common/geo';
 import type { SimulatedDrive } from '../../dev/simulation/simulatedDrive';
-import {
-  buildReplay,
-  type Replay,
-} from '../../src/features/replay/utils/buildReplay';
+import type { Replay } from '../../src/features/replay/utils/buildReplay';
+import { buildReplayPath } from '../../src/features/replay/utils/replayPath';
+import { buildReplaySources } from '../../src/features/replay/utils/replaySources';
 import { analyzeDrive } from '../../src/features/statistics/utils/analyzeDrive';
 import { computeRouteCells } from '../../src/features/statistics/utils/route/computeRouteCells';
 
 const DRIFT_RADIUS_M = 5;
 
 export function buildTestReplay({ trackPoints }: SimulatedDrive): Replay {
-  return buildReplay({
-    trackPoints,
-    cellIds: computeRouteCells(trackPoints),
-    elevationProfile: analyzeDrive(trackPoints, []).elevationProfile,
-  })!;
+  const { elevationProfile } = analyzeDrive(trackPoints, []);
+  const path = buildReplayPath({ trackPoints, elevationProfile });
+  return {
+    ...path,
+    sources: buildReplaySources(path, computeRouteCells(trackPoints)),
+  };
 }
 
 /** Moves the fixes of each stop in circles around the car. */

@@ -1,7 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, type ComponentProps } from 'react';
-import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
+import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -19,7 +18,6 @@ import {
 } from '../../../src/features/maps/utils/camera';
 import { buildRouteSources } from '../../../src/features/maps/utils/routeSources';
 import type { MapViewport } from '../../../src/shared/types/map';
-import { ServicesContext } from '../../../src/shared/hooks/useServices';
 import type { AppServices } from '../../../src/shared/types/services';
 import { advanceTime } from '../../support/advanceTime';
 import { createTestRoute } from '../../support/createTestDrive';
@@ -28,6 +26,7 @@ import {
   type TestPlatform,
 } from '../../support/createTestPlatform';
 import { getFakeMap, moveMap, pressMap } from '../../support/fakeMap';
+import { TestProviders } from '../../support/TestProviders';
 
 type AppMapProps = Partial<ComponentProps<typeof AppMap>>;
 
@@ -42,20 +41,16 @@ const mapRef = createRef<AppMapHandle>();
 
 function createMapElement(props: AppMapProps) {
   return (
-    <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <NavigationContainer>
-          <AppMap
-            ref={mapRef}
-            accessibilityLabel="Map"
-            sources={SOURCES}
-            initialTarget={{ center: CENTER, zoom: 12 }}
-            onViewportChange={value => (viewport = value)}
-            {...props}
-          />
-        </NavigationContainer>
-      </GestureHandlerRootView>
-    </ServicesContext>
+    <TestProviders services={services}>
+      <AppMap
+        ref={mapRef}
+        accessibilityLabel="Map"
+        sources={SOURCES}
+        initialTarget={{ center: CENTER, zoom: 12 }}
+        onViewportChange={value => (viewport = value)}
+        {...props}
+      />
+    </TestProviders>
   );
 }
 

@@ -18,6 +18,7 @@ import { sampleCar } from '../../../src/features/replay/utils/sampleReplay';
 import { analyzeDrive } from '../../../src/features/statistics/utils/analyzeDrive';
 import { computeRouteCells } from '../../../src/features/statistics/utils/route/computeRouteCells';
 import { addParkedDrift, buildTestReplay } from '../../support/buildTestReplay';
+import { createTestRoute } from '../../support/createTestDrive';
 
 const KILOMETER = driveStraight({ distanceM: 1000, speedKmh: 50 });
 
@@ -35,12 +36,10 @@ function listRevealedCellIds(replay: Replay, position: number): string[] {
 }
 
 describe('buildReplay', () => {
-  it('returns null for a route with one point', () => {
+  it('returns null for a route with one point', async () => {
     const trackPoints = buildDrive([KILOMETER]).trackPoints.slice(0, 1);
 
-    expect(
-      buildReplay({ trackPoints, cellIds: [], elevationProfile: [] }),
-    ).toBeNull();
+    expect(await buildReplay({ ...createTestRoute(), trackPoints })).toBeNull();
   });
 
   it('ends at the last point, with the distance and duration of the statistics', () => {

@@ -11,9 +11,7 @@ export function ReplayScreen({ route }: ScreenProps<'Replay'>) {
     content: replay,
     isError,
     retryLoad,
-  } = useDriveContent(route.params.driveId, 'replay', async driveRoute =>
-    buildReplay(driveRoute),
-  );
+  } = useDriveContent(route.params.driveId, 'replay', buildReplay);
 
   if (isError || drive === null || replay === null) {
     return <DriveUnavailable isError={isError} onRetry={retryLoad} />;

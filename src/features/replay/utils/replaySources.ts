@@ -10,6 +10,7 @@ import {
 import { selectRuns } from '../../statistics/utils/splitRuns';
 import type { Keyframe } from './keyframes';
 import { findReplayCells } from './replayCells';
+import type { ReplayPath } from './replayPath';
 
 function buildKeyframeLine(keyframes: readonly Keyframe[]) {
   return buildLineFeature(keyframes.map(keyframe => keyframe.coordinate));
@@ -38,13 +39,13 @@ function buildGapSource(
   };
 }
 
-/** `routeFractions` holds the map's progress value at each keyframe. */
+/** Builds the cells, the route and its endpoints. They follow the map's progress value. */
 export function buildReplaySources(
-  keyframes: readonly Keyframe[],
-  routeFractions: readonly number[],
+  { keyframes, cameras, routeFractions }: ReplayPath,
   cellIds: readonly string[],
-  wideningZoom: number,
 ): MapSource[] {
+  // The pitch foreshortens lines, so they are wider under the chase camera than in the overview.
+  const wideningZoom = Math.min(...cameras.map(camera => camera.zoom));
   const enteredCells = buildCellSource(
     'replay-entered-cells',
     findReplayCells(cellIds, keyframes).map(

@@ -1,20 +1,44 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { REVOKED_ACCESS_TOKEN } from '../../../dev/fakes/map/revokedAccessToken';
+import { createAppServices } from '../../../src/app/createAppServices';
 import { MAP_LOAD_TIMEOUT_MS } from '../../../src/features/maps/hooks/useMapFallback';
 import { computeCenterOffset } from '../../../src/features/maps/utils/camera';
-import { createSettingsStore } from '../../../src/store/settingsStore';
+import { ReplayPlayer } from '../../../src/features/replay/components/ReplayPlayer';
+import {
+  buildReplay,
+  type Replay,
+} from '../../../src/features/replay/utils/buildReplay';
+import type { AppServices } from '../../../src/shared/types/services';
 import { advanceTime } from '../../support/advanceTime';
-import { storeTestDrive } from '../../support/createTestDrive';
+import {
+  createTestDrive,
+  createTestRoute,
+} from '../../support/createTestDrive';
 import {
   createTestPlatform,
   type TestPlatform,
 } from '../../support/createTestPlatform';
 import { getFakeMap } from '../../support/fakeMap';
-import { openReplay } from '../../support/openReplay';
-import { pressControl } from '../../support/renderApp';
+import { TestProviders } from '../../support/TestProviders';
 
 let platform: TestPlatform;
+let services: AppServices;
+/** Has a constant speed, so the map's progress equals the played fraction. */
+let replay: Replay;
+
+async function renderPlayer() {
+  render(
+    <TestProviders services={services}>
+      <ReplayPlayer drive={createTestDrive()} replay={replay} />
+    </TestProviders>,
+  );
+  await advanceTime(0);
+}
+
+function pressControl(label: string) {
+  fireEvent.press(screen.getByLabelText(label));
+}
 
 function getScrubBar() {
   return screen.getByRole('adjustable', { name: 'Moment in the drive' });
@@ -27,16 +51,18 @@ function getFlatRouteFraction(): number {
   return revealedLength / totalLength;
 }
 
-// The stored drive has a constant speed, so the map's progress equals the played fraction.
 beforeEach(async () => {
+  jest.useRealTimers();
   platform = await createTestPlatform();
   platform.animationSupport.isMotionReduced = () => false;
-  await storeTestDrive(platform.database);
+  services = createAppServices(platform);
+  replay = (await buildReplay(createTestRoute()))!;
+  jest.useFakeTimers();
 });
 
-describe('the replay screen', () => {
+describe('ReplayPlayer', () => {
   it('starts by itself and shows the values at the current moment', async () => {
-    await openReplay(platform);
+    await renderPlayer();
 
     await advanceTime(15_000);
 
@@ -56,7 +82,7 @@ describe('the replay screen', () => {
   });
 
   it('does not render the map again during playback', async () => {
-    await openReplay(platform);
+    await renderPlayer();
     const { renderCount } = getFakeMap();
 
     for (let stepIndex = 0; stepIndex < 10; stepIndex++) {
@@ -70,17 +96,17 @@ describe('the replay screen', () => {
   });
 
   it('continues from the same position when the speed changes', async () => {
-    await openReplay(platform);
+    await renderPlayer();
     await advanceTime(15_000);
 
-    await pressControl('0.25×', 'tab');
+    pressControl('0.25×');
     await advanceTime(12_000);
 
     expect(getFakeMap().progress).toBeCloseTo(0.6);
   });
 
   it('ends on an overview, and jumps back to the car for "Replay again"', async () => {
-    await openReplay(platform);
+    await renderPlayer();
 
     await advanceTime(31_000);
     expect(getFakeMap()).toMatchObject({
@@ -91,7 +117,7 @@ describe('the replay screen', () => {
     expect(getFakeMap().camera.pitchDeg).toBeUndefined();
     expect(screen.getByLabelText('Highest, 60 m')).toBeVisible();
 
-    await pressControl('Replay again');
+    pressControl('Replay again');
     const { camera, marker, transition } = getFakeMap();
     expect(computeCenterOffset(camera, marker!).x).toBeCloseTo(0);
     expect(transition).toBeUndefined();
@@ -100,19 +126,19 @@ describe('the replay screen', () => {
   });
 
   it('pauses and resumes', async () => {
-    await openReplay(platform);
+    await renderPlayer();
     await advanceTime(3000);
 
-    await pressControl('Pause');
+    pressControl('Pause');
     await advanceTime(9000);
-    await pressControl('Play');
+    pressControl('Play');
     await advanceTime(3000);
 
     expect(getFakeMap().progress).toBeCloseTo(0.2);
   });
 
   it('pauses in the background and stays paused on return', async () => {
-    await openReplay(platform);
+    await renderPlayer();
     await advanceTime(3000);
 
     await act(async () => platform.appLifecycle.setForeground(false));
@@ -123,17 +149,21 @@ describe('the replay screen', () => {
   });
 
   it('pauses when a recording starts', async () => {
-    const { recorder } = await openReplay(platform);
+    await renderPlayer();
     await advanceTime(3000);
 
-    await act(() => recorder.startManualDrive());
+    act(() =>
+      services.recordingStore.setState({
+        activeDrive: { id: 'next-drive', startedAtMs: 0, startMode: 'auto' },
+      }),
+    );
     await advanceTime(3000);
 
     expect(getFakeMap().progress).toBeCloseTo(0.1);
   });
 
   it('follows a finger on the scrub bar and resumes on release', async () => {
-    await openReplay(platform);
+    await renderPlayer();
     fireEvent(getScrubBar(), 'layout', {
       nativeEvent: { layout: { width: 300, height: 56 } },
     });
@@ -153,7 +183,7 @@ describe('the replay screen', () => {
   });
 
   it('lets a screen reader adjust the position', async () => {
-    await openReplay(platform);
+    await renderPlayer();
 
     for (const actionName of [
       'increment',
@@ -178,13 +208,13 @@ describe('the replay screen', () => {
     [
       /Device-only mode/,
       () =>
-        createSettingsStore(platform.keyValueStore, 'IE').saveState({
+        services.settingsStore.saveState({
           deviceOnly: true,
         }),
     ],
   ])('plays on the flat map under the notice %s', async (notice, arrange) => {
     await arrange();
-    await openReplay(platform);
+    await renderPlayer();
 
     await advanceTime(3000);
 
@@ -194,7 +224,7 @@ describe('the replay screen', () => {
 
   it('continues in 3D from the same position when the network returns', async () => {
     platform.networkStatus.setOnline(false);
-    await openReplay(platform);
+    await renderPlayer();
     await advanceTime(3000);
 
     await act(async () => platform.networkStatus.setOnline(true));
@@ -208,7 +238,7 @@ describe('the replay screen', () => {
 
   it('waits for the map, and starts on the flat map after the load timeout', async () => {
     platform.configuration.mapboxAccessToken = REVOKED_ACCESS_TOKEN;
-    await openReplay(platform);
+    await renderPlayer();
     expect(screen.getByText('Loading the 3D map…')).toBeVisible();
 
     await advanceTime(MAP_LOAD_TIMEOUT_MS);
