@@ -15,6 +15,8 @@ interface ChipProps {
   onPress(): void;
   /** If set, the chip is one option of a radio group. */
   isSelected?: boolean;
+  /** Reduces the padding, for chips that stretch to share a row. */
+  isCompact?: boolean;
   icon?: IconName;
   iconColor?: ColorName;
   style?: StyleProp<ViewStyle>;
@@ -24,6 +26,7 @@ export function Chip({
   label,
   onPress,
   isSelected,
+  isCompact = false,
   icon,
   iconColor,
   style,
@@ -37,7 +40,13 @@ export function Chip({
       onPress={onPress}
       style={[styles.touchTarget, style]}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compactChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
         <Text
           variant="captionStrong"
@@ -72,6 +81,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  compactChip: { paddingHorizontal: spacing.sm },
   selectedChip: {
     backgroundColor: colors.surfaceAccent,
     borderColor: colors.accent,

@@ -1,47 +1,67 @@
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { colors, type ColorName } from '../../../shared/constants/theme';
-import { getAvatarColor } from '../../../shared/utils/avatar';
-import {
-  createCrestPaths,
-  CREST_VIEW_BOX_SIZE,
-} from '../utils/createCrestPaths';
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
+import { Icon } from '../../../shared/components/Icon';
+import { colors } from '../../../shared/constants/theme';
+import { createHexagonPath } from '../../../shared/utils/hexagonPath';
+import type { Crest } from '../utils/selectCrest';
 
 interface ClubCrestProps {
-  name: string;
+  crest: Crest;
   size: number;
-  /** Defaults to a colour derived from `name`. */
-  color?: ColorName;
 }
 
-const SHIELD_PATH = 'M50 3L91 15V47C91 71 74 87 50 97C26 87 9 71 9 47V15Z';
+const SHIELD_PATH = 'M50 3L91 15V48C91 72 74 88 50 98C26 88 9 72 9 48V15Z';
+const HEXAGON_PATH = createHexagonPath(50, 50, 28);
 
-/** A shield with a pattern of cells that is derived from the club's name. */
-export function ClubCrest({
-  name,
-  size,
-  color = getAvatarColor(name),
-}: ClubCrestProps) {
-  const { allCells, litCells } = createCrestPaths(name);
-  const fill = colors[color];
+export function ClubCrest({ crest, size }: ClubCrestProps) {
+  const clipPathId = useId();
+  const color = colors[crest.color];
   return (
     <View aria-hidden>
-      <Svg
-        width={size}
-        height={size}
-        viewBox={`0 0 ${CREST_VIEW_BOX_SIZE} ${CREST_VIEW_BOX_SIZE}`}
-      >
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Defs>
+          <ClipPath id={clipPathId}>
+            <Path d={SHIELD_PATH} />
+          </ClipPath>
+        </Defs>
+        <Path
+          d={crest.patternPath}
+          clipPath={`url(#${clipPathId})`}
+          fill={color}
+          fillOpacity={0.55}
+        />
         <Path
           d={SHIELD_PATH}
-          fill={fill}
-          fillOpacity={0.12}
-          stroke={fill}
+          fill={color}
+          fillOpacity={0.2}
+          stroke={color}
           strokeWidth={3}
           strokeLinejoin="round"
         />
-        <Path d={allCells} fill={fill} fillOpacity={0.2} />
-        <Path d={litCells} fill={fill} />
+        <Path
+          d={HEXAGON_PATH}
+          fill={colors.surface}
+          stroke={color}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
       </Svg>
+      <View style={styles.icon}>
+        <Icon
+          name={crest.icon}
+          size={Math.round(size * 0.35)}
+          color={crest.color}
+        />
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

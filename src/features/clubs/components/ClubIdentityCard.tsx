@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
-import { getAvatarColor } from '../../../shared/utils/avatar';
 import { TintedCard } from '../../game/components/TintedCard';
+import { selectCrest } from '../utils/selectCrest';
 import { ClubCrest } from './ClubCrest';
 
 interface ClubIdentityCardProps {
@@ -17,6 +17,9 @@ interface ClubIdentityCardProps {
   children?: ReactNode;
 }
 
+/** A longer name is set in a smaller size. */
+const MAX_TITLE_LENGTH = 20;
+
 export function ClubIdentityCard({
   name,
   caption,
@@ -25,15 +28,15 @@ export function ClubIdentityCard({
   children,
 }: ClubIdentityCardProps) {
   const { t } = useTranslation('clubs');
-  const color = isOwn ? 'clubCellColor' : getAvatarColor(name);
+  const crest = selectCrest(name, isOwn);
 
   return (
-    <TintedCard color={color} style={styles.card}>
+    <TintedCard color={crest.color} style={styles.card}>
       <View style={styles.identity}>
-        <ClubCrest name={name} size={68} color={color} />
+        <ClubCrest crest={crest} size={72} />
         <View style={styles.text}>
           <Text
-            variant="title"
+            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
             color={name ? 'textPrimary' : 'textMuted'}
             numberOfLines={3}
           >

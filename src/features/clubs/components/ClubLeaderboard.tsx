@@ -11,6 +11,7 @@ import {
   DEFAULT_BOARD_SELECTION,
 } from '../../leaderboards/components/BoardFilters';
 import { EmptyBoardState } from '../../leaderboards/components/EmptyBoardState';
+import { PinnedOwnRow } from '../../leaderboards/components/PinnedOwnRow';
 import { RankedDriverRow } from '../../leaderboards/components/RankedDriverRow';
 import { usePagedRows } from '../../leaderboards/hooks/usePagedRows';
 
@@ -18,6 +19,9 @@ interface ClubLeaderboardProps {
   club: Club;
   header: ReactNode;
 }
+
+/** A member's row is pinned unless it is among this many first rows. */
+const UNPINNED_ROW_COUNT = 5;
 
 export function ClubLeaderboard({ club, header }: ClubLeaderboardProps) {
   const { t } = useTranslation('clubs');
@@ -29,6 +33,11 @@ export function ClubLeaderboard({ club, header }: ClubLeaderboardProps) {
     query: { metric, ...usePeriodQuery(period) },
   });
   const { rows, listProps } = usePagedRows(query, getUserId);
+  const ownRow = query.data?.pages[0]?.ownRow;
+  const isMember = club.viewerRole !== 'none';
+  const isOwnRowNearTop = rows
+    .slice(0, UNPINNED_ROW_COUNT)
+    .some(row => row.userId === ownRow?.userId);
 
   return (
     <>
@@ -50,12 +59,12 @@ export function ClubLeaderboard({ club, header }: ClubLeaderboardProps) {
         }
       >
         {rows.length === 0 && (
-          <EmptyBoardState
-            metric={metric}
-            isEligible={club.viewerRole !== 'none'}
-          />
+          <EmptyBoardState metric={metric} isEligible={isMember} />
         )}
       </ServerList>
+      {isMember && ownRow && !isOwnRowNearTop && (
+        <PinnedOwnRow row={ownRow} metric={metric} onPress={openDriver} />
+      )}
       {driverSheet}
     </>
   );

@@ -8,6 +8,7 @@ import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { RowCard } from '../../game/components/RowCard';
+import { selectCrest } from '../utils/selectCrest';
 import { ClubCrest } from './ClubCrest';
 
 interface ClubRowProps {
@@ -21,7 +22,7 @@ export const ClubRow = memo(function ClubRowContent({ club }: ClubRowProps) {
 
   return (
     <RowCard onPress={() => navigation.navigate('Club', { clubId: club.id })}>
-      <ClubCrest name={club.name} size={44} />
+      <ClubCrest crest={selectCrest(club.name, false)} size={48} />
       <View style={styles.text}>
         <Text variant="row" numberOfLines={1}>
           {club.name}

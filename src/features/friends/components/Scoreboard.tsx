@@ -92,15 +92,19 @@ export function Scoreboard({ own, friend, score }: ScoreboardProps) {
 }
 
 const styles = StyleSheet.create({
-  scoreboard: { flexDirection: 'row', gap: spacing.xxl + spacing.lg },
+  scoreboard: {
+    flexDirection: 'row',
+    gap: 2 * spacing.xxl,
+    marginTop: spacing.xs,
+  },
   column: { flex: 1, alignItems: 'center' },
-  name: { marginTop: spacing.xs },
+  name: { marginTop: spacing.sm },
   // The score overlaps the columns, so that the names below it can be wider than the avatars.
   scoreArea: {
     position: 'absolute',
     left: 0,
     right: 0,
-    height: AVATAR_SIZE + spacing.md,
+    height: AVATAR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },

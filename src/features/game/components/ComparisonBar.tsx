@@ -6,7 +6,6 @@ import {
   spacing,
 } from '../../../shared/constants/theme';
 import {
-  getLeadingSide,
   SIDE_COLORS,
   type ComparisonSide,
   type ComparisonValues,
@@ -20,10 +19,9 @@ const SIDES: ComparisonSide[] = ['own', 'rival'];
 const BAR_HEIGHT = 6;
 const TRAILING_OPACITY = 0.35;
 
-/** A bar divided in the ratio of `values`. The leading side is brighter. */
+/** A bar divided in the ratio of `values`. The trailing side is dimmed. */
 export function ComparisonBar({ values }: ComparisonBarProps) {
   const total = values.own + values.rival;
-  const leadingSide = getLeadingSide(values);
 
   return (
     <View style={styles.bar}>
@@ -36,7 +34,7 @@ export function ComparisonBar({ values }: ComparisonBarProps) {
               flexGrow: (100 * values[side]) / total,
               backgroundColor: applyOpacity(
                 colors[SIDE_COLORS[side]],
-                side === leadingSide ? 1 : TRAILING_OPACITY,
+                values[side] < total / 2 ? TRAILING_OPACITY : 1,
               ),
             },
           ]}

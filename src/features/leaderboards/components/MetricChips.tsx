@@ -27,6 +27,7 @@ export function MetricChips({ value, onChange }: MetricChipsProps) {
       {LEADERBOARD_METRICS.map(metric => (
         <Chip
           key={metric}
+          isCompact
           label={t(`metrics.${metric}`)}
           isSelected={metric === value}
           onPress={() => onChange(metric)}

@@ -1,21 +1,18 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { MessageState } from '../../../shared/components/MessageState';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { radii, spacing } from '../../../shared/constants/theme';
-import { useServices } from '../../../shared/hooks/useServices';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { logRejection } from '../../../shared/utils/logError';
 import { ServerQueryView } from '../../account/components/ServerQueryView';
 import { useApiQuery } from '../../account/hooks/useApiQuery';
-import { useAccount } from '../../account/hooks/useSession';
 import { GameScreen } from '../../game/components/GameScreen';
 import { RecapHeadline } from '../components/RecapHeadline';
 import { RecapResults } from '../components/RecapResults';
-import { markRecapSeen } from '../services/seenRecaps';
+import { useLastSeenRecap } from '../hooks/useLastSeenRecap';
 
 function RecapSkeleton() {
   return (
@@ -30,19 +27,15 @@ function RecapSkeleton() {
 
 export function SeasonRecapScreen({ navigation }: ScreenProps<'SeasonRecap'>) {
   const { t } = useTranslation('trophies');
-  const { keyValueStore } = useServices();
-  const accountId = useAccount()?.id;
+  const { markSeasonSeen } = useLastSeenRecap();
   const query = useApiQuery('getSeasonRecap', {});
   const seasonId = query.data?.recap?.seasonId;
 
   useEffect(() => {
-    if (accountId && seasonId) {
-      logRejection(
-        'Marking the season recap as seen',
-        markRecapSeen(keyValueStore, accountId, seasonId),
-      );
+    if (seasonId) {
+      markSeasonSeen(seasonId);
     }
-  }, [accountId, keyValueStore, seasonId]);
+  }, [markSeasonSeen, seasonId]);
 
   return (
     <GameScreen
@@ -61,13 +54,13 @@ export function SeasonRecapScreen({ navigation }: ScreenProps<'SeasonRecap'>) {
       <ServerQueryView query={query} skeleton={<RecapSkeleton />}>
         {({ recap }) =>
           recap ? (
-            <>
+            <View style={styles.recap}>
               <RecapHeadline recap={recap} />
               <RecapResults recap={recap} />
               <Text variant="caption" color="textSecondary" align="center">
                 {t('recap.nextSeason')}
               </Text>
-            </>
+            </View>
           ) : (
             <MessageState
               icon="flag-checkered"
@@ -82,5 +75,11 @@ export function SeasonRecapScreen({ navigation }: ScreenProps<'SeasonRecap'>) {
 }
 
 const styles = StyleSheet.create({
+  recap: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
   skeleton: { alignItems: 'center', gap: spacing.xl, paddingTop: spacing.xl },
 });

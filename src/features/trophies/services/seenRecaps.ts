@@ -4,12 +4,12 @@ function getStorageKey(accountId: string): string {
   return `lastSeenRecap:${accountId}`;
 }
 
-export async function isRecapSeen(
+/** Returns null if the account has seen no recap on this phone. */
+export function readLastSeenSeasonId(
   keyValueStore: KeyValueStore,
   accountId: string,
-  seasonId: string,
-): Promise<boolean> {
-  return (await keyValueStore.getItem(getStorageKey(accountId))) === seasonId;
+): Promise<string | null> {
+  return keyValueStore.getItem(getStorageKey(accountId));
 }
 
 export function markRecapSeen(
