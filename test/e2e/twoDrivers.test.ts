@@ -1,0 +1,154 @@
+import { latLngToCell } from 'h3-js';
+import type { Page } from 'playwright-core';
+import { CELL_RESOLUTION } from '../../common/cells';
+import { MONTEVIDEO_ID } from '../../dev/backend/seed/sampleDrivers';
+import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
+import { storeSession } from '../../dev/fakes/storeSession';
+import { createInstallation } from '../../dev/installation/createInstallation';
+import { buildDrive } from '../../dev/simulation/buildDrive';
+import { driveStraight, standStill } from '../../dev/simulation/legs';
+import {
+  pressControl,
+  recordSamples,
+  waitForText,
+} from '../support/browser/pageActions';
+import { pressTerritoryCell } from '../support/browser/pressTerritoryCell';
+import { setUpBrowserEnvironment } from '../support/browser/setUpBrowserEnvironment';
+
+const getEnvironment = setUpBrowserEnvironment();
+
+const ORIGIN = { latitude: -34.89, longitude: -56.18 };
+const ORIGIN_CELL_ID = latLngToCell(
+  ORIGIN.latitude,
+  ORIGIN.longitude,
+  CELL_RESOLUTION,
+);
+const CLUB_NAME = 'Night Shift';
+
+async function openAppAs(displayName: string): Promise<Page> {
+  const { backend, openApp } = getEnvironment();
+  const installation = await createInstallation();
+  await completeOnboarding(installation);
+  await storeSession(
+    installation,
+    await backend.createTestSession(`${displayName}@example.com`, {
+      displayName,
+      cityId: MONTEVIDEO_ID,
+    }),
+  );
+  return openApp(installation);
+}
+
+function waitForLabel(page: Page, label: string | RegExp): Promise<void> {
+  return page
+    .getByLabel(label, { exact: true })
+    .filter({ visible: true })
+    .first()
+    .waitFor();
+}
+
+async function goBack(page: Page, screenCount = 1): Promise<void> {
+  for (let index = 0; index < screenCount; index++) {
+    await pressControl(page, 'Back');
+  }
+}
+
+async function driveFromOrigin(
+  page: Page,
+  distanceM: number,
+  headingDeg: number,
+): Promise<void> {
+  const { samples } = buildDrive(
+    [
+      driveStraight({ distanceM, speedKmh: 50 }),
+      standStill({ durationS: 240 }),
+    ],
+    { origin: ORIGIN, headingDeg },
+  );
+  const [uploadResponse] = await Promise.all([
+    page.waitForResponse(/\/drives$/),
+    recordSamples(page, samples),
+  ]);
+  expect(uploadResponse.ok()).toBe(true);
+}
+
+// Each of the following steps starts on the home screen.
+
+async function createFriendship(ana: Page, bruno: Page): Promise<void> {
+  await pressControl(ana, 'Friends');
+  await ana.getByLabel('Search drivers by name').fill('bru');
+  await pressControl(ana, 'Add bruno');
+  await waitForText(ana, 'Requested');
+  await goBack(ana);
+
+  await pressControl(bruno, /^Friends/);
+  await pressControl(bruno, 'Accept ana');
+  await waitForText(bruno, 'Your friends');
+
+  await pressControl(ana, 'Friends');
+  await waitForText(ana, 'Your friends');
+  await Promise.all([goBack(ana), goBack(bruno)]);
+}
+
+async function createSharedClub(ana: Page, bruno: Page): Promise<void> {
+  await pressControl(ana, 'Clubs');
+  await pressControl(ana, 'Start a club');
+  await ana.getByLabel('Club name').fill(CLUB_NAME);
+  await pressControl(ana, 'Create club');
+  await waitForText(ana, 'You own this club');
+  await goBack(ana);
+
+  await pressControl(bruno, 'Clubs');
+  await pressControl(bruno, new RegExp(CLUB_NAME));
+  await pressControl(bruno, 'Join club');
+  await waitForLabel(bruno, 'Members, 2');
+
+  await pressControl(ana, new RegExp(CLUB_NAME));
+  await waitForLabel(ana, 'Members, 2');
+  await Promise.all([goBack(ana, 2), goBack(bruno, 2)]);
+}
+
+async function readOriginCellPanel(page: Page): Promise<string | null> {
+  await pressControl(page, 'Territory');
+  await waitForText(page, 'Tap a cell to see who holds it.');
+  await pressTerritoryCell(page, ORIGIN_CELL_ID);
+  await waitForText(page, /^Held by/);
+  const panelText = await page.getByTestId('territory-panel').textContent();
+  await goBack(page);
+  return panelText;
+}
+
+/** Opens the head-to-head from the friend's entry on the city's area board. */
+async function readDistanceComparison(
+  page: Page,
+  friendLabel: RegExp,
+): Promise<string | null> {
+  await pressControl(page, 'Leaderboards');
+  await pressControl(page, friendLabel);
+  return page.getByLabel(/^Distance, You/).getAttribute('aria-label');
+}
+
+it('shows a friendship, a club and a cell takeover on the phones of both drivers', async () => {
+  const [ana, bruno] = await Promise.all([
+    openAppAs('ana'),
+    openAppAs('bruno'),
+  ]);
+  await createFriendship(ana, bruno);
+  await createSharedClub(ana, bruno);
+
+  await driveFromOrigin(ana, 2000, 270);
+  await driveFromOrigin(bruno, 4000, 90);
+
+  const [anaPanel, brunoPanel] = await Promise.all(
+    [ana, bruno].map(readOriginCellPanel),
+  );
+  expect(anaPanel).toMatch(/Held by a clubmate.*bruno/);
+  expect(brunoPanel).toMatch(/Held by you/);
+
+  const [anaComparison, brunoComparison] = await Promise.all([
+    readDistanceComparison(ana, /^Rank 1, bruno/),
+    readDistanceComparison(bruno, /^Rank 2, ana/),
+  ]);
+  expect(anaComparison).toMatch(/You 2.0\skm, bruno 4.0\skm/);
+  expect(brunoComparison).toMatch(/You 4.0\skm, ana 2.0\skm/);
+});

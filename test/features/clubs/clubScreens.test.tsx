@@ -1,0 +1,272 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createCellIds,
+  createTestDriver,
+  MONTEVIDEO_CITY_ID,
+  type TestDriver,
+} from '../../support/apiTestDrivers';
+import { createSignedInPlatform } from '../../support/createSignedInPlatform';
+import {
+  BUENOS_AIRES_CITY_ID,
+  doubleTapButton,
+  getLabel,
+  getPinnedRowLabel,
+  listRankedLabels,
+  openHomeLink,
+  pullToRefresh,
+} from '../../support/gameScreens';
+import { InMemoryApiServer } from '../../support/InMemoryApiServer';
+import { pressControl } from '../../support/renderApp';
+import { typeText } from '../../support/typeText';
+
+async function createClub(
+  owner: TestDriver,
+  name: string,
+  cityId = MONTEVIDEO_CITY_ID,
+) {
+  const club = await owner.sendRequest('createClub', {
+    body: { name, cityId },
+  });
+  return { clubId: club.id };
+}
+
+/** Ana, who is signed in, holds 4 cells. Bruno holds 20. */
+async function setUpDrivers() {
+  const { server, driver: ana, platform } = await createSignedInPlatform();
+  const bruno = await createTestDriver(server, 'Bruno');
+  await ana.uploadDrive({ cellIds: createCellIds(4) });
+  await bruno.uploadDrive({ cellIds: createCellIds(20, 4) });
+  return { server, platform, ana, bruno };
+}
+
+/** Opens the page of Night Shift, a club that includes Bruno. */
+async function openClubAs(viewerRole: 'owner' | 'member' | 'none') {
+  const context = await setUpDrivers();
+  const { platform, ana, bruno } = context;
+  const [owner, member] = viewerRole === 'owner' ? [ana, bruno] : [bruno, ana];
+  const params = await createClub(owner, 'Night Shift');
+  if (viewerRole !== 'none') {
+    await member.sendRequest('joinClub', { params });
+  }
+  await openHomeLink(platform, 'Clubs');
+  await pressControl(/Night Shift/);
+  await screen.findByLabelText(/^Rank 1, Bruno/);
+  return { ...context, params };
+}
+
+async function selectMenuItem(name: string): Promise<void> {
+  await pressControl('More actions');
+  await pressControl(name);
+}
+
+describe('club directory', () => {
+  async function openDirectory() {
+    const { server, platform, ana, bruno } = await setUpDrivers();
+    await createClub(bruno, 'Avenue Drivers', BUENOS_AIRES_CITY_ID);
+    await createClub(await createTestDriver(server, 'Carla'), 'Beach Drivers');
+    await createClub(ana, 'Coast Drivers', BUENOS_AIRES_CITY_ID);
+    await openHomeLink(platform, 'Clubs');
+    await screen.findByText('In Montevideo');
+  }
+
+  function listClubNames(): string[] {
+    return screen.getAllByText(/ Drivers$/).map(text => text.props.children);
+  }
+
+  it('lists the own club, then the clubs of the home city, then the others', async () => {
+    await openDirectory();
+
+    expect(listClubNames()).toEqual([
+      'Coast Drivers',
+      'Beach Drivers',
+      'Avenue Drivers',
+    ]);
+  });
+
+  it('lists only the clubs that match the search', async () => {
+    await openDirectory();
+
+    await typeText('Search clubs', 'aven');
+
+    await waitFor(() => expect(listClubNames()).toEqual(['Avenue Drivers']));
+  });
+});
+
+describe('club creation', () => {
+  async function fillClubForm(name: string) {
+    const context = await setUpDrivers();
+    await openHomeLink(context.platform, 'Clubs');
+    await pressControl('Start a club');
+    await typeText('Club name', name);
+    return context;
+  }
+
+  it('creates one club in the home city on a double tap, and opens it', async () => {
+    const { server } = await fillClubForm('  Night   Shift ');
+
+    await doubleTapButton('Create club');
+
+    await screen.findByText('Montevideo · You own this club');
+    expect(server.listRequests('createClub')).toMatchObject([
+      { body: { name: 'Night Shift', cityId: MONTEVIDEO_CITY_ID } },
+    ]);
+  });
+
+  it('rejects a short name, a long name and a missing city without a request', async () => {
+    const server = new InMemoryApiServer();
+    const driver = await createTestDriver(server, 'Ana', { cityId: null });
+    const { platform } = await createSignedInPlatform({ server, driver });
+    await openHomeLink(platform, 'Clubs');
+    await pressControl('New club');
+
+    await typeText('Club name', 'ab');
+    await pressControl('Create club');
+    await screen.findByText('Use at least 3 characters.');
+    await screen.findByText('Choose a city.');
+    await typeText('Club name', 'a'.repeat(31));
+    await screen.findByText('Use at most 30 characters.');
+
+    expect(server.listRequests('createClub')).toEqual([]);
+  });
+
+  it('keeps the name and reports that it is taken', async () => {
+    const { bruno } = await fillClubForm('night shift');
+    await createClub(bruno, 'Night Shift');
+
+    await pressControl('Create club');
+
+    await screen.findByText('That name is already taken in this city.');
+    expect(screen.getByLabelText('Club name')).toHaveDisplayValue(
+      'night shift',
+    );
+  });
+
+  it('asks before discarding a typed name', async () => {
+    await fillClubForm('Night Shift');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('club page', () => {
+  it('joins once on a double tap, and adds the cells and the row of the driver', async () => {
+    const { server } = await openClubAs('none');
+
+    await doubleTapButton('Join club');
+
+    await screen.findByLabelText('Cells, 24');
+    expect(listRankedLabels()).toEqual([
+      'Rank 1, Bruno, 2.1 km²',
+      'Rank 2, You, 0.4 km²',
+    ]);
+    expect(server.listRequests('joinClub')).toHaveLength(1);
+  });
+
+  it('tells a member of another club to leave it first', async () => {
+    const { ana } = await openClubAs('none');
+    await createClub(ana, 'Day Shift');
+
+    await pullToRefresh();
+
+    await screen.findByText('Leave Day Shift to join this club.');
+    expect(screen.queryByText('Join club')).toBeNull();
+  });
+
+  it('pins the row of an unranked member', async () => {
+    await openClubAs('member');
+
+    await pressControl('Trophies', 'radio');
+
+    await screen.findByText('No drivers yet for this selection.');
+    expect(getPinnedRowLabel()).toBe('Not ranked yet, You, 0');
+  });
+
+  it('counts a hidden member without naming them', async () => {
+    const { server, params } = await openClubAs('member');
+    const carla = await createTestDriver(server, 'Carla', { hidePublic: true });
+    await carla.sendRequest('joinClub', { params });
+
+    await pressControl('Members', 'tab');
+    await pullToRefresh();
+
+    await screen.findByText('1 more member is hidden');
+    expect(screen.queryByText('Carla')).toBeNull();
+  });
+
+  it('offers a member none of the actions of the owner', async () => {
+    await openClubAs('member');
+
+    await pressControl('Members', 'tab');
+    await screen.findByText('Owner');
+    expect(screen.queryByLabelText(/^Remove/)).toBeNull();
+    await pressControl('More actions');
+    expect(screen.getAllByLabelText(/ club$/).map(getLabel)).toEqual([
+      'Leave club',
+    ]);
+  });
+
+  it('leaves the club after confirmation, and returns to the directory', async () => {
+    await openClubAs('member');
+
+    await selectMenuItem('Leave club');
+    await pressControl('Leave');
+
+    expect(await screen.findByText('1 member · Montevideo')).toBeOnTheScreen();
+  });
+
+  it('replaces the cached page after the owner has deleted the club', async () => {
+    const { bruno, params } = await openClubAs('member');
+    await bruno.sendRequest('deleteClub', { params });
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('This club is gone')).toBeOnTheScreen();
+  });
+});
+
+describe('club owner', () => {
+  it('renames the club', async () => {
+    await openClubAs('owner');
+
+    await selectMenuItem('Rename club');
+    await typeText('Club name', 'Day Shift');
+    await pressControl('Save');
+
+    await screen.findByText('Day Shift');
+    expect(screen.queryByLabelText('Club name')).toBeNull();
+  });
+
+  it('removes a member, whose cells then stop counting', async () => {
+    await openClubAs('owner');
+
+    await pressControl('Members', 'tab');
+    await pressControl('Remove Bruno');
+    await pressControl('Remove');
+
+    await screen.findByLabelText('Cells, 4');
+    expect(screen.queryByText('Bruno')).toBeNull();
+  });
+
+  it('is told who becomes the owner before leaving', async () => {
+    await openClubAs('owner');
+
+    await selectMenuItem('Leave club');
+
+    expect(screen.getByText(/^Bruno becomes the owner/)).toBeOnTheScreen();
+  });
+
+  it('sees why a deletion failed, and deletes the club on retry', async () => {
+    const { server } = await openClubAs('owner');
+    server.refusal = { code: 'internal_error', routeName: 'deleteClub' };
+
+    await selectMenuItem('Delete club');
+    await pressControl('Delete');
+    await screen.findByText(/^Something went wrong on our side/);
+    server.refusal = null;
+    await pressControl('Delete');
+
+    expect(await screen.findByText('No clubs yet')).toBeOnTheScreen();
+  });
+});
