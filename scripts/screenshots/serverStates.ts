@@ -1,0 +1,114 @@
+import type { Page, Route } from 'playwright-core';
+import {
+  apiRoutes,
+  STATUS_BY_ERROR_CODE,
+  type ApiErrorCode,
+  type Profile,
+  type RouteName,
+  type RouteResponse,
+} from '../../common/api';
+import { SERVER_QUERY_KEY } from '../../src/features/account/api/serverQueries';
+import type { Settings } from '../../src/store/settingsStore';
+import { setOnline } from '../../test/support/browser/pageActions';
+import type { ScenarioContext } from './scenario';
+
+/** Passes the requests of `routeName` to `handleRequest`, and discards their cached results. */
+async function interceptRoute(
+  page: Page,
+  routeName: RouteName,
+  handleRequest: (route: Route) => unknown,
+): Promise<void> {
+  const pathPattern = apiRoutes[routeName].path.replace(/:\w+/g, '[^/]+');
+  await page.route(new RegExp(`/api${pathPattern}(\\?|$)`), handleRequest);
+  await page.evaluate(
+    queryKey => {
+      window.hexmilePreview.services.queryClient.resetQueries({ queryKey });
+    },
+    [SERVER_QUERY_KEY, routeName],
+  );
+}
+
+/** Supplies a response that the seeded data cannot produce. */
+export function stubResponse<Name extends RouteName>(
+  page: Page,
+  routeName: Name,
+  json: RouteResponse<Name>,
+): Promise<void> {
+  return interceptRoute(page, routeName, route => route.fulfill({ json }));
+}
+
+export function stubError(
+  page: Page,
+  routeName: RouteName,
+  code: ApiErrorCode,
+): Promise<void> {
+  return interceptRoute(page, routeName, route =>
+    route.fulfill({
+      status: STATUS_BY_ERROR_CODE[code],
+      json: { code, message: code },
+    }),
+  );
+}
+
+export function readProfile(page: Page): Promise<Profile> {
+  return page.evaluate(
+    () =>
+      window.hexmilePreview.services.sessionStore.getState().account!.profile!,
+  );
+}
+
+export function saveSettings(
+  page: Page,
+  changes: Partial<Settings>,
+): Promise<void> {
+  return page.evaluate(
+    settings =>
+      window.hexmilePreview.services.settingsStore.saveState(settings),
+    changes,
+  );
+}
+
+/** Captures the top screen in device-only mode and signed out, and then restores its access. */
+export async function saveAccessStates(
+  { saveScreenshot }: ScenarioContext,
+  page: Page,
+  screenName: string,
+): Promise<void> {
+  await saveSettings(page, { deviceOnly: true });
+  await saveScreenshot(page, `${screenName}-device-only`);
+
+  const sessionStore = await page.evaluateHandle(
+    () => window.hexmilePreview.services.sessionStore,
+  );
+  const signedInState = await sessionStore.evaluate(store => store.getState());
+  await sessionStore.evaluate(store => store.saveState({ account: null }));
+  await saveSettings(page, { deviceOnly: false });
+  await saveScreenshot(page, `${screenName}-signed-out`);
+  await sessionStore.evaluate(
+    (store, state) => store.saveState(state),
+    signedInState,
+  );
+}
+
+/** Captures each state in which the top screen lacks current data of `routeName`. Removes all stubs. */
+export async function saveServerStates(
+  context: ScenarioContext,
+  page: Page,
+  screenName: string,
+  routeName: RouteName,
+): Promise<void> {
+  const { saveScreenshot } = context;
+  await setOnline(page, false);
+  await saveScreenshot(page, `${screenName}-offline`);
+  await setOnline(page, true);
+
+  // A request stays pending if its handler does not answer it.
+  await interceptRoute(page, routeName, () => {});
+  await saveScreenshot(page, `${screenName}-loading`, { isLoading: true });
+
+  await stubError(page, routeName, 'internal_error');
+  await saveScreenshot(page, `${screenName}-error`);
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await saveAccessStates(context, page, screenName);
+}
