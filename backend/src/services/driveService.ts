@@ -1,4 +1,5 @@
 import type { DriveUpload, DriveUploadResult } from '../../../common/api';
+import { getSeasonId } from '../../../common/seasons';
 import { ApiError } from '../ApiError';
 import { findCitySummary } from '../catalog/cityCatalog';
 import type { Queryable } from '../database/connection';
@@ -20,18 +21,18 @@ import { adjustRollups } from '../repositories/viewportRepository';
 import { createClaim } from './createClaim';
 import { fillMissingHomeCity } from './profileService';
 import { computeScoreChanges, countTransferredCells } from './scoreChanges';
-import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
+import type { ServiceContext } from './serviceContext';
 
 async function assertSeasonIsOpen(
-  context: ServiceContext,
   transaction: Queryable,
   seasonId: string,
+  nowMs: number,
 ): Promise<void> {
   // An instance whose clock is ahead of this one's may have closed the season already.
   const lastClosedSeasonId = await findLastClosedSeasonId(transaction);
   const isClosed =
     lastClosedSeasonId !== null && seasonId <= lastClosedSeasonId;
-  if (isClosed || seasonId !== getCurrentSeasonId(context)) {
+  if (isClosed || seasonId !== getSeasonId(nowMs)) {
     throw new ApiError('season_ended', 'Season ended before sync', {
       field: 'claimedAt',
     });
@@ -66,14 +67,13 @@ async function applyClaim(
 }
 
 async function recordDrive(
-  context: ServiceContext,
   transaction: Queryable,
   userId: string,
   upload: DriveUpload,
+  nowMs: number,
 ): Promise<DriveRow> {
-  const nowMs = context.getCurrentTime().getTime();
   const claim = createClaim(userId, upload, nowMs);
-  await assertSeasonIsOpen(context, transaction, claim.seasonId);
+  await assertSeasonIsOpen(transaction, claim.seasonId, nowMs);
   // The app's city table can be of another version, so an unknown cityId does not fail the drive.
   const city = await findCitySummary(upload.cityId);
   if (city) {
@@ -112,7 +112,12 @@ export async function uploadDrive(
       userId,
       async transaction =>
         (await findDrive(transaction, userId, upload.id)) ??
-        recordDrive(context, transaction, userId, upload),
+        recordDrive(
+          transaction,
+          userId,
+          upload,
+          context.getCurrentTime().getTime(),
+        ),
     );
   return { seasonId, claimedCellCount, takenOverCellCount };
 }

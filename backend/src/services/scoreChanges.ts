@@ -23,55 +23,72 @@ export function countTransferredCells(transfers: CellTransfer[]): number {
   return transfers.reduce((sum, transfer) => sum + transfer.cellIds.length, 0);
 }
 
-/** Returns what one drive changes on each unexpired board, for its driver and the previous holders. */
+/** Returns the keys of the unexpired boards on which a drive of `day` counts. */
+function listBoardKeys(
+  metric: LeaderboardMetric,
+  day: string,
+  nowMs: number,
+): string[] {
+  const seasonId = getSeasonId(nowMs);
+  const oldestBoardDay = getOldestBoardDay(nowMs);
+  const boardKeys = PERIODS.map(period =>
+    getBoardKey(metric, { period, day, seasonId }),
+  );
+  return boardKeys.filter(boardKey => boardKey >= oldestBoardDay);
+}
+
+function computeDriverChanges(
+  { userId, seasonId, day }: Claim,
+  effects: DriveEffects,
+  nowMs: number,
+): ScoreChange[] {
+  const { distanceM, transfers, distinctCellCount, trophyCount } = effects;
+  const createChanges = (metric: LeaderboardMetric, value: number) =>
+    listBoardKeys(metric, day, nowMs).map(boardKey => ({
+      userId,
+      boardKey,
+      value,
+    }));
+  return [
+    ...createChanges('distance', distanceM),
+    ...createChanges('longest_ride', distanceM),
+    ...createChanges('area', countTransferredCells(transfers)),
+    ...(trophyCount > 0 ? createChanges('trophies', trophyCount) : []),
+    {
+      userId,
+      boardKey: getDistinctCellsBoardKey(seasonId),
+      value: distinctCellCount,
+    },
+  ];
+}
+
+function computePreviousHolderChanges(
+  transfers: CellTransfer[],
+  nowMs: number,
+): ScoreChange[] {
+  const boardKeysByDay: Record<string, string[]> = {};
+  return transfers.flatMap(({ source, cellIds }) => {
+    if (!source) {
+      return [];
+    }
+    const { userId, day } = source;
+    boardKeysByDay[day] ??= listBoardKeys('area', day, nowMs);
+    return boardKeysByDay[day].map(boardKey => ({
+      userId,
+      boardKey,
+      value: -cellIds.length,
+    }));
+  });
+}
+
+/** Returns what one drive of the current season changes on all boards. */
 export function computeScoreChanges(
   claim: Claim,
   effects: DriveEffects,
   nowMs: number,
 ): ScoreChange[] {
-  const { seasonId } = claim;
-  const oldestBoardDay = getOldestBoardDay(nowMs);
-  const listBoardKeys = (metric: LeaderboardMetric, day: string) =>
-    PERIODS.map(period =>
-      getBoardKey(metric, { period, day, seasonId }),
-    ).filter(boardKey => boardKey >= oldestBoardDay);
-
-  const ownValues: Record<LeaderboardMetric, number> = {
-    distance: effects.distanceM,
-    area: countTransferredCells(effects.transfers),
-    longest_ride: effects.distanceM,
-    trophies: effects.trophyCount,
-  };
-  const changes = LEADERBOARD_METRICS.filter(
-    metric => metric !== 'trophies' || effects.trophyCount > 0,
-  ).flatMap(metric =>
-    listBoardKeys(metric, claim.day).map(boardKey => ({
-      userId: claim.userId,
-      boardKey,
-      value: ownValues[metric],
-    })),
-  );
-  changes.push({
-    userId: claim.userId,
-    boardKey: getDistinctCellsBoardKey(seasonId),
-    value: effects.distinctCellCount,
-  });
-
-  const areaKeysByDay: Record<string, string[]> = {};
-  for (const { source, cellIds } of effects.transfers) {
-    if (source) {
-      const boardKeys = (areaKeysByDay[source.day] ??= listBoardKeys(
-        'area',
-        source.day,
-      ));
-      changes.push(
-        ...boardKeys.map(boardKey => ({
-          userId: source.userId,
-          boardKey,
-          value: -cellIds.length,
-        })),
-      );
-    }
-  }
-  return changes;
+  return [
+    ...computeDriverChanges(claim, effects, nowMs),
+    ...computePreviousHolderChanges(effects.transfers, nowMs),
+  ];
 }
