@@ -88,7 +88,7 @@ export const scenarios: Scenarios = {
     );
     const page = await openSimulatedDrive(
       context,
-      buildDrive(legs, { headingDeg: 88 }),
+      buildDrive(legs, { headingDeg: 88, startMs: Date.UTC(2026, 8, 30, 9) }),
       {
         overrides: { startPlace: 'San Fernando del Valle de Catamarca' },
         settings: { units: 'mi' },

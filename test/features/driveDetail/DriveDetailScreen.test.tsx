@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -151,11 +151,12 @@ describe('states', () => {
 });
 
 describe('elevation chart', () => {
+  /** The plot spans x = 36 to 336. */
   async function openChart() {
     await openStoredDrive();
     const chart = screen.getByLabelText('Elevation along the route');
     fireEvent(chart, 'layout', {
-      nativeEvent: { layout: { width: 344, height: 140 } },
+      nativeEvent: { layout: { width: 336, height: 140 } },
     });
     return chart;
   }
@@ -166,7 +167,7 @@ describe('elevation chart', () => {
       fireGestureHandler(getByGestureTestId('elevation-pan'), [
         { x: 60 },
         { x: 100 },
-        { x: 194 },
+        { x: 186 },
       ]),
     );
 
@@ -292,6 +293,18 @@ describe('menu', () => {
     expect(await screen.findByLabelText('Drives, 0')).toBeOnTheScreen();
     expect(await getDrive(platform.database, drive.id)).toBeNull();
     expect(await countLocalCells(platform.database)).toBe(drive.cellCount);
+  });
+
+  it('exports the drive as GPX', async () => {
+    await openStoredDrive();
+    await pressControl('More actions');
+    await pressControl('Export as GPX');
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Export as GPX')).toBeNull(),
+    );
+    expect(platform.shareSheet.sharedFiles).toMatchObject([
+      { fileName: expect.stringMatching(/\.gpx$/) },
+    ]);
   });
 
   it("closes on Android's back button", async () => {

@@ -128,6 +128,13 @@ it('shows the middle third of a 600 m drive', async () => {
   expect(clearanceM).toBeCloseTo(200, -1);
 });
 
+it('draws the parent cells of a long drive, except those near an end', async () => {
+  const { cardRoute, clearanceM } = await buildCard(buildRoadTrip(120));
+  expect(cardRoute.repeatedCells.length).toBeGreaterThan(10);
+  expect(cardRoute.repeatedCells.length).toBeLessThan(160);
+  expect(clearanceM).toBeGreaterThan(200);
+});
+
 it('separates new cells from repeated ones', async () => {
   const route = createTestRoute();
   const { newCells, repeatedCells } = await buildCardRoute(

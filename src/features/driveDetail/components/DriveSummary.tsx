@@ -11,8 +11,13 @@ interface DriveSummaryProps {
   drive: Drive;
 }
 
-/** From this many cells, the three numbers fit on one row only in a smaller size. */
-const LONG_DRIVE_CELL_COUNT = 1000;
+/** All three numbers grow with the cell count, and must fit on one row of a small phone. */
+function selectNumberSize(cellCount: number): number {
+  if (cellCount < 100) {
+    return 36;
+  }
+  return cellCount < 1000 ? 32 : 28;
+}
 
 /** The headline numbers and the main actions of a finished drive. */
 export function DriveSummary({ drive }: DriveSummaryProps) {
@@ -20,7 +25,7 @@ export function DriveSummary({ drive }: DriveSummaryProps) {
   const navigation = useAppNavigation();
   const { formatDistance, formatDuration, formatNumber } = useFormatters();
   const statisticProps = {
-    size: drive.cellCount < LONG_DRIVE_CELL_COUNT ? 36 : 28,
+    size: selectNumberSize(drive.cellCount),
     style: styles.statistic,
   };
 

@@ -47,9 +47,11 @@ export function ElevationChart({
     () => computeElevationAxes(profile, totalDistanceM, units),
     [profile, totalDistanceM, units],
   );
+  const topLabel = formatAltitude(axes.domain.maxAltitudeM).text;
   const projection = useMemo(
-    () => createProfileProjection(axes.domain, computePlotFrame(width)),
-    [axes, width],
+    () =>
+      createProfileProjection(axes.domain, computePlotFrame(width, topLabel)),
+    [axes, topLabel, width],
   );
   const selectedPoint =
     selectedIndex === null ? undefined : profile[selectedIndex];

@@ -19,18 +19,23 @@ interface ElevationPlotProps {
   width: number;
 }
 
-const PLOT_LEFT = 44;
+const LABEL_CHARACTER_WIDTH = 6;
 /** Leaves room for the cursor's readout. */
 const PLOT_TOP = 28;
 export const PLOT_BOTTOM = 116;
 export const CHART_HEIGHT = 140;
 const DISTANCE_LABEL_WIDTH = 48;
 
-export function computePlotFrame(chartWidth: number): Rectangle {
+/** Leaves room on the left for labels as long as `altitudeLabel`. */
+export function computePlotFrame(
+  chartWidth: number,
+  altitudeLabel: string,
+): Rectangle {
+  const left = LABEL_CHARACTER_WIDTH * altitudeLabel.length + spacing.md;
   return {
-    left: PLOT_LEFT,
+    left,
     top: PLOT_TOP,
-    width: chartWidth - PLOT_LEFT,
+    width: chartWidth - left,
     height: PLOT_BOTTOM - PLOT_TOP,
   };
 }
@@ -58,7 +63,8 @@ export const ElevationPlot = memo(function ElevationPlotContent({
   const { formatAltitude, formatDistance, formatNumber } = useFormatters();
   const { projectAltitude, projectDistance, projectPoint } = projection;
   const gridLines = axes.altitudeTicksM.map(
-    altitudeM => `M${PLOT_LEFT} ${projectAltitude(altitudeM)}H${width}`,
+    altitudeM =>
+      `M${projectDistance(0)} ${projectAltitude(altitudeM)}H${width}`,
   );
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EdgeFade } from '../../../shared/components/EdgeFade';
+import { HexIllustration } from '../../../shared/components/HexIllustration';
 import { IconButton } from '../../../shared/components/IconButton';
 import {
   mapColors,
@@ -17,6 +18,7 @@ interface RoutePreviewProps {
   mapRef: Ref<AppMapHandle>;
   /** Undefined while the route is loading. */
   routeMap: RouteMap | undefined;
+  isFinalizing: boolean;
   /** Excludes the part under the next panel's rounded corners. */
   height: number;
   scrollOffset: Animated.Value;
@@ -29,6 +31,7 @@ const PANEL_OVERLAP = radii.panel;
 export function RoutePreview({
   mapRef,
   routeMap,
+  isFinalizing,
   height,
   scrollOffset,
   onPress,
@@ -43,6 +46,7 @@ export function RoutePreview({
 
   return (
     <View style={[styles.container, { height: height + PANEL_OVERLAP }]}>
+      {isFinalizing && <HexIllustration icon="map-marker-path" />}
       {routeMap && (
         <>
           <Animated.View
@@ -78,6 +82,8 @@ export function RoutePreview({
 
 const styles = StyleSheet.create({
   container: {
+    alignItems: 'center',
+    justifyContent: 'center',
     marginBottom: -PANEL_OVERLAP,
     overflow: 'hidden',
     backgroundColor: mapColors.land,

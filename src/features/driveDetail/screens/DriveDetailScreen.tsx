@@ -43,6 +43,7 @@ export function DriveDetailScreen({
     return <DriveUnavailable isError={isError} onRetry={retryLoad} />;
   }
   const isDone = drive?.status === 'done';
+  const isFinalizing = drive?.status === 'finalizing';
 
   return (
     <View style={styles.screen}>
@@ -57,13 +58,14 @@ export function DriveDetailScreen({
         <RoutePreview
           mapRef={mapRef}
           routeMap={routeMap}
+          isFinalizing={isFinalizing}
           height={mapHeight}
           scrollOffset={scrollOffset}
           onPress={() => navigation.navigate('RouteMap', { driveId })}
         />
         <View style={[styles.panel, { paddingBottom }]}>
           {drive && <DriveHeading drive={drive} />}
-          {drive && !isDone && (
+          {isFinalizing && (
             <Notice
               icon="progress-clock"
               color="accent"

@@ -16,6 +16,9 @@ export interface RouteMap extends Pick<
   overviewTarget: CameraTarget;
 }
 
+/** Keeps the route above the notice and the button in a map's bottom corners. */
+const BOTTOM_MARGIN_FRACTION = 0.2;
+
 /** Runs each step in its own task, so that a long route does not delay touches. */
 export async function buildRouteMap(route: DriveRoute): Promise<RouteMap> {
   const { trackPoints, events, elevationProfile } = route;
@@ -24,11 +27,13 @@ export async function buildRouteMap(route: DriveRoute): Promise<RouteMap> {
   if (!bounds) {
     throw new Error('route.trackPoints is empty');
   }
+  const south =
+    bounds.south - BOTTOM_MARGIN_FRACTION * (bounds.north - bounds.south);
   const lineSources = buildRouteSources(trackPoints);
   await yieldToEventLoop();
   return {
     sources: [buildRouteCellSource(route), ...lineSources],
-    overviewTarget: { bounds },
+    overviewTarget: { bounds: { ...bounds, south } },
     events,
     elevationProfile,
   };

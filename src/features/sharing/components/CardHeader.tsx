@@ -24,7 +24,7 @@ export function CardHeader({
   return (
     <View>
       <View style={styles.brand}>
-        <CardText sizePx={40} color="textSecondary" style={styles.date}>
+        <CardText sizePx={38} color="textSecondary" style={styles.date}>
           {date}
         </CardText>
         <Logo size={convertToPoints(60)} />
