@@ -40,10 +40,10 @@ export class FakeAppleSignIn implements AppleSignIn {
 }
 
 export class FakeAppLinks implements AppLinks {
-  initialUrl: string | null = null;
+  initialUrl: Promise<string | null> = Promise.resolve(null);
   private readonly listeners = new ListenerSet<string>();
 
-  async getInitialUrl(): Promise<string | null> {
+  getInitialUrl(): Promise<string | null> {
     return this.initialUrl;
   }
 

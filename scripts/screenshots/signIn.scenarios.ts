@@ -47,6 +47,11 @@ export const scenarios: Scenarios = {
     await pressControl(page, t('retry'));
     await waitForText(page, t('account:link.invalidTitle'));
     await saveScreenshot(page, 'link-expired');
+
+    await pressControl(page, t('account:inbox.changeEmail'));
+    await page.route('**/api/auth/verify', () => {});
+    await openUnknownLink(page);
+    await saveScreenshot(page, 'verifying');
   },
 
   async otherPhone({ openApp, saveScreenshot }) {

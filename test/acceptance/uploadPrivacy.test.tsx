@@ -7,8 +7,8 @@ import { createSignedInPlatform } from '../support/createSignedInPlatform';
 import { recordTestDrive } from '../support/recordTestDrive';
 import { renderApp } from '../support/renderApp';
 
-/** A coordinate's field name, or a decimal number precise enough to be one. */
-const COORDINATE_PATTERN = /"(lat|lon|lng)|[^:\d]\d+\.\d{2}/i;
+/** A coordinate's field name, or any number with decimals. */
+const COORDINATE_PATTERN = /"(lat|lon|lng)|\d\.\d+\b/i;
 
 it('uploads only sorted cell IDs and summary numbers after a drive', async () => {
   const { server, driver, platform } = await createSignedInPlatform();

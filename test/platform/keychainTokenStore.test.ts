@@ -37,13 +37,11 @@ it('rejects if the token was not written', async () => {
 });
 
 it('reads the stored token', async () => {
-  jest
-    .mocked(getGenericPassword)
-    .mockResolvedValueOnce({
-      ...entry,
-      username: 'session',
-      password: 'secret',
-    });
+  jest.mocked(getGenericPassword).mockResolvedValueOnce({
+    ...entry,
+    username: 'session',
+    password: 'secret',
+  });
 
   expect(await tokenStore.readToken()).toBe('secret');
   expect(getGenericPassword).toHaveBeenCalledWith({ service });

@@ -107,8 +107,12 @@ describe('opening a link', () => {
   });
 
   it('signs in from a cold start', async () => {
-    platform.appLinks.initialUrl = getLink();
+    let resolveInitialUrl: (url: string) => void;
+    platform.appLinks.initialUrl = new Promise(resolve => {
+      resolveInitialUrl = resolve;
+    });
     await renderApp(platform);
+    await act(async () => resolveInitialUrl(getLink()));
 
     expect(await screen.findByText('Signed in as Ana')).toBeOnTheScreen();
   });

@@ -48,6 +48,9 @@ it('retries a pending drive on request', async () => {
   await renderWithDrive();
   await screen.findByText('Waiting to sync');
   await pressControl(/Coast road/);
+  await pressControl('Sync now');
+  expect(await screen.findByText(/^Couldn’t sync yet/)).toBeOnTheScreen();
+
   phone.server.isUnreachable = false;
   await pressControl('Sync now');
 

@@ -13,7 +13,7 @@ import {
 import { getSeasonId } from '../../../common/seasons';
 import type { Clock } from '../../../src/shared/types/device';
 
-export interface StoredDrive extends DriveUpload {
+interface StoredDrive extends DriveUpload {
   userId: string;
   result: DriveUploadResult;
 }
@@ -27,19 +27,19 @@ export interface StoredClub {
   members: { userId: string; joinedAt: string }[];
 }
 
-export interface Friendship {
+interface Friendship {
   requesterId: string;
   recipientId: string;
   isAccepted: boolean;
 }
 
-export interface Claim {
+interface Claim {
   cellId: string;
   drive: StoredDrive;
 }
 
 /** Both are empty for a request without a valid bearer token. */
-export interface Credentials {
+interface Credentials {
   sessionToken: string;
   viewerId: string;
 }

@@ -4,7 +4,7 @@ import type { ApiErrorCode } from '../../../../common/api';
 type ClientErrorCode =
   'device_only' | 'network_error' | 'timeout' | 'invalid_response';
 
-export type RequestErrorCode = ApiErrorCode | ClientErrorCode;
+type RequestErrorCode = ApiErrorCode | ClientErrorCode;
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';

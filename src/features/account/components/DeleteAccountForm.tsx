@@ -69,4 +69,6 @@ export function DeleteAccountForm() {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  form: { gap: spacing.md, paddingTop: spacing.sm },
+});

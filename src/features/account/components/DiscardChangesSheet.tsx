@@ -34,7 +34,10 @@ export function DiscardChangesSheet({
         title={t('discard.title')}
         message={t('discard.message')}
         confirmLabel={t('discard.confirm')}
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
         onClose={() => setBlockedAction(null)}
       />
     )

@@ -17,6 +17,10 @@ export function DeleteAccountScreen() {
   const access = useServerAccess();
   const signInAction = useAccessAction(access);
 
+  // The account has just been deleted, and the screen is closing.
+  if (!account) {
+    return null;
+  }
   if (access !== 'ready' && access !== 'profileMissing') {
     return (
       <Screen title={t('deletion.title')}>
@@ -40,7 +44,7 @@ export function DeleteAccountScreen() {
           {t('deletion.headline')}
         </Text>
         <Text color="textSecondary">
-          {[account?.profile?.displayName, account?.email]
+          {[account.profile?.displayName, account.email]
             .filter(Boolean)
             .join(' · ')}
         </Text>

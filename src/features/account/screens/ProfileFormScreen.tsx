@@ -3,7 +3,6 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DISPLAY_NAME_LENGTH } from '../../../../common/api';
 import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
@@ -12,7 +11,7 @@ import type { ScreenProps } from '../../../shared/types/navigation';
 import { AccountGate } from '../components/AccountGate';
 import { CityField } from '../components/CityField';
 import { DiscardChangesSheet } from '../components/DiscardChangesSheet';
-import { ProfileHeader } from '../components/ProfileHeader';
+import { LeaderboardPreview } from '../components/LeaderboardPreview';
 import { useProfileForm } from '../hooks/useProfileForm';
 import { useProfile, useServerAccess } from '../hooks/useSession';
 import { getFieldErrorMessage } from '../utils/apiErrors';
@@ -67,12 +66,6 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
         </>
       }
     >
-      <Card>
-        <ProfileHeader
-          displayName={displayName.trim()}
-          city={cityField.value}
-        />
-      </Card>
       <FormTextField
         control={control}
         name="displayName"
@@ -94,6 +87,11 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
         value={cityField.value}
         onChange={cityField.onChange}
         onClear={() => cityField.onChange(null)}
+      />
+      {/* Below the fields, so that the keyboard does not cover them on a small phone. */}
+      <LeaderboardPreview
+        displayName={displayName.trim()}
+        city={cityField.value}
       />
       <DiscardChangesSheet hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>

@@ -19,7 +19,7 @@ function ProfileContent({ profile }: { profile: Profile }) {
 
   return (
     <>
-      <ProfileHeader displayName={profile.displayName} city={profile.city} />
+      <ProfileHeader profile={profile} />
       {profile.hidePublic && (
         <Notice
           icon="eye-off"

@@ -1,13 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
 import { MessageState } from '../../../shared/components/MessageState';
 import { Screen } from '../../../shared/components/Screen';
-import { useServices } from '../../../shared/hooks/useServices';
 import { useToast } from '../../../shared/hooks/useToast';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { DeviceOnlyState } from '../components/DeviceOnlyState';
-import { EmailForm } from '../components/EmailForm';
+import { SignInEmailConfirmation } from '../components/SignInEmailConfirmation';
 import { SignInInbox } from '../components/SignInInbox';
 import { SignInMethods } from '../components/SignInMethods';
 import { SignInVerification } from '../components/SignInVerification';
@@ -16,11 +14,9 @@ import {
   useServerAccess,
   useSignInEmail,
 } from '../hooks/useSession';
-import { verifySignInLink } from '../services/signIn';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('account');
-  const services = useServices();
   const showToast = useToast();
   const access = useServerAccess();
   const profile = useProfile();
@@ -34,7 +30,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
       showToast(t('signIn.done', { name: profile.displayName }));
       navigation.goBack();
     } else {
-      navigation.replace('ProfileForm');
+      // It replaces this screen, unless the form is already open below it.
+      navigation.popTo('ProfileForm');
     }
   });
 
@@ -74,34 +71,12 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
       />
     );
   }
-  // The link was requested on another device, and the server accepts it only with its address.
   if (token) {
     return (
-      <Screen
-        title={t('signIn.title')}
-        footer={
-          <>
-            <EmailForm
-              initialEmail=""
-              submitLabel={t('link.confirm')}
-              onSubmit={typedEmail =>
-                verifySignInLink(services, typedEmail, token)
-              }
-            />
-            <Button
-              variant="text"
-              label={t('link.sendNew')}
-              onPress={() => showStep('methods')}
-            />
-          </>
-        }
-      >
-        <MessageState
-          icon="email-check"
-          title={t('link.confirmTitle')}
-          message={t('link.confirmMessage')}
-        />
-      </Screen>
+      <SignInEmailConfirmation
+        token={token}
+        onRequestNewLink={() => showStep('methods')}
+      />
     );
   }
   return step === 'inbox' && email ? (

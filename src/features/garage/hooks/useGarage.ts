@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useApiAction } from '../../account/hooks/useAccountActions';
@@ -13,7 +13,6 @@ export function useGarage() {
   const [searchText, setSearchText] = useState('');
   const [openMake, setOpenMake] = useState<string | null>(null);
   const [requestedCarId, setRequestedCarId] = useState<number | null>(null);
-  const query = useDeferredValue(searchText.trim());
 
   const saveAction = useApiAction(async (carModelId: number | null) => {
     Keyboard.dismiss();
@@ -40,7 +39,8 @@ export function useGarage() {
     ownCar,
     searchText,
     changeSearchText,
-    query,
+    // FlashList mutates its layout while rendering, so its data must not be a deferred value.
+    query: searchText.trim(),
     openMake,
     setOpenMake,
     /** A null `carModelId` removes the car. */

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { getDrive } from '../../../database/driveQueries';
 import { Button } from '../../../shared/components/Button';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useServices } from '../../../shared/hooks/useServices';
+import { useToast } from '../../../shared/hooks/useToast';
 import { useAccessAction } from '../../account/hooks/useAccessAction';
 import {
   useServerAccess,
@@ -27,12 +29,19 @@ const SENDABLE_STATUSES: SyncStatus[] = [
 /** The button that leads to the drive's upload, if one is possible. */
 export function DriveSyncAction({ driveId, status }: DriveSyncActionProps) {
   const { t } = useTranslation('sync');
-  const { syncQueue } = useServices();
+  const { database, syncQueue } = useServices();
+  const showToast = useToast();
   const isOnline = useIsOnline();
   const sessionStatus = useSessionStatus();
   const access = useServerAccess();
   const accessAction = useAccessAction(access);
-  const retryAction = useAsyncAction(() => syncQueue.retryPendingDrives());
+  const retryAction = useAsyncAction(async () => {
+    await syncQueue.retryPendingDrives();
+    const drive = await getDrive(database, driveId);
+    if (drive?.syncState === 'pending') {
+      showToast(t('stillPending'), 'info');
+    }
+  });
 
   if (!SENDABLE_STATUSES.includes(status)) {
     return null;
