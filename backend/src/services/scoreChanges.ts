@@ -1,8 +1,5 @@
-import {
-  LEADERBOARD_METRICS,
-  type LeaderboardMetric,
-} from '../../../common/api';
-import { PERIODS } from '../../../common/seasons';
+import type { LeaderboardMetric } from '../../../common/api';
+import { getSeasonId, PERIODS } from '../../../common/seasons';
 import {
   getBoardKey,
   getDistinctCellsBoardKey,
