@@ -1,9 +1,7 @@
-import { gridDisk, latLngToCell } from 'h3-js';
 import { t } from 'i18next';
 import type { Page } from 'playwright-core';
-import { CELL_RESOLUTION } from '../../common/cells';
 import { findLargestCitiesInBounds } from '../../common/cities';
-import type { Coordinate } from '../../common/geo';
+import { computeDistanceM, type Coordinate } from '../../common/geo';
 import { DAY_MS, HOUR_MS } from '../../common/units';
 import { MONTEVIDEO_ID } from '../../dev/backend/seed/sampleDrivers';
 import { storeSession } from '../../dev/fakes/storeSession';
@@ -26,11 +24,16 @@ import {
   createTestDrive,
   storeTestDrive,
 } from '../../test/support/createTestDrive';
+import {
+  createCellDisk,
+  getCellId,
+  storeCells,
+} from '../../test/support/testCells';
 import type { Scenarios } from './scenario';
 
 const { centro, pocitos } = MONTEVIDEO_ENDPOINTS;
 const BAY = { latitude: -34.888, longitude: -56.215 };
-const SUBURB = { latitude: -34.865, longitude: -56.125 };
+const SUBURB = { latitude: -34.87, longitude: -56.125 };
 const SOUTHERN_CONE = { west: -71, south: -42, east: -48, north: -24 };
 const SEASON_REQUEST_PATTERN = /\/api\/(season$|territory)/;
 const TILE_REQUEST_PATTERN = /\/api\/territory/;
@@ -39,15 +42,8 @@ function openTerritory(page: Page): Promise<void> {
   return pressControl(page, t('drives:links.Territory'));
 }
 
-function pressCellAt(
-  page: Page,
-  { latitude, longitude }: Coordinate,
-): Promise<void> {
-  return pressTerritoryCell(
-    page,
-    latLngToCell(latitude, longitude, CELL_RESOLUTION),
-    t('territory:locate'),
-  );
+function pressCellAt(page: Page, coordinate: Coordinate): Promise<void> {
+  return pressTerritoryCell(page, getCellId(coordinate), t('territory:locate'));
 }
 
 /** One wheel event zooms the preview's map by at most one level. */
@@ -59,15 +55,22 @@ async function zoomOut(page: Page, levelCount: number): Promise<void> {
   }
 }
 
+/** Connects each large city to the nearest larger one. */
 async function storeRoadTrips({ database }: Installation): Promise<void> {
-  const cities = await findLargestCitiesInBounds(SOUTHERN_CONE, 24);
+  const cities = await findLargestCitiesInBounds(SOUTHERN_CONE, 40);
   for (const [index, city] of cities.slice(1).entries()) {
-    const cellIds = computeRouteCells([cities[Math.floor(index / 4)]!, city]);
+    const [origin] = cities
+      .slice(0, index + 1)
+      .sort((a, b) => computeDistanceM(a, city) - computeDistanceM(b, city));
     await storeTestDrive(
       database,
-      { startedAtMs: Date.now() - (3 * index + 1) * DAY_MS },
-      { cellIds: [...new Set([...cellIds, ...gridDisk(cellIds.at(-1)!, 36)])] },
+      {
+        startedAtMs: Date.now() - (3 * index + 1) * DAY_MS,
+        distanceM: computeDistanceM(origin!, city),
+      },
+      { cellIds: computeRouteCells([origin!, city]) },
     );
+    await storeCells(database, createCellDisk(city, 3000));
   }
 }
 
@@ -85,6 +88,21 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'all-time-unexplored');
   },
 
+  async readError({ openApp, saveScreenshot }) {
+    const page = await openApp('sample');
+    await openTerritory(page);
+    await waitForText(page, t('territory:season.area'));
+    await page.evaluate(() =>
+      window.hexmilePreview.platform.sqlExecutor.executeSql(
+        'DROP TABLE local_cells',
+        [],
+      ),
+    );
+    await pressControl(page, t('territory:tabs.allTime'), 'tab');
+    await waitForText(page, t('readError.message'));
+    await saveScreenshot(page, 'all-time-error');
+  },
+
   async continent({ openApp, saveScreenshot }) {
     const page = await openApp('empty', storeRoadTrips);
     await saveScreenshot(page, 'home-road-trip');
@@ -100,10 +118,9 @@ export const scenarios: Scenarios = {
       hidePublic: true,
     });
     await backend.seedDriveUploads(email, [
-      buildDriveUpload(
-        createTestDrive({ startedAtMs: Date.now() }),
-        computeRouteCells([SUBURB, SUBURB]),
-      ),
+      buildDriveUpload(createTestDrive({ startedAtMs: Date.now() }), [
+        getCellId(SUBURB),
+      ]),
     ]);
     const page = await openApp('sample');
     await openTerritory(page);

@@ -78,8 +78,14 @@ export function MapLibreMapView(props: MapViewProps) {
     map.on('click', event =>
       getProps().onPress(convertToCoordinate(event.lngLat)),
     );
+    // MapLibre omits `originalEvent` from a zoom that consists of a single wheel event.
+    let isWheelZoom = false;
+    map.on('wheel', () => {
+      isWheelZoom = isInteractive;
+    });
     map.on('moveend', event => {
-      if (event.originalEvent) {
+      if (event.originalEvent || isWheelZoom) {
+        isWheelZoom = false;
         const center = convertToCoordinate(map.getCenter());
         getProps().onCameraIdle({ center, zoom: map.getZoom() });
       }

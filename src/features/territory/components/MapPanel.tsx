@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
+import {
+  applyOpacity,
+  colors,
+  radii,
+  spacing,
+} from '../../../shared/constants/theme';
 
 interface MapPanelProps {
   /** A row below a divider. */
@@ -28,6 +33,7 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     borderRadius: radii.panel,
     borderColor: colors.border,
+    boxShadow: `0 4px 16px ${applyOpacity(colors.background, 0.7)}`,
   },
   content: {
     flexGrow: 1,

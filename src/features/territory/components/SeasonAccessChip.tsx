@@ -27,4 +27,4 @@ export function SeasonAccessChip({ access }: SeasonAccessChipProps) {
   );
 }
 
-const styles = StyleSheet.create({ chip: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start' } });

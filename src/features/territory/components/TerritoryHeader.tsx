@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../shared/components/Card';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { Text } from '../../../shared/components/Text';
+import { colors, radii, sizes } from '../../../shared/constants/theme';
 import type { TerritoryTab } from '../hooks/useTerritoryMap';
 
 interface TerritoryHeaderProps {
@@ -19,7 +23,24 @@ export function TerritoryHeader({
 }: TerritoryHeaderProps) {
   const { t } = useTranslation('territory');
   if (!hasSeason) {
-    return <ScreenHeader isFloating title={t('allTime.title')} />;
+    return (
+      <ScreenHeader
+        isFloating
+        content={
+          <Card style={styles.titleBar}>
+            <Text
+              role="heading"
+              variant="row"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {t('allTime.title')}
+            </Text>
+          </Card>
+        }
+      />
+    );
   }
   return (
     <ScreenHeader
@@ -35,3 +56,14 @@ export function TerritoryHeader({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  titleBar: {
+    alignSelf: 'flex-start',
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: 0,
+    borderRadius: radii.full,
+    borderColor: colors.border,
+  },
+});

@@ -52,6 +52,7 @@ export function TerritoryScreen({
         />
       )}
       <EdgeFade edge="top" height={headerBottom} />
+      <EdgeFade edge="bottom" height={bottomInset} />
       <TerritoryHeader
         hasSeason={hasSeason}
         tab={tab}

@@ -12,6 +12,8 @@ export interface UnseenCells {
 }
 
 const STORAGE_KEY = 'lastHighlightedDriveStartMs';
+/** Limits the work per render after an import or several very long drives. */
+const MAX_CELL_COUNT = 5000;
 
 /** Returns null if no drive has added a cell since the last `markCellsSeen`. */
 export async function readUnseenCells(
@@ -30,7 +32,9 @@ export async function readUnseenCells(
     drives.map(drive => getDriveCells(database, drive.id)),
   );
   return {
-    cellIds: driveCells.flatMap(cells => cells?.newCellIds ?? []),
+    cellIds: driveCells
+      .flatMap(cells => cells?.newCellIds ?? [])
+      .slice(-MAX_CELL_COUNT),
     latestStartedAtMs: latestDrive.startedAtMs,
   };
 }

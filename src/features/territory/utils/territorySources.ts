@@ -27,7 +27,7 @@ const SELECTION_STYLE = {
 const SELECTION_OUTLINE_WIDTH = 2.5;
 const NEW_CELL_STYLE = {
   color: colors.success,
-  fillOpacity: 0.75,
+  fillOpacity: 0.65,
   outlineOpacity: 1,
 };
 
