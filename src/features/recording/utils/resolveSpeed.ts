@@ -11,7 +11,7 @@ import {
 import { DRIVING_SPEED_MPS } from './thresholds';
 
 /** Speed is derived over at least this interval. */
-const SPEED_WINDOW_MS = 4 * SECOND_MS;
+export const SPEED_WINDOW_MS = 4 * SECOND_MS;
 /** Slow movement needs this long to exceed the position error. */
 const MOVEMENT_WINDOW_MS = 15 * SECOND_MS;
 /** The ratio of displacement to path length, which is low for drift. */

@@ -23,6 +23,8 @@ export function ImportResultView({ result, onImport }: ImportResultViewProps) {
   const { formatDistance, formatNumber } = useFormatters();
   const { driveCount, distanceM, newCellCount, skipCounts } = result;
   const hasUsableTracks = driveCount > 0 || Boolean(skipCounts.duplicate);
+  const hasSkippedItems =
+    Object.keys(skipCounts).length > 0 || result.invalidPointCount > 0;
 
   function getMessageProps(): MessageStateProps {
     if (driveCount > 0) {
@@ -62,7 +64,7 @@ export function ImportResultView({ result, onImport }: ImportResultViewProps) {
         </>
       }
     >
-      <OutcomeMessage {...getMessageProps()} />
+      <OutcomeMessage {...getMessageProps()} isCompact={hasSkippedItems} />
       {driveCount > 0 && (
         <Card style={styles.totals}>
           <Statistic
@@ -78,7 +80,7 @@ export function ImportResultView({ result, onImport }: ImportResultViewProps) {
           />
         </Card>
       )}
-      <SkippedItemsCard result={result} />
+      {hasSkippedItems && <SkippedItemsCard result={result} />}
     </TransferLayout>
   );
 }

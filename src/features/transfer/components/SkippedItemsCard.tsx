@@ -31,7 +31,6 @@ const ICONS: Record<SkipReason | 'invalidPoints', IconName> = {
   invalidPoints: 'map-marker-question-outline',
 };
 
-/** Renders nothing if the whole file was imported. */
 export function SkippedItemsCard({ result }: SkippedItemsCardProps) {
   const { t } = useTranslation('transfer');
   const { formatDistance, formatDuration, formatNumber } = useFormatters();
@@ -49,22 +48,20 @@ export function SkippedItemsCard({ result }: SkippedItemsCardProps) {
   };
 
   return (
-    rows.length > 0 && (
-      <Card style={styles.card}>
-        <Text role="heading" variant="label" color="textMuted">
-          {t('skipped.title')}
-        </Text>
-        {rows.map(({ reason, itemCount }) => (
-          <ListRow
-            key={reason}
-            icon={ICONS[reason]}
-            title={t(`skipped.${reason}.title`)}
-            subtitle={t(`skipped.${reason}.message`, messageValues)}
-            trailing={<NumberText value={formatNumber(itemCount)} />}
-          />
-        ))}
-      </Card>
-    )
+    <Card style={styles.card}>
+      <Text role="heading" variant="label" color="textMuted">
+        {t('skipped.title')}
+      </Text>
+      {rows.map(({ reason, itemCount }) => (
+        <ListRow
+          key={reason}
+          icon={ICONS[reason]}
+          title={t(`skipped.${reason}.title`)}
+          subtitle={t(`skipped.${reason}.message`, messageValues)}
+          trailing={<NumberText value={formatNumber(itemCount)} />}
+        />
+      ))}
+    </Card>
   );
 }
 

@@ -8,5 +8,5 @@ export const EXPORT_PART_SIZE_BYTES = BYTES_PER_GIGABYTE;
 /** One track is held in memory at a time. At 1 Hz, this is almost six days. */
 export const MAX_TRACK_POINT_COUNT = 500_000;
 export const MAX_ELEMENT_DEPTH = 32;
-/** Characters between two tags. It fits the extension of a track with MAX_TRACK_POINT_COUNT points. */
+/** Characters between two end tags. It fits the extension of MAX_TRACK_POINT_COUNT points. */
 export const MAX_TEXT_LENGTH = 16_000_000;

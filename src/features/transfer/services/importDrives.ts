@@ -3,8 +3,8 @@ import type { PickedFile } from '../../../shared/types/files';
 import type { CoreServices } from '../../../shared/types/services';
 import { convertTrack } from '../utils/convertTrack';
 import { reportProgress } from '../utils/transferProgress';
+import type { GpxTrack } from '../utils/gpxTrack';
 import type {
-  GpxTrack,
   ImportResult,
   SkipReason,
   TransferOptions,

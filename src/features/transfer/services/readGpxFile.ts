@@ -4,7 +4,8 @@ import { MAX_FILE_SIZE_BYTES } from '../constants/transferLimits';
 import { createGpxParser } from '../utils/createGpxParser';
 import { ImportError, type ImportErrorCode } from '../utils/ImportError';
 import { reportProgress } from '../utils/transferProgress';
-import type { GpxTrack, TransferOptions } from '../utils/transferTypes';
+import type { GpxTrack } from '../utils/gpxTrack';
+import type { TransferOptions } from '../utils/transferTypes';
 import { runWithTemporaryFile } from './runWithTemporaryFile';
 
 const CHUNK_SIZE_BYTES = 64 * 1024;

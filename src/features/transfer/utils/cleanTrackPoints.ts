@@ -7,6 +7,7 @@ import {
   pushFix,
 } from '../../recording/utils/fixFilter';
 import { computeImpliedSpeedMps } from '../../recording/utils/fixGeometry';
+import { SPEED_WINDOW_MS } from '../../recording/utils/resolveSpeed';
 import { DRIVING_SPEED_MPS } from '../../recording/utils/thresholds';
 
 const POINTS_PER_TASK = 1000;
@@ -64,4 +65,19 @@ export async function cleanTrackPoints(
   }
   trackPoints.push(flushFix(filter, Infinity));
   return trackPoints.filter(point => point !== null);
+}
+
+/**
+ * No speed can be derived within SPEED_WINDOW_MS of the start, where a cropped track is already
+ * moving. Those points take the first speed after them, so that they do not count as standing.
+ */
+export function fillInitialSpeeds(trackPoints: TrackPoint[]): TrackPoint[] {
+  const windowEndMs = trackPoints[0]!.timestampMs + SPEED_WINDOW_MS;
+  const speedMps =
+    trackPoints.find(point => point.timestampMs >= windowEndMs)?.speedMps ?? 0;
+  return trackPoints.map(point =>
+    point.isSpeedDerived && point.timestampMs < windowEndMs
+      ? { ...point, speedMps }
+      : point,
+  );
 }

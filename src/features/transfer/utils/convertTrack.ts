@@ -20,9 +20,10 @@ import {
   getDurationMs,
   getTimeInterval,
 } from '../../statistics/utils/timeInterval';
-import { cleanTrackPoints } from './cleanTrackPoints';
+import { cleanTrackPoints, fillInitialSpeeds } from './cleanTrackPoints';
 import { restoreDrive } from './driveExtension';
-import type { GpxTrack, ParsedDrive, SkipReason } from './transferTypes';
+import type { GpxTrack } from './gpxTrack';
+import type { ParsedDrive, SkipReason } from './transferTypes';
 
 /** Route planners and devices without a set clock count from 1970. */
 const GPS_EPOCH_MS = Date.UTC(1980, 0, 6);
@@ -60,6 +61,17 @@ function findSkipReason(
     : 'sparse';
 }
 
+/** Explains why the fix filter accepted none of `points`. */
+function findRejectionReason({ points }: GpxTrack): SkipReason {
+  if (points.length === 1) {
+    return 'tooShort';
+  }
+  // Route planners write the time of the export on every point.
+  return getDurationMs(getTimeInterval(points)) === 0
+    ? 'untimed'
+    : 'inaccurate';
+}
+
 /** Returns one entry for each drive in `track`: the drive, or the reason to skip it. */
 export async function convertTrack(
   track: GpxTrack,
@@ -76,7 +88,7 @@ export async function convertTrack(
 
   const cleanPoints = await cleanTrackPoints(track.points);
   if (cleanPoints.length === 0) {
-    return [track.points.length === 1 ? 'tooShort' : 'inaccurate'];
+    return [findRejectionReason(track)];
   }
   const runs = splitRuns(
     cleanPoints,
@@ -87,7 +99,7 @@ export async function convertTrack(
     return ['sparse'];
   }
 
-  return runs.map(trackPoints => {
+  return runs.map(fillInitialSpeeds).map(trackPoints => {
     const { startMs, endMs } = getTimeInterval(trackPoints);
     return (
       findSkipReason(trackPoints, clock) ?? {

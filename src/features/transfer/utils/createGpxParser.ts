@@ -1,4 +1,3 @@
-import { MAX_TRACK_POINT_COUNT } from '../constants/transferLimits';
 import {
   createXmlParser,
   findNamespace,
@@ -7,55 +6,22 @@ import {
 } from './createXmlParser';
 import { parseDriveExtension } from './driveExtension';
 import { EXTENSION_NAMESPACE } from './driveExtensionSchema';
-import { parseUtcOffsetMinutes } from './gpxValues';
-import { ImportError } from './ImportError';
 import {
-  parseTrackPoint,
+  addPoint,
+  checkPointCount,
+  countPoints,
+  createTrack,
+  type GpxTrack,
+} from './gpxTrack';
+import { ImportError } from './ImportError';
+import { matchPlainPoints } from './matchPlainPoints';
+import {
   POINT_FIELD_BY_ELEMENT_NAME,
   type PointFields,
 } from './parseTrackPoint';
-import type { GpxTrack } from './transferTypes';
 
 const TRACK_DEPTH = 2;
-
-function createTrack(): GpxTrack {
-  return {
-    name: '',
-    points: [],
-    hasTimes: false,
-    utcOffsetMinutes: null,
-    invalidLineNumbers: [],
-    extension: null,
-  };
-}
-
-function countPoints(track: GpxTrack): number {
-  return track.points.length + track.invalidLineNumbers.length;
-}
-
-function addPoint(
-  track: GpxTrack,
-  { attributes, lineNumber }: XmlElement,
-  fields: PointFields,
-): void {
-  if (countPoints(track) >= MAX_TRACK_POINT_COUNT) {
-    throw new ImportError(
-      'trackTooLong',
-      `A track has more than ${MAX_TRACK_POINT_COUNT} points`,
-      lineNumber,
-    );
-  }
-  track.hasTimes ||= Boolean(fields.time);
-  const point = parseTrackPoint(attributes, fields);
-  if (!point) {
-    track.invalidLineNumbers.push(lineNumber);
-    return;
-  }
-  if (track.points.length === 0) {
-    track.utcOffsetMinutes = parseUtcOffsetMinutes(fields.time!);
-  }
-  track.points.push(point);
-}
+const POINT_END_TAG = '</trkpt>';
 
 function readTrackProperty(
   track: GpxTrack,
@@ -78,11 +44,13 @@ function readTrackProperty(
 }
 
 /** Reads GPX 1.0 and 1.1, and calls `onTrack` at the end of each track that has points. */
-export function createGpxParser(onTrack: (track: GpxTrack) => void): XmlParser {
+export function createGpxParser(
+  onTrack: (track: GpxTrack) => void,
+): Pick<XmlParser, 'write' | 'close'> {
   let track: GpxTrack | null = null;
   let pointFields: PointFields | null = null;
 
-  return createXmlParser({
+  const xmlParser = createXmlParser({
     onOpen({ localName, depth }) {
       if (depth === 1 && localName !== 'gpx') {
         throw new ImportError('notGpx', `The root element is ${localName}`);
@@ -98,6 +66,7 @@ export function createGpxParser(onTrack: (track: GpxTrack) => void): XmlParser {
       if (!track) {
         return;
       }
+      checkPointCount(track);
       if (element.depth === TRACK_DEPTH) {
         if (countPoints(track) > 0) {
           onTrack(track);
@@ -117,4 +86,29 @@ export function createGpxParser(onTrack: (track: GpxTrack) => void): XmlParser {
       }
     },
   });
+
+  /** Returns the index after the consumed points. A track's first point is never among them. */
+  function consumePlainPoints(chunk: string, startIndex: number): number {
+    if (!track?.points.length || !xmlParser.isAfterEndTag()) {
+      return startIndex;
+    }
+    const { points, endIndex } = matchPlainPoints(chunk, startIndex);
+    track.points.push(...points);
+    xmlParser.skipText(chunk.slice(startIndex, endIndex));
+    return endIndex;
+  }
+
+  return {
+    write(chunk) {
+      let index = 0;
+      while (index < chunk.length) {
+        const tagIndex = chunk.indexOf(POINT_END_TAG, index);
+        const endIndex =
+          tagIndex === -1 ? chunk.length : tagIndex + POINT_END_TAG.length;
+        xmlParser.write(chunk.slice(index, endIndex));
+        index = consumePlainPoints(chunk, endIndex);
+      }
+    },
+    close: xmlParser.close,
+  };
 }

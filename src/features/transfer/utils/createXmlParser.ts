@@ -22,9 +22,13 @@ interface XmlHandlers {
   onClose(element: XmlElement, text: string): void;
 }
 
-/** Both methods throw an ImportError for an invalid document. */
+/** `write` and `close` throw an ImportError for an invalid document. */
 export interface XmlParser {
   write(chunk: string): void;
+  /** True if the last written character completed an end tag, and was not in a comment or CDATA. */
+  isAfterEndTag(): boolean;
+  /** Accounts for a part of the document that the caller does not pass to `write`. */
+  skipText(skippedText: string): void;
   close(): void;
 }
 
@@ -49,7 +53,10 @@ export function createXmlParser({ onOpen, onClose }: XmlHandlers): XmlParser {
   let openElement: XmlElement | null = null;
   let text = '';
   let tail = '';
-  let lengthSinceLastTag = 0;
+  let writtenLength = 0;
+  let lastEndTagPosition = 0;
+  /** Errors name this line, because the parser may detect a fault many lines after its cause. */
+  let lastTagLineNumber = 1;
 
   const appendText = (data: string) => {
     text += data;
@@ -67,6 +74,7 @@ export function createXmlParser({ onOpen, onClose }: XmlHandlers): XmlParser {
       );
     }
     rootName ??= name;
+    lastTagLineNumber = parser.line;
     openElement = {
       qualifiedName: name,
       localName: name.slice(name.indexOf(':') + 1),
@@ -76,13 +84,14 @@ export function createXmlParser({ onOpen, onClose }: XmlHandlers): XmlParser {
       lineNumber: parser.line,
     };
     text = '';
-    lengthSinceLastTag = 0;
     onOpen(openElement);
   });
 
   parser.on('closetag', () => {
     onClose(openElement!, text);
     openElement = openElement!.parent;
+    lastEndTagPosition = parser.position;
+    lastTagLineNumber = parser.line;
     text = '';
   });
 
@@ -90,15 +99,18 @@ export function createXmlParser({ onOpen, onClose }: XmlHandlers): XmlParser {
     throw new ImportError(
       rootName ? 'malformed' : 'notGpx',
       message,
-      parser.line,
+      lastTagLineNumber,
     );
   });
+
+  function skipText(skippedText: string): void {
+    parser.line += skippedText.match(/\r\n?|\n/g)?.length ?? 0;
+  }
 
   /** XML forbids whitespace before the declaration, but templates and editors add it. */
   function skipLeadingWhitespace(chunk: string): string {
     const content = chunk.trimStart();
-    parser.line +=
-      chunk.slice(0, chunk.length - content.length).split('\n').length - 1;
+    skipText(chunk.slice(0, chunk.length - content.length));
     return content;
   }
 
@@ -109,16 +121,20 @@ export function createXmlParser({ onOpen, onClose }: XmlHandlers): XmlParser {
         return;
       }
       tail = (tail + content.trimEnd().slice(-TAIL_LENGTH)).slice(-TAIL_LENGTH);
-      lengthSinceLastTag += content.length;
+      writtenLength += content.length;
       parser.write(content);
-      if (lengthSinceLastTag > MAX_TEXT_LENGTH) {
+      if (writtenLength - lastEndTagPosition > MAX_TEXT_LENGTH) {
         throw new ImportError(
           'textTooLong',
           `Text length exceeds ${MAX_TEXT_LENGTH}`,
-          openElement?.lineNumber ?? parser.line,
+          lastTagLineNumber,
         );
       }
     },
+
+    isAfterEndTag: () => lastEndTagPosition === writtenLength,
+
+    skipText,
 
     close() {
       if (!tail) {
@@ -129,7 +145,7 @@ export function createXmlParser({ onOpen, onClose }: XmlHandlers): XmlParser {
         throw new ImportError(
           tail.endsWith(`</${rootName}>`) ? 'malformed' : 'truncated',
           `Element ${openElement.qualifiedName} is not closed`,
-          openElement.lineNumber,
+          lastTagLineNumber,
         );
       }
       parser.close();

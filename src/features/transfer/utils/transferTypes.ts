@@ -1,21 +1,6 @@
 import type { DriveResult } from '../../../database/driveCompletion';
 import type { TrackPoint } from '../../../shared/types/drive';
-import type { LocationSample } from '../../../shared/types/sensorSample';
 import type { DriveExtension } from './driveExtensionSchema';
-
-/** A `trk` element. */
-export interface GpxTrack {
-  name: string;
-  /** The valid points of all segments, in document order. */
-  points: LocationSample[];
-  /** False if no point has a time, as in a planned route. */
-  hasTimes: boolean;
-  /** The offset of the first valid point's time. Null if that time is in UTC. */
-  utcOffsetMinutes: number | null;
-  /** The line of each point without a valid time or position. */
-  invalidLineNumbers: number[];
-  extension: DriveExtension | null;
-}
 
 /** A drive that was read from a file and is not stored yet. */
 export interface ParsedDrive {
