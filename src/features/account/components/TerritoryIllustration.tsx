@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { colors, sizes } from '../../../shared/constants/theme';
 import { createHexagonPath } from '../../../shared/utils/hexagonPath';
+import { RouteLine } from '../../onboarding/components/shapes/RouteLine';
 
 /** One character per cell: Y is the driver's, C the club's and O another driver's. */
 const ROWS = [
@@ -41,9 +42,6 @@ const CELLS = ROWS.flatMap((row, rowIndex) =>
 const ROUTE = CELLS.filter(cell => cell.owner === 'Y').sort(
   (first, second) => first.x - second.x,
 );
-const ROUTE_PATH = `M${ROUTE.map(({ x, y }) => `${x} ${y}`).join('L')}`;
-const ROUTE_START = ROUTE[0]!;
-const ROUTE_END = ROUTE.at(-1)!;
 
 function Cell({ owner, x, y }: (typeof CELLS)[number]) {
   const color = COLOR_BY_OWNER[owner];
@@ -74,24 +72,7 @@ export function TerritoryIllustration() {
           {CELLS.map((cell, index) => (
             <Cell key={index} {...cell} />
           ))}
-          <Path d={ROUTE_PATH} stroke={colors.background} strokeWidth={8} />
-          <Path d={ROUTE_PATH} stroke={colors.accent} strokeWidth={4} />
-          <Circle
-            cx={ROUTE_START.x}
-            cy={ROUTE_START.y}
-            r={5}
-            fill={colors.background}
-            stroke={colors.textPrimary}
-            strokeWidth={3}
-          />
-          <Circle
-            cx={ROUTE_END.x}
-            cy={ROUTE_END.y}
-            r={7}
-            fill={colors.textPrimary}
-            stroke={colors.background}
-            strokeWidth={2}
-          />
+          <RouteLine points={ROUTE} />
         </G>
       </Svg>
     </View>
