@@ -9,7 +9,8 @@ const IS_EXPORTABLE_DRIVE = eq(drives.status, 'done');
 export interface ExportTotals {
   driveCount: number;
   distanceM: number;
-  durationS: number;
+  /** The time with track points: the duration without GPS gaps. */
+  trackedS: number;
 }
 
 export async function getExportTotals(
@@ -19,7 +20,7 @@ export async function getExportTotals(
     .select({
       driveCount: count(),
       distanceM: sql<number>`total(distance_m)`,
-      durationS: sql<number>`total(duration_s)`,
+      trackedS: sql<number>`total(duration_s - gap_duration_s)`,
     })
     .from(drives)
     .where(IS_EXPORTABLE_DRIVE);

@@ -14,7 +14,7 @@ interface ExportCardProps {
 }
 
 /** One track point, and its share of the drive's extension. */
-const ESTIMATED_BYTES_PER_SECOND = 140;
+const ESTIMATED_BYTES_PER_SECOND = 135;
 const BYTES_PER_MEGABYTE = 1e6;
 const NUMBER_SIZE = 28;
 
@@ -22,7 +22,7 @@ export function ExportCard({ totals, onExport }: ExportCardProps) {
   const { t } = useTranslation('transfer');
   const { formatDistance, formatNumber } = useFormatters();
   const estimatedSizeMb =
-    (totals.durationS * ESTIMATED_BYTES_PER_SECOND) / BYTES_PER_MEGABYTE;
+    (totals.trackedS * ESTIMATED_BYTES_PER_SECOND) / BYTES_PER_MEGABYTE;
 
   return (
     <Card style={styles.card}>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
@@ -22,6 +23,13 @@ export function TransferProgressView({
   const { phase, completedCount, totalCount } = progress;
   const percentage = computePercentage(progress);
   const isExporting = phase === 'exporting';
+  // The current step runs to its end, which takes a while for the copy of a cloud file.
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  function cancelTransfer() {
+    setIsCancelling(true);
+    onCancel();
+  }
 
   return (
     <TransferLayout
@@ -33,7 +41,8 @@ export function TransferProgressView({
           <Button
             variant="secondary"
             label={t('common:cancel')}
-            onPress={onCancel}
+            isLoading={isCancelling}
+            onPress={cancelTransfer}
           />
         </>
       }

@@ -1,4 +1,4 @@
-import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import {
   decodeTrackPoints,
   encodeTrackPoints,
@@ -24,7 +24,7 @@ export function createStagingFile(fileSystem: FileSystem, path: string) {
 
   return {
     async appendDrive({ trackPoints, ...fields }: ParsedDrive): Promise<void> {
-      const bytes = utf8fromString(
+      const bytes = utf8fromStringLoose(
         `${JSON.stringify(fields)}\n${encodeTrackPoints(trackPoints)}`,
       );
       await fileSystem.appendBytes(path, bytes);

@@ -1,6 +1,6 @@
 /** ISO 8601 as apps write it: `T` or a space, any fraction, and an optional zone. */
 const TIME_PATTERN =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
+  /^(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))[T ](\d\d:\d\d:\d\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 
 /** Accepts a decimal comma. Returns null unless `text` is a finite number. */
 export function parseDecimal(text: string | undefined): number | null {
