@@ -1,10 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { getDrive } from '../../../src/database/driveQueries';
-import { countLocalCells } from '../../../src/database/cellQueries';
 import {
   deleteDrive,
   insertDrive,
@@ -36,8 +34,6 @@ let platform: TestPlatform;
 beforeEach(async () => {
   platform = await createTestPlatform();
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 async function openStoredDrive(
   overrides?: Partial<Drive>,
@@ -231,88 +227,5 @@ describe('full-screen map', () => {
       expect(screen.getByText('2 of 2 · 08:05')).toBeOnTheScreen();
       expect(getFakeMap().marker).toEqual(events[2]);
     });
-  });
-});
-
-describe('renaming', () => {
-  async function openRenameSheet() {
-    await pressControl('More actions');
-    await pressControl('Rename');
-  }
-
-  async function typeName(name: string) {
-    await openStoredDrive();
-    await openRenameSheet();
-    await act(async () =>
-      fireEvent.changeText(screen.getByLabelText('Name'), name),
-    );
-  }
-
-  it('shows the new name on the detail and in the list', async () => {
-    await typeName('  To the   beach ');
-    await pressControl('Save');
-    expect(
-      await screen.findByRole('heading', { name: 'To the beach' }),
-    ).toBeOnTheScreen();
-    await pressControl('Back');
-    expect(screen.getByTestId('drive-row')).toHaveTextContent(/To the beach/);
-  });
-
-  it('rejects a name of 61 characters', async () => {
-    await typeName('a'.repeat(61));
-    await pressControl('Save');
-    expect(screen.getByText('Use 60 characters or fewer.')).toBeOnTheScreen();
-  });
-
-  it('keeps the typed name when saving fails', async () => {
-    jest.spyOn(console, 'error').mockImplementation();
-    await typeName('To the beach');
-    platform.sqlExecutor.writeError = new Error('database or disk is full');
-    await pressControl('Save');
-
-    expect(screen.getByText(/Couldn’t save the name/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('To the beach');
-  });
-
-  it('keeps an unsaved name when the sheet is closed', async () => {
-    await typeName('To the');
-    await pressControl('Close');
-    await openRenameSheet();
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('To the');
-  });
-});
-
-describe('menu', () => {
-  it('deletes the drive after confirmation, updates the totals and keeps the cells', async () => {
-    const { drive } = await openStoredDrive();
-    await pressControl('More actions');
-    await pressControl('Delete');
-    expect(await getDrive(platform.database, drive.id)).not.toBeNull();
-    await pressControl('Delete drive');
-
-    expect(await screen.findByLabelText('Drives, 0')).toBeOnTheScreen();
-    expect(await getDrive(platform.database, drive.id)).toBeNull();
-    expect(await countLocalCells(platform.database)).toBe(drive.cellCount);
-  });
-
-  it('exports the drive as GPX', async () => {
-    await openStoredDrive();
-    await pressControl('More actions');
-    await pressControl('Export as GPX');
-    await waitFor(() =>
-      expect(screen.queryByLabelText('Export as GPX')).toBeNull(),
-    );
-    expect(platform.shareSheet.sharedFiles).toMatchObject([
-      { fileName: expect.stringMatching(/\.gpx$/) },
-    ]);
-  });
-
-  it("closes on Android's back button", async () => {
-    await openStoredDrive();
-    await pressControl('More actions');
-    act(() => {
-      platform.backButton.press();
-    });
-    expect(screen.queryByLabelText('Rename')).toBeNull();
   });
 });

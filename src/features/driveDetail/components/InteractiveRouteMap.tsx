@@ -6,7 +6,7 @@ import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { SCREEN_HEADER_HEIGHT } from '../../../shared/components/ScreenHeader';
 import { Text } from '../../../shared/components/Text';
-import { radii, sizes, spacing } from '../../../shared/constants/theme';
+import { colors, radii, sizes, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import type { Drive } from '../../../shared/types/drive';
@@ -131,5 +131,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   fitButton: { alignSelf: 'flex-end' },
-  panel: { gap: spacing.md, borderRadius: radii.panel },
+  panel: {
+    gap: spacing.md,
+    borderRadius: radii.panel,
+    borderColor: colors.border,
+    boxShadow: `0 4px 24px ${colors.background}`,
+  },
 });

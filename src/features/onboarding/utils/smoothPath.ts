@@ -1,13 +1,7 @@
+import { interpolatePoint } from '../../maps/utils/interpolatePoint';
 import type { Point } from '../../maps/utils/mercator';
 
 const ITERATION_COUNT = 4;
-
-function interpolatePoint(start: Point, end: Point, fraction: number): Point {
-  return {
-    x: start.x + (end.x - start.x) * fraction,
-    y: start.y + (end.y - start.y) * fraction,
-  };
-}
 
 /** Rounds the corners of a polyline with Chaikin's algorithm. Both endpoints are kept. */
 export function smoothPath(

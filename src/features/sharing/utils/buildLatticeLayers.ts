@@ -2,9 +2,9 @@ import { colors } from '../../../shared/constants/theme';
 import type { MapInsets } from '../../../shared/types/map';
 import { clamp } from '../../../shared/utils/clamp';
 import { createHexagonPath } from '../../../shared/utils/hexagonPath';
+import { interpolatePoint } from '../../maps/utils/interpolatePoint';
 import type { Point } from '../../maps/utils/mercator';
 import { CARD_SIZE } from './cardLayout';
-import { interpolatePoint } from './interpolatePoint';
 
 const RADIUS_PX = 52;
 const INSET_PX = 4;

@@ -1,6 +1,6 @@
+import { interpolatePoint } from '../../maps/utils/interpolatePoint';
 import type { Point } from '../../maps/utils/mercator';
 import { formatPoint } from '../../maps/utils/svgPaths';
-import { interpolatePoint } from './interpolatePoint';
 
 /** Returns SVG path data for a line whose curves start at most `cornerSize` before each vertex. */
 export function buildRoundedPath(

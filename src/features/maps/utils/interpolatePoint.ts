@@ -1,4 +1,4 @@
-import type { Point } from '../../maps/utils/mercator';
+import type { Point } from './mercator';
 
 export function interpolatePoint(
   from: Point,
