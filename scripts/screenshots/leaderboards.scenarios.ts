@@ -18,6 +18,7 @@ async function stubLeaderboard(
   page: Page,
   ranks: number[],
   ownRank: number | null,
+  scopeName: string | null = LONG_NAME_CITIES[0].name,
 ): Promise<void> {
   const profile = await readProfile(page);
   await stubResponse(page, 'getLeaderboard', {
@@ -28,7 +29,7 @@ async function stubLeaderboard(
     })),
     ownRow: { ...profile, rank: ownRank, value: ownRank ? 12_345 : 0 },
     nextOffset: null,
-    scopeName: LONG_NAME_CITIES[0].name,
+    scopeName,
   });
 }
 
@@ -63,6 +64,9 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'one-driver');
     await stubLeaderboard(page, [], null);
     await saveScreenshot(page, 'empty');
+    await stubLeaderboard(page, [1, 2], null, null);
+    await pressControl(page, t('leaderboards:scopes.friends'), 'tab');
+    await saveScreenshot(page, 'two-friends');
   },
 
   async cities(context) {

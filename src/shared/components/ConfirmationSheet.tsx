@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { Button } from './Button';
-import { Notice } from './Notice';
+import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
 
 interface ConfirmationSheetProps extends Omit<BottomSheetProps, 'children'> {
@@ -31,9 +31,7 @@ export function ConfirmationSheet({
       <Text color="textSecondary" style={styles.message}>
         {message}
       </Text>
-      {errorMessage ? (
-        <Notice color="error" icon="alert-circle" message={errorMessage} />
-      ) : null}
+      <ErrorNotice message={errorMessage} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}

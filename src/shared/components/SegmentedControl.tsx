@@ -8,6 +8,8 @@ interface SegmentedControlProps<Value> {
   value: Value;
   onChange(value: Value): void;
   accessibilityLabel: string;
+  /** Gives a longer label a wider segment. */
+  isProportional?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -16,6 +18,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   accessibilityLabel,
+  isProportional = false,
   style,
 }: SegmentedControlProps<Value>) {
   return (
@@ -33,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !isProportional && styles.equalWidth]}
           >
             <View
               style={[styles.segment, isSelected && styles.selectedSegment]}
@@ -62,7 +65,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  touchTarget: { flex: 1, height: sizes.touchTarget, padding: 3 },
+  touchTarget: {
+    flexGrow: 1,
+    flexShrink: 1,
+    height: sizes.touchTarget,
+    padding: 3,
+  },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flex: 1,
     alignItems: 'center',

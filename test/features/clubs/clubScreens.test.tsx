@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../../common/units';
 import {
   createCellIds,
   createTestDriver,
@@ -19,6 +20,8 @@ import { InMemoryApiServer } from '../../support/InMemoryApiServer';
 import { pressControl } from '../../support/renderApp';
 import { typeText } from '../../support/typeText';
 
+const ANA_CELL_IDS = createCellIds(4);
+
 async function createClub(
   owner: TestDriver,
   name: string,
@@ -34,7 +37,7 @@ async function createClub(
 async function setUpDrivers() {
   const { server, driver: ana, platform } = await createSignedInPlatform();
   const bruno = await createTestDriver(server, 'Bruno');
-  await ana.uploadDrive({ cellIds: createCellIds(4) });
+  await ana.uploadDrive({ cellIds: ANA_CELL_IDS });
   await bruno.uploadDrive({ cellIds: createCellIds(20, 4) });
   return { server, platform, ana, bruno };
 }
@@ -175,12 +178,14 @@ describe('club page', () => {
   });
 
   it('pins the row of an unranked member', async () => {
-    await openClubAs('member');
+    const { platform, bruno } = await openClubAs('member');
+    platform.clock.advanceBy(MINUTE_MS);
+    await bruno.uploadDrive({ cellIds: ANA_CELL_IDS });
 
-    await pressControl('Trophies', 'radio');
+    await pullToRefresh();
 
-    await screen.findByText('No drivers yet for this selection.');
-    expect(getPinnedRowLabel()).toBe('Not ranked yet, You, 0');
+    await screen.findByText('Not ranked yet');
+    expect(getPinnedRowLabel()).toBe('Not ranked yet, You, 0 km²');
   });
 
   it('counts a hidden member without naming them', async () => {
@@ -226,7 +231,7 @@ describe('club page', () => {
   });
 });
 
-describe('club owner', () => {
+describe('club page of the owner', () => {
   it('renames the club', async () => {
     await openClubAs('owner');
 
@@ -249,7 +254,7 @@ describe('club owner', () => {
     expect(screen.queryByText('Bruno')).toBeNull();
   });
 
-  it('is told who becomes the owner before leaving', async () => {
+  it('names the next owner in the leave confirmation', async () => {
     await openClubAs('owner');
 
     await selectMenuItem('Leave club');
@@ -257,7 +262,7 @@ describe('club owner', () => {
     expect(screen.getByText(/^Bruno becomes the owner/)).toBeOnTheScreen();
   });
 
-  it('sees why a deletion failed, and deletes the club on retry', async () => {
+  it('shows the error of a failed deletion, and deletes the club on retry', async () => {
     const { server } = await openClubAs('owner');
     server.refusal = { code: 'internal_error', routeName: 'deleteClub' };
 

@@ -38,6 +38,7 @@ export function ClubLeaderboard({ club, header }: ClubLeaderboardProps) {
   const isOwnRowNearTop = rows
     .slice(0, UNPINNED_ROW_COUNT)
     .some(row => row.userId === ownRow?.userId);
+  const isOwnRowPinned = isMember && rows.length > 0 && !isOwnRowNearTop;
 
   return (
     <>
@@ -62,7 +63,7 @@ export function ClubLeaderboard({ club, header }: ClubLeaderboardProps) {
           <EmptyBoardState metric={metric} isEligible={isMember} />
         )}
       </ServerList>
-      {isMember && ownRow && !isOwnRowNearTop && (
+      {ownRow && isOwnRowPinned && (
         <PinnedOwnRow row={ownRow} metric={metric} onPress={openDriver} />
       )}
       {driverSheet}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { apiRoutes, type Club } from '../../../../common/api';
 import { BottomSheet } from '../../../shared/components/BottomSheet';
 import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { useInlineApiAction } from '../../account/hooks/useAccountActions';
 import { useApiMutation } from '../../account/hooks/useApiMutation';
 import { reportNameConflict } from '../utils/reportNameConflict';
@@ -47,13 +47,7 @@ export function RenameClubSheet({
         name="name"
         onSubmitEditing={() => renameAction.run()}
       />
-      {renameAction.errorMessage !== null && (
-        <Notice
-          color="error"
-          icon="alert-circle"
-          message={renameAction.errorMessage}
-        />
-      )}
+      <ErrorNotice message={renameAction.errorMessage} />
       <Button
         label={t('common:save')}
         isLoading={renameAction.isPending}

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { MessageState } from '../../../shared/components/MessageState';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { DiscardChangesSheet } from '../../account/components/DiscardChangesSheet';
 import { GameScreen } from '../../game/components/GameScreen';
@@ -34,13 +34,7 @@ export function CreateClubScreen({ navigation }: ScreenProps<'CreateClub'>) {
       footer={
         !ownClub && (
           <>
-            {createAction.errorMessage !== null && (
-              <Notice
-                color="error"
-                icon="alert-circle"
-                message={createAction.errorMessage}
-              />
-            )}
+            <ErrorNotice message={createAction.errorMessage} />
             <Button
               label={t('create.submit')}
               isLoading={createAction.isPending}

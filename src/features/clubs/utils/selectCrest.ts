@@ -32,7 +32,7 @@ const PATTERN_PATHS = Object.values({
   half: 'M0 0H50V100H0Z',
 });
 
-/** The three lengths are coprime, so that one hash can select every combination. */
+/** The three lengths are pairwise coprime, so that one hash can select every combination. */
 const CREST_COUNT = COLORS.length * ICONS.length * PATTERN_PATHS.length;
 
 /** Derives a crest from `clubName`. The driver's own club has the colour of its cells on the map. */

@@ -4,7 +4,7 @@ import type { Driver, FriendRelation } from '../../../../common/api';
 import { BottomSheet } from '../../../shared/components/BottomSheet';
 import { Button } from '../../../shared/components/Button';
 import { HexAvatar } from '../../../shared/components/HexAvatar';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { radii, sizes, spacing } from '../../../shared/constants/theme';
@@ -38,13 +38,11 @@ function RelationDetails({
   onClose,
 }: DriverSheetProps & { relation: FriendRelation }) {
   const { t } = useTranslation('friends');
-  const { updateRequest, isActionPending } = useFriendRequestUpdate(driver);
-  const { run, errorMessage } = useInlineApiAction(
-    async (action: FriendRequestAction) => {
-      await updateRequest(action);
-      onClose();
-    },
+  const { updateRequest, isActionPending } = useFriendRequestUpdate(
+    driver,
+    onClose,
   );
+  const { run, errorMessage } = useInlineApiAction(updateRequest);
 
   return (
     <>
@@ -57,9 +55,7 @@ function RelationDetails({
           </Text>
         </View>
       </View>
-      {errorMessage !== null && (
-        <Notice color="error" icon="alert-circle" message={errorMessage} />
-      )}
+      <ErrorNotice message={errorMessage} />
       {ACTIONS_BY_RELATION[relation].map(action => (
         <Button
           key={action}

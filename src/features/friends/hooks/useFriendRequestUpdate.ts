@@ -5,28 +5,40 @@ import { useApiMutation } from '../../account/hooks/useApiMutation';
 
 export type FriendRequestAction = 'send' | 'cancel' | 'accept' | 'decline';
 
-/** Changes the friend request between the signed-in driver and `driver`. */
-export function useFriendRequestUpdate({ userId, displayName }: Driver) {
+/** Changes the friend request between the signed-in driver and another driver. */
+export function useFriendRequestUpdate(
+  { userId, displayName }: Driver,
+  onSuccess?: () => void,
+) {
   const { t } = useTranslation('friends');
   const showToast = useToast();
+
+  function reportSuccess(action: FriendRequestAction) {
+    showToast(t(`actions.${action}.done`, { name: displayName }));
+    onSuccess?.();
+  }
+
   const mutations = {
-    send: useApiMutation('sendFriendRequest'),
-    cancel: useApiMutation('cancelFriendRequest'),
-    accept: useApiMutation('acceptFriendRequest'),
-    decline: useApiMutation('declineFriendRequest'),
+    send: useApiMutation('sendFriendRequest', {
+      // Sending a request accepts one that the other driver has sent in the meantime.
+      onSuccess: ({ relation }) =>
+        reportSuccess(relation === 'friend' ? 'accept' : 'send'),
+    }),
+    cancel: useApiMutation('cancelFriendRequest', {
+      onSuccess: () => reportSuccess('cancel'),
+    }),
+    accept: useApiMutation('acceptFriendRequest', {
+      onSuccess: () => reportSuccess('accept'),
+    }),
+    decline: useApiMutation('declineFriendRequest', {
+      onSuccess: () => reportSuccess('decline'),
+    }),
   };
 
   return {
     isActionPending: (action: FriendRequestAction) =>
       mutations[action].isPending,
-
-    async updateRequest(action: FriendRequestAction): Promise<void> {
-      const response = await mutations[action].mutateAsync({
-        params: { userId },
-      });
-      // Sending a request accepts one that the other driver has sent in the meantime.
-      const outcome = response?.relation === 'friend' ? 'accept' : action;
-      showToast(t(`actions.${outcome}.done`, { name: displayName }));
-    },
+    updateRequest: (action: FriendRequestAction) =>
+      mutations[action].mutateAsync({ params: { userId } }),
   };
 }

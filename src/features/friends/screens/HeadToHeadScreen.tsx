@@ -70,6 +70,7 @@ export function HeadToHeadScreen({
             <Scoreboard own={profile} friend={friend} score={score} />
           )}
           <SegmentedControl<Period>
+            isProportional
             options={PERIODS.map(value => ({
               value,
               label: t(`leaderboards:periods.${value}.short`),

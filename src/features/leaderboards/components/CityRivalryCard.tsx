@@ -40,7 +40,7 @@ function CityColumn({ side, standing }: CityColumnProps) {
       </Text>
       <NumberText
         {...formatArea(standing.areaM2)}
-        size={34}
+        size={30}
         color={SIDE_COLORS[side]}
       />
     </View>

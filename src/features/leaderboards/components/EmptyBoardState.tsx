@@ -7,6 +7,7 @@ interface EmptyBoardStateProps {
   metric: LeaderboardMetric;
   /** False if the signed-in driver's drives do not count on this board. */
   isEligible?: boolean;
+  /** Replaces the hint on how to be ranked. */
   action?: ButtonProps;
 }
 
@@ -16,13 +17,15 @@ export function EmptyBoardState({
   action,
 }: EmptyBoardStateProps) {
   const { t } = useTranslation('leaderboards');
-  const driveHint = isEligible ? t('empty.message') : undefined;
+  const hint = t(
+    metric === 'trophies' ? 'empty.trophiesMessage' : 'empty.message',
+  );
   return (
     <MessageState
       isCompact
       icon="podium"
       title={t('empty.title')}
-      message={metric === 'trophies' ? t('empty.trophiesMessage') : driveHint}
+      message={isEligible && !action ? hint : undefined}
       action={action}
     />
   );

@@ -19,4 +19,4 @@ export function RankNumber({ rank }: RankNumberProps) {
   );
 }
 
-const styles = StyleSheet.create({ rank: { minWidth: 24, flexShrink: 0 } });
+const styles = StyleSheet.create({ rank: { minWidth: 28, flexShrink: 0 } });

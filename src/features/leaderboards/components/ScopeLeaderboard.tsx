@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { LeaderboardScope } from '../../../../common/api';
 import { Button, type ButtonProps } from '../../../shared/components/Button';
 import { spacing } from '../../../shared/constants/theme';
@@ -47,6 +48,7 @@ export function ScopeLeaderboard({
   const firstPage = query.data?.pages[0];
   const scopeName =
     firstPage?.scopeName ?? (scope === 'city' ? homeCity?.name : undefined);
+  const isCityMissing = (scope === 'city' || scope === 'country') && !scopeName;
   const rowProps = { metric, onPress: openDriver };
   const findFriendsAction: ButtonProps | undefined =
     scope === 'friends' && rows.length <= PODIUM_SIZE
@@ -63,12 +65,12 @@ export function ScopeLeaderboard({
       return (
         <>
           <Podium rows={rows} {...rowProps} />
-          {findFriendsAction && <Button {...findFriendsAction} />}
+          {findFriendsAction && (
+            <Button {...findFriendsAction} style={styles.button} />
+          )}
         </>
       );
     }
-    const isCityMissing =
-      (scope === 'city' || scope === 'country') && !scopeName;
     return isCityMissing ? (
       <NoCityState />
     ) : (
@@ -94,8 +96,12 @@ export function ScopeLeaderboard({
       >
         {renderTopRanks()}
       </ServerList>
-      {firstPage && <PinnedOwnRow row={firstPage.ownRow} {...rowProps} />}
+      {firstPage && !isCityMissing && (
+        <PinnedOwnRow row={firstPage.ownRow} {...rowProps} />
+      )}
       {driverSheet}
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginTop: spacing.sm } });

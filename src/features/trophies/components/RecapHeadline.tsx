@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { SeasonRecap } from '../../../../common/api';
 import { Icon } from '../../../shared/components/Icon';
 import { NumberText } from '../../../shared/components/NumberText';
@@ -14,32 +15,35 @@ interface RecapHeadlineProps {
   recap: SeasonRecap;
 }
 
-const MEDAL_SIZE = 144;
-const MAX_RANK_FONT_SIZE = 56;
-/** The font size at which one character would fill the medal's face. */
-const SINGLE_CHARACTER_FONT_SIZE = 170;
+/** The medal shrinks with the screen, which keeps the results visible on a short one. */
+const MEDAL_TO_SCREEN_HEIGHT_RATIO = 0.165;
+/** A longer rank is set in a smaller size, so that it fits the medal. */
+const MAX_FULL_SIZE_RANK_LENGTH = 3;
 
 function RankMedal({ rank }: { rank: number | null }) {
   const { t } = useTranslation('trophies');
+  const medalSize = Math.round(
+    useSafeAreaFrame().height * MEDAL_TO_SCREEN_HEIGHT_RATIO,
+  );
+  const symbolSize = 0.4 * medalSize;
   const color = getMedalColor(rank) ?? 'accent';
   const text = rank === null ? null : t('recap.rank', { rank });
 
   return (
-    <HoneycombBackdrop color={color} height={190}>
-      <Medal size={MEDAL_SIZE} color={color} />
+    <HoneycombBackdrop color={color} height={1.3 * medalSize}>
+      <Medal size={medalSize} color={color} />
       <View style={styles.medalContent}>
         {text ? (
           <NumberText
             value={text}
-            size={Math.min(
-              MAX_RANK_FONT_SIZE,
-              SINGLE_CHARACTER_FONT_SIZE / text.length,
-            )}
+            size={
+              symbolSize * Math.min(1, MAX_FULL_SIZE_RANK_LENGTH / text.length)
+            }
             color={color}
             allowFontScaling={false}
           />
         ) : (
-          <Icon name="flag-checkered" size={MAX_RANK_FONT_SIZE} color={color} />
+          <Icon name="flag-checkered" size={symbolSize} color={color} />
         )}
       </View>
     </HoneycombBackdrop>

@@ -13,7 +13,7 @@ interface RecapResultsProps {
   recap: SeasonRecap;
 }
 
-/** The season's totals, and one card per trophy. */
+/** One card per trophy, followed by the season's totals. */
 export function RecapResults({ recap }: RecapResultsProps) {
   const { t } = useTranslation('trophies');
   const { formatArea, formatDistance, formatNumber } = useFormatters();
@@ -26,6 +26,15 @@ export function RecapResults({ recap }: RecapResultsProps) {
 
   return (
     <View style={styles.results}>
+      {recap.trophies.map(({ id, kind, city }) => (
+        <TintedCard key={id} color={TROPHY_COLORS[kind]} style={styles.trophy}>
+          <ListRow
+            leading={<TrophyArtwork kind={kind} size={60} />}
+            title={t(`kinds.${kind}.name`)}
+            subtitle={t(`kinds.${kind}.result`, { city: city?.name })}
+          />
+        </TintedCard>
+      ))}
       <Card style={styles.totals}>
         {totals.map(total => (
           <Statistic
@@ -36,15 +45,6 @@ export function RecapResults({ recap }: RecapResultsProps) {
           />
         ))}
       </Card>
-      {recap.trophies.map(({ id, kind, city }) => (
-        <TintedCard key={id} color={TROPHY_COLORS[kind]} style={styles.trophy}>
-          <ListRow
-            leading={<TrophyArtwork kind={kind} size={60} />}
-            title={t(`kinds.${kind}.name`)}
-            subtitle={t(`kinds.${kind}.result`, { city: city?.name })}
-          />
-        </TintedCard>
-      ))}
     </View>
   );
 }
