@@ -1,7 +1,7 @@
 import { getResolution, isValidCell } from 'h3-js';
 
 export const CELL_RESOLUTION = 9;
-export const AVERAGE_CELL_AREA_M2 = 105_000;
+const AVERAGE_CELL_AREA_M2 = 105_000;
 export const MAX_CELLS_PER_UPLOAD = 5000;
 
 /** A viewport read returns the descendants this many resolutions below each parent cell. */

@@ -9,7 +9,7 @@ const MONTH_FORMAT = 'YYYY-MM';
 export const PERIODS = ['today', 'week', 'month', 'season'] as const;
 export type Period = (typeof PERIODS)[number];
 
-export interface SeasonBounds {
+interface SeasonBounds {
   startsAtMs: number;
   /** Exclusive: the start of the next season. */
   endsAtMs: number;

@@ -6,7 +6,7 @@ import { scheduleMaintenance } from './scheduleMaintenance';
 import { closeEndedSeasons } from './services/seasonService';
 import type { ServiceContext } from './services/serviceContext';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Finishes the requests in progress, then closes the service context. */
   close(): Promise<void>;

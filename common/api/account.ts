@@ -10,7 +10,7 @@ export const driverSchema = z.object({
   car: carModelSchema.nullable(),
 });
 
-export const profileInputSchema = z.object({
+const profileInputSchema = z.object({
   displayName: displayNameSchema,
   /** Null selects the city of the driver's first drive. */
   cityId: cityIdSchema.nullable(),

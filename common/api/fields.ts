@@ -22,7 +22,7 @@ export const VALIDATION_DESCRIPTIONS = {
   city_required: 'must be a GeoNames ID as a string',
 } as const;
 
-export type ValidationKey = keyof typeof VALIDATION_DESCRIPTIONS;
+type ValidationKey = keyof typeof VALIDATION_DESCRIPTIONS;
 
 export function isValidationKey(message: string): message is ValidationKey {
   return Object.hasOwn(VALIDATION_DESCRIPTIONS, message);

@@ -7,7 +7,7 @@ import { timestampSchema } from './fields';
 import type { RouteTable } from './routeDefinition';
 
 export const MAX_PARENTS_PER_VIEWPORT = 64;
-export const MAX_CELLS_PER_LOOKUP = 50;
+const MAX_CELLS_PER_LOOKUP = 50;
 export const CELL_HISTORY_PAGE_SIZE = 2000;
 export const HIDDEN_DRIVER_NAME = 'A hidden driver';
 

@@ -9,19 +9,44 @@ import {
 } from 'drizzle-orm';
 import { getPeriodDays } from '../../../common/seasons';
 import type { Queryable } from '../database/connection';
-import { drives, type DriveRow } from '../database/schema';
+import {
+  drives,
+  profiles,
+  type DriveRow,
+  type ProfileRow,
+} from '../database/schema';
 import type { PeriodSelection } from './boardKeys';
 
-export async function findDrive(
+export interface UploadState {
+  profile: ProfileRow;
+  /** The stored drive, if the upload is a repetition. */
+  drive: DriveRow | null;
+  trophyCount: number;
+  lastClosedSeasonId: string | null;
+}
+
+/** Reads all that an upload depends on in one round trip. The user must have a profile. */
+export async function readUploadState(
   database: Queryable,
   userId: string,
   driveId: string,
-): Promise<DriveRow | null> {
-  const [drive] = await database
-    .select()
-    .from(drives)
-    .where(and(eq(drives.userId, userId), eq(drives.id, driveId)));
-  return drive ?? null;
+): Promise<UploadState> {
+  const [state] = await database
+    .select({
+      profile: profiles,
+      drive: drives,
+      trophyCount:
+        sql`(SELECT count(*) FROM trophies WHERE user_id = ${userId})`.mapWith(
+          Number,
+        ),
+      lastClosedSeasonId: sql<
+        string | null
+      >`(SELECT max(id) FROM closed_seasons)`,
+    })
+    .from(profiles)
+    .leftJoin(drives, and(eq(drives.userId, userId), eq(drives.id, driveId)))
+    .where(eq(profiles.userId, userId));
+  return state!;
 }
 
 export async function insertDrive(

@@ -11,14 +11,14 @@ export type BoardScope =
   | { kind: 'club'; clubId: string }
   | { kind: 'friends' };
 
-export interface Board {
+interface Board {
   boardKey: string;
   scope: BoardScope;
   /** The viewer and the viewer's friends, who are listed even if hidden. */
   knownUserIds: string[];
 }
 
-export type BoardEntry = {
+type BoardEntry = {
   rank: number;
   userId: string;
   displayName: string;

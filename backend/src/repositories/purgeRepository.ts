@@ -14,7 +14,7 @@ import { getOldestBoardDay } from './boardKeys';
 const BATCH_SIZE = 10_000;
 
 /** Rows that no request reads any more. */
-export interface ObsoleteRows {
+interface ObsoleteRows {
   table: PgTable;
   condition: SQL;
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { profiles, sessions, users, type ProfileRow } from '../database/schema';
 
@@ -17,12 +17,8 @@ export async function insertSession(
   await database.insert(sessions).values(session);
 }
 
-export async function findSession(
-  database: Queryable,
-  tokenHash: string,
-  now: Date,
-): Promise<Session | null> {
-  const [session] = await database
+function prepareSessionQuery(database: Queryable) {
+  return database
     .select({
       tokenHash: sessions.tokenHash,
       expiresAt: sessions.expiresAt,
@@ -33,7 +29,29 @@ export async function findSession(
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(profiles, eq(profiles.userId, sessions.userId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('find_session');
+}
+
+/** Almost every request runs this query, so it is built and planned only once. */
+const sessionQueries = new WeakMap<
+  Queryable,
+  ReturnType<typeof prepareSessionQuery>
+>();
+
+export async function findSession(
+  database: Queryable,
+  tokenHash: string,
+  now: Date,
+): Promise<Session | null> {
+  const query = sessionQueries.get(database) ?? prepareSessionQuery(database);
+  sessionQueries.set(database, query);
+  const [session] = await query.execute({ tokenHash, now });
   return session ?? null;
 }
 

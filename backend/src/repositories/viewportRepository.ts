@@ -13,7 +13,7 @@ import {
 /** A finer cell covers at most 7 claims, which are counted on each read instead. */
 const MAX_ROLLUP_RESOLUTION = 7;
 
-export interface Viewport {
+interface Viewport {
   seasonId: string;
   /** Distinct IDs of one resolution. */
   parentIds: string[];

@@ -11,25 +11,24 @@ import {
   type CellTransfer,
   type Claim,
 } from '../repositories/claimRepository';
-import { findDrive, insertDrive } from '../repositories/driveRepository';
-import { applyScoreChanges } from '../repositories/scoreRepository';
 import {
-  countUserTrophies,
-  findLastClosedSeasonId,
-} from '../repositories/seasonRepository';
+  insertDrive,
+  readUploadState,
+  type UploadState,
+} from '../repositories/driveRepository';
+import { upsertProfile } from '../repositories/profileRepository';
+import { applyScoreChanges } from '../repositories/scoreRepository';
 import { adjustRollups } from '../repositories/viewportRepository';
 import { createClaim } from './createClaim';
-import { fillMissingHomeCity } from './profileService';
 import { computeScoreChanges, countTransferredCells } from './scoreChanges';
 import type { ServiceContext } from './serviceContext';
 
-async function assertSeasonIsOpen(
-  transaction: Queryable,
+function assertSeasonIsOpen(
   seasonId: string,
+  lastClosedSeasonId: string | null,
   nowMs: number,
-): Promise<void> {
+): void {
   // An instance whose clock is ahead of this one's may have closed the season already.
-  const lastClosedSeasonId = await findLastClosedSeasonId(transaction);
   const isClosed =
     lastClosedSeasonId !== null && seasonId <= lastClosedSeasonId;
   if (isClosed || seasonId !== getSeasonId(nowMs)) {
@@ -43,13 +42,12 @@ async function assertSeasonIsOpen(
 async function applyClaim(
   transaction: Queryable,
   claim: Claim,
-  distanceM: number,
+  values: { distanceM: number; trophyCount: number },
   nowMs: number,
 ): Promise<CellTransfer[]> {
-  const trophyCount = await countUserTrophies(transaction, claim.userId);
   const distinctCellCount = await upsertCellHistory(transaction, claim);
   const transfers = await upsertClaims(transaction, claim);
-  const effects = { distanceM, transfers, distinctCellCount, trophyCount };
+  const effects = { ...values, transfers, distinctCellCount };
   await applyScoreChanges(
     transaction,
     computeScoreChanges(claim, effects, nowMs),
@@ -68,19 +66,29 @@ async function applyClaim(
 
 async function recordDrive(
   transaction: Queryable,
-  userId: string,
+  { profile, trophyCount, lastClosedSeasonId }: UploadState,
   upload: DriveUpload,
   nowMs: number,
 ): Promise<DriveRow> {
+  const { userId } = profile;
   const claim = createClaim(userId, upload, nowMs);
-  await assertSeasonIsOpen(transaction, claim.seasonId, nowMs);
+  assertSeasonIsOpen(claim.seasonId, lastClosedSeasonId, nowMs);
   // The app's city table can be of another version, so an unknown cityId does not fail the drive.
   const city = await findCitySummary(upload.cityId);
-  if (city) {
-    await fillMissingHomeCity(transaction, userId, city);
+  if (city && profile.cityId === null) {
+    await upsertProfile(transaction, {
+      ...profile,
+      cityId: city.id,
+      countryCode: city.countryCode,
+    });
   }
   const distanceM = Math.round(upload.distanceM);
-  const transfers = await applyClaim(transaction, claim, distanceM, nowMs);
+  const transfers = await applyClaim(
+    transaction,
+    claim,
+    { distanceM, trophyCount },
+    nowMs,
+  );
   const drive = {
     userId,
     id: upload.id,
@@ -101,23 +109,16 @@ async function recordDrive(
 }
 
 /** Repeating `upload.id` returns the first result and changes nothing. */
-export async function uploadDrive(
+export function uploadDrive(
   context: ServiceContext,
   userId: string,
   upload: DriveUpload,
 ): Promise<DriveUploadResult> {
-  const { seasonId, claimedCellCount, takenOverCellCount } =
-    await runUserTransaction(
-      context.database,
-      userId,
-      async transaction =>
-        (await findDrive(transaction, userId, upload.id)) ??
-        recordDrive(
-          transaction,
-          userId,
-          upload,
-          context.getCurrentTime().getTime(),
-        ),
-    );
-  return { seasonId, claimedCellCount, takenOverCellCount };
+  return runUserTransaction(context.database, userId, async transaction => {
+    const state = await readUploadState(transaction, userId, upload.id);
+    const nowMs = context.getCurrentTime().getTime();
+    const { seasonId, claimedCellCount, takenOverCellCount } =
+      state.drive ?? (await recordDrive(transaction, state, upload, nowMs));
+    return { seasonId, claimedCellCount, takenOverCellCount };
+  });
 }

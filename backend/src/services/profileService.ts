@@ -1,4 +1,4 @@
-import type { CitySummary, Profile, ProfileInput } from '../../../common/api';
+import type { Profile, ProfileInput } from '../../../common/api';
 import { ApiError, createFieldError } from '../ApiError';
 import { findCarModel } from '../catalog/carCatalog';
 import { findCitySummary, requireCitySummary } from '../catalog/cityCatalog';
@@ -50,20 +50,5 @@ export async function saveProfile(
           field: 'displayName',
         })
       : error;
-  }
-}
-
-export async function fillMissingHomeCity(
-  transaction: Queryable,
-  userId: string,
-  city: CitySummary,
-): Promise<void> {
-  const profile = await findProfile(transaction, userId);
-  if (profile?.cityId === null) {
-    await upsertProfile(transaction, {
-      ...profile,
-      cityId: city.id,
-      countryCode: city.countryCode,
-    });
   }
 }

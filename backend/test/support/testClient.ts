@@ -13,8 +13,6 @@ export interface RequestParts {
   body?: unknown;
 }
 
-export type TestClient = ReturnType<typeof createTestClient>;
-
 export function createHttpRequest(
   name: RouteName,
   { params = {}, query = {}, body }: RequestParts,
