@@ -7,7 +7,7 @@ import { isConstraintViolation } from '../database/databaseErrors';
 import { PROFILE_NAME_CONSTRAINT } from '../database/schema';
 import { runUserTransaction } from '../database/transactions';
 import { findFirstDriveCityId } from '../repositories/driveRepository';
-import { findProfile, upsertProfile } from '../repositories/profileRepository';
+import { upsertProfile } from '../repositories/profileRepository';
 import { toProfile } from './responseMappers';
 import type { ServiceContext } from './serviceContext';
 
