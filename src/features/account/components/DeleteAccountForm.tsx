@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../../shared/components/Button';
 import { FormTextField } from '../../../shared/components/FormTextField';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -51,13 +51,7 @@ export function DeleteAccountForm() {
         enterKeyHint="done"
         getErrorMessage={() => label}
       />
-      {deleteAction.errorMessage !== null && (
-        <Notice
-          color="error"
-          icon="alert-circle"
-          message={deleteAction.errorMessage}
-        />
-      )}
+      <ErrorNotice message={deleteAction.errorMessage} />
       <Button
         variant="destructive"
         label={t('deletion.submit')}

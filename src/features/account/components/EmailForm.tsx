@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { emailSchema } from '../../../../common/api';
 import { Button } from '../../../shared/components/Button';
 import { FormTextField } from '../../../shared/components/FormTextField';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { spacing } from '../../../shared/constants/theme';
 import { useInlineApiAction } from '../hooks/useAccountActions';
 import { getFieldErrorMessage } from '../utils/apiErrors';
@@ -50,13 +50,7 @@ export function EmailForm({
         onSubmitEditing={submitAction.run}
         getErrorMessage={getFieldErrorMessage}
       />
-      {submitAction.errorMessage !== null && (
-        <Notice
-          color="error"
-          icon="alert-circle"
-          message={submitAction.errorMessage}
-        />
-      )}
+      <ErrorNotice message={submitAction.errorMessage} />
       <Button
         label={submitLabel}
         isLoading={submitAction.isPending}

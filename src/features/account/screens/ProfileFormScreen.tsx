@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DISPLAY_NAME_LENGTH } from '../../../../common/api';
 import { Button } from '../../../shared/components/Button';
 import { FormTextField } from '../../../shared/components/FormTextField';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { Screen } from '../../../shared/components/Screen';
 import { useToast } from '../../../shared/hooks/useToast';
 import type { ScreenProps } from '../../../shared/types/navigation';
@@ -51,13 +51,7 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
       title={t(`profileForm.${mode}.title`)}
       footer={
         <>
-          {saveAction.errorMessage !== null && (
-            <Notice
-              color="error"
-              icon="alert-circle"
-              message={saveAction.errorMessage}
-            />
-          )}
+          <ErrorNotice message={saveAction.errorMessage} />
           <Button
             label={t(`profileForm.${mode}.submit`)}
             isLoading={saveAction.isPending}
