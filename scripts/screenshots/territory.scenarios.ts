@@ -35,6 +35,9 @@ const { centro, pocitos } = MONTEVIDEO_ENDPOINTS;
 const BAY = { latitude: -34.888, longitude: -56.215 };
 const SUBURB = { latitude: -34.87, longitude: -56.125 };
 const SOUTHERN_CONE = { west: -71, south: -42, east: -48, north: -24 };
+const ANTIMERIDIAN = { latitude: -16.8, longitude: 180 };
+/** Uncovered on every screen size. */
+const MAP_POINT = { x: 180, y: 300 };
 const SEASON_REQUEST_PATTERN = /\/api\/(season$|territory)/;
 const TILE_REQUEST_PATTERN = /\/api\/territory/;
 
@@ -48,7 +51,7 @@ function pressCellAt(page: Page, coordinate: Coordinate): Promise<void> {
 
 /** One wheel event zooms the preview's map by at most one level. */
 async function zoomOut(page: Page, levelCount: number): Promise<void> {
-  await page.mouse.move(180, 320);
+  await page.mouse.move(MAP_POINT.x, MAP_POINT.y);
   for (let level = 0; level < levelCount; level++) {
     await page.mouse.wheel(0, 2000);
     await page.waitForTimeout(400);
@@ -111,6 +114,14 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'all-time-continent');
   },
 
+  async antimeridian({ openApp, saveScreenshot }) {
+    const page = await openApp('empty', ({ database }) =>
+      storeCells(database, createCellDisk(ANTIMERIDIAN, 127)),
+    );
+    await openTerritory(page);
+    await saveScreenshot(page, 'all-time-antimeridian');
+  },
+
   async season({ backend, openApp, saveScreenshot }) {
     const email = 'hidden-holder@example.com';
     await backend.createTestSession(email, {
@@ -125,6 +136,9 @@ export const scenarios: Scenarios = {
     const page = await openApp('sample');
     await openTerritory(page);
     await saveScreenshot(page, 'season');
+    await setOnline(page, false);
+    await saveScreenshot(page, 'season-offline');
+    await setOnline(page, true);
     await pressControl(page, t('territory:fit'));
     await saveScreenshot(page, 'season-city');
     await zoomOut(page, 6);
@@ -151,12 +165,6 @@ export const scenarios: Scenarios = {
     await pressControl(page, t('retry'));
     await waitForText(page, t('territory:season.loadError'));
     await saveScreenshot(page, 'season-cells-error');
-
-    await page.unrouteAll();
-    await pressControl(page, t('retry'));
-    await saveScreenshot(page, 'season-recovered');
-    await setOnline(page, false);
-    await saveScreenshot(page, 'season-offline');
   },
 
   async seasonLoading({ openApp, saveScreenshot }) {
@@ -203,6 +211,9 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'home-device-only');
     await openTerritory(page);
     await saveScreenshot(page, 'device-only');
+    await page.mouse.click(MAP_POINT.x, MAP_POINT.y);
+    await page.getByRole('button', { name: t('close') }).waitFor();
+    await saveScreenshot(page, 'device-only-cell');
   },
 
   async home({ openApp, saveScreenshot }) {

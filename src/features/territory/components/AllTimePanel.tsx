@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MessageState } from '../../../shared/components/MessageState';
 import { spacing } from '../../../shared/constants/theme';
-import { StartRecordingButton } from '../../recording/components/StartRecordingButton';
 import { useLocalTotals } from '../hooks/useLocalTerritory';
 import { INTENSITY_STYLES } from '../utils/cellStyles';
 import { CellSwatch } from './CellSwatch';
 import { CellTotals } from './CellTotals';
+import { EmptyTerritoryPanel } from './EmptyTerritoryPanel';
 import { LocalErrorPanel } from './ErrorPanels';
 import { MapPanel } from './MapPanel';
 import { PanelCaption } from './PanelCaption';
@@ -46,19 +45,7 @@ export function AllTimePanel({ isAggregated }: AllTimePanelProps) {
     return <TotalsSkeletonPanel />;
   }
   if (totals.cellCount === 0) {
-    return (
-      <MapPanel>
-        <MessageState
-          isCompact
-          icon="hexagon-multiple"
-          title={t('allTime.empty.title')}
-          message={t('allTime.empty.message')}
-        />
-        <View style={styles.emptyAction}>
-          <StartRecordingButton />
-        </View>
-      </MapPanel>
-    );
+    return <EmptyTerritoryPanel />;
   }
   return (
     <MapPanel footer={<IntensityLegend isAggregated={isAggregated} />}>
@@ -78,5 +65,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  emptyAction: { marginBottom: spacing.xs },
 });

@@ -37,7 +37,7 @@ export function HomeMap({ topInset }: HomeMapProps) {
         accessibilityLabel={t('map.allTime')}
         sources={sources}
         initialTarget={defaultTarget}
-        insets={{ ...NO_INSETS, top: topInset, bottom: spacing.sm }}
+        insets={{ ...NO_INSETS, top: topInset, bottom: spacing.lg }}
         isInteractive={false}
         isBackdrop
         onLoad={() => setIsLoaded(true)}

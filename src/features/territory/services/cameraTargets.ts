@@ -19,9 +19,9 @@ export const WORLD_TARGET: CameraTarget = {
   zoom: MIN_ZOOM,
 };
 
-/** About 8 km of route. */
+/** About 7 km of route. */
 const SECTION_CELL_COUNT = 32;
-/** About 40 km of route. A section of a longer drive would show a single rural road. */
+/** About 35 km of route. A section of a longer drive would show a single rural road. */
 const MAX_CROPPED_CELL_COUNT = 150;
 
 function selectMiddleSection(cellIds: string[]): string[] {

@@ -4,7 +4,7 @@ import type { KeyValueStore } from '../../../shared/types/storage';
 import { listRecentDrives } from './listRecentDrives';
 
 /** The new cells that the home map has not highlighted yet. */
-export interface UnseenCells {
+interface UnseenCells {
   /** In the order in which they were driven. */
   cellIds: string[];
   /** The `startedAtMs` of the latest drive that added one of them. */

@@ -1,7 +1,4 @@
-import {
-  CELL_RESOLUTION,
-  VIEWPORT_PARENT_DEPTH,
-} from '../../../../common/cells';
+import { VIEWPORT_PARENT_DEPTH } from '../../../../common/cells';
 import { wrapDegrees, type Bounds } from '../../../../common/geo';
 import type { MapViewport } from '../../../shared/types/map';
 import { computeCovering } from './cellCovering';

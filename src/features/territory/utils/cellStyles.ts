@@ -7,7 +7,7 @@ export type CellStyle = Pick<
   StyledCell,
   'color' | 'fillOpacity' | 'outlineOpacity'
 >;
-export type Ownership = HeldCell['ownership'];
+type Ownership = HeldCell['ownership'];
 
 /** In order of precedence. */
 export const OWNERSHIPS = [
@@ -35,9 +35,9 @@ export const OWNERSHIP_STYLES: Record<Ownership, CellStyle> = {
 
 /** From the dimmest to the brightest. */
 export const INTENSITY_STYLES: CellStyle[] = [
-  { color: colors.ownCellColor, fillOpacity: 0.18, outlineOpacity: 0.45 },
-  { color: colors.ownCellColor, fillOpacity: 0.36, outlineOpacity: 0.6 },
-  { color: colors.ownCellColor, fillOpacity: 0.56, outlineOpacity: 0.8 },
+  { color: colors.ownCellColor, fillOpacity: 0.21, outlineOpacity: 0.6 },
+  { color: colors.ownCellColor, fillOpacity: 0.38, outlineOpacity: 0.7 },
+  { color: colors.ownCellColor, fillOpacity: 0.57, outlineOpacity: 0.85 },
   { color: colors.ownCellColor, fillOpacity: 0.78, outlineOpacity: 1 },
 ];
 
