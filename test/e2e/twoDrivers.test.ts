@@ -72,8 +72,6 @@ async function driveFromOrigin(
   expect(uploadResponse.ok()).toBe(true);
 }
 
-// Each of the following steps starts on the home screen.
-
 async function createFriendship(ana: Page, bruno: Page): Promise<void> {
   await pressControl(ana, 'Friends');
   await ana.getByLabel('Search drivers by name').fill('bru');

@@ -1,5 +1,6 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { MessageState } from '../../../shared/components/MessageState';
 import { Notice } from '../../../shared/components/Notice';
 import { spacing } from '../../../shared/constants/theme';
@@ -38,6 +39,14 @@ export function ClubDirectory({ searchText }: ClubDirectoryProps) {
     onPress: () => navigation.navigate('CreateClub'),
   };
 
+  const openClub = useCallback(
+    (clubId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('Club', { clubId });
+    },
+    [navigation],
+  );
+
   function renderItem({ item }: { item: ClubListItem }) {
     switch (item.type) {
       case 'heading':
@@ -47,9 +56,9 @@ export function ClubDirectory({ searchText }: ClubDirectoryProps) {
           />
         );
       case 'ownClub':
-        return <OwnClubCard club={item.club} />;
+        return <OwnClubCard club={item.club} onPress={openClub} />;
       case 'club':
-        return <ClubRow club={item.club} />;
+        return <ClubRow club={item.club} onPress={openClub} />;
     }
   }
 

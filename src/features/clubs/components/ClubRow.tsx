@@ -5,7 +5,6 @@ import type { ClubSummary } from '../../../../common/api';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
-import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { RowCard } from '../../game/components/RowCard';
 import { selectCrest } from '../utils/selectCrest';
@@ -13,15 +12,18 @@ import { ClubCrest } from './ClubCrest';
 
 interface ClubRowProps {
   club: ClubSummary;
+  onPress(clubId: string): void;
 }
 
-export const ClubRow = memo(function ClubRowContent({ club }: ClubRowProps) {
+export const ClubRow = memo(function ClubRowContent({
+  club,
+  onPress,
+}: ClubRowProps) {
   const { t } = useTranslation('clubs');
-  const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
 
   return (
-    <RowCard onPress={() => navigation.navigate('Club', { clubId: club.id })}>
+    <RowCard onPress={() => onPress(club.id)}>
       <ClubCrest crest={selectCrest(club.name, false)} size={48} />
       <View style={styles.text}>
         <Text variant="row" numberOfLines={1}>

@@ -1,18 +1,17 @@
 import type { ClubSummary } from '../../../../common/api';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
-import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { ClubIdentityCard } from './ClubIdentityCard';
 import { ClubTotals } from './ClubTotals';
 
 interface OwnClubCardProps {
   club: ClubSummary;
+  onPress(clubId: string): void;
 }
 
-export function OwnClubCard({ club }: OwnClubCardProps) {
-  const navigation = useAppNavigation();
+export function OwnClubCard({ club, onPress }: OwnClubCardProps) {
   return (
-    <Touchable onPress={() => navigation.navigate('Club', { clubId: club.id })}>
+    <Touchable onPress={() => onPress(club.id)}>
       <ClubIdentityCard
         isOwn
         name={club.name}

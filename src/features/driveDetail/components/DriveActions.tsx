@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { HeaderMenu } from '../../../shared/components/HeaderMenu';
 import { ListRow } from '../../../shared/components/ListRow';
 import { colors } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import type { Drive } from '../../../shared/types/drive';
 import { DeleteDriveSheet } from '../../drives/components/DeleteDriveSheet';
 import { useDriveExport } from '../../transfer/hooks/useDriveExport';
-import { HeaderMenu } from './HeaderMenu';
 import { RenameDriveSheet } from './RenameDriveSheet';
 
 interface DriveActionsProps {

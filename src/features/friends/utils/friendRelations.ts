@@ -6,7 +6,7 @@ import type {
 
 type ListedRelation = Exclude<FriendRelation, 'none'>;
 
-export type FriendListItem =
+type FriendListItem =
   | {
       type: 'heading';
       key: string;

@@ -1,11 +1,11 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HeaderMenu } from '../../../shared/components/HeaderMenu';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ListRow, type ListRowProps } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { AccountGate } from '../../account/components/AccountGate';
 import { useServerAccess } from '../../account/hooks/useSession';
-import { HeaderMenu } from '../../driveDetail/components/HeaderMenu';
 
 interface MenuItem extends Pick<
   ListRowProps,

@@ -7,11 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { mergePageRows } from '../utils/mergePageRows';
 
-export type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
-
 /** Returns the loaded rows of `query`, and the list props that load its next page. */
 export function usePagedRows<Row>(
-  query: PagedQuery<{ rows: Row[] }>,
+  query: UseInfiniteQueryResult<InfiniteData<{ rows: Row[] }>>,
   getKey: (row: Row) => string,
 ) {
   const { t } = useTranslation('leaderboards');

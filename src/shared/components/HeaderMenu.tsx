@@ -2,16 +2,16 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_HEADER_HEIGHT } from '../../../shared/components/ScreenHeader';
+import { SCREEN_HEADER_HEIGHT } from './ScreenHeader';
 import {
   applyOpacity,
   colors,
   radii,
   sizes,
   spacing,
-} from '../../../shared/constants/theme';
-import { useServices } from '../../../shared/hooks/useServices';
-import { useSpringValue } from '../../../shared/hooks/useSpringValue';
+} from '../constants/theme';
+import { useServices } from '../hooks/useServices';
+import { useSpringValue } from '../hooks/useSpringValue';
 
 interface HeaderMenuProps {
   onClose(): void;
