@@ -123,6 +123,11 @@ it('reports a document that is cut anywhere inside its root as truncated', () =>
   );
 });
 
+it('reads a sentinel elevation as not measured', () => {
+  const [track] = parseChunks(DOCUMENT.replace(/<ele>[^<]+/, '<ele>1e25'));
+  expect(track!.points[0]!.altitudeM).toBeNull();
+});
+
 it('reports the line of an unescaped ampersand, counting leading blank lines', () => {
   expect(() => parseChunks(`\n\n${DOCUMENT.replace('Café', 'B & B')}`)).toThrow(
     expect.objectContaining({ code: 'malformed', lineNumber: 5 }),

@@ -7,6 +7,7 @@ import { Statistic } from '../../../shared/components/Statistic';
 import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import type { ImportResult } from '../utils/transferTypes';
 import { OutcomeMessage } from './OutcomeMessage';
 import { SkippedItemsCard } from './SkippedItemsCard';
@@ -19,6 +20,7 @@ interface ImportResultViewProps {
 
 export function ImportResultView({ result, onImport }: ImportResultViewProps) {
   const { t } = useTranslation('transfer');
+  const isCompactHeight = useIsCompactHeight();
   const navigation = useAppNavigation();
   const { formatDistance, formatNumber } = useFormatters();
   const { driveCount, distanceM, newCellCount, skipCounts } = result;
@@ -64,7 +66,10 @@ export function ImportResultView({ result, onImport }: ImportResultViewProps) {
         </>
       }
     >
-      <OutcomeMessage {...getMessageProps()} isCompact={hasSkippedItems} />
+      <OutcomeMessage
+        {...getMessageProps()}
+        isCompact={isCompactHeight || hasSkippedItems}
+      />
       {driveCount > 0 && (
         <Card style={styles.totals}>
           <Statistic

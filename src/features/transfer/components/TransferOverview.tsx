@@ -5,6 +5,7 @@ import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { radii, spacing } from '../../../shared/constants/theme';
 import { useExportTotals } from '../hooks/useExportTotals';
+import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import { CellTrail } from './CellTrail';
 import { ExportCard } from './ExportCard';
 import { ImportCard } from './ImportCard';
@@ -38,24 +39,37 @@ function TransferCards({ onExport, onImport }: TransferOverviewProps) {
   );
 }
 
-export function TransferOverview(props: TransferOverviewProps) {
+function TransferIntro() {
   const { t } = useTranslation('transfer');
   return (
+    <View style={styles.intro}>
+      <CellTrail
+        sourceIcon="cellphone"
+        destinationIcon="file-marker-outline"
+        percentage={100}
+      />
+      <Text role="heading" variant="title" align="center">
+        {t('intro.title')}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {t('intro.message')}
+      </Text>
+    </View>
+  );
+}
+
+export function TransferOverview(props: TransferOverviewProps) {
+  const { t } = useTranslation('transfer');
+  const isCompactHeight = useIsCompactHeight();
+  return (
     <TransferLayout>
-      <View style={styles.intro}>
-        <CellTrail
-          sourceIcon="cellphone"
-          destinationIcon="file-marker-outline"
-          percentage={100}
-        />
-        <Text role="heading" variant="title" align="center">
-          {t('intro.title')}
-        </Text>
-        <Text color="textSecondary" align="center">
+      {!isCompactHeight && <TransferIntro />}
+      <TransferCards {...props} />
+      {isCompactHeight && (
+        <Text variant="caption" color="textMuted" align="center">
           {t('intro.message')}
         </Text>
-      </View>
-      <TransferCards {...props} />
+      )}
     </TransferLayout>
   );
 }

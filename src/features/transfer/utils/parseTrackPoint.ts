@@ -2,6 +2,9 @@ import type { LocationSample } from '../../../shared/types/sensorSample';
 import { MAX_IMPLIED_SPEED_MPS } from '../../recording/utils/thresholds';
 import { parseDecimal, parseTimestampMs } from './gpxValues';
 
+/** Excludes only sentinel values such as 1e25. The statistics filter other errors. */
+const MAX_ALTITUDE_M = 1e6;
+
 /** The text of a `trkpt` element's descendants. */
 export type PointFields = Partial<
   Record<'time' | 'altitude' | 'speed' | 'heading' | 'accuracy', string>
@@ -45,7 +48,7 @@ export function parseTrackPoint(
     timestampMs,
     latitude,
     longitude,
-    altitudeM: parseDecimal(fields.altitude),
+    altitudeM: parseInRange(fields.altitude, -MAX_ALTITUDE_M, MAX_ALTITUDE_M),
     speedMps: parseInRange(fields.speed, 0, MAX_IMPLIED_SPEED_MPS),
     headingDeg: parseInRange(fields.heading, 0, 360),
     accuracyM: parseInRange(fields.accuracy, 0, Infinity),
