@@ -5,7 +5,7 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = '.cache/bundles';
 const SHIPPED_SOURCE_PATTERN =
-  /^(src\/|common\/|node_modules\/|App\.tsx$|index\.js$|app\.json$|__prelude__$)/;
+  /^(src\/|common\/|node_modules\/|App\.tsx$|index\.js$|(app|package)\.json$|__prelude__$)/;
 
 const HERMESC_PATH = path.join(
   path.dirname(require.resolve('hermes-compiler/package.json')),

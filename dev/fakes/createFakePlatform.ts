@@ -1,5 +1,4 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type {
   AnimationSupport,
   AppConfiguration,
@@ -7,6 +6,7 @@ import type {
   DeviceLocale,
 } from '../../src/shared/types/device';
 import type { PlatformServices } from '../../src/shared/types/services';
+import type { SqlExecutor } from '../../src/shared/types/storage';
 import {
   FakeAppleSignIn,
   FakeAppLinks,
@@ -25,28 +25,28 @@ import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
 import { FakeFilePicker, InMemoryFileSystem } from './fileFakes';
 import { InMemoryKeyValueStore } from './InMemoryKeyValueStore';
-import { FakeMapView } from './map/FakeMapView';
 import {
   FakeImageCapture,
   FakePhotoLibrary,
   FakeShareSheet,
 } from './sharingFakes';
-import type { SqlJsExecutor } from './SqlJsExecutor';
-import { SvgGradientView } from './SvgGradientView';
 
-interface FakePlatformOptions<PlatformClock> {
+interface FakePlatformOptions<PlatformClock, Executor> {
   clock: PlatformClock;
-  sqlExecutor: SqlJsExecutor;
+  sqlExecutor: Executor;
   /** Receives the requests that are made while `networkStatus` is online. */
   httpAdapter: AxiosAdapter;
 }
 
-/** Returns the platform services of a fresh install. Each fake keeps its concrete type. */
-export function createFakePlatform<PlatformClock extends Clock>({
+/** Returns the fakes of a fresh install. The caller adds the views, which depend on its renderer. */
+export function createFakePlatform<
+  PlatformClock extends Clock,
+  Executor extends SqlExecutor,
+>({
   clock,
   sqlExecutor,
   httpAdapter,
-}: FakePlatformOptions<PlatformClock>) {
+}: FakePlatformOptions<PlatformClock, Executor>) {
   const fileSystem = new InMemoryFileSystem();
   const networkStatus = new FakeNetworkStatus();
   const animationSupport: AnimationSupport = {
@@ -93,8 +93,8 @@ export function createFakePlatform<PlatformClock extends Clock>({
     sqlExecutor,
     tokenStore: new InMemoryTokenStore(),
     webBrowser: new FakeWebBrowser(),
-    GradientView: SvgGradientView,
-    MapView: FakeMapView,
-    SafeAreaProvider,
-  } satisfies PlatformServices;
+  } satisfies Omit<
+    PlatformServices,
+    'GradientView' | 'MapView' | 'SafeAreaProvider'
+  >;
 }

@@ -5,6 +5,7 @@ import type { DeviceLocale } from '../../src/shared/types/device';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { MapLibreMapView } from '../fakes/map/MapLibreMapView';
 import { SqlJsExecutor } from '../fakes/SqlJsExecutor';
+import { SvgGradientView } from '../fakes/SvgGradientView';
 import { restoreStores } from '../installation/installationSnapshot';
 import { PreviewClock } from './PreviewClock';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider';
@@ -61,6 +62,7 @@ export async function createPreviewPlatform({
         window.open(url);
       },
     },
+    GradientView: SvgGradientView,
     MapView: MapLibreMapView,
     SafeAreaProvider: PreviewSafeAreaProvider,
   };

@@ -1,7 +1,12 @@
 import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
 import { createInstallation } from '../../dev/installation/createInstallation';
-import { waitForText } from '../support/browser/pageActions';
+import {
+  pressControl,
+  setOnline,
+  waitForText,
+} from '../support/browser/pageActions';
 import { setUpBrowserEnvironment } from '../support/browser/setUpBrowserEnvironment';
+import { storeTestDrive } from '../support/createTestDrive';
 
 const getEnvironment = setUpBrowserEnvironment();
 
@@ -22,4 +27,26 @@ it('lists a simulated drive without any tap in the app, across a reload', async 
   expect(await driveRows.allInnerTexts()).toEqual([
     expect.stringMatching(/\d\.\d km/),
   ]);
+});
+
+it('opens the home screen without loading the city table', async () => {
+  const installation = await createInstallation();
+  await completeOnboarding(installation);
+  await storeTestDrive(installation.database);
+  const page = await getEnvironment().openApp(installation);
+  const hasLoadedCityTable = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .some(({ name }) => name.includes('cities.generated')),
+    );
+
+  await page.locator('[data-map-state="idle"]').waitFor();
+  expect(await hasLoadedCityTable()).toBe(false);
+
+  // The flat map labels cities, which shows that the check can detect the table.
+  await setOnline(page, false);
+  await pressControl(page, 'Territory');
+  await waitForText(page, 'Montevideo');
+  expect(await hasLoadedCityTable()).toBe(true);
 });

@@ -1,7 +1,10 @@
 import type { AxiosAdapter } from 'axios';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { FakeClock } from '../../dev/fakes/FakeClock';
+import { FakeMapView } from '../../dev/fakes/map/FakeMapView';
+import { SvgGradientView } from '../../dev/fakes/SvgGradientView';
 import { createTestDatabase } from './createTestDatabase';
 
 export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;
@@ -32,5 +35,11 @@ export async function createTestPlatform({
   if (!isFreshInstall) {
     await completeOnboarding(platform);
   }
-  return { ...platform, database };
+  return {
+    ...platform,
+    database,
+    GradientView: SvgGradientView,
+    MapView: FakeMapView,
+    SafeAreaProvider,
+  };
 }

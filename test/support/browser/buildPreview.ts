@@ -5,12 +5,15 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
+type BuildMode = 'development' | 'production';
+
 const LOCK_RETRY_DELAY_MS = 1000;
 const MAX_LOCK_RETRY_COUNT = 60;
 
 /** Vite runs one build per project at a time, so this waits for any other build to finish. */
 async function runViteBuild(
   outputDirectory: string,
+  mode: BuildMode,
   retryCount = 0,
 ): Promise<void> {
   try {
@@ -22,7 +25,7 @@ async function runViteBuild(
         `--outDir=${outputDirectory}`,
         '--logLevel=error',
       ],
-      { env: { ...process.env, NODE_ENV: 'development' } },
+      { env: { ...process.env, NODE_ENV: mode } },
     );
   } catch (error) {
     const isLocked = String(error).includes('Found another Vite build process');
@@ -30,15 +33,15 @@ async function runViteBuild(
       throw error;
     }
     await delay(LOCK_RETRY_DELAY_MS);
-    await runViteBuild(outputDirectory, retryCount + 1);
+    await runViteBuild(outputDirectory, mode, retryCount + 1);
   }
 }
 
-/** Bundles the preview with React's development warnings. Returns the temporary output directory. */
-export async function buildPreview(): Promise<string> {
+/** Bundles the preview and returns the temporary output directory. */
+export async function buildPreview(mode: BuildMode): Promise<string> {
   const outputDirectory = await mkdtemp(
     path.join(tmpdir(), 'hexmile-preview-'),
   );
-  await runViteBuild(outputDirectory);
+  await runViteBuild(outputDirectory, mode);
   return outputDirectory;
 }

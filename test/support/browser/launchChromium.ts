@@ -18,10 +18,12 @@ function findChromiumPath(): string {
   return executablePath;
 }
 
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(
+  extraArguments: string[] = [],
+): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromiumPath(),
     // Software WebGL renders the preview map on machines without a GPU.
-    args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+    args: ['--enable-unsafe-swiftshader', '--disable-quic', ...extraArguments],
   });
 }

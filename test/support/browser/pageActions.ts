@@ -1,17 +1,23 @@
 import type { Locator, Page } from 'playwright-core';
 import type { SensorSample } from '../../../src/shared/types/sensorSample';
 
-/** Presses the first control of the top screen whose name equals the string or matches the pattern. */
+type ControlRole = 'button' | 'tab' | 'radio' | 'switch';
+
+/** Locates the first control of the top screen whose name equals the string or matches the pattern. */
+export function locateControl(
+  page: Page,
+  name: string | RegExp,
+  role: ControlRole = 'button',
+): Locator {
+  return page.locator('body').getByRole(role, { name, exact: true }).first();
+}
+
 export function pressControl(
   page: Page,
   name: string | RegExp,
-  role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
+  role?: ControlRole,
 ): Promise<void> {
-  return page
-    .locator('body')
-    .getByRole(role, { name, exact: true })
-    .first()
-    .click();
+  return locateControl(page, name, role).click();
 }
 
 /** Locates visible text of the app. Covered screens stay in the DOM and are ignored. */

@@ -35,14 +35,24 @@ function collectConsoleProblems(
   });
 }
 
-/** Starts Chromium and the real backend on a temporary database, and bundles the preview. */
+/**
+ * Starts Chromium and the real backend on a temporary database, and bundles the preview.
+ * `isBenchmark` selects a production bundle and disables the JIT compilers, which Hermes lacks.
+ */
 export async function startBrowserEnvironment({
   shouldSeedWorld = false,
+  isBenchmark = false,
 } = {}) {
-  const buildDirectory = await buildPreview();
+  const buildDirectory = await buildPreview(
+    isBenchmark ? 'production' : 'development',
+  );
   const database = await createTemporaryDatabase();
   const [browser, backend] = await Promise.all([
-    launchChromium(),
+    launchChromium(
+      isBenchmark
+        ? ['--js-flags=--no-turbofan --no-maglev --no-sparkplug']
+        : [],
+    ),
     startDevelopmentBackend({
       databaseUrl: database.url,
       port: 0,
