@@ -127,6 +127,15 @@ describe('GET /leaderboard/cities', () => {
     expect(ownRow).toEqual(rows[0]);
   });
 
+  it('translates the country name', async () => {
+    await hana.updateProfile({ cityId: PRAGUE_ID });
+    await hana.uploadDrive();
+    const { rows } = await hana.callRoute('getCityStandings', {
+      query: { language: 'es' },
+    });
+    expect(rows).toMatchObject([{ countryName: 'Chequia' }]);
+  });
+
   it('returns an unranked own city if its drivers hold no cell', async () => {
     expect((await hana.callRoute('getCityStandings')).ownRow).toMatchObject({
       rank: null,

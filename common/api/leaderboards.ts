@@ -47,6 +47,7 @@ export const leaderboardPageSchema = z.object({
 const cityStandingSchema = z.object({
   rank: z.int(),
   city: citySummarySchema,
+  countryName: z.string(),
   cellCount: z.int(),
   areaM2: z.number(),
   /** The city's drivers who hold at least one cell. */
@@ -80,7 +81,7 @@ export const leaderboardRoutes = {
     method: 'GET',
     path: '/leaderboard/cities',
     auth: 'profile',
-    query: z.object({ offset: pageOffsetSchema }),
+    query: z.object({ offset: pageOffsetSchema, language: languageSchema }),
     status: 200,
     response: z.object({
       seasonId: z.string(),

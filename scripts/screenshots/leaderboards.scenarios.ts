@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { Page } from 'playwright-core';
+import { getCountryName } from '../../backend/src/catalog/cityCatalog';
 import { computeAreaM2 } from '../../common/cells';
 import { getSeasonId } from '../../common/seasons';
 import { pressControl } from '../../test/support/browser/pageActions';
@@ -80,6 +81,7 @@ export const scenarios: Scenarios = {
     const rows = LONG_NAME_CITIES.map(city => ({
       rank: 1,
       city,
+      countryName: getCountryName(city.countryCode, 'en'),
       cellCount: 1_234_567,
       areaM2: computeAreaM2(1_234_567),
       driverCount: 104_729,

@@ -51,5 +51,5 @@ export const leaderboardHandlers: RouteHandlers<
   getLeaderboard: (context, { session, query }) =>
     getLeaderboard(context, session.profile, query),
   getCityStandings: (context, { session, query }) =>
-    getCityStandings(context, session.profile, query.offset),
+    getCityStandings(context, session.profile, query),
 };

@@ -1,10 +1,12 @@
 import {
   LEADERBOARD_PAGE_SIZE,
   type CityStanding,
+  type Language,
+  type ParsedRouteRequest,
   type RouteResponse,
 } from '../../../common/api';
 import { computeAreaM2 } from '../../../common/cells';
-import { findCitySummary, requireCitySummary } from '../catalog/cityCatalog';
+import { getCountryName, requireCitySummary } from '../catalog/cityCatalog';
 import type { ProfileRow } from '../database/schema';
 import {
   listCityEntries,
@@ -12,17 +14,14 @@ import {
 } from '../repositories/leaderboardRepository';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
-const UNRANKED_STANDING = {
-  rank: null,
-  cellCount: 0,
-  areaM2: 0,
-  driverCount: 0,
-};
-
-async function toCityStanding(entry: CityEntry): Promise<CityStanding> {
+async function toCityTotals(
+  entry: Pick<CityEntry, 'cityId' | 'cellCount' | 'driverCount'>,
+  language: Language,
+): Promise<Omit<CityStanding, 'rank'>> {
+  const city = await requireCitySummary(entry.cityId);
   return {
-    rank: entry.rank,
-    city: await requireCitySummary(entry.cityId),
+    city,
+    countryName: getCountryName(city.countryCode, language),
     cellCount: entry.cellCount,
     areaM2: computeAreaM2(entry.cellCount),
     driverCount: entry.driverCount,
@@ -32,7 +31,7 @@ async function toCityStanding(entry: CityEntry): Promise<CityStanding> {
 export async function getCityStandings(
   context: ServiceContext,
   viewer: ProfileRow,
-  offset: number,
+  { offset, language }: ParsedRouteRequest<'getCityStandings'>['query'],
 ): Promise<RouteResponse<'getCityStandings'>> {
   const seasonId = getCurrentSeasonId(context);
   const entries = await listCityEntries(
@@ -46,14 +45,25 @@ export async function getCityStandings(
   const pageEntries = entries.filter(
     ({ rowIndex }) => rowIndex >= offset && rowIndex < endOffset,
   );
-  const ownEntry = entries.find(entry => entry.cityId === viewer.cityId);
-  const ownCity = await findCitySummary(viewer.cityId);
+  const rows = await Promise.all(
+    pageEntries.map(async entry => ({
+      ...(await toCityTotals(entry, language)),
+      rank: entry.rank,
+    })),
+  );
+  const { cityId } = viewer;
+  const unrankedEntry = cityId
+    ? { cityId, rank: null, cellCount: 0, driverCount: 0 }
+    : null;
+  const ownEntry =
+    entries.find(entry => entry.cityId === cityId) ?? unrankedEntry;
   return {
     seasonId,
-    rows: await Promise.all(pageEntries.map(toCityStanding)),
-    ownRow: ownEntry
-      ? await toCityStanding(ownEntry)
-      : ownCity && { ...UNRANKED_STANDING, city: ownCity },
+    rows,
+    ownRow: ownEntry && {
+      ...(await toCityTotals(ownEntry, language)),
+      rank: ownEntry.rank,
+    },
     nextOffset: entries.some(entry => entry.rowIndex === endOffset)
       ? endOffset
       : null,

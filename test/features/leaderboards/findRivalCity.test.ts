@@ -5,6 +5,7 @@ function createStandings(cityIds: string[]): CityStanding[] {
   return cityIds.map((id, index) => ({
     rank: index + 1,
     city: { id, name: id, regionCode: null, countryCode: 'UY' },
+    countryName: 'Uruguay',
     cellCount: 1,
     areaM2: 1,
     driverCount: 1,

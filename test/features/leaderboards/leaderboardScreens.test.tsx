@@ -184,7 +184,7 @@ describe('city standings', () => {
 
     await screen.findByText('20 cells behind Buenos Aires');
     expect(listRankedLabels()).toEqual([
-      'Rank 1, Buenos Aires, AR, 1 driver, 4.2 km²',
+      'Rank 1, Buenos Aires, Argentina, 1 driver, 4.2 km²',
       'Rank 2, Montevideo, Your city, 1 driver, 2.1 km²',
     ]);
   });

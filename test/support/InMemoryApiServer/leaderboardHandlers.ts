@@ -118,6 +118,7 @@ export const leaderboardHandlers: RouteHandlers<
       const cellCount = sumValues(cellCounts);
       return {
         city,
+        countryName: getCountryName(city.countryCode, query.language),
         cellCount,
         areaM2: computeAreaM2(cellCount),
         driverCount: cellCounts.filter(count => count > 0).length,

@@ -24,12 +24,12 @@ export const CityStandingRow = memo(function CityStandingRowContent({
   isOwn,
 }: CityStandingRowProps) {
   const { t } = useTranslation('leaderboards');
-  const { rank, city, areaM2, cellCount, driverCount } = standing;
+  const { rank, city, countryName, areaM2, cellCount, driverCount } = standing;
   const area = useFormatters().formatArea(areaM2);
   const details = [
     isOwn
       ? t('cities.ownCity')
-      : [city.regionCode, city.countryCode].filter(Boolean).join(', '),
+      : [city.regionCode, countryName].filter(Boolean).join(', '),
     t('cities.driverCount', { count: driverCount }),
   ];
 
@@ -51,7 +51,7 @@ export const CityStandingRow = memo(function CityStandingRowContent({
             <Text
               variant="caption"
               color={isOwn ? 'accent' : 'textSecondary'}
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {details.join(' · ')}
             </Text>

@@ -3,6 +3,7 @@ import type { CityStanding } from '../../../../common/api';
 import { SkeletonBlock } from '../../../shared/components/Skeleton';
 import { radii } from '../../../shared/constants/theme';
 import { useApiPages } from '../../account/hooks/useApiQuery';
+import { getApiLanguage } from '../../account/utils/getApiLanguage';
 import { GameScreen } from '../../game/components/GameScreen';
 import { RowsSkeleton } from '../../game/components/RowsSkeleton';
 import { ServerList } from '../../game/components/ServerList';
@@ -16,7 +17,9 @@ function getCityId(standing: CityStanding): string {
 
 export function CityStandingsScreen() {
   const { t } = useTranslation('leaderboards');
-  const query = useApiPages('getCityStandings', { query: {} });
+  const query = useApiPages('getCityStandings', {
+    query: { language: getApiLanguage() },
+  });
   const { rows, listProps } = usePagedRows(query, getCityId);
   const firstPage = query.data?.pages[0];
   const maxCellCount = rows[0]?.cellCount ?? 0;
