@@ -144,6 +144,34 @@ describe('altitude filters', () => {
     },
   );
 
+  it('keep a slow climb whose altitude is updated every third fix', () => {
+    const climb = driveStraight({
+      distanceM: 1000,
+      speedKmh: 18,
+      gradePct: 12,
+    });
+    const result = analyzeLegs([climb], {
+      overridePoint: (_, index) => ({
+        altitudeM: 30 + 1.8 * Math.floor(index / 3),
+      }),
+    });
+    expect(result.elevGainM).toBeCloseTo(120, -1);
+    expect(Math.abs(result.maxClimbPct! - 12)).toBeLessThan(1);
+  });
+
+  it.each([
+    { distanceM: 290, expectedMaxAltM: 30 },
+    { distanceM: 310, expectedMaxAltM: 110 },
+  ])(
+    'report maxAltM $expectedMaxAltM for an 80 m offset that lasts $distanceM m',
+    ({ distanceM, expectedMaxAltM }) => {
+      const offsetError = addAltitudeError(index =>
+        index >= 30 && index < 30 + distanceM / 10 ? 80 : 0,
+      );
+      expect(analyzeLegs([FLAT], offsetError).maxAltM).toBe(expectedMaxAltM);
+    },
+  );
+
   it('discard a change while stationary', () => {
     const driftError = addAltitudeError(index => clamp(index - 100, 0, 60) / 2);
     expect(

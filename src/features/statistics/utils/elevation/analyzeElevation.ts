@@ -11,6 +11,7 @@ import { computeElevationProfile } from './computeElevationProfile';
 import { computeGainAndLoss } from './computeGainAndLoss';
 import { computeGrades } from './computeGrades';
 import { filterAltitudes } from './filterAltitudes';
+import { removeAltitudeSpikes } from './removeAltitudeSpikes';
 import { resampleAltitudes } from './resampleAltitudes';
 
 const UNMEASURED_STATISTICS = {
@@ -38,7 +39,7 @@ export function analyzeElevation(
     return { statistics: UNMEASURED_STATISTICS, profile: [] };
   }
   const resampledRuns = runs.map(resampleAltitudes);
-  const altitudes = runs.flat();
+  const altitudes = runs.flatMap(removeAltitudeSpikes);
   const highestPoint = altitudes.reduce((highest, point) =>
     point.altitudeM > highest.altitudeM ? point : highest,
   );

@@ -6,6 +6,8 @@ import { isGap } from '../route/splitTrack';
 import { splitRuns } from '../splitRuns';
 
 const MAX_STEP_GRADE = 0.3;
+/** Android repeats an altitude for several fixes, so a shorter step overstates the grade. */
+const MIN_STEP_DISTANCE_M = 15;
 /** A receiver that has just acquired its satellites can be 100 m off, and converges in steep steps. */
 const CONVERGENCE_DISTANCE_M = 100;
 
@@ -14,6 +16,7 @@ export interface FilteredAltitude extends ElevationPoint {
   relativeAltitudeM: number;
   /** The sum of the magnitudes of the discarded altitude changes up to this point. */
   discardedM: number;
+  followsSteepStep: boolean;
 }
 
 /** Android reports a missing altitude as 0, so a run of zeros is not a measurement. */
@@ -25,6 +28,27 @@ function hasAltitude(points: readonly TrackPoint[], index: number): boolean {
     );
   }
   return altitudeM !== null;
+}
+
+function exceedsMaxGrade(changeM: number, distanceM: number): boolean {
+  return Math.abs(changeM) > MAX_STEP_GRADE * distanceM;
+}
+
+/** Measures the grade from the latest point in `run` that is MIN_STEP_DISTANCE_M behind. */
+function isSteepApproach(
+  run: readonly FilteredAltitude[],
+  distanceM: number,
+  altitudeM: number,
+): boolean {
+  let index = run.length - 1;
+  while (index > 0 && distanceM - run[index]!.distanceM < MIN_STEP_DISTANCE_M) {
+    index--;
+  }
+  const from = run[index]!;
+  return exceedsMaxGrade(
+    altitudeM - from.altitudeM,
+    distanceM - from.distanceM,
+  );
 }
 
 function filterRun(
@@ -43,14 +67,16 @@ function filterRun(
     const { latitude, longitude } = points[indexes[index]!]!;
     const distanceM = distancesM[indexes[index]!]!;
     const altitudeM = altitudesM[index]!;
+    let followsSteepStep = false;
     if (previous) {
       if (distanceM === previous.distanceM) {
         continue;
       }
       const changeM = altitudeM - altitudesM[index - 1]!;
-      const isSteep =
-        Math.abs(changeM) > MAX_STEP_GRADE * (distanceM - previous.distanceM);
-      const acceptedM = isSteep ? 0 : changeM;
+      followsSteepStep =
+        exceedsMaxGrade(changeM, distanceM - previous.distanceM) &&
+        isSteepApproach(run, distanceM, altitudeM);
+      const acceptedM = followsSteepStep ? 0 : changeM;
       const discardedChangeM = Math.abs(
         altitudeM - previous.altitudeM - acceptedM,
       );
@@ -67,6 +93,7 @@ function filterRun(
       altitudeM,
       relativeAltitudeM,
       discardedM,
+      followsSteepStep,
     };
     run.push(previous);
   }
