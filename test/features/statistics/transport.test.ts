@@ -46,6 +46,17 @@ describe('isProbablyNotCar for rail', () => {
     },
   );
 
+  it('is false for stops in congestion on a straight road', () => {
+    const queueLegs = [
+      createLeg(10, 3),
+      standStill({ durationS: 40 }),
+      createLeg(10, 3),
+    ];
+    expect(
+      classifyLegs([CRUISE, ...Array<Leg[]>(6).fill(queueLegs).flat(), CRUISE]),
+    ).toBe(false);
+  });
+
   it('is false after one street corner', () => {
     expect(
       classifyLegs([

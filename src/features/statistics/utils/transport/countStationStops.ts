@@ -11,6 +11,9 @@ const MIN_DWELL_DURATION_MS = 15 * SECOND_MS;
 /** Rail vehicles carry standing passengers and stay below this. */
 const MAX_RAIL_ACCELERATION_MPS2 = 1.4;
 const ACCELERATION_WINDOW_MS = 5 * SECOND_MS;
+/** Shortly before or after a stop, a car in congestion is below this fraction of its top speed. */
+const CONGESTION_SPEED_FRACTION = 0.2;
+const CONGESTION_WINDOW_MS = 15 * SECOND_MS;
 
 /** The time that braking, dwelling and accelerating add to a journey. */
 const DELAY_PER_STATION_S = 40;
@@ -30,7 +33,10 @@ function isRailAcceleration(from: TrackPoint, to: TrackPoint): boolean {
   );
 }
 
-function countMeasuredStops(points: readonly TrackPoint[]): number {
+function countMeasuredStops(
+  points: readonly TrackPoint[],
+  topSpeedMps: number,
+): number {
   const findPoint = (timestampMs: number) =>
     points[findPointIndex(points, timestampMs)]!;
   return selectRuns(
@@ -41,6 +47,11 @@ function countMeasuredStops(points: readonly TrackPoint[]): number {
     const departure = run[run.length - 1]!;
     return (
       departure.timestampMs - arrival.timestampMs >= MIN_DWELL_DURATION_MS &&
+      Math.max(
+        findPoint(arrival.timestampMs - CONGESTION_WINDOW_MS).speedMps,
+        findPoint(departure.timestampMs + CONGESTION_WINDOW_MS).speedMps,
+      ) >=
+        CONGESTION_SPEED_FRACTION * topSpeedMps &&
       isRailAcceleration(
         findPoint(arrival.timestampMs - ACCELERATION_WINDOW_MS),
         arrival,
@@ -87,7 +98,7 @@ export function countStationStops(
   topSpeedMps: number,
 ): number {
   return [
-    ...segments.map(countMeasuredStops),
+    ...segments.map(points => countMeasuredStops(points, topSpeedMps)),
     ...gaps.map(gap => countInferredStops(gap, topSpeedMps)),
   ].reduce((sum, count) => sum + count, 0);
 }
