@@ -1,3 +1,4 @@
+import { offsetCoordinate } from '../../../common/geo';
 import { convertKmhToMps } from '../../../common/units';
 import {
   changeSpeed,
@@ -15,6 +16,9 @@ function holdSpeed(speedKmh: number, durationS: number) {
 }
 
 describe('stops', () => {
+  /** The stop spans the fixes at indexes 72 to 132. */
+  const STOP_LEGS = [CRUISE, standStill({ durationS: 60 }), CRUISE];
+
   it.each([
     { speedKmh: 0, durationS: 5, expected: 1 },
     { speedKmh: 0, durationS: 4.9, expected: 0 },
@@ -37,6 +41,31 @@ describe('stops', () => {
     expect(analyzeLegs([CRUISE, ...legs])).toMatchObject({
       stops: 2,
       stoppedS: 42,
+    });
+  });
+
+  it.each([
+    { speedKmh: 4.9, expected: 1 },
+    { speedKmh: 5, expected: 2 },
+  ])(
+    'counts $expected when one fix in a stop reports $speedKmh km/h',
+    ({ speedKmh, expected }) => {
+      const { stops } = analyzeLegs(STOP_LEGS, {
+        overridePoint: (_, index) =>
+          index === 100 ? { speedMps: convertKmhToMps(speedKmh) } : {},
+      });
+      expect(stops).toBe(expected);
+    },
+  );
+
+  it('adds no stop or distance for a position jump of 80 m in a stop', () => {
+    const result = analyzeLegs(STOP_LEGS, {
+      overridePoint: (point, index) =>
+        index === 100 ? offsetCoordinate(point, 0, 80) : {},
+    });
+    expect(result).toMatchObject({
+      stops: 1,
+      distanceM: expect.closeTo(2000, 0),
     });
   });
 

@@ -106,6 +106,16 @@ describe('turns', () => {
     expect(result).toMatchObject({ leftTurns: 0, rightTurns: 0 });
   });
 
+  it('ignores the reported heading of a fix whose speed is derived', () => {
+    const result = analyzeLegs([STRAIGHT], {
+      overridePoint: (_, index) =>
+        index >= 10 && index < 14
+          ? { headingDeg: 200, isSpeedDerived: true }
+          : {},
+    });
+    expect(result).toMatchObject({ leftTurns: 0, rightTurns: 0 });
+  });
+
   it('ignores a heading change during a gap', () => {
     const tunnel = omitFixes(driveCurve({ angleDeg: 90, durationS: 61 }));
     expect(analyzeLegs([STRAIGHT, tunnel, STRAIGHT]).rightTurns).toBe(0);

@@ -36,8 +36,16 @@ function isReachable(from: Fix, to: Fix): boolean {
   );
 }
 
-function acceptCandidate(filter: FixFilter, fix: LocationSample): TrackPoint {
-  const { speedMps, isSpeedDerived } = resolveSpeed(filter.history, fix);
+function acceptCandidate(
+  filter: FixFilter,
+  fix: LocationSample,
+  nextFix: Fix | null,
+): TrackPoint {
+  const { speedMps, isSpeedDerived } = resolveSpeed(
+    filter.history,
+    fix,
+    nextFix,
+  );
   const point: TrackPoint = {
     timestampMs: fix.timestampMs,
     latitude: fix.latitude,
@@ -76,7 +84,7 @@ export function pushFix(
     return null;
   }
   const predecessor = findPredecessor(filter, fix);
-  const point = predecessor ? acceptCandidate(filter, predecessor) : null;
+  const point = predecessor ? acceptCandidate(filter, predecessor, fix) : null;
   filter.candidates = [...filter.candidates, fix].slice(-MAX_CANDIDATE_COUNT);
   return point;
 }
@@ -94,5 +102,5 @@ export function flushFix(filter: FixFilter, timeMs: number): TrackPoint | null {
         timeMs - timestampMs >=
         Math.max(MIN_CANDIDATE_TIMEOUT_MS, timestampMs - lastPoint.timestampMs),
     );
-  return candidate ? acceptCandidate(filter, candidate) : null;
+  return candidate ? acceptCandidate(filter, candidate, null) : null;
 }

@@ -76,13 +76,31 @@ function deriveSpeedMps(
   return previous ? extrapolateSpeedMps(previous, fix) : 0;
 }
 
+/** The first fix of a stop is displaced from the previous one, so only `nextFix` can confirm its 0. */
+function isStartOfStop(
+  previous: TrackPoint,
+  fix: LocationSample,
+  nextFix: Fix,
+): boolean {
+  return (
+    fix.speedMps === 0 &&
+    hasReportedMovement(previous) &&
+    !matchesDisplacement(previous.speedMps, fix, nextFix)
+  );
+}
+
 /** Returns the reported speed, unless it is null, or 0 while the position clearly moves. */
 export function resolveSpeed(
   history: readonly TrackPoint[],
   fix: LocationSample,
+  nextFix: Fix | null,
 ): ResolvedSpeed {
   if (fix.speedMps !== null && fix.speedMps > 0) {
     return { speedMps: fix.speedMps, isSpeedDerived: false };
+  }
+  const previous = history.at(-1);
+  if (previous && nextFix && isStartOfStop(previous, fix, nextFix)) {
+    return { speedMps: 0, isSpeedDerived: false };
   }
   const speedMps = deriveSpeedMps(history, fix);
   return { speedMps, isSpeedDerived: speedMps !== fix.speedMps };

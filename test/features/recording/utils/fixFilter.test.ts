@@ -144,6 +144,16 @@ describe('speed derivation', () => {
     );
   });
 
+  it('keeps the first reported 0 of a stop when fixes are 5 s apart', () => {
+    const fixes = buildFixes([createLeg(10, 20, 0), holdSpeed(0, 10)]).filter(
+      (_, index) => index % 5 === 0,
+    );
+
+    expect(filterFixes(fixes).map(point => point.speedMps)).toEqual([
+      20, 10, 0, 0, 0,
+    ]);
+  });
+
   it('derives no speed from drift within the accuracy', () => {
     const random = createRandom(1);
     const fixes = buildFixes([holdSpeed(0, 300)]).map(fix => ({

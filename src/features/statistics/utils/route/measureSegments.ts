@@ -21,7 +21,7 @@ function accumulateDistancesM(
   let distanceM = startDistanceM;
   return points.map((point, index) => {
     const chordM =
-      index > 0 && isStationaryStep(points[index - 1]!, point)
+      index > 0 && isStationaryStep(points, index)
         ? null
         : computeDistanceM(chordStart, point);
     distanceM = Math.max(distanceM, chordStartDistanceM + (chordM ?? 0));

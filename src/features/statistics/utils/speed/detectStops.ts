@@ -5,14 +5,34 @@ import { getDurationMs, type TimeInterval } from '../timeInterval';
 
 const STOP_SPEED_MPS = convertKmhToMps(2);
 const MIN_STOP_DURATION_MS = 5 * SECOND_MS;
-/** A longer step between two stationary points means that the car moved between the fixes. */
-const MAX_DRIFT_STEP_M = 50;
+/** Twice the worst accepted accuracy. Over a longer step, the car moved between the fixes. */
+const MAX_DRIFT_STEP_M = 100;
+/** One slower fix between two stationary ones is drift, and does not split their stop. */
+const MAX_DRIFT_SPEED_MPS = convertKmhToMps(5);
 
-export function isStationaryStep(from: TrackPoint, to: TrackPoint): boolean {
+function isStationaryPoint(
+  points: readonly TrackPoint[],
+  index: number,
+): boolean {
+  const { speedMps } = points[index]!;
   return (
-    from.speedMps < STOP_SPEED_MPS &&
-    to.speedMps < STOP_SPEED_MPS &&
-    computeDistanceM(from, to) <= MAX_DRIFT_STEP_M
+    speedMps < STOP_SPEED_MPS ||
+    (speedMps < MAX_DRIFT_SPEED_MPS &&
+      [points[index - 1], points[index + 1]].every(
+        neighbor => neighbor && neighbor.speedMps < STOP_SPEED_MPS,
+      ))
+  );
+}
+
+/** Returns true if the car stood still from `points[index - 1]` to `points[index]`. */
+export function isStationaryStep(
+  points: readonly TrackPoint[],
+  index: number,
+): boolean {
+  return (
+    isStationaryPoint(points, index) &&
+    isStationaryPoint(points, index - 1) &&
+    computeDistanceM(points[index - 1]!, points[index]!) <= MAX_DRIFT_STEP_M
   );
 }
 
@@ -31,7 +51,7 @@ export function detectStops(points: readonly TrackPoint[]): TimeInterval[] {
   for (let index = 1; index < points.length; index++) {
     const from = points[index - 1]!;
     const to = points[index]!;
-    if (isStationaryStep(from, to) || isStationaryPause(from, to)) {
+    if (isStationaryStep(points, index) || isStationaryPause(from, to)) {
       const lastInterval = intervals[intervals.length - 1];
       if (lastInterval?.endMs === from.timestampMs) {
         lastInterval.endMs = to.timestampMs;

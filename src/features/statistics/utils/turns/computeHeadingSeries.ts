@@ -46,8 +46,11 @@ export function computeHeadingSeries(segment: MeasuredSegment): HeadingSeries {
       previousHeadingDeg = null;
       continue;
     }
-    // Android reports a missing heading as 0, so 0 is derived like null.
-    const headingDeg = point.headingDeg || deriveHeadingDeg(segment, index);
+    // Android reports a missing heading as 0, and a receiver without a speed has no valid heading.
+    const headingDeg =
+      point.headingDeg && !point.isSpeedDerived
+        ? point.headingDeg
+        : deriveHeadingDeg(segment, index);
     if (headingDeg !== null) {
       rotationDeg += wrapDegrees(
         headingDeg - (previousHeadingDeg ?? headingDeg),
