@@ -1,11 +1,15 @@
 import { offsetCoordinate } from '../../../../common/geo';
+import { MINUTE_MS } from '../../../../common/units';
 import {
   createLeg,
   omitFixes,
   type Leg,
 } from '../../../../dev/simulation/legs';
 import { createRandom } from '../../../../dev/simulation/random';
-import type { ActivitySample } from '../../../../src/shared/types/sensorSample';
+import type {
+  ActivitySample,
+  SensorSample,
+} from '../../../../src/shared/types/sensorSample';
 import {
   addLabels,
   buildFixes,
@@ -142,6 +146,24 @@ describe('walking', () => {
     expect(
       detectDrives(samples.toSpliced(150, 0, createLabel(-20, 'walking'))),
     ).toEqual([OPEN_DRIVE]);
+  });
+
+  it('waits for fixes that are delivered 3 minutes after the labels', () => {
+    const labels = Array.from({ length: 70 }, (_, index) =>
+      createLabel(10 * index, index < 32 ? 'in_vehicle' : 'walking'),
+    );
+    const getDeliveryTimeMs = ({ type, timestampMs }: SensorSample) =>
+      timestampMs + (type === 'location' ? 3 * MINUTE_MS : 0);
+    // FakeDriveSensor advances its clock only when two consecutive samples agree on the time.
+    const samples = [
+      ...labels,
+      ...labels,
+      ...buildFixes([holdSpeed(50, 200), ...LEGS_TO_STOP, ...WALK_LEGS]),
+    ].sort((a, b) => getDeliveryTimeMs(a) - getDeliveryTimeMs(b));
+
+    expect(detectDrives(samples)).toMatchObject([
+      { endS: 300, endReason: 'walking' },
+    ]);
   });
 
   it('excludes a short unlabelled walk from a drive that ends by parking', () => {

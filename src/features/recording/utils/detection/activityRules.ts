@@ -48,6 +48,7 @@ export function applyActivity(
   sample: ActivitySample,
 ): void {
   const activity = sample.confidence === 'high' ? sample.activity : 'unknown';
+  detection.lastLabelAtMs = sample.timestampMs;
   detection.inVehicleSinceMs =
     activity === 'in_vehicle'
       ? (detection.inVehicleSinceMs ?? sample.timestampMs)

@@ -39,6 +39,9 @@ export interface OpenDrive {
 export interface DetectionState {
   /** The latest timestamp of a heartbeat, a capture event or an accepted fix. */
   timeMs: number;
+  lastLabelAtMs: number;
+  /** How late the last fix was delivered. On Android this can reach several minutes. */
+  fixLatencyMs: number;
   isAutoDetectEnabled: boolean;
   isCapturing: boolean;
   captureStartedAtMs: number;
@@ -88,6 +91,8 @@ export function createMovement(hasVehicleLabel: boolean): Movement {
 export function createDetectionState(): DetectionState {
   return {
     timeMs: 0,
+    lastLabelAtMs: 0,
+    fixLatencyMs: 0,
     isAutoDetectEnabled: false,
     isCapturing: false,
     captureStartedAtMs: 0,
@@ -100,6 +105,11 @@ export function createDetectionState(): DetectionState {
     movement: createMovement(false),
     drive: null,
   };
+}
+
+/** Estimates when the current sample was delivered. */
+export function getDeliveryTimeMs(state: DetectionState): number {
+  return Math.max(state.timeMs, state.lastLabelAtMs);
 }
 
 export function isCaptureNeeded(state: DetectionState): boolean {

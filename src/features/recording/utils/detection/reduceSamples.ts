@@ -6,10 +6,11 @@ import { pushFix } from '../fixFilter';
 import { MAX_TIMESTAMP_SKEW_MS } from '../thresholds';
 import { applyActivity } from './activityRules';
 import { applyCaptureStart, applyCaptureStop } from './captureRules';
-import type {
-  Detection,
-  DetectionEvent,
-  DetectionState,
+import {
+  getDeliveryTimeMs,
+  type Detection,
+  type DetectionEvent,
+  type DetectionState,
 } from './detectionState';
 import { applyDeviceState } from './deviceStateRules';
 import { getSampleBuffer } from './driveTransitions';
@@ -21,6 +22,10 @@ function applyFix(detection: Detection, fix: LocationSample): void {
     detection.captureStartedAtMs - fix.timestampMs > MAX_TIMESTAMP_SKEW_MS;
   const point = isCached ? null : pushFix(detection.fixFilter, fix);
   if (point) {
+    detection.fixLatencyMs = Math.max(
+      0,
+      getDeliveryTimeMs(detection) - fix.timestampMs,
+    );
     applyPoint(detection, point);
   }
 }

@@ -5,7 +5,11 @@ import {
   SPEED_CONFIRMATION_MS,
   WALKING_CONFIRMATION_MS,
 } from '../thresholds';
-import type { Detection, DetectionState } from './detectionState';
+import {
+  getDeliveryTimeMs,
+  type Detection,
+  type DetectionState,
+} from './detectionState';
 import { findInterruptionReason } from './deviceStateRules';
 import { endMovement } from './driveTransitions';
 import { hasElapsed } from './speedRuns';
@@ -18,7 +22,13 @@ function hasNoFixFor(
   return hasElapsed(sinceMs, timeMs, durationMs);
 }
 
-function isWalkingConfirmed({ movement, timeMs }: DetectionState): boolean {
+function isWalkingConfirmed(state: DetectionState): boolean {
+  const { movement } = state;
+  // Fixes that have not been delivered yet can still contradict the label.
+  const timeMs = Math.min(
+    state.timeMs,
+    getDeliveryTimeMs(state) - state.fixLatencyMs,
+  );
   const isSpeedPending =
     movement.drivingSinceMs !== null &&
     timeMs - movement.drivingSinceMs <= SPEED_CONFIRMATION_MS;
