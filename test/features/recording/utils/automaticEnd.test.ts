@@ -105,6 +105,19 @@ describe('walking', () => {
     },
   );
 
+  it('excludes a walk that pauses before the walking label arrives', () => {
+    const legs = [
+      holdSpeed(0, 25),
+      holdSpeed(5, 40),
+      holdSpeed(0, 3),
+      holdSpeed(5, 100),
+    ];
+
+    expect(detectAfterStop(legs, [createLabel(185, 'walking')])).toMatchObject([
+      { endS: 100, endReason: 'walking' },
+    ]);
+  });
+
   it('ignores medium confidence', () => {
     expect(
       detectAfterStop(WALK_LEGS, [createLabel(130, 'walking', 'medium')]),

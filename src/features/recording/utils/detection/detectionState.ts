@@ -14,6 +14,8 @@ export interface Movement {
   lastPoint: TrackPoint | null;
   /** The first point of the current stop. */
   stopPoint: TrackPoint | null;
+  /** True if the latest label was `in_vehicle` at `stopPoint`. */
+  hasStoppedInVehicle: boolean;
   /** The start of the current run of points above each speed threshold. */
   movingSinceMs: number | null;
   aboveWalkingSpeedSinceMs: number | null;
@@ -76,6 +78,7 @@ export function createMovement(hasVehicleLabel: boolean): Movement {
     startedAtMs: null,
     lastPoint: null,
     stopPoint: null,
+    hasStoppedInVehicle: false,
     movingSinceMs: null,
     aboveWalkingSpeedSinceMs: null,
     drivingSinceMs: null,

@@ -17,7 +17,11 @@ function isMovementSustained(movement: Movement, point: TrackPoint): boolean {
 }
 
 /** Drift raises the speed or moves the position, but rarely both for long. */
-function updateStop(movement: Movement, point: TrackPoint): void {
+function updateStop(
+  movement: Movement,
+  point: TrackPoint,
+  isInVehicle: boolean,
+): void {
   const { stopPoint } = movement;
   if (
     stopPoint &&
@@ -27,8 +31,9 @@ function updateStop(movement: Movement, point: TrackPoint): void {
   ) {
     movement.stopPoint = null;
   }
-  if (movement.movingSinceMs === null) {
-    movement.stopPoint ??= point;
+  if (movement.movingSinceMs === null && !movement.stopPoint) {
+    movement.stopPoint = point;
+    movement.hasStoppedInVehicle = isInVehicle;
   }
 }
 
@@ -68,7 +73,6 @@ function isVehicleMoving(
 function hasVehicleStopped(
   movement: Movement,
   point: TrackPoint,
-  isInVehicle: boolean,
   wasMoving: boolean,
 ): boolean {
   const isNewStop = movement.stopPoint === point;
@@ -80,10 +84,25 @@ function hasVehicleStopped(
       point.timestampMs,
       MIN_EXIT_DELAY_MS,
     );
-  return (
-    endsManeuver ||
-    (isNewStop && (movement.vehicleStoppedAtMs === null || isInVehicle))
-  );
+  return endsManeuver || (isNewStop && movement.vehicleStoppedAtMs === null);
+}
+
+/**
+ * Attributes a stop after slow movement to the car. The `in_vehicle` label persists into the walk,
+ * whose speed dips briefly, so the stop must last long enough to leave the car.
+ */
+function confirmVehicleStop(movement: Movement, point: TrackPoint): void {
+  const { stopPoint, hasStoppedInVehicle, vehicleStoppedAtMs } = movement;
+  if (
+    stopPoint &&
+    hasStoppedInVehicle &&
+    hasElapsed(stopPoint.timestampMs, point.timestampMs, MIN_EXIT_DELAY_MS)
+  ) {
+    movement.vehicleStoppedAtMs = Math.max(
+      vehicleStoppedAtMs ?? 0,
+      stopPoint.timestampMs,
+    );
+  }
 }
 
 export function addPointToMovement(
@@ -95,7 +114,7 @@ export function addPointToMovement(
   const wasMoving =
     lastPoint !== null && isMovementSustained(movement, lastPoint);
   updateSpeedRuns(movement, point);
-  updateStop(movement, point);
+  updateStop(movement, point, isInVehicle);
   updateStartTime(movement, point);
   if (point.timestampMs > (movement.walkingSinceMs ?? Infinity)) {
     if (isRunConfirmed(movement.drivingSinceMs, lastPoint, point)) {
@@ -104,8 +123,9 @@ export function addPointToMovement(
   } else if (isVehicleMoving(movement, point, isInVehicle)) {
     movement.vehicleMovedAtMs = point.timestampMs;
     movement.vehicleStoppedAtMs = null;
-  } else if (hasVehicleStopped(movement, point, isInVehicle, wasMoving)) {
+  } else if (hasVehicleStopped(movement, point, wasMoving)) {
     movement.vehicleStoppedAtMs = point.timestampMs;
   }
+  confirmVehicleStop(movement, point);
   movement.lastPoint = point;
 }
