@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -51,7 +52,12 @@ function SheetPanel({
       ]}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton
@@ -74,12 +80,13 @@ function SheetPanel({
 }
 
 /**
- * A modal would cover the recording banner, so the sheet unmounts `children` while a drive is
- * recording. Keep form state in the parent.
+ * A modal would cover the recording banner, or a screen that a link opens, so the sheet unmounts
+ * `children` while either is shown. Keep form state in the parent.
  */
 export function BottomSheet({ isVisible, ...panelProps }: BottomSheetProps) {
   const isRecording = useIsRecording();
-  if (!isVisible || isRecording) {
+  const isFocused = useIsFocused();
+  if (!isVisible || isRecording || !isFocused) {
     return null;
   }
   return (

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { createCellIds } from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { pressControl, renderApp } from '../../support/renderApp';
@@ -71,6 +72,17 @@ describe('editing', () => {
       await screen.findByRole('alert', { name: 'That name is already taken.' }),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Bruno');
+  });
+
+  it('disables the back swipe only while there are unsaved changes', async () => {
+    const isSwipeEnabled = () =>
+      screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)!.props.gestureEnabled;
+
+    await typeText('Display name', 'Anita');
+    expect(isSwipeEnabled()).toBe(false);
+
+    await typeText('Display name', 'Ana');
+    expect(isSwipeEnabled()).toBe(true);
   });
 
   it('asks before discarding typed text', async () => {

@@ -2,7 +2,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
@@ -26,6 +26,14 @@ export function DiscardChangesSheet({
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
+
+  // iOS can freeze if it presents a modal while a cancelled back swipe is still animating.
+  useEffect(() => {
+    if (hasUnsavedChanges) {
+      navigation.setOptions({ gestureEnabled: false });
+      return () => navigation.setOptions({ gestureEnabled: true });
+    }
+  }, [hasUnsavedChanges, navigation]);
 
   return (
     blockedAction && (
