@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Notice } from './Notice';
 
 interface ErrorNoticeProps {
@@ -6,6 +7,7 @@ interface ErrorNoticeProps {
 
 /** Shows why the last attempt of a form or a sheet failed. Renders nothing without `message`. */
 export function ErrorNotice({ message }: ErrorNoticeProps) {
+  useAnnouncement(message);
   return message ? (
     <Notice color="error" icon="alert-circle" message={message} />
   ) : null;

@@ -20,7 +20,7 @@ interface HeaderMenuProps {
 
 /**
  * A menu below the header's action. It is not a `Modal`, because iOS cannot present a sheet while
- * a modal is closing.
+ * a modal is closing. Android has no modal views, so the caller sets `aria-hidden` on its content.
  */
 export function HeaderMenu({ onClose, children }: HeaderMenuProps) {
   const { t } = useTranslation();
@@ -32,7 +32,11 @@ export function HeaderMenu({ onClose, children }: HeaderMenuProps) {
   useEffect(() => backButton.intercept(onClose), [backButton, onClose]);
 
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={styles.overlay}>
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={styles.overlay}
+    >
       <Pressable
         role="button"
         aria-label={t('close')}

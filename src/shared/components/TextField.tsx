@@ -1,14 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../constants/theme';
+import { FieldLayout, type FieldLayoutProps } from './FieldLayout';
 import { InputBox, type InputBoxProps } from './InputBox';
-import { Text } from './Text';
 
-export interface TextFieldProps extends Omit<InputBoxProps, 'hasError'> {
-  label: string;
-  /** Shown under the field unless `errorMessage` is set. */
-  hint?: string;
-  errorMessage?: string;
-}
+export type TextFieldProps = FieldLayoutProps & Omit<InputBoxProps, 'hasError'>;
 
 export function TextField({
   label,
@@ -16,29 +9,13 @@ export function TextField({
   errorMessage,
   ...inputProps
 }: TextFieldProps) {
-  const message = errorMessage ?? hint;
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="label" color="textSecondary">
-        {label}
-      </Text>
+    <FieldLayout label={label} hint={hint} errorMessage={errorMessage}>
       <InputBox
         aria-label={label}
         hasError={errorMessage !== undefined}
         {...inputProps}
       />
-      {message ? (
-        <Text
-          role={errorMessage ? 'alert' : undefined}
-          aria-live="polite"
-          variant="caption"
-          color={errorMessage ? 'error' : 'textMuted'}
-        >
-          {message}
-        </Text>
-      ) : null}
-    </View>
+    </FieldLayout>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: spacing.sm } });

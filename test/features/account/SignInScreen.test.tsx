@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { SIGN_IN_APP_URL } from '../../../common/api';
 import { HOUR_MS, MINUTE_MS } from '../../../common/units';
 import { storeSession } from '../../../dev/fakes/storeSession';
@@ -43,6 +44,19 @@ beforeEach(async () => {
   server.requests.length = 0;
 });
 
+it('unmounts an open sheet when a sign-in link opens', async () => {
+  await renderApp(platform);
+  await pressControl('Settings');
+  await pressControl(/^Permissions,/);
+  expect(screen.getByText('Location services')).toBeOnTheScreen();
+
+  await openLink();
+
+  expect(
+    screen.queryByText('Location services', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 describe('requesting a link', () => {
   beforeEach(openSignIn);
 
@@ -53,6 +67,25 @@ describe('requesting a link', () => {
       await screen.findByText(/^Enter an email address/),
     ).toBeOnTheScreen();
     expect(server.requests).toEqual([]);
+  });
+
+  it('announces a field error to the screen reader', async () => {
+    await submitEmail('ana.example.com');
+    await screen.findByRole('alert');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Enter an email address/),
+    );
+  });
+
+  it('announces a request error to the screen reader', async () => {
+    server.refusal = { code: 'rate_limited' };
+    await submitEmail();
+    await screen.findByText(/^Too many/);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Too many/),
+    );
   });
 
   it('shows a refusal and keeps the address', async () => {

@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { CitySummary } from '../../../../common/api';
 import { BottomSheet } from '../../../shared/components/BottomSheet';
+import {
+  FieldLayout,
+  type FieldLayoutProps,
+} from '../../../shared/components/FieldLayout';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
@@ -10,15 +14,11 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, sizes, spacing } from '../../../shared/constants/theme';
 import { CitySearch } from './CitySearch';
 
-interface CityFieldProps {
-  label: string;
+interface CityFieldProps extends FieldLayoutProps {
   value: CitySummary | null;
   onChange(city: CitySummary): void;
   /** Makes the field optional. */
   onClear?(): void;
-  /** Shown under the field unless `errorMessage` is set. */
-  hint?: string;
-  errorMessage?: string;
 }
 
 /** A form field that opens a city search in a sheet. */
@@ -33,7 +33,12 @@ export function CityField({
   const { t } = useTranslation('account');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const valueText = value?.name ?? t('city.placeholder');
-  const message = errorMessage ?? hint;
+
+  function openSheet() {
+    // The sheet avoids only a keyboard that appears after it has mounted.
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
 
   function selectCity(city: CitySummary) {
     setIsSheetVisible(false);
@@ -41,16 +46,13 @@ export function CityField({
   }
 
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="label" color="textSecondary">
-        {label}
-      </Text>
+    <FieldLayout label={label} hint={hint} errorMessage={errorMessage}>
       <View
         style={[styles.box, errorMessage !== undefined && styles.invalidBox]}
       >
         <Touchable
           aria-label={`${label}, ${valueText}`}
-          onPress={() => setIsSheetVisible(true)}
+          onPress={openSheet}
           style={styles.value}
         >
           <Icon name="map-marker-outline" color="textMuted" />
@@ -75,15 +77,6 @@ export function CityField({
           />
         )}
       </View>
-      {message ? (
-        <Text
-          role={errorMessage ? 'alert' : undefined}
-          variant="caption"
-          color={errorMessage ? 'error' : 'textMuted'}
-        >
-          {message}
-        </Text>
-      ) : null}
       <BottomSheet
         isVisible={isSheetVisible}
         title={t('city.placeholder')}
@@ -91,12 +84,11 @@ export function CityField({
       >
         <CitySearch onSelect={selectCity} />
       </BottomSheet>
-    </View>
+    </FieldLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

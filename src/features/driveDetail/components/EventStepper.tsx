@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type {
   DriveEvent,
@@ -28,6 +29,18 @@ export function EventStepper({
   const { t } = useTranslation('driveDetail');
   const { formatTime } = useFormatters();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const positionText =
+    selectedIndex === null
+      ? null
+      : t('stepper.position', {
+          position: selectedIndex + 1,
+          total: events.length,
+          time: formatTime(
+            events[selectedIndex]!.timestampMs,
+            utcOffsetMinutes,
+          ),
+        });
+  useAnnouncement(positionText);
 
   function selectIndex(index: number) {
     const wrappedIndex = (index + events.length) % events.length;
@@ -41,17 +54,8 @@ export function EventStepper({
         <Text variant="heading">
           {t(`eventCount.${eventType}`, { count: events.length })}
         </Text>
-        <Text aria-live="polite" variant="caption" color="textSecondary">
-          {selectedIndex === null
-            ? t('stepper.hint')
-            : t('stepper.position', {
-                position: selectedIndex + 1,
-                total: events.length,
-                time: formatTime(
-                  events[selectedIndex]!.timestampMs,
-                  utcOffsetMinutes,
-                ),
-              })}
+        <Text variant="caption" color="textSecondary">
+          {positionText ?? t('stepper.hint')}
         </Text>
       </View>
       <IconButton

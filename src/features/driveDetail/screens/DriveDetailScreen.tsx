@@ -46,66 +46,71 @@ export function DriveDetailScreen({
   const isFinalizing = drive?.status === 'finalizing';
 
   return (
-    <View style={styles.screen}>
-      <Animated.ScrollView
+    <>
+      <View
+        collapsable={false}
         aria-hidden={isMenuVisible}
-        scrollEventThrottle={16}
-        onScroll={Animated.event(
-          [{ nativeEvent: { contentOffset: { y: scrollOffset } } }],
-          { useNativeDriver: animationSupport.hasNativeDriver },
-        )}
+        style={styles.screen}
       >
-        <RoutePreview
-          mapRef={mapRef}
-          routeMap={routeMap}
-          isFinalizing={isFinalizing}
-          height={mapHeight}
-          scrollOffset={scrollOffset}
-          onPress={() => navigation.navigate('RouteMap', { driveId })}
-        />
-        <View style={[styles.panel, { paddingBottom }]}>
-          {drive && <DriveHeading drive={drive} />}
-          {isFinalizing && (
-            <Notice
-              icon="progress-clock"
-              color="accent"
-              title={t('finalizing.title')}
-              message={t('finalizing.message')}
-            />
+        <Animated.ScrollView
+          scrollEventThrottle={16}
+          onScroll={Animated.event(
+            [{ nativeEvent: { contentOffset: { y: scrollOffset } } }],
+            { useNativeDriver: animationSupport.hasNativeDriver },
           )}
-          {isDone ? (
-            <>
-              <DriveSummary drive={drive} />
-              <DriveNotices drive={drive} />
-              <DriveStatisticSections
-                drive={drive}
-                elevationProfile={routeMap?.elevationProfile}
-                onSelectPoint={point => mapRef.current?.setMarker(point)}
-                onShowEvents={eventType =>
-                  navigation.navigate('RouteMap', { driveId, eventType })
-                }
+        >
+          <RoutePreview
+            mapRef={mapRef}
+            routeMap={routeMap}
+            isFinalizing={isFinalizing}
+            height={mapHeight}
+            scrollOffset={scrollOffset}
+            onPress={() => navigation.navigate('RouteMap', { driveId })}
+          />
+          <View style={[styles.panel, { paddingBottom }]}>
+            {drive && <DriveHeading drive={drive} />}
+            {isFinalizing && (
+              <Notice
+                icon="progress-clock"
+                color="accent"
+                title={t('finalizing.title')}
+                message={t('finalizing.message')}
               />
-              <DriveSyncCard drive={drive} />
-            </>
-          ) : (
-            <DriveDetailSkeleton />
-          )}
-        </View>
-      </Animated.ScrollView>
-      <CollapsingHeader
-        title={drive && getDriveTitle(drive)}
-        mapHeight={mapHeight}
-        scrollOffset={scrollOffset}
-        action={
-          isDone && (
-            <IconButton
-              icon="dots-horizontal"
-              accessibilityLabel={t('common:moreActions')}
-              onPress={() => setIsMenuVisible(true)}
-            />
-          )
-        }
-      />
+            )}
+            {isDone ? (
+              <>
+                <DriveSummary drive={drive} />
+                <DriveNotices drive={drive} />
+                <DriveStatisticSections
+                  drive={drive}
+                  elevationProfile={routeMap?.elevationProfile}
+                  onSelectPoint={point => mapRef.current?.setMarker(point)}
+                  onShowEvents={eventType =>
+                    navigation.navigate('RouteMap', { driveId, eventType })
+                  }
+                />
+                <DriveSyncCard drive={drive} />
+              </>
+            ) : (
+              <DriveDetailSkeleton />
+            )}
+          </View>
+        </Animated.ScrollView>
+        <CollapsingHeader
+          title={drive && getDriveTitle(drive)}
+          mapHeight={mapHeight}
+          scrollOffset={scrollOffset}
+          action={
+            isDone && (
+              <IconButton
+                icon="dots-horizontal"
+                accessibilityLabel={t('common:moreActions')}
+                onPress={() => setIsMenuVisible(true)}
+              />
+            )
+          }
+        />
+      </View>
       {isDone && (
         <DriveActions
           drive={drive}
@@ -113,7 +118,7 @@ export function DriveDetailScreen({
           onCloseMenu={closeMenu}
         />
       )}
-    </View>
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { HeaderMenu } from '../../../shared/components/HeaderMenu';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ListRow, type ListRowProps } from '../../../shared/components/ListRow';
@@ -53,10 +54,16 @@ export function GameScreen({
   );
   return (
     <>
-      <Screen
-        {...screenProps}
-        action={menuItems.length > 0 ? menuButton : action}
-      />
+      <View
+        collapsable={false}
+        aria-hidden={isMenuVisible}
+        style={styles.content}
+      >
+        <Screen
+          {...screenProps}
+          action={menuItems.length > 0 ? menuButton : action}
+        />
+      </View>
       {isMenuVisible && (
         <HeaderMenu onClose={() => setIsMenuVisible(false)}>
           {menuItems.map(item => (
@@ -72,3 +79,5 @@ export function GameScreen({
     </>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

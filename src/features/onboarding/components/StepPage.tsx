@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useSpringValue } from '../../../shared/hooks/useSpringValue';
 import type { StepDirection } from '../hooks/useOnboardingSteps';
 import type { OnboardingStep } from '../utils/onboardingSteps';
@@ -32,9 +32,7 @@ export function StepPage({ step, entryDirection }: StepPageProps) {
   const highlight = t(`steps.${step}.highlight`);
 
   // A screen reader's focus stays on the Continue button when the page changes.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${highlight}`);
-  }, [title, highlight]);
+  useAnnouncement(`${title} ${highlight}`);
 
   return (
     <Animated.View

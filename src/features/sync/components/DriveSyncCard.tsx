@@ -43,7 +43,8 @@ export function DriveSyncCard({ drive }: DriveSyncCardProps) {
         <HexBadge size={48} color={icon.color}>
           <Icon {...icon} />
         </HexBadge>
-        <View aria-live="polite" style={styles.text}>
+        {/* A flattened view cannot be a live region. */}
+        <View collapsable={false} aria-live="polite" style={styles.text}>
           <Text variant="row">{t(`status.${status}.title`)}</Text>
           <Text variant="caption" color="textSecondary">
             {getMessage()}

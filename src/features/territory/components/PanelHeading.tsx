@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
 import { spacing, type ColorName } from '../../../shared/constants/theme';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { MAX_PANEL_FONT_SCALE } from './PanelCaption';
 
 interface PanelBadgeProps {
@@ -40,6 +41,9 @@ export function PanelHeading({
   onClose,
 }: PanelHeadingProps) {
   const { t } = useTranslation();
+  // The screen reader's focus stays on the map when the panel changes.
+  useAnnouncement(label ? `${label}, ${title}` : title);
+
   return (
     <View style={styles.row}>
       {badge}

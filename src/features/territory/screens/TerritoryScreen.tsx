@@ -66,7 +66,6 @@ export function TerritoryScreen({
         <MapButtons mapRef={map.mapRef} />
       </View>
       <View
-        aria-live="polite"
         onLayout={panelLayout.onLayout}
         style={[styles.overlay, { bottom: bottomPadding }]}
       >

@@ -1,14 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import {
   MessageState,
   type MessageStateProps,
 } from '../../../shared/components/MessageState';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 
 /** Announces `title`, because it replaces the progress without any action by the user. */
 export function OutcomeMessage({ title, ...messageProps }: MessageStateProps) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return <MessageState title={title} {...messageProps} />;
 }
