@@ -1,5 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 
@@ -33,7 +39,8 @@ export function InputBox({
         keyboardAppearance="dark"
         maxFontSizeMultiplier={1.6}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        // Android would draw an opaque highlight. Its theme supplies a translucent accent.
+        selectionColor={Platform.select({ ios: colors.accent })}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);

@@ -62,9 +62,9 @@ export function HomeLinks() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  // With a `minWidth` above the content's width, Yoga would leave part of the row empty.
   link: {
     flexGrow: 1,
-    minWidth: 64,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: spacing.xs,

@@ -84,7 +84,8 @@ export const CarIllustration = memo(function CarIllustrationContent({
               fillOpacity={0.16 * opacity}
               stroke={lightColor}
               strokeOpacity={0.7 * opacity}
-              vectorEffect="non-scaling-stroke"
+              // Android misplaces a non-scaling stroke under a transform and a view box.
+              strokeWidth={1.8}
             />
           ))}
         </G>
