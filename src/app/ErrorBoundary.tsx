@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { Component, type PropsWithChildren } from 'react';
-import { MessageState } from '../shared/components/MessageState';
+import { AppErrorState } from './AppErrorState';
 
 interface ErrorBoundaryState {
   hasError: boolean;
@@ -22,9 +22,8 @@ export class ErrorBoundary extends Component<
       return this.props.children;
     }
     return (
-      <MessageState
+      <AppErrorState
         icon="car-wrench"
-        color="error"
         title={t('renderError.title')}
         message={t('renderError.message')}
         action={{

@@ -3,8 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '../shared/components/Logo';
-import { MessageState } from '../shared/components/MessageState';
 import { useServices } from '../shared/hooks/useServices';
+import { AppErrorState } from './AppErrorState';
 
 /** Renders `children` once the stored data is loaded. */
 export function StartupGate({ children }: PropsWithChildren) {
@@ -21,9 +21,8 @@ export function StartupGate({ children }: PropsWithChildren) {
   }
   if (startup.isError) {
     return (
-      <MessageState
+      <AppErrorState
         icon="database-alert"
-        color="error"
         title={t('startupError.title')}
         message={t('startupError.message')}
         action={{ label: t('retry'), onPress: () => startup.refetch() }}

@@ -65,7 +65,7 @@ export function Button({
         variant={isCompact ? 'control' : 'button'}
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={isCompact ? 1.2 : 1.4}
         style={styles.label}
       >
         {label}

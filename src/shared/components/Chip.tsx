@@ -52,6 +52,7 @@ export function Chip({
           variant="captionStrong"
           color={color}
           numberOfLines={1}
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={1.3}
           style={styles.label}
         >

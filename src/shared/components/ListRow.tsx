@@ -34,7 +34,11 @@ export function ListRow({
         <Icon name={icon} color={isDestructive ? 'error' : 'textSecondary'} />
       )}
       <View style={styles.text}>
-        <Text variant="row" color={isDestructive ? 'error' : 'textPrimary'}>
+        <Text
+          variant="row"
+          maxFontSizeMultiplier={1.7}
+          color={isDestructive ? 'error' : 'textPrimary'}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -11,7 +11,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface NoticeProps {
+export interface NoticeProps {
   icon: IconName;
   color?: ColorName;
   title?: string;
@@ -19,6 +19,8 @@ interface NoticeProps {
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'isLoading'>;
   /** Further controls below the message. */
   children?: ReactNode;
+  /** For a notice over a map, which cannot scroll. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +32,7 @@ export function Notice({
   message,
   action,
   children,
+  maxFontSizeMultiplier,
   style,
 }: NoticeProps) {
   return (
@@ -43,8 +46,16 @@ export function Notice({
     >
       <Icon name={icon} size={20} color={color} />
       <View style={styles.content}>
-        {title ? <Text variant="control">{title}</Text> : null}
-        <Text variant="caption" color="textSecondary">
+        {title ? (
+          <Text variant="control" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+            {title}
+          </Text>
+        ) : null}
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {message}
         </Text>
         {action && (

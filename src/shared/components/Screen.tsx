@@ -17,7 +17,7 @@ interface ScreenProps extends Pick<
   /** Set to false if `children` scroll by themselves. They then receive no padding. */
   isScrollable?: boolean;
   refreshControl?: ReactElement<RefreshControlProps>;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. It scrolls if that leaves too little room. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -40,6 +40,7 @@ export function Screen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          style={styles.screen}
           contentContainerStyle={[
             styles.scrollContent,
             !footer && { paddingBottom },
@@ -51,7 +52,15 @@ export function Screen({
         <View style={styles.screen}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.footer}
+          contentContainerStyle={[styles.footerContent, { paddingBottom }]}
+        >
+          {footer}
+        </ScrollView>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -65,7 +74,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingVertical: spacing.sm,
   },
-  footer: {
+  footer: { flexGrow: 0 },
+  footerContent: {
     gap: spacing.sm,
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.sm,

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes, spacing } from '../constants/theme';
+import { colors, radii, sizes } from '../constants/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     backgroundColor: colors.surface,
     borderRadius: radii.full,
   },

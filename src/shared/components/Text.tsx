@@ -1,4 +1,5 @@
 import {
+  PixelRatio,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -8,28 +9,43 @@ export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   align?: 'center' | 'right';
+  maxFontSizeMultiplier?: number;
 }
 
-/** Titles are already large, so they scale less than body text. */
-function getMaxFontSizeMultiplier(fontSize: number): number {
-  return fontSize > 20 ? 1.4 : 2;
+/** Titles are already large, and text with `numberOfLines` would be truncated, so both scale less. */
+function getMaxFontSizeMultiplier(
+  fontSize: number,
+  numberOfLines: number | undefined,
+): number {
+  return fontSize > 20 || numberOfLines ? 1.4 : 2;
 }
 
 export function Text({
   variant = 'body',
   color = 'textPrimary',
   align,
+  numberOfLines,
+  maxFontSizeMultiplier = getMaxFontSizeMultiplier(
+    typography[variant].fontSize,
+    numberOfLines,
+  ),
   style,
   ...textProps
 }: TextProps) {
+  const { lineHeight, ...fontStyle } = typography[variant];
+  // Android scales `lineHeight` beyond `maxFontSizeMultiplier`, so capped text uses the font's own.
+  const isScaleCapped =
+    textProps.allowFontScaling !== false &&
+    PixelRatio.getFontScale() > maxFontSizeMultiplier;
+
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontSizeMultiplier(
-        typography[variant].fontSize,
-      )}
       {...textProps}
+      numberOfLines={numberOfLines}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
-        typography[variant],
+        fontStyle,
+        !isScaleCapped && { lineHeight },
         { color: colors[color], textAlign: align },
         style,
       ]}

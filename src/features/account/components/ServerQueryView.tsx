@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { MessageState } from '../../../shared/components/MessageState';
-import { Notice } from '../../../shared/components/Notice';
+import { Notice, type NoticeProps } from '../../../shared/components/Notice';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -17,9 +17,11 @@ interface ServerQuery<Data> extends Pick<
   refetch(): unknown;
 }
 
-interface StaleDataNoticeProps {
+interface StaleDataNoticeProps extends Pick<
+  NoticeProps,
+  'maxFontSizeMultiplier' | 'style'
+> {
   query: ServerQuery<unknown>;
-  style?: StyleProp<ViewStyle>;
 }
 
 interface ServerQueryViewProps<Data> {
@@ -32,7 +34,10 @@ interface ServerQueryViewProps<Data> {
 }
 
 /** States the age of cached data that cannot be refreshed. Renders nothing otherwise. */
-export function StaleDataNotice({ query, style }: StaleDataNoticeProps) {
+export function StaleDataNotice({
+  query,
+  ...noticeProps
+}: StaleDataNoticeProps) {
   const { t } = useTranslation(['account', 'common']);
   const { clock } = useServices();
   const { formatAge } = useFormatters();
@@ -48,13 +53,13 @@ export function StaleDataNotice({ query, style }: StaleDataNoticeProps) {
       icon="cloud-alert"
       message={t('query.refreshFailed', { age })}
       action={{ label: t('common:retry'), onPress: () => query.refetch() }}
-      style={style}
+      {...noticeProps}
     />
   ) : (
     <Notice
       icon="cloud-off-outline"
       message={t('query.offline', { age })}
-      style={style}
+      {...noticeProps}
     />
   );
 }

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginVertical: spacing.xs,
   },
-  action: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: spacing.xs },
 });

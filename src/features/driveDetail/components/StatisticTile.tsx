@@ -37,13 +37,21 @@ export function StatisticTile({
           {quantity ? (
             <NumberText {...quantity} />
           ) : (
-            <Text variant="control" color="textMuted">
+            <Text
+              variant="control"
+              color="textMuted"
+              maxFontSizeMultiplier={1.4}
+            >
               {valueText}
             </Text>
           )}
           {eventType && <Icon name="map-marker" size={16} color="accent" />}
         </View>
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.4}
+        >
           {label}
         </Text>
       </View>

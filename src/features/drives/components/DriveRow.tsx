@@ -25,11 +25,20 @@ function CellCounts({ drive }: DriveRowProps) {
   return (
     <View style={styles.cellCounts}>
       <Icon name="hexagon" size={14} color="accent" />
-      <Text variant="captionStrong" color="accent" style={styles.cellCount}>
+      <Text
+        variant="captionStrong"
+        color="accent"
+        maxFontSizeMultiplier={1.4}
+        style={styles.cellCount}
+      >
         {t('cellCount', { count: drive.cellCount })}
       </Text>
       {drive.newCellCount > 0 && (
-        <Text variant="captionStrong" color="success">
+        <Text
+          variant="captionStrong"
+          color="success"
+          maxFontSizeMultiplier={1.4}
+        >
           {t('newCellCount', { count: drive.newCellCount })}
         </Text>
       )}
@@ -63,7 +72,11 @@ export const DriveRow = memo(function DriveRowContent({
           <Text variant="row" numberOfLines={1}>
             {getDriveTitle(drive)}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+          >
             {`${startTime} · ${isDone ? formatDuration(drive.durationS).text : t('finalizing')}`}
           </Text>
           {isDone && !drive.needsConfirmation && (

@@ -15,12 +15,13 @@ export function SectionHeading({ title, detail }: SectionHeadingProps) {
         role="heading"
         variant="label"
         color="textMuted"
+        maxFontSizeMultiplier={1.5}
         style={styles.title}
       >
         {title}
       </Text>
       {detail ? (
-        <Text variant="label" color="textMuted">
+        <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.5}>
           {detail}
         </Text>
       ) : null}

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../../../common/api';
 import { DAY_MS } from '../../../../common/units';
 import { Button } from '../../../shared/components/Button';
-import { Screen } from '../../../shared/components/Screen';
 import { SearchField } from '../../../shared/components/SearchField';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { sizes, spacing } from '../../../shared/constants/theme';
-import { AccountGate } from '../../account/components/AccountGate';
 import { ServerQueryView } from '../../account/components/ServerQueryView';
 import { useApiQuery } from '../../account/hooks/useApiQuery';
+import { GameScreen } from '../../game/components/GameScreen';
 import { CarCatalog } from '../components/CarCatalog';
 import { CarShowcase } from '../components/CarShowcase';
 import { useGarage } from '../hooks/useGarage';
@@ -36,46 +35,54 @@ export function GarageScreen() {
       }
     />
   );
+  const catalogView = (
+    <ServerQueryView
+      query={catalog}
+      noticeStyle={styles.section}
+      skeleton={
+        <View style={styles.section}>
+          {showcase}
+          <Skeleton style={styles.skeleton}>
+            {[0, 1, 2, 3].map(index => (
+              <SkeletonBlock key={index} height={48} />
+            ))}
+          </Skeleton>
+        </View>
+      }
+    >
+      {({ carModels }) => (
+        <CarCatalog cars={carModels} garage={garage} header={showcase} />
+      )}
+    </ServerQueryView>
+  );
 
   return (
-    <Screen
+    <GameScreen
       isScrollable={false}
       title={openMake ?? t('title')}
       onBack={openMake === null ? undefined : () => garage.setOpenMake(null)}
+      gate={{
+        icon: 'garage-variant',
+        title: t('gate.title'),
+        message: t('gate.message'),
+      }}
     >
-      <AccountGate
-        icon="garage-variant"
-        title={t('gate.title')}
-        message={t('gate.message')}
-      >
-        <View style={styles.section}>
-          <SearchField
-            maxLength={MAX_SEARCH_QUERY_LENGTH}
-            placeholder={t('search')}
-            value={garage.searchText}
-            onChangeText={garage.changeSearchText}
-          />
-        </View>
-        <ServerQueryView
-          query={catalog}
-          noticeStyle={styles.section}
-          skeleton={
-            <View style={styles.section}>
-              {showcase}
-              <Skeleton style={styles.skeleton}>
-                {[0, 1, 2, 3].map(index => (
-                  <SkeletonBlock key={index} height={48} />
-                ))}
-              </Skeleton>
-            </View>
-          }
-        >
-          {({ carModels }) => (
-            <CarCatalog cars={carModels} garage={garage} header={showcase} />
-          )}
-        </ServerQueryView>
-      </AccountGate>
-    </Screen>
+      <View style={styles.section}>
+        <SearchField
+          maxLength={MAX_SEARCH_QUERY_LENGTH}
+          placeholder={t('search')}
+          value={garage.searchText}
+          onChangeText={garage.changeSearchText}
+        />
+      </View>
+      {catalog.data ? (
+        catalogView
+      ) : (
+        <ScrollView contentContainerStyle={styles.status}>
+          {catalogView}
+        </ScrollView>
+      )}
+    </GameScreen>
   );
 }
 
@@ -86,5 +93,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
     marginBottom: spacing.md,
   },
+  status: { flexGrow: 1 },
   skeleton: { gap: spacing.sm },
 });

@@ -33,6 +33,7 @@ function CityColumn({ side, standing }: CityColumnProps) {
       <Text
         variant="heading"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
         align={align}
         style={styles.cityName}
       >
@@ -57,7 +58,12 @@ export function CityRivalryCard({ own, rival }: CityRivalryCardProps) {
     <TintedCard accessible color="accent" style={styles.card}>
       <View style={styles.columns}>
         <CityColumn side="own" standing={own} />
-        <Text variant="label" color="textMuted" style={styles.versus}>
+        <Text
+          variant="label"
+          color="textMuted"
+          maxFontSizeMultiplier={1.2}
+          style={styles.versus}
+        >
           {t('versus')}
         </Text>
         <CityColumn side="rival" standing={rival} />

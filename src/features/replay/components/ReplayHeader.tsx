@@ -69,6 +69,7 @@ export function ReplayHeader({
           color="textSecondary"
           message={t(`fallback.${fallbackReason}`)}
 
+          maxFontSizeMultiplier={1.3}
           style={styles.notice}
         />
       )}

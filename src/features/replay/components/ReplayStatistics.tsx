@@ -68,6 +68,7 @@ export function ReplayStatistics({
           key={statistic.label}
           {...statistic}
           size={22}
+          allowFontScaling={false}
           style={styles.column}
         />
       ))}

@@ -34,7 +34,12 @@ export function DriveSyncLabel({ drive }: DriveSyncLabelProps) {
   return (
     <View style={styles.label}>
       <Icon {...icon} size={14} />
-      <Text variant="small" color={icon.color} style={styles.text}>
+      <Text
+        variant="small"
+        color={icon.color}
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
         {status === 'sent'
           ? t('takenOver.label', { count: takenOverCellCount })
           : t(`status.${status}.title`)}

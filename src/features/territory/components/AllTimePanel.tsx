@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
   legend: {
     flexShrink: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
   },

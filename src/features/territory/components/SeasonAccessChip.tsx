@@ -27,4 +27,6 @@ export function SeasonAccessChip({ access }: SeasonAccessChipProps) {
   );
 }
 
-const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  chip: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

@@ -18,6 +18,9 @@ interface SeasonStatusProps {
   season: SeasonTerritory;
 }
 
+/** Larger text would push a notice's button under the bottom panel. */
+const MAX_NOTICE_FONT_SCALE = 1.2;
+
 function SeasonCountdown({ endsAt }: { endsAt: string }) {
   const remainingMs = useSeasonCountdown(endsAt);
   return (
@@ -58,12 +61,16 @@ function SeasonNotice({
         title={t('season.loadError')}
         message={getApiErrorMessage(tileQuery.error)}
         action={{ label: t('common:retry'), onPress: refetch }}
+        maxFontSizeMultiplier={MAX_NOTICE_FONT_SCALE}
       />
     );
   }
   const { dataUpdatedAt, error } = seasonQuery.error ? seasonQuery : tileQuery;
   return (
-    <StaleDataNotice query={{ data: null, dataUpdatedAt, error, refetch }} />
+    <StaleDataNotice
+      query={{ data: null, dataUpdatedAt, error, refetch }}
+      maxFontSizeMultiplier={MAX_NOTICE_FONT_SCALE}
+    />
   );
 }
 
