@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const preset = require('@react-native/jest-preset');
 const nodeProject = require('./test/support/nodeJestProject');
 
@@ -12,8 +13,12 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
+// More workers would exhaust PostgreSQL's default limit of 100 connections.
+const MAX_WORKER_COUNT = 4;
+
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   projects: [
     {
       displayName: 'app',

@@ -81,7 +81,7 @@ export function createMonitoringSensor(
   return sensor;
 }
 
-export function getJournalSamples(sensor: FakeDriveSensor): SensorSample[] {
+function getJournalSamples(sensor: FakeDriveSensor): SensorSample[] {
   return sensor.state.journal.flatMap(record => record.sample ?? []);
 }
 
