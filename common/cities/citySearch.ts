@@ -1,5 +1,11 @@
+import { languageSchema } from '../api';
 import { createSearchKey } from '../text';
-import { loadCityTable, readCity, type City } from './cityTable';
+import {
+  loadCityTable,
+  readCity,
+  type City,
+  type CityTable,
+} from './cityTable';
 
 /** Returns the words of the search key of `text`, each preceded by one space. */
 function createWordKey(text: string): string {
@@ -11,11 +17,33 @@ function createWordKey(text: string): string {
     .replace(' st ', ' saint ');
 }
 
-let cachedKeys: { nameKey: string; divisionKey: string }[] | undefined;
+/** Returns the word key of the codes in `divisionCode` and of the country's name in each language. */
+function createDivisionKey(divisionCode: string): string {
+  const [countryCode] = divisionCode.split('-');
+  const countryNames = languageSchema
+    .unwrap()
+    .options.map(language =>
+      new Intl.DisplayNames(language, { type: 'region' }).of(countryCode!),
+    );
+  return createWordKey([divisionCode, ...countryNames].join(' '));
+}
+
+function createCityKeys({ names, divisionCodes }: CityTable) {
+  const divisionKeys = new Map(
+    [...new Set(divisionCodes)].map(code => [code, createDivisionKey(code)]),
+  );
+  return names.map((name, index) => ({
+    nameKey: `${createWordKey(name)} `,
+    divisionKey: divisionKeys.get(divisionCodes[index]!)!,
+  }));
+}
+
+let cachedKeys: ReturnType<typeof createCityKeys> | undefined;
 
 /**
  * Returns up to `maxCount` cities: exact names first, then names with a word that starts with
- * `query`, each by descending population. Region and country codes may follow an exact name.
+ * `query`, each by descending population. A region code and a country's code or name may follow an
+ * exact name. Text after a comma is ignored if no city matches it.
  */
 export async function searchCities(
   query: string,
@@ -26,10 +54,7 @@ export async function searchCities(
     return [];
   }
   const table = await loadCityTable();
-  cachedKeys ??= table.names.map((name, index) => ({
-    nameKey: `${createWordKey(name)} `,
-    divisionKey: table.divisionCodes[index]!.toLowerCase(),
-  }));
+  cachedKeys ??= createCityKeys(table);
 
   const terminatedQueryKey = `${queryKey} `;
   const exactIndexes: number[] = [];
@@ -40,14 +65,16 @@ export async function searchCities(
       queryKey
         .slice(nameKey.length)
         .split(' ')
-        .every(code => divisionKey.includes(code));
+        .every(word => divisionKey.includes(` ${word}`));
     if (isExact) {
       exactIndexes.push(index);
     } else if (prefixIndexes.length < maxCount && nameKey.includes(queryKey)) {
       prefixIndexes.push(index);
     }
   });
-  return [...exactIndexes, ...prefixIndexes]
-    .slice(0, maxCount)
-    .map(index => readCity(table, index));
+  const indexes = [...exactIndexes, ...prefixIndexes];
+  if (indexes.length === 0 && query.includes(',')) {
+    return searchCities(query.slice(0, query.indexOf(',')), maxCount);
+  }
+  return indexes.slice(0, maxCount).map(index => readCity(table, index));
 }

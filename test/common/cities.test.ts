@@ -71,6 +71,9 @@ describe('searchCities', () => {
     ['saint louis mo', 'St. Louis', 'US'],
     ['winston salem', 'Winston-Salem', 'US'],
     ['London, CA', 'London', 'CA'],
+    ['montevideo, uruguay', 'Montevideo', 'UY'],
+    ['cordoba espa', 'Córdoba', 'ES'],
+    ['Austin, Texas', 'Austin', 'US'],
     ['york', 'York', 'GB'],
   ])(
     'ranks first for "%s" the city %s, %s',
