@@ -234,6 +234,22 @@ describe('rate limits', () => {
     ).toEqual([]);
   });
 
+  it('accepts two sign-in link requests from each of 50 users at one address', async () => {
+    const responses = await Promise.all(
+      Array.from({ length: 100 }, (_, index) =>
+        server.app.inject({
+          ...createHttpRequest('requestSignInLink', {
+            body: { email: `user${index % 50}@example.com` },
+          }),
+          remoteAddress: '198.51.100.2',
+        }),
+      ),
+    );
+    expect(new Set(responses.map(response => response.statusCode))).toEqual(
+      new Set([202]),
+    );
+  });
+
   it('limits each client behind a trusted proxy separately', async () => {
     await sendNonceRequests(
       ROUTE_LIMITS.createAppleNonce!,

@@ -10,12 +10,14 @@ import { getSession } from './authentication';
 /** High, because mobile carriers put many phones behind one address. */
 const ADDRESS_LIMIT = 3000;
 const DEFAULT_ROUTE_LIMIT = 600;
+/** Per address: 100 users behind one NAT can make three attempts each. */
+const SIGN_IN_LIMIT = 300;
 
 export const ROUTE_LIMITS: Partial<Record<RouteName, number>> = {
-  requestSignInLink: 60,
-  verifySignInLink: 120,
-  createAppleNonce: 60,
-  signInWithApple: 60,
+  requestSignInLink: SIGN_IN_LIMIT,
+  verifySignInLink: SIGN_IN_LIMIT,
+  createAppleNonce: SIGN_IN_LIMIT,
+  signInWithApple: SIGN_IN_LIMIT,
   saveProfile: 60,
   uploadDrive: 120,
   getCellHolders: 60,
