@@ -40,14 +40,7 @@ export function RecordingBanner({ drive }: RecordingBannerProps) {
         </Text>
       </View>
       <NumberText size={76} value={formatElapsedTime(elapsedTimeS)} />
-      <Text
-        color={hasStorageError ? 'warning' : 'textSecondary'}
-        align="center"
-      >
-        {hasStorageError
-          ? t('storageError.banner')
-          : t(`hint.${drive.startMode}`)}
-      </Text>
+      {/* Stop stays above the position of Start recording, so that a double tap cannot press both. */}
       <Button
         label={t('stop')}
         icon="stop"
@@ -56,6 +49,14 @@ export function RecordingBanner({ drive }: RecordingBannerProps) {
         onPress={stopAction.run}
         style={styles.stopButton}
       />
+      <Text
+        color={hasStorageError ? 'warning' : 'textSecondary'}
+        align="center"
+      >
+        {hasStorageError
+          ? t('storageError.banner')
+          : t(`hint.${drive.startMode}`)}
+      </Text>
     </View>
   );
 }
@@ -71,5 +72,10 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 32px ${applyOpacity(colors.accent, 0.18)}`,
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stopButton: { alignSelf: 'stretch', minHeight: 64, marginTop: spacing.lg },
+  stopButton: {
+    alignSelf: 'stretch',
+    minHeight: 64,
+    marginTop: spacing.sm,
+    marginBottom: spacing.lg,
+  },
 });
