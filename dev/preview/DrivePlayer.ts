@@ -1,9 +1,16 @@
+import { SECOND_MS } from '../../common/units';
 import type { SensorSample } from '../../src/shared/types/sensorSample';
 import { memoize } from '../../src/shared/utils/memoize';
 import roadsUrl from '../basemap/roads.geojson?url';
+import { buildDrive } from '../simulation/buildDrive';
+import { standStill } from '../simulation/legs';
 import { MONTEVIDEO_ROUTES } from '../simulation/montevideoRoutes';
 import { PHONE_ORIENTATIONS } from '../simulation/phonePose';
-import { simulateDrive } from '../simulation/simulateDrive';
+import { mergeSamples } from '../simulation/simulatedDrive';
+import {
+  DEFAULT_PARKING_DURATION_S,
+  simulateDrive,
+} from '../simulation/simulateDrive';
 import { createStreetRouter } from '../simulation/streets/createStreetRouter';
 import type { PreviewPlatform } from './createPreviewPlatform';
 
@@ -63,8 +70,20 @@ export class DrivePlayer {
     this.playSamples(samples);
   }
 
-  stop(): void {
-    this.playSamples([]);
+  /** Ends playback with stationary fixes, because the recorder treats missing fixes as a tunnel. */
+  parkCar(): void {
+    if (!this.isPlaying) {
+      return;
+    }
+    const { trackPoints } = buildDrive(
+      [standStill({ durationS: DEFAULT_PARKING_DURATION_S })],
+      {
+        origin: this.platform.foregroundLocation.coordinate ?? undefined,
+        altitudeM: null,
+      },
+    );
+    this.playSamples(mergeSamples(trackPoints, []));
+    this.skipTime(DEFAULT_PARKING_DURATION_S * SECOND_MS);
   }
 
   /** Moves the clock forward and emits every sample that is then due. */
@@ -88,7 +107,7 @@ export class DrivePlayer {
       driveSensor.emitHeartbeatsUntil(timeMs);
     }
     if (dueSamples.length > 0 && !this.isPlaying) {
-      this.stop();
+      this.playSamples([]);
     }
   }
 

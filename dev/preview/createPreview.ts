@@ -33,7 +33,7 @@ function followManualRecordings(
     if (isManual && !wasManual && !player.isPlaying) {
       player.playSelectedRoute();
     } else if (wasManual && !isManual) {
-      player.stop();
+      player.parkCar();
     }
   });
 }

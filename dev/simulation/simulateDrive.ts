@@ -23,7 +23,7 @@ import { computeTrajectory, sampleTrajectory } from './trajectory';
 
 const FIX_RATE_HZ = 1;
 /** Longer than the 3 minutes that end an automatic drive. */
-const DEFAULT_PARKING_DURATION_S = 240;
+export const DEFAULT_PARKING_DURATION_S = 240;
 const MIN_LABEL_DELAY_S = 25;
 const MAX_LABEL_DELAY_S = 55;
 

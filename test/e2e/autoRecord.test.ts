@@ -1,6 +1,7 @@
 import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
 import { createInstallation } from '../../dev/installation/createInstallation';
 import {
+  locateControl,
   pressControl,
   setOnline,
   waitForText,
@@ -10,10 +11,14 @@ import { storeTestDrive } from '../support/createTestDrive';
 
 const getEnvironment = setUpBrowserEnvironment();
 
-it('lists a simulated drive without any tap in the app, across a reload', async () => {
+async function openOnboardedApp() {
   const installation = await createInstallation();
   await completeOnboarding(installation);
-  const page = await getEnvironment().openApp(installation);
+  return getEnvironment().openApp(installation);
+}
+
+it('lists a simulated drive without any tap in the app, across a reload', async () => {
+  const page = await openOnboardedApp();
   await waitForText(page, 'Your first drive will appear here after you park.');
 
   await page.getByRole('button', { name: 'Dev', exact: true }).click();
@@ -27,6 +32,32 @@ it('lists a simulated drive without any tap in the app, across a reload', async 
   expect(await driveRows.allInnerTexts()).toEqual([
     expect.stringMatching(/\d\.\d km/),
   ]);
+});
+
+it('ends an automatic drive when the dev panel parks the car', async () => {
+  const page = await openOnboardedApp();
+  await page.getByRole('button', { name: 'Dev', exact: true }).click();
+  await page.getByLabel('Playback rate').fill('60');
+  await page.getByRole('button', { name: 'Simulate drive' }).click();
+  await waitForText(page, /^[3-9]:\d\d$/);
+
+  await page.getByRole('button', { name: 'Park the car' }).click();
+  await page.getByTestId('drive-row').waitFor();
+
+  expect(await locateControl(page, 'Stop').count()).toBe(0);
+});
+
+it('positions Stop so that a double tap on Start recording cannot press it', async () => {
+  const page = await openOnboardedApp();
+  const startBounds = (await locateControl(
+    page,
+    'Start recording',
+  ).boundingBox())!;
+
+  await pressControl(page, 'Start recording');
+  const stopBounds = (await locateControl(page, 'Stop').boundingBox())!;
+
+  expect(stopBounds.y + stopBounds.height).toBeLessThan(startBounds.y);
 });
 
 it('opens the home screen without loading the city table', async () => {

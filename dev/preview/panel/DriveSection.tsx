@@ -29,6 +29,7 @@ export function DriveSection({ player, sensorMode }: DriveSectionProps) {
     }
     try {
       const { samples, errors } = parseTrace(await readTraceText(file));
+      player.parkCar();
       player.playSamples(samples);
       setTraceStatus(
         `${file.name}: ${samples.length} samples, ${errors.length} malformed lines`,
@@ -67,10 +68,10 @@ export function DriveSection({ player, sensorMode }: DriveSectionProps) {
         <button
           className="primary"
           onClick={() =>
-            player.isPlaying ? player.stop() : player.playSelectedRoute()
+            player.isPlaying ? player.parkCar() : player.playSelectedRoute()
           }
         >
-          {player.isPlaying ? 'End playback' : 'Simulate drive'}
+          {player.isPlaying ? 'Park the car' : 'Simulate drive'}
         </button>
         <button onClick={playTraceFile}>Trace file…</button>
         <button onClick={() => player.skipTime(10 * MINUTE_MS)}>
