@@ -56,11 +56,8 @@ export function getPeriodDays(
   };
 }
 
-/**
- * Identifies the period that contains a drive with the local date `day` and the season `seasonId`.
- * The key starts with the period's last day, for example `2027-01-10/week`.
- */
-export function getPeriodKey(
+/** Returns the last date of the period that contains a drive with the local date `day` and `seasonId`. */
+export function getPeriodLastDay(
   period: Period,
   day: string,
   seasonId: string,
@@ -69,5 +66,5 @@ export function getPeriodKey(
     period === 'season'
       ? getPeriodDays('month', `${seasonId}-01`)
       : getPeriodDays(period, day);
-  return `${lastDay}/${period}`;
+  return lastDay;
 }

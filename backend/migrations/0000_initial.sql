@@ -47,7 +47,7 @@ CREATE TABLE "closed_seasons" (
 --> statement-breakpoint
 CREATE TABLE "scores" (
 	"user_id" uuid NOT NULL,
-	"board_key" text COLLATE "C" NOT NULL,
+	"board_key" bigint NOT NULL,
 	"value" bigint NOT NULL,
 	"city_id" text COLLATE "C",
 	"country_code" text COLLATE "C",
@@ -159,9 +159,8 @@ ALTER TABLE "drives" ADD CONSTRAINT "drives_user_id_users_id_fk" FOREIGN KEY ("u
 CREATE INDEX "profiles_search_index" ON "profiles" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_tokens_email_index" ON "sign_in_tokens" USING btree ("email");--> statement-breakpoint
-CREATE INDEX "scores_world_index" ON "scores" USING btree ("board_key","value" DESC NULLS FIRST,"user_id","hide_public");--> statement-breakpoint
-CREATE INDEX "scores_country_index" ON "scores" USING btree ("board_key","country_code","value" DESC NULLS FIRST,"user_id","hide_public");--> statement-breakpoint
-CREATE INDEX "scores_city_index" ON "scores" USING btree ("board_key","city_id","value" DESC NULLS FIRST,"user_id","hide_public");--> statement-breakpoint
+CREATE INDEX "scores_world_index" ON "scores" USING btree ("board_key","value" DESC NULLS FIRST,"hide_public","country_code");--> statement-breakpoint
+CREATE INDEX "scores_city_index" ON "scores" USING btree ("board_key","city_id","value" DESC NULLS FIRST,"hide_public");--> statement-breakpoint
 CREATE INDEX "club_members_club_index" ON "club_members" USING btree ("club_id","joined_at");--> statement-breakpoint
 CREATE INDEX "clubs_owner_index" ON "clubs" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "friendships_second_user_index" ON "friendships" USING btree ("second_user_id");--> statement-breakpoint

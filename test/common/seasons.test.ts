@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   getPeriodDays,
-  getPeriodKey,
+  getPeriodLastDay,
   getPreviousSeasonId,
   getSeasonBounds,
   getSeasonId,
@@ -43,12 +43,12 @@ describe('periods', () => {
     },
   );
 
-  it('keys a month by the local day and a season by its UTC ID', () => {
-    expect(getPeriodKey('month', '2026-10-31', '2026-11')).toBe(
-      '2026-10-31/month',
+  it('ends a month by the local day and a season by its UTC ID', () => {
+    expect(getPeriodLastDay('month', '2026-10-31', '2026-11')).toBe(
+      '2026-10-31',
     );
-    expect(getPeriodKey('season', '2026-10-31', '2026-11')).toBe(
-      '2026-11-30/season',
+    expect(getPeriodLastDay('season', '2026-10-31', '2026-11')).toBe(
+      '2026-11-30',
     );
   });
 });

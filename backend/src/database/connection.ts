@@ -38,6 +38,8 @@ export function connectDatabase(
     // Releases the locks of an instance that became unreachable during a transaction.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
+    // The planner overestimates viewport scans, and compiling them takes longer than running them.
+    options: '-c jit=off',
   });
   // An `error` event without a listener ends the process. The pool reports only idle clients.
   const logLostConnection = (error: Error) =>

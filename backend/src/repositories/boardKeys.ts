@@ -1,5 +1,10 @@
+import { sql, type SQL } from 'drizzle-orm';
 import type { LeaderboardMetric } from '../../../common/api';
-import { getPeriodKey, getUtcDay, type Period } from '../../../common/seasons';
+import {
+  getPeriodLastDay,
+  getUtcDay,
+  type Period,
+} from '../../../common/seasons';
 import { DAY_MS } from '../../../common/units';
 
 export type ScoreMetric = LeaderboardMetric | 'distinct_cells';
@@ -14,21 +19,65 @@ export interface PeriodSelection {
 /** A local date is current somewhere until 12 hours after it ends in UTC. */
 const BOARD_RETENTION_MS = DAY_MS;
 
-/**
- * Returns the earliest day whose boards are still maintained. A board key starts with the last day
- * of its period, so the keys that sort before this day belong to expired boards.
- */
-export function getOldestBoardDay(nowMs: number): string {
-  return getUtcDay(nowMs - BOARD_RETENTION_MS);
+// These codes are stored in board keys, so changing one requires a migration.
+const PERIOD_CODES: Record<Period, number> = {
+  today: 1,
+  week: 2,
+  month: 3,
+  season: 4,
+};
+const METRIC_CODES: Record<ScoreMetric, number> = {
+  distance: 1,
+  area: 2,
+  longest_ride: 3,
+  trophies: 4,
+  distinct_cells: 5,
+};
+
+/** An upload needs hundreds of keys. Only recent days occur, so this grows by a few entries a day. */
+const lastDayCache = new Map<string, string>();
+
+function getLastDay({ period, day, seasonId }: PeriodSelection): string {
+  const cacheKey = `${period} ${day} ${seasonId}`;
+  const lastDay =
+    lastDayCache.get(cacheKey) ?? getPeriodLastDay(period, day, seasonId);
+  lastDayCache.set(cacheKey, lastDay);
+  return lastDay;
 }
 
+function encodeBoardKey(lastDay: string, suffixDigits: string): number {
+  return Number(lastDay.replaceAll('-', '') + suffixDigits);
+}
+
+/** Returns the lower bound of the keys of unexpired boards. */
+export function getMinBoardKey(nowMs: number): number {
+  return encodeBoardKey(getUtcDay(nowMs - BOARD_RETENTION_MS), '0000');
+}
+
+/**
+ * Returns an integer with the digits YYYYMMDDSSPM: the last day of the period, the month of the
+ * season (00 unless `metric` is `area`), the period code and the metric code.
+ */
 export function getBoardKey(
   metric: ScoreMetric,
-  { period, day, seasonId }: PeriodSelection,
-): string {
-  const boardKey = `${getPeriodKey(period, day, seasonId)}/${metric}`;
+  selection: PeriodSelection,
+): number {
   // Holdings reset with the season, even during a day, week or month that spans the rollover.
-  return metric === 'area' ? `${boardKey}/${seasonId}` : boardKey;
+  const seasonMonth = metric === 'area' ? selection.seasonId.slice(-2) : '00';
+  return encodeBoardKey(
+    getLastDay(selection),
+    `${seasonMonth}${PERIOD_CODES[selection.period]}${METRIC_CODES[metric]}`,
+  );
+}
+
+/** Tests whether a row of `scores` belongs to a board of `metric`. */
+export function hasMetric(metric: ScoreMetric): SQL {
+  return sql`scores.board_key % 10 = ${METRIC_CODES[metric]}`;
+}
+
+/** Selects the board key of a row of `scores`, with the metric code replaced. */
+export function replaceMetric(metric: Exclude<ScoreMetric, 'area'>): SQL {
+  return sql`scores.board_key / 10 * 10 + ${METRIC_CODES[metric]}`;
 }
 
 export function selectSeason(seasonId: string): PeriodSelection {
@@ -36,11 +85,11 @@ export function selectSeason(seasonId: string): PeriodSelection {
 }
 
 /** Returns the key of the board of cells held in the season. */
-export function getHoldingsBoardKey(seasonId: string): string {
+export function getHoldingsBoardKey(seasonId: string): number {
   return getBoardKey('area', selectSeason(seasonId));
 }
 
 /** Returns the key of the board of distinct cells claimed in the season, whether still held or not. */
-export function getDistinctCellsBoardKey(seasonId: string): string {
+export function getDistinctCellsBoardKey(seasonId: string): number {
   return getBoardKey('distinct_cells', selectSeason(seasonId));
 }

@@ -15,10 +15,17 @@ export interface Claim {
 
 /** The cells that a claim won from one previous holder and day. */
 export interface CellTransfer {
-  /** Null if the cells were unclaimed. It can name the claimant. */
-  source: { userId: string; day: string } | null;
-  cellIds: string[];
+  /** Can be the claimant. */
+  holderId: string;
+  day: string;
+  cellCount: number;
 }
+
+export type ClaimResult = {
+  transfers: CellTransfer[];
+  /** The won cells that had no holder. */
+  newCellIds: string[];
+};
 
 /**
  * Gives the claimant each cell that has no later claim. One statement locks the cells in ID order
@@ -27,12 +34,8 @@ export interface CellTransfer {
 export async function upsertClaims(
   transaction: Queryable,
   { userId, seasonId, day, claimedAt, cellIds }: Claim,
-): Promise<CellTransfer[]> {
-  const { rows } = await transaction.execute<{
-    previous_holder_id: string | null;
-    previous_day: string | null;
-    cell_ids: string[];
-  }>(sql`
+): Promise<ClaimResult> {
+  const { rows } = await transaction.execute<ClaimResult>(sql`
     WITH won_claims AS (
       INSERT INTO cell_claims (season_id, cell_id, holder_id, claimed_at, day)
       SELECT ${seasonId}, cell_id, ${userId}, ${claimedAt}, ${day}
@@ -46,17 +49,15 @@ export async function upsertClaims(
         previous_day = cell_claims.day
       WHERE cell_claims.claimed_at <= excluded.claimed_at
       RETURNING cell_id, previous_holder_id, previous_day
+    ), transfers AS (
+      SELECT previous_holder_id AS "holderId", previous_day AS day, count(*) AS "cellCount"
+      FROM won_claims
+      WHERE previous_holder_id IS NOT NULL
+      GROUP BY previous_holder_id, previous_day
     )
-    SELECT previous_holder_id, previous_day, array_agg(cell_id) AS cell_ids
-    FROM won_claims
-    GROUP BY previous_holder_id, previous_day`);
-  return rows.map(row => ({
-    source:
-      row.previous_holder_id && row.previous_day
-        ? { userId: row.previous_holder_id, day: row.previous_day }
-        : null,
-    cellIds: row.cell_ids.map(decodeCellId),
-  }));
+    SELECT (SELECT coalesce(json_agg(transfers), '[]') FROM transfers) AS transfers,
+      ARRAY(SELECT to_hex(cell_id) FROM won_claims WHERE previous_holder_id IS NULL) AS "newCellIds"`);
+  return rows[0]!;
 }
 
 export function findClaims(

@@ -12,7 +12,7 @@ export type BoardScope =
   | { kind: 'friends' };
 
 interface Board {
-  boardKey: string;
+  boardKey: number;
   scope: BoardScope;
   /** The viewer and the viewer's friends, who are listed even if hidden. */
   knownUserIds: string[];
@@ -35,7 +35,12 @@ export type CityEntry = {
   driverCount: number;
 };
 
-function isInScope({ scope, knownUserIds }: Board): SQL {
+function isKnownUser({ knownUserIds }: Board): SQL {
+  return isAnyUser(sql`user_id`, knownUserIds);
+}
+
+function isInScope(board: Board): SQL {
+  const { scope } = board;
   switch (scope.kind) {
     case 'world':
       return sql`true`;
@@ -46,16 +51,13 @@ function isInScope({ scope, knownUserIds }: Board): SQL {
     case 'club':
       return sql`user_id IN (SELECT user_id FROM club_members WHERE club_id = ${scope.clubId})`;
     case 'friends':
-      return isAnyUser(sql`user_id`, knownUserIds);
+      return isKnownUser(board);
   }
 }
 
-/** Selects `user_id` and `value` of each driver whom the viewer sees on the board. */
-function selectVisibleScores(board: Board): SQL {
-  return sql`
-    SELECT user_id, value FROM scores
-    WHERE board_key = ${board.boardKey} AND value > 0 AND ${isInScope(board)}
-      AND (NOT hide_public OR ${isAnyUser(sql`user_id`, board.knownUserIds)})`;
+/** Tests whether a row of `scores` is on the board, regardless of `hide_public`. */
+function isOnBoard(board: Board): SQL {
+  return sql`board_key = ${board.boardKey} AND ${isInScope(board)}`;
 }
 
 export async function listBoardEntries(
@@ -69,7 +71,8 @@ export async function listBoardEntries(
       car_model_id AS "carModelId", value::float8
     FROM (
       SELECT user_id, value, rank() OVER (ORDER BY value DESC ROWS UNBOUNDED PRECEDING)
-      FROM (${selectVisibleScores(board)}) AS visible_scores
+      FROM scores
+      WHERE ${isOnBoard(board)} AND value > 0 AND (NOT hide_public OR ${isKnownUser(board)})
       ORDER BY value DESC, user_id
       OFFSET ${offset} LIMIT ${maxCount}
     ) AS page
@@ -84,12 +87,18 @@ export async function findBoardRank(
   board: Board,
   userId: string,
 ): Promise<{ rank: number; value: number } | null> {
+  const countHigherScores = (condition: SQL) => sql`(
+    SELECT count(*) FROM scores WHERE ${isOnBoard(board)} AND value > own_score.value AND ${condition}
+  )`;
+  // Counted apart from the hidden friends, the public scores need only an index-only scan.
+  const publicCount = countHigherScores(sql`NOT hide_public`);
+  const hiddenFriendCount = countHigherScores(
+    sql`hide_public AND ${isKnownUser(board)}`,
+  );
   const { rows } = await database.execute<{ rank: number; value: number }>(sql`
-    WITH visible_scores AS NOT MATERIALIZED (${selectVisibleScores(board)})
-    SELECT own_score.value::float8,
-      (SELECT count(*) + 1 FROM visible_scores WHERE value > own_score.value)::integer AS rank
-    FROM visible_scores AS own_score
-    WHERE user_id = ${userId}`);
+    SELECT value::float8, (1 + ${publicCount} + ${hiddenFriendCount})::integer AS rank
+    FROM scores AS own_score
+    WHERE ${isOnBoard(board)} AND value > 0 AND user_id = ${userId}`);
   return rows[0] ?? null;
 }
 

@@ -9,7 +9,7 @@ import {
   sessions,
   signInTokens,
 } from '../database/schema';
-import { getOldestBoardDay } from './boardKeys';
+import { getMinBoardKey } from './boardKeys';
 
 const BATCH_SIZE = 10_000;
 
@@ -29,7 +29,7 @@ export function selectExpiredCredentials(now: Date): ObsoleteRows[] {
 export function selectExpiredScores(now: Date): ObsoleteRows {
   return {
     table: scores,
-    condition: lt(scores.boardKey, getOldestBoardDay(now.getTime())),
+    condition: lt(scores.boardKey, getMinBoardKey(now.getTime())),
   };
 }
 

@@ -2,17 +2,22 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { scores, type ProfileRow } from '../database/schema';
 import { bindArray } from '../database/sqlFragments';
+import { hasMetric, replaceMetric } from './boardKeys';
 
 export interface ScoreChange {
   userId: string;
-  boardKey: string;
+  boardKey: number;
   /** A candidate for the maximum on a `longest_ride` or `trophies` board, or else an increment. */
   value: number;
 }
 
-/** Applies all changes in one statement, which locks the rows by user ID and board key. */
+/**
+ * Applies all changes in one statement, which locks the rows by user ID and board key. New rows copy
+ * their columns from `uploader`, because each previous holder of a cell has their rows already.
+ */
 export async function applyScoreChanges(
   transaction: Queryable,
+  uploader: ProfileRow,
   changes: ScoreChange[],
 ): Promise<void> {
   const userIds = changes.map(change => change.userId);
@@ -20,18 +25,15 @@ export async function applyScoreChanges(
   const values = changes.map(change => change.value);
   await transaction.execute(sql`
     INSERT INTO scores (user_id, board_key, value, city_id, country_code, hide_public)
-    SELECT user_id, board_key, value, city_id, country_code, hide_public
-    FROM (
-      SELECT user_id, board_key, sum(value) AS value
-      FROM unnest(
-        ${bindArray(userIds, 'uuid')}, ${bindArray(boardKeys, 'text')}, ${bindArray(values, 'bigint')}
-      ) AS change (user_id, board_key, value)
-      GROUP BY user_id, board_key
-    ) AS net_change
-    JOIN profiles USING (user_id)
+    SELECT user_id, board_key, sum(value),
+      ${uploader.cityId}, ${uploader.countryCode}, ${uploader.hidePublic}
+    FROM unnest(
+      ${bindArray(userIds, 'uuid')}, ${bindArray(boardKeys, 'bigint')}, ${bindArray(values, 'bigint')}
+    ) AS change (user_id, board_key, value)
+    GROUP BY user_id, board_key
     ORDER BY user_id, board_key
     ON CONFLICT (user_id, board_key) DO UPDATE SET value = CASE
-      WHEN scores.board_key LIKE ANY ('{%/longest_ride,%/trophies}')
+      WHEN ${hasMetric('longest_ride')} OR ${hasMetric('trophies')}
       THEN greatest(scores.value, excluded.value)
       ELSE scores.value + excluded.value
     END`);
@@ -56,7 +58,7 @@ export async function copyProfileToScores(
 export async function getScore(
   database: Queryable,
   userId: string,
-  boardKey: string,
+  boardKey: number,
 ): Promise<number> {
   const [score] = await database
     .select({ value: scores.value })
@@ -72,13 +74,13 @@ export async function refreshTrophyScores(
 ): Promise<void> {
   await transaction.execute(sql`
     INSERT INTO scores (user_id, board_key, value, city_id, country_code, hide_public)
-    SELECT user_id, replace(board_key, '/distance', '/trophies'), trophy_count,
+    SELECT user_id, ${replaceMetric('trophies')}, trophy_count,
       city_id, country_code, hide_public
     FROM (
       SELECT user_id, count(*) AS trophy_count FROM trophies
       GROUP BY user_id HAVING bool_or(season_id = ${seasonId})
     ) AS winners
     JOIN scores USING (user_id)
-    WHERE board_key LIKE '%/distance'
+    WHERE ${hasMetric('distance')}
     ON CONFLICT (user_id, board_key) DO UPDATE SET value = excluded.value`);
 }

@@ -65,27 +65,26 @@ export async function countViewportClaims(
 ): Promise<TerritoryCell[]> {
   const { parentIds, viewerId, clubmateIds } = viewport;
   const resolution = getResolution(parentIds[0]!) + VIEWPORT_PARENT_DEPTH;
-  const countClaims = (condition?: SQL) => sql`
-    SELECT
-      ${selectAncestor(sql`cell_id`, resolution)} AS cell_id,
-      count(*)::integer AS cell_count,
-      count(*) FILTER (WHERE holder_id = ${viewerId})::integer AS own_count,
-      count(*) FILTER (WHERE ${isAnyUser(sql`holder_id`, clubmateIds)})::integer AS club_count
-    FROM ${scanViewport(viewport, 'cell_claims', CELL_RESOLUTION, condition)}
-    GROUP BY 1`;
-  const countFromRollups = () => sql`
-    SELECT cell_id, viewport_rows.cell_count,
-      coalesce(own_count, 0) AS own_count, coalesce(club_count, 0) AS club_count
-    FROM ${scanViewport(viewport, 'cell_rollups', resolution, sql`cell_count > 0`)}
-    LEFT JOIN (
-      ${countClaims(isAnyUser(sql`holder_id`, [viewerId, ...clubmateIds]))}
-    ) AS club_claims USING (cell_id)`;
-
-  const counts =
-    resolution > MAX_ROLLUP_RESOLUTION ? countClaims() : countFromRollups();
+  const ancestorId = selectAncestor(sql`cell_id`, resolution);
+  const totals =
+    resolution > MAX_ROLLUP_RESOLUTION
+      ? sql`SELECT ${ancestorId} AS cell_id, count(*)::integer AS cell_count
+          FROM ${scanViewport(viewport, 'cell_claims', CELL_RESOLUTION)} GROUP BY 1`
+      : sql`SELECT cell_id, cell_count
+          FROM ${scanViewport(viewport, 'cell_rollups', resolution, sql`cell_count > 0`)}`;
+  const isMember = isAnyUser(sql`holder_id`, [viewerId, ...clubmateIds]);
+  // The totals do not read holder_id, so both sides of the join can use index-only scans.
   const { rows } = await database.execute<TerritoryCell>(sql`
-    SELECT to_hex(cell_id) AS "cellId", own_count AS "ownCount", club_count AS "clubCount",
-      cell_count - own_count - club_count AS "otherCount"
-    FROM (${counts}) AS counts`);
+    SELECT to_hex(cell_id) AS "cellId", coalesce(own_count, 0) AS "ownCount",
+      coalesce(club_count, 0) AS "clubCount",
+      cell_count - coalesce(own_count + club_count, 0) AS "otherCount"
+    FROM (${totals}) AS totals
+    LEFT JOIN (
+      SELECT ${ancestorId} AS cell_id,
+        count(*) FILTER (WHERE holder_id = ${viewerId})::integer AS own_count,
+        count(*) FILTER (WHERE holder_id <> ${viewerId})::integer AS club_count
+      FROM ${scanViewport(viewport, 'cell_claims', CELL_RESOLUTION, isMember)}
+      GROUP BY 1
+    ) AS member_counts USING (cell_id)`);
   return rows;
 }

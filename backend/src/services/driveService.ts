@@ -3,7 +3,7 @@ import { getSeasonId } from '../../../common/seasons';
 import { ApiError } from '../ApiError';
 import { findCitySummary } from '../catalog/cityCatalog';
 import type { Queryable } from '../database/connection';
-import type { DriveRow } from '../database/schema';
+import type { DriveRow, ProfileRow } from '../database/schema';
 import { runUserTransaction } from '../database/transactions';
 import { upsertCellHistory } from '../repositories/cellHistoryRepository';
 import {
@@ -20,7 +20,7 @@ import { upsertProfile } from '../repositories/profileRepository';
 import { applyScoreChanges } from '../repositories/scoreRepository';
 import { adjustRollups } from '../repositories/viewportRepository';
 import { createClaim } from './createClaim';
-import { computeScoreChanges, countTransferredCells } from './scoreChanges';
+import { computeScoreChanges } from './scoreChanges';
 import type { ServiceContext } from './serviceContext';
 
 function assertSeasonIsOpen(
@@ -38,30 +38,38 @@ function assertSeasonIsOpen(
   }
 }
 
+function countTransferredCells(transfers: CellTransfer[]): number {
+  return transfers.reduce((sum, transfer) => sum + transfer.cellCount, 0);
+}
+
 /** Writes the claim, its history and every counter that derives from them. */
 async function applyClaim(
   transaction: Queryable,
   claim: Claim,
-  values: { distanceM: number; trophyCount: number },
+  {
+    uploader,
+    ...values
+  }: { uploader: ProfileRow; distanceM: number; trophyCount: number },
   nowMs: number,
-): Promise<CellTransfer[]> {
+): Promise<Pick<DriveRow, 'claimedCellCount' | 'takenOverCellCount'>> {
   const distinctCellCount = await upsertCellHistory(transaction, claim);
-  const transfers = await upsertClaims(transaction, claim);
-  const effects = { ...values, transfers, distinctCellCount };
+  const { transfers, newCellIds } = await upsertClaims(transaction, claim);
+  const claimedCellCount = newCellIds.length + countTransferredCells(transfers);
+  const effects = { ...values, transfers, claimedCellCount, distinctCellCount };
   await applyScoreChanges(
     transaction,
+    uploader,
     computeScoreChanges(claim, effects, nowMs),
   );
-  const unclaimedTransfer = transfers.find(({ source }) => source === null);
-  if (unclaimedTransfer) {
-    await adjustRollups(
-      transaction,
-      claim.seasonId,
-      unclaimedTransfer.cellIds,
-      1,
-    );
+  if (newCellIds.length > 0) {
+    await adjustRollups(transaction, claim.seasonId, newCellIds, 1);
   }
-  return transfers;
+  return {
+    claimedCellCount,
+    takenOverCellCount: countTransferredCells(
+      transfers.filter(({ holderId }) => holderId !== claim.userId),
+    ),
+  };
 }
 
 async function recordDrive(
@@ -75,18 +83,19 @@ async function recordDrive(
   assertSeasonIsOpen(claim.seasonId, lastClosedSeasonId, nowMs);
   // The app's city table can be of another version, so an unknown cityId does not fail the drive.
   const city = await findCitySummary(upload.cityId);
-  if (city && profile.cityId === null) {
-    await upsertProfile(transaction, {
-      ...profile,
-      cityId: city.id,
-      countryCode: city.countryCode,
-    });
-  }
+  const uploader =
+    city && profile.cityId === null
+      ? await upsertProfile(transaction, {
+          ...profile,
+          cityId: city.id,
+          countryCode: city.countryCode,
+        })
+      : profile;
   const distanceM = Math.round(upload.distanceM);
-  const transfers = await applyClaim(
+  const cellCounts = await applyClaim(
     transaction,
     claim,
-    { distanceM, trophyCount },
+    { uploader, distanceM, trophyCount },
     nowMs,
   );
   const drive = {
@@ -99,10 +108,7 @@ async function recordDrive(
     durationS: Math.round(upload.durationS),
     cityId: city?.id ?? null,
     cellCount: claim.cellIds.length,
-    claimedCellCount: countTransferredCells(transfers),
-    takenOverCellCount: countTransferredCells(
-      transfers.filter(({ source }) => source && source.userId !== userId),
-    ),
+    ...cellCounts,
   };
   await insertDrive(transaction, drive);
   return drive;

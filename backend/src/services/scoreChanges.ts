@@ -1,9 +1,9 @@
 import type { LeaderboardMetric } from '../../../common/api';
-import { getSeasonId, PERIODS } from '../../../common/seasons';
+import { PERIODS } from '../../../common/seasons';
 import {
   getBoardKey,
   getDistinctCellsBoardKey,
-  getOldestBoardDay,
+  getMinBoardKey,
 } from '../repositories/boardKeys';
 import type { CellTransfer, Claim } from '../repositories/claimRepository';
 import type { ScoreChange } from '../repositories/scoreRepository';
@@ -11,37 +11,33 @@ import type { ScoreChange } from '../repositories/scoreRepository';
 interface DriveEffects {
   distanceM: number;
   transfers: CellTransfer[];
+  claimedCellCount: number;
   /** The cells that the driver had not yet claimed in this season. */
   distinctCellCount: number;
   trophyCount: number;
 }
 
-export function countTransferredCells(transfers: CellTransfer[]): number {
-  return transfers.reduce((sum, transfer) => sum + transfer.cellIds.length, 0);
-}
-
 /** Returns the keys of the unexpired boards on which a drive of `day` counts. */
 function listBoardKeys(
   metric: LeaderboardMetric,
-  day: string,
-  nowMs: number,
-): string[] {
-  const seasonId = getSeasonId(nowMs);
-  const oldestBoardDay = getOldestBoardDay(nowMs);
-  const boardKeys = PERIODS.map(period =>
+  { day, seasonId }: Pick<Claim, 'day' | 'seasonId'>,
+  minBoardKey: number,
+): number[] {
+  return PERIODS.map(period =>
     getBoardKey(metric, { period, day, seasonId }),
-  );
-  return boardKeys.filter(boardKey => boardKey >= oldestBoardDay);
+  ).filter(boardKey => boardKey >= minBoardKey);
 }
 
 function computeDriverChanges(
-  { userId, seasonId, day }: Claim,
+  claim: Claim,
   effects: DriveEffects,
-  nowMs: number,
+  minBoardKey: number,
 ): ScoreChange[] {
-  const { distanceM, transfers, distinctCellCount, trophyCount } = effects;
+  const { userId, seasonId } = claim;
+  const { distanceM, claimedCellCount, distinctCellCount, trophyCount } =
+    effects;
   const createChanges = (metric: LeaderboardMetric, value: number) =>
-    listBoardKeys(metric, day, nowMs).map(boardKey => ({
+    listBoardKeys(metric, claim, minBoardKey).map(boardKey => ({
       userId,
       boardKey,
       value,
@@ -49,7 +45,7 @@ function computeDriverChanges(
   return [
     ...createChanges('distance', distanceM),
     ...createChanges('longest_ride', distanceM),
-    ...createChanges('area', countTransferredCells(transfers)),
+    ...createChanges('area', claimedCellCount),
     ...(trophyCount > 0 ? createChanges('trophies', trophyCount) : []),
     {
       userId,
@@ -60,22 +56,17 @@ function computeDriverChanges(
 }
 
 function computePreviousHolderChanges(
-  transfers: CellTransfer[],
-  nowMs: number,
+  { seasonId }: Claim,
+  { transfers }: DriveEffects,
+  minBoardKey: number,
 ): ScoreChange[] {
-  const boardKeysByDay: Record<string, string[]> = {};
-  return transfers.flatMap(({ source, cellIds }) => {
-    if (!source) {
-      return [];
-    }
-    const { userId, day } = source;
-    boardKeysByDay[day] ??= listBoardKeys('area', day, nowMs);
-    return boardKeysByDay[day].map(boardKey => ({
-      userId,
+  return transfers.flatMap(({ holderId, day, cellCount }) =>
+    listBoardKeys('area', { day, seasonId }, minBoardKey).map(boardKey => ({
+      userId: holderId,
       boardKey,
-      value: -cellIds.length,
-    }));
-  });
+      value: -cellCount,
+    })),
+  );
 }
 
 /** Returns what one drive of the current season changes on all boards. */
@@ -84,8 +75,9 @@ export function computeScoreChanges(
   effects: DriveEffects,
   nowMs: number,
 ): ScoreChange[] {
+  const minBoardKey = getMinBoardKey(nowMs);
   return [
-    ...computeDriverChanges(claim, effects, nowMs),
-    ...computePreviousHolderChanges(effects.transfers, nowMs),
+    ...computeDriverChanges(claim, effects, minBoardKey),
+    ...computePreviousHolderChanges(claim, effects, minBoardKey),
   ];
 }

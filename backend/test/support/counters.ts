@@ -4,7 +4,7 @@ import * as schema from '../../src/database/schema';
 import {
   getBoardKey,
   getDistinctCellsBoardKey,
-  getOldestBoardDay,
+  getMinBoardKey,
   type ScoreMetric,
 } from '../../src/repositories/boardKeys';
 import type { ServiceContext } from '../../src/services/serviceContext';
@@ -18,10 +18,10 @@ function omitZeroAndExpired(
   context: ServiceContext,
   counters: Counters,
 ): Counters {
-  const oldestBoardDay = getOldestBoardDay(context.getCurrentTime().getTime());
+  const minBoardKey = getMinBoardKey(context.getCurrentTime().getTime());
   return Object.fromEntries(
     Object.entries(counters).filter(
-      ([key, value]) => value !== 0 && key >= oldestBoardDay,
+      ([key, value]) => value !== 0 && key >= String(minBoardKey),
     ),
   );
 }

@@ -6,7 +6,7 @@ import type {
   Profile,
 } from '../../../common/api';
 import { computeAreaM2 } from '../../../common/cells';
-import { getPeriodKey, getUtcDay } from '../../../common/seasons';
+import { getPeriodLastDay, getUtcDay } from '../../../common/seasons';
 import { getCountryName } from './catalogHandlers';
 import { rankItems, selectPage, sumValues } from './ranking';
 import { listTrophies } from './seasonHandlers';
@@ -27,11 +27,11 @@ export function computeStatistics(
     day = getUtcDay(state.clock.getTimeMs()),
   }: ParsedRouteRequest<'getHeadToHead'>['query'],
 ): HeadToHeadStatistics {
-  const periodKey = getPeriodKey(period, day, state.getSeasonId());
+  const lastDay = getPeriodLastDay(period, day, state.getSeasonId());
   const drives = state.drives.filter(
     drive =>
       drive.userId === userId &&
-      getPeriodKey(period, drive.day, drive.result.seasonId) === periodKey,
+      getPeriodLastDay(period, drive.day, drive.result.seasonId) === lastDay,
   );
   const distancesM = drives.map(drive => drive.distanceM);
   return {

@@ -21,33 +21,28 @@ export const scores = pgTable(
   'scores',
   {
     userId: userIdColumn(),
-    boardKey: codeColumn().notNull(),
+    boardKey: bigint({ mode: 'number' }).notNull(),
     value: bigint({ mode: 'number' }).notNull(),
     cityId: codeColumn(),
     countryCode: codeColumn(),
     hidePublic: boolean().notNull(),
   },
-  table => {
-    const getRankColumns = () => [
+  table => [
+    primaryKey({ columns: [table.userId, table.boardKey] }),
+    // Without userId, PostgreSQL deduplicates tied entries, so an upload writes fewer index pages.
+    index('scores_world_index').on(
+      table.boardKey,
       table.value.desc().nullsFirst(),
-      table.userId,
       table.hidePublic,
-    ];
-    return [
-      primaryKey({ columns: [table.userId, table.boardKey] }),
-      index('scores_world_index').on(table.boardKey, ...getRankColumns()),
-      index('scores_country_index').on(
-        table.boardKey,
-        table.countryCode,
-        ...getRankColumns(),
-      ),
-      index('scores_city_index').on(
-        table.boardKey,
-        table.cityId,
-        ...getRankColumns(),
-      ),
-    ];
-  },
+      table.countryCode,
+    ),
+    index('scores_city_index').on(
+      table.boardKey,
+      table.cityId,
+      table.value.desc().nullsFirst(),
+      table.hidePublic,
+    ),
+  ],
 );
 
 /** The seasons whose results and trophies are final. */
