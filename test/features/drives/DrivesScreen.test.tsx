@@ -1,8 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS } from '../../../common/units';
 import { getDrive } from '../../../src/database/driveQueries';
-import { insertDrive } from '../../../src/database/driveRepository';
+import {
+  deleteDrive,
+  insertDrive,
+} from '../../../src/database/driveRepository';
 import { DRIVE_PAGE_SIZE } from '../../../src/features/drives/hooks/useDriveQueries';
+import { invalidateLocalQueries } from '../../../src/shared/utils/queryClient';
 import { createTestDrive, storeTestDrive } from '../../support/createTestDrive';
 import {
   createTestPlatform,
@@ -84,6 +88,24 @@ describe('drive list', () => {
     expect(
       await screen.findByText(`Drive ${DRIVE_PAGE_SIZE}`),
     ).toBeOnTheScreen();
+  });
+
+  it('ignores a layout event that arrives after its row was removed', async () => {
+    const { id } = await storeTestDrive(platform.database);
+    const { queryClient } = await renderApp(platform);
+    await screen.findByTestId('drive-row');
+    // The day header has index 0.
+    const { onLayout } = screen.UNSAFE_root.find(
+      ({ type, props }) => typeof type === 'string' && props.index === 1,
+    ).props;
+
+    await deleteDrive(platform.database, id);
+    await act(() => invalidateLocalQueries(queryClient));
+    await screen.findByText('The road is all yours');
+
+    expect(() =>
+      onLayout({ nativeEvent: { layout: { width: 390, height: 100 } } }),
+    ).not.toThrow();
   });
 
   it('shows the cause and the remedy when endReason is battery_saver', async () => {

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EdgeFade } from '../../../shared/components/EdgeFade';
+import { ListCell } from '../../../shared/components/ListCell';
 import { colors, sizes, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { StartRecordingButton } from '../../recording/components/StartRecordingButton';
@@ -44,6 +45,7 @@ export function DrivesScreen() {
       <FlashList
         data={items}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         keyExtractor={item => item.key}
         getItemType={item => item.type}
         onEndReached={() => drivePages.fetchNextPage({ cancelRefetch: false })}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ListCell } from '../../../shared/components/ListCell';
 import { sizes, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { isPermanentRejection } from '../../account/api/ApiError';
@@ -46,6 +47,7 @@ export function ServerList<Item>({
     <FlashList
       {...listProps}
       data={visibleItems}
+      CellRendererComponent={ListCell}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CarModel } from '../../../../common/api';
 import { HexAvatar } from '../../../shared/components/HexAvatar';
+import { ListCell } from '../../../shared/components/ListCell';
 import { ListRow } from '../../../shared/components/ListRow';
 import { MessageState } from '../../../shared/components/MessageState';
 import { Text } from '../../../shared/components/Text';
@@ -83,6 +84,7 @@ export function CarCatalog({ cars, garage, header }: CarCatalogProps) {
       maintainVisibleContentPosition={{ disabled: true }}
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={item => ('id' in item ? String(item.id) : item.make)}
       getItemType={item => ('id' in item ? 'model' : 'make')}
       keyboardShouldPersistTaps="handled"
