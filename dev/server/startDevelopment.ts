@@ -8,6 +8,7 @@ import {
 import { TEST_LOGINS } from '../backend/testLogins';
 import { createSampleInstallation } from '../installation/createSampleInstallation';
 import { createDevelopmentRoutes } from './createDevelopmentRoutes';
+import { isPortInUse } from './isPortInUse';
 
 const API_PORT = Number(process.env.API_PORT ?? 5170);
 
@@ -15,14 +16,14 @@ const API_PORT = Number(process.env.API_PORT ?? 5170);
 async function startBackendIfPossible(): Promise<DevelopmentBackend | null> {
   try {
     return await startDevelopmentBackend({
-      port: API_PORT,
+      port: (await isPortInUse(API_PORT)) ? 0 : API_PORT,
       shouldSeedWorld: true,
     });
   } catch (error) {
     if (!(error instanceof DatabaseConnectionError)) {
       throw error;
     }
-    console.warn(`${error.message}. The preview runs without accounts.`);
+    console.warn(`${error.message} The preview runs without accounts.`);
     return null;
   }
 }
