@@ -31,8 +31,11 @@ export function DriveSection({ player, sensorMode }: DriveSectionProps) {
       const { samples, errors } = parseTrace(await readTraceText(file));
       player.parkCar();
       player.playSamples(samples);
+      const hint = samples.some(sample => sample.type === 'activity')
+        ? ''
+        : ' It has no activity labels, so only "Start recording" records it.';
       setTraceStatus(
-        `${file.name}: ${samples.length} samples, ${errors.length} malformed lines`,
+        `${file.name}: ${samples.length} samples, ${errors.length} malformed lines.${hint}`,
       );
     } catch (error) {
       setTraceStatus(`${file.name} is unreadable: ${error}`);
