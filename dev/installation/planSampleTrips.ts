@@ -70,10 +70,11 @@ export function planSampleTrips(
   const todayNumber = Math.floor(
     (nowMs + utcOffsetMinutes * MINUTE_MS) / DAY_MS,
   );
+  const lastStartMs = nowMs - (nowMs % MINUTE_MS) - HOUR_MS;
   const trips = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) =>
     planDay(todayNumber - HISTORY_DAY_COUNT + 1 + index, utcOffsetMinutes),
   )
     .flat()
-    .filter(trip => trip.startMs < nowMs - HOUR_MS);
-  return trips.with(-1, { ...trips.at(-1)!, ...COASTAL_ROUTE });
+    .filter(trip => trip.startMs < lastStartMs - HOUR_MS);
+  return [...trips, { ...COASTAL_ROUTE, startMs: lastStartMs }];
 }

@@ -27,7 +27,7 @@ export async function signInSampleDriver(
       ),
       // Each start of the server records the drives anew. A stable ID keeps them from counting twice.
       id: createNameBasedUuid(
-        String(drive.startedAtMs),
+        `${drive.day} ${drive.name ?? drive.startedAtMs}`,
         createNameBasedUuid.URL,
       ),
     })),

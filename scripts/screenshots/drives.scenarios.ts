@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { t } from 'i18next';
 import { HOUR_MS } from '../../common/units';
 import { insertDrive } from '../../src/database/driveRepository';
@@ -52,6 +53,42 @@ export const scenarios: Scenarios = {
 
     await pressControl(page, t('drives:confirmation.reject'));
     await saveScreenshot(page, 'delete-unconfirmed');
+  },
+
+  async storageFaults({ openApp, saveScreenshot }) {
+    const page = await openApp('empty');
+    await waitForText(page, t('drives:empty.message'));
+    await page.evaluate(() =>
+      window.hexmilePreview.services.recordingStore.setState({
+        hasStorageError: true,
+      }),
+    );
+    await saveScreenshot(page, 'write-error');
+
+    await page.evaluate(async () => {
+      const { platform, services } = window.hexmilePreview;
+      services.recordingStore.setState({ hasStorageError: false });
+      await platform.sqlExecutor.executeSql('DROP TABLE drives', []);
+      await services.queryClient.invalidateQueries();
+    });
+    await saveScreenshot(page, 'read-error');
+
+    await page.evaluate(() => {
+      const { database, queryClient } = window.hexmilePreview.services;
+      // A transaction that never ends blocks every query.
+      database.runTransaction(() => new Promise(() => {}));
+      queryClient.resetQueries({ queryKey: ['local'] });
+    });
+    await saveScreenshot(page, 'loading', { isLoading: true });
+  },
+
+  async startupError({ openApp, saveScreenshot }) {
+    // The first migration fails, because its tables exist.
+    const page = await openApp('empty', async ({ database }) =>
+      database.run(sql`PRAGMA user_version = 0`),
+    );
+    await waitForText(page, t('startupError.title'));
+    await saveScreenshot(page, 'startup-error');
   },
 
   async largeValues({ openApp, saveScreenshot }) {

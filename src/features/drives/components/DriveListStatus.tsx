@@ -1,10 +1,9 @@
 import type { QueryStatus } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MessageState } from '../../../shared/components/MessageState';
 import { ReadErrorState } from '../../../shared/components/ReadErrorState';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { radii, sizes, spacing } from '../../../shared/constants/theme';
+import { EmptyDriveList } from './EmptyDriveList';
 
 interface DriveListStatusProps {
   status: QueryStatus;
@@ -18,8 +17,6 @@ export function DriveListStatus({
   isEmpty,
   onRetry,
 }: DriveListStatusProps) {
-  const { t } = useTranslation('drives');
-
   if (status === 'error') {
     return <ReadErrorState isCompact onRetry={onRetry} />;
   }
@@ -33,16 +30,7 @@ export function DriveListStatus({
       </Skeleton>
     );
   }
-  return (
-    isEmpty && (
-      <MessageState
-        isCompact
-        icon="steering"
-        title={t('empty.title')}
-        message={t('empty.message')}
-      />
-    )
-  );
+  return isEmpty && <EmptyDriveList />;
 }
 
 const styles = StyleSheet.create({

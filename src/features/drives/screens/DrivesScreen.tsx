@@ -59,7 +59,11 @@ export function DrivesScreen() {
             onRetry={drivePages.refetch}
           />
         }
-        contentContainerStyle={{ paddingBottom: buttonAreaHeight }}
+        ListFooterComponentStyle={styles.fill}
+        contentContainerStyle={[
+          styles.fill,
+          { paddingBottom: buttonAreaHeight },
+        ]}
         showsVerticalScrollIndicator={false}
       />
       <EdgeFade edge="top" height={insets.top * 1.4} />
@@ -73,5 +77,6 @@ export function DrivesScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flexGrow: 1 },
   buttonArea: { position: 'absolute', alignSelf: 'center' },
 });
