@@ -56,6 +56,15 @@ describe('scopes', () => {
   });
 
   it.each(['city', 'country'] as const)(
+    'ranks a driver on the %s board that their first drive assigns',
+    async scope => {
+      const driver = await server.createDriver('newcomer', { cityId: null });
+      await driver.uploadDrive({ cityId: PRAGUE_ID, distanceM: 90_000 });
+      expect((await getLeaderboard(driver, { scope })).ownRow.rank).toBe(1);
+    },
+  );
+
+  it.each(['city', 'country'] as const)(
     'returns an empty %s board to a driver without a city',
     async scope => {
       await hana.updateProfile({ cityId: null });
@@ -89,10 +98,16 @@ describe.each(['city', 'country', 'world'] as const)(
 
     it('is present for a friend', async () => {
       await createFriendship(hana, hidden);
-      expect(formatRows(await getLeaderboard(hana, { scope }))).toEqual([
-        '1 hidden 9000',
-        '2 hana 1000',
-      ]);
+      const board = await getLeaderboard(hana, { scope });
+      expect(formatRows(board)).toEqual(['1 hidden 9000', '2 hana 1000']);
+      expect(board.ownRow.rank).toBe(2);
+    });
+
+    it('stays hidden after a public driver takes one of their cells', async () => {
+      await hidden.uploadDrive({ cellIds: getCellIds(0, 9) });
+      await hana.uploadDrive({ cellIds: getCellIds(0, 1) });
+      const board = await getLeaderboard(hana, { scope, metric: 'area' });
+      expect(formatRows(board)).toEqual(['1 hana 105000']);
     });
 
     it('is present in their own view', async () => {

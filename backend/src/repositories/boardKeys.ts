@@ -34,24 +34,26 @@ const METRIC_CODES: Record<ScoreMetric, number> = {
   distinct_cells: 5,
 };
 
-/** An upload needs hundreds of keys. Only recent days occur, so this grows by a few entries a day. */
-const lastDayCache = new Map<string, string>();
-
-function getLastDay({ period, day, seasonId }: PeriodSelection): string {
-  const cacheKey = `${period} ${day} ${seasonId}`;
-  const lastDay =
-    lastDayCache.get(cacheKey) ?? getPeriodLastDay(period, day, seasonId);
-  lastDayCache.set(cacheKey, lastDay);
-  return lastDay;
+/** Converts YYYY-MM-DD to the integer YYYYMMDD0000. */
+function encodeDay(day: string): number {
+  return Number(day.replaceAll('-', '')) * 10_000;
 }
 
-function encodeBoardKey(lastDay: string, suffixDigits: string): number {
-  return Number(lastDay.replaceAll('-', '') + suffixDigits);
+/** An upload needs hundreds of keys. Only recent days occur, so this grows by a few entries a day. */
+const lastDayCache = new Map<string, number>();
+
+function encodeLastDay({ period, day, seasonId }: PeriodSelection): number {
+  const cacheKey = `${period} ${day} ${seasonId}`;
+  const encodedDay =
+    lastDayCache.get(cacheKey) ??
+    encodeDay(getPeriodLastDay(period, day, seasonId));
+  lastDayCache.set(cacheKey, encodedDay);
+  return encodedDay;
 }
 
 /** Returns the lower bound of the keys of unexpired boards. */
 export function getMinBoardKey(nowMs: number): number {
-  return encodeBoardKey(getUtcDay(nowMs - BOARD_RETENTION_MS), '0000');
+  return encodeDay(getUtcDay(nowMs - BOARD_RETENTION_MS));
 }
 
 /**
@@ -63,10 +65,13 @@ export function getBoardKey(
   selection: PeriodSelection,
 ): number {
   // Holdings reset with the season, even during a day, week or month that spans the rollover.
-  const seasonMonth = metric === 'area' ? selection.seasonId.slice(-2) : '00';
-  return encodeBoardKey(
-    getLastDay(selection),
-    `${seasonMonth}${PERIOD_CODES[selection.period]}${METRIC_CODES[metric]}`,
+  const seasonMonth =
+    metric === 'area' ? Number(selection.seasonId.slice(-2)) : 0;
+  return (
+    encodeLastDay(selection) +
+    seasonMonth * 100 +
+    PERIOD_CODES[selection.period] * 10 +
+    METRIC_CODES[metric]
   );
 }
 

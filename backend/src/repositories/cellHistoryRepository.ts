@@ -4,24 +4,28 @@ import { cellHistory } from '../database/schema';
 import { bindCellIds } from '../database/sqlFragments';
 import type { Claim } from './claimRepository';
 
-/** Returns the number of cells that the user had not yet claimed in this season. */
+/**
+ * Returns the number of cells that the user had not yet claimed in this season. It must run in
+ * runUserTransaction, which keeps other transactions from inserting the same rows.
+ */
 export async function upsertCellHistory(
   transaction: Queryable,
   { userId, seasonId, claimedAt, cellIds }: Claim,
 ): Promise<number> {
-  // The system column xmax is 0 for an inserted row and non-zero for an updated one.
-  const { rows } = await transaction.execute<{ inserted_count: number }>(sql`
-    WITH written_rows AS (
-      INSERT INTO cell_history (user_id, cell_id, season_id, first_claimed_at, last_claimed_at)
-      SELECT ${userId}, cell_id, ${seasonId}, ${claimedAt}, ${claimedAt}
-      FROM unnest(${bindCellIds(cellIds)}) AS cell_id
-      ON CONFLICT (user_id, cell_id, season_id) DO UPDATE SET
-        first_claimed_at = least(cell_history.first_claimed_at, excluded.first_claimed_at),
-        last_claimed_at = greatest(cell_history.last_claimed_at, excluded.last_claimed_at)
-      RETURNING xmax = 0 AS is_inserted
+  const cellIdArray = bindCellIds(cellIds);
+  const { rowCount } = await transaction.execute(sql`
+    WITH updated_rows AS (
+      UPDATE cell_history SET
+        first_claimed_at = least(first_claimed_at, ${claimedAt}),
+        last_claimed_at = greatest(last_claimed_at, ${claimedAt})
+      WHERE user_id = ${userId} AND cell_id = ANY(${cellIdArray}) AND season_id = ${seasonId}
+      RETURNING cell_id
     )
-    SELECT count(*)::integer AS inserted_count FROM written_rows WHERE is_inserted`);
-  return rows[0]!.inserted_count;
+    INSERT INTO cell_history (user_id, cell_id, season_id, first_claimed_at, last_claimed_at)
+    SELECT ${userId}, cell_id, ${seasonId}, ${claimedAt}, ${claimedAt}
+    FROM unnest(${cellIdArray}) AS cell_id
+    WHERE cell_id NOT IN (SELECT cell_id FROM updated_rows)`);
+  return rowCount!;
 }
 
 /** Merges all seasons, and returns up to `maxCount` cells after `afterCellId` in ID order. */
