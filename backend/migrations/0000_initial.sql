@@ -40,6 +40,16 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_apple_subject_unique" UNIQUE("apple_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "area_scores" (
+	"user_id" uuid NOT NULL,
+	"board_key" bigint NOT NULL,
+	"value" bigint NOT NULL,
+	"city_id" text COLLATE "C",
+	"country_code" text COLLATE "C",
+	"hide_public" boolean NOT NULL,
+	CONSTRAINT "area_scores_user_id_board_key_pk" PRIMARY KEY("user_id","board_key")
+);
+--> statement-breakpoint
 CREATE TABLE "closed_seasons" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"closed_at" timestamp with time zone NOT NULL
@@ -147,6 +157,7 @@ CREATE TABLE "drives" (
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "area_scores" ADD CONSTRAINT "area_scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scores" ADD CONSTRAINT "scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "season_results" ADD CONSTRAINT "season_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trophies" ADD CONSTRAINT "trophies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -159,11 +170,15 @@ ALTER TABLE "drives" ADD CONSTRAINT "drives_user_id_users_id_fk" FOREIGN KEY ("u
 CREATE INDEX "profiles_search_index" ON "profiles" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_tokens_email_index" ON "sign_in_tokens" USING btree ("email");--> statement-breakpoint
-CREATE INDEX "scores_world_index" ON "scores" USING btree ("board_key","value" DESC NULLS FIRST,"hide_public","country_code");--> statement-breakpoint
+CREATE INDEX "area_scores_world_index" ON "area_scores" USING btree ("board_key","value" DESC NULLS FIRST,"hide_public","country_code");--> statement-breakpoint
+CREATE INDEX "area_scores_city_index" ON "area_scores" USING btree ("board_key","city_id","value" DESC NULLS FIRST,"hide_public");--> statement-breakpoint
+CREATE INDEX "scores_world_index" ON "scores" USING btree ("board_key","value" DESC NULLS FIRST,"hide_public");--> statement-breakpoint
+CREATE INDEX "scores_country_index" ON "scores" USING btree ("board_key","country_code","value" DESC NULLS FIRST,"hide_public");--> statement-breakpoint
 CREATE INDEX "scores_city_index" ON "scores" USING btree ("board_key","city_id","value" DESC NULLS FIRST,"hide_public");--> statement-breakpoint
 CREATE INDEX "club_members_club_index" ON "club_members" USING btree ("club_id","joined_at");--> statement-breakpoint
 CREATE INDEX "clubs_owner_index" ON "clubs" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "friendships_second_user_index" ON "friendships" USING btree ("second_user_id");--> statement-breakpoint
 CREATE INDEX "cell_claims_holder_index" ON "cell_claims" USING btree ("holder_id","season_id","cell_id");--> statement-breakpoint
 -- Ranks are counted by index-only scans, which slow down as pages change after a vacuum.
-ALTER TABLE "scores" SET (autovacuum_vacuum_scale_factor = 0.005);
+ALTER TABLE "scores" SET (autovacuum_vacuum_scale_factor = 0.005);--> statement-breakpoint
+ALTER TABLE "area_scores" SET (autovacuum_vacuum_scale_factor = 0.005);

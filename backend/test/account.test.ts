@@ -196,6 +196,7 @@ describe('DELETE /account', () => {
   it('leaves no row that refers to the user', async () => {
     const { database } = server.context;
     expect(await findTablesContaining(database, hana.userId)).toEqual([
+      'area_scores',
       'cell_claims',
       'cell_history',
       'club_members',

@@ -103,6 +103,26 @@ it('keeps every counter exact while 16 clients on 2 instances contend, retry, mo
   }
 });
 
+it('accepts contending uploads that assign a city to drivers who already hold cells', async () => {
+  const drivers = await runClients(async index => {
+    const driver = await server.createDriver(`client${index}`, {
+      cityId: null,
+    });
+    await driver.uploadDrive({ cityId: null, cellIds: getCellIds(index, 1) });
+    return driver;
+  });
+  const body = createUpload({
+    cityId: PRAGUE_ID,
+    cellIds: getCellIds(0, CLIENT_COUNT),
+  });
+  const responses = await Promise.all(
+    drivers.map(driver => driver.sendRequest('uploadDrive', { body })),
+  );
+  expect(responses.map(response => response.statusCode)).toEqual(
+    Array(CLIENT_COUNT).fill(200),
+  );
+});
+
 it('counts 16 simultaneous uploads of one drive once', async () => {
   const hana = await server.createDriver('hana');
   const upload = createUpload({ distanceM: 5000, cellIds: getCellIds(0, 20) });

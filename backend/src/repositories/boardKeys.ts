@@ -6,6 +6,7 @@ import {
   type Period,
 } from '../../../common/seasons';
 import { DAY_MS } from '../../../common/units';
+import { areaScores, scores } from '../database/schema';
 
 export type ScoreMetric = LeaderboardMetric | 'distinct_cells';
 
@@ -73,6 +74,12 @@ export function getBoardKey(
     PERIOD_CODES[selection.period] * 10 +
     METRIC_CODES[metric]
   );
+}
+
+export const SCORE_TABLES = [scores, areaScores];
+
+export function getScoreTable(boardKey: number) {
+  return boardKey % 10 === METRIC_CODES.area ? areaScores : scores;
 }
 
 /** Tests whether a row of `scores` belongs to a board of `metric`. */

@@ -95,7 +95,7 @@ export async function listClubsWithTotals(
   seasonId: string,
 ): Promise<ClubWithTotals[]> {
   const cellCount = sql`(
-    SELECT coalesce(sum(value), 0) FROM club_members JOIN scores USING (user_id)
+    SELECT coalesce(sum(value), 0) FROM club_members JOIN area_scores USING (user_id)
     WHERE club_id = clubs.id AND board_key = ${getHoldingsBoardKey(seasonId)}
   )`.mapWith(Number);
   const rows = await database

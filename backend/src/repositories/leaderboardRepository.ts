@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { isAnyUser } from '../database/sqlFragments';
-import { getHoldingsBoardKey } from './boardKeys';
+import { getHoldingsBoardKey, getScoreTable } from './boardKeys';
 
 /** A null `cityId` or `countryCode` matches no driver. */
 export type BoardScope =
@@ -55,7 +55,7 @@ function isInScope(board: Board): SQL {
   }
 }
 
-/** Tests whether a row of `scores` is on the board, regardless of `hide_public`. */
+/** Tests whether a score is on the board, regardless of `hide_public`. */
 function isOnBoard(board: Board): SQL {
   return sql`board_key = ${board.boardKey} AND ${isInScope(board)}`;
 }
@@ -71,7 +71,7 @@ export async function listBoardEntries(
       car_model_id AS "carModelId", value::float8
     FROM (
       SELECT user_id, value, rank() OVER (ORDER BY value DESC ROWS UNBOUNDED PRECEDING)
-      FROM scores
+      FROM ${getScoreTable(board.boardKey)}
       WHERE ${isOnBoard(board)} AND value > 0 AND (NOT hide_public OR ${isKnownUser(board)})
       ORDER BY value DESC, user_id
       OFFSET ${offset} LIMIT ${maxCount}
@@ -87,8 +87,9 @@ export async function findBoardRank(
   board: Board,
   userId: string,
 ): Promise<{ rank: number; value: number } | null> {
+  const table = getScoreTable(board.boardKey);
   const countHigherScores = (condition: SQL) => sql`(
-    SELECT count(*) FROM scores WHERE ${isOnBoard(board)} AND value > own_score.value AND ${condition}
+    SELECT count(*) FROM ${table} WHERE ${isOnBoard(board)} AND value > own_score.value AND ${condition}
   )`;
   // Counted apart from the hidden friends, the public scores need only an index-only scan.
   const publicCount = countHigherScores(sql`NOT hide_public`);
@@ -97,7 +98,7 @@ export async function findBoardRank(
   );
   const { rows } = await database.execute<{ rank: number; value: number }>(sql`
     SELECT value::float8, (1 + ${publicCount} + ${hiddenFriendCount})::integer AS rank
-    FROM scores AS own_score
+    FROM ${table} AS own_score
     WHERE ${isOnBoard(board)} AND value > 0 AND user_id = ${userId}`);
   return rows[0] ?? null;
 }
@@ -115,7 +116,7 @@ export async function listCityEntries(
       SELECT city_id AS "cityId", sum(value)::integer AS "cellCount", count(*)::integer AS "driverCount",
         rank() OVER (ORDER BY sum(value) DESC)::integer AS rank,
         row_number() OVER (ORDER BY sum(value) DESC, city_id)::integer - 1 AS "rowIndex"
-      FROM scores
+      FROM area_scores
       WHERE board_key = ${getHoldingsBoardKey(seasonId)} AND value > 0 AND city_id IS NOT NULL
       GROUP BY city_id
     ) AS standings

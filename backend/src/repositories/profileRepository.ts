@@ -16,7 +16,7 @@ export async function findProfile(
   return profile ?? null;
 }
 
-/** Writes the profile and its copies in `scores`. An existing profile keeps its `createdAt`. */
+/** Writes the profile and its copies in the score tables. An existing profile keeps its `createdAt`. */
 export async function upsertProfile(
   transaction: Queryable,
   { userId, createdAt, ...fields }: Omit<ProfileRow, 'nameKey' | 'searchKey'>,

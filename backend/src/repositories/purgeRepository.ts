@@ -5,11 +5,10 @@ import {
   appleNonces,
   cellClaims,
   cellRollups,
-  scores,
   sessions,
   signInTokens,
 } from '../database/schema';
-import { getMinBoardKey } from './boardKeys';
+import { getMinBoardKey, SCORE_TABLES } from './boardKeys';
 
 const BATCH_SIZE = 10_000;
 
@@ -26,11 +25,11 @@ export function selectExpiredCredentials(now: Date): ObsoleteRows[] {
   }));
 }
 
-export function selectExpiredScores(now: Date): ObsoleteRows {
-  return {
-    table: scores,
-    condition: lt(scores.boardKey, getMinBoardKey(now.getTime())),
-  };
+export function selectExpiredScores(now: Date): ObsoleteRows[] {
+  return SCORE_TABLES.map(table => ({
+    table,
+    condition: lt(table.boardKey, getMinBoardKey(now.getTime())),
+  }));
 }
 
 export function selectClosedSeasonRows(closedSeasonId: string): ObsoleteRows[] {

@@ -1,8 +1,13 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { scores, type ProfileRow } from '../database/schema';
+import type { ProfileRow } from '../database/schema';
 import { bindArray } from '../database/sqlFragments';
-import { hasMetric, replaceMetric } from './boardKeys';
+import {
+  getScoreTable,
+  hasMetric,
+  replaceMetric,
+  SCORE_TABLES,
+} from './boardKeys';
 
 export interface ScoreChange {
   userId: string;
@@ -12,47 +17,57 @@ export interface ScoreChange {
 }
 
 /**
- * Applies all changes in one statement, which locks the rows by user ID and board key. New rows copy
- * their columns from `uploader`, because each previous holder of a cell has their rows already.
+ * Applies the changes in one statement per table, which locks the rows by user ID and board key. New
+ * rows copy their columns from `uploader`, because the rows of a cell's previous holder already exist.
  */
 export async function applyScoreChanges(
   transaction: Queryable,
   uploader: ProfileRow,
   changes: ScoreChange[],
 ): Promise<void> {
-  const userIds = changes.map(change => change.userId);
-  const boardKeys = changes.map(change => change.boardKey);
-  const values = changes.map(change => change.value);
-  await transaction.execute(sql`
-    INSERT INTO scores (user_id, board_key, value, city_id, country_code, hide_public)
-    SELECT user_id, board_key, sum(value),
-      ${uploader.cityId}, ${uploader.countryCode}, ${uploader.hidePublic}
-    FROM unnest(
-      ${bindArray(userIds, 'uuid')}, ${bindArray(boardKeys, 'bigint')}, ${bindArray(values, 'bigint')}
-    ) AS change (user_id, board_key, value)
-    GROUP BY user_id, board_key
-    ORDER BY user_id, board_key
-    ON CONFLICT (user_id, board_key) DO UPDATE SET value = CASE
-      WHEN ${hasMetric('longest_ride')} OR ${hasMetric('trophies')}
-      THEN greatest(scores.value, excluded.value)
-      ELSE scores.value + excluded.value
-    END`);
+  for (const table of SCORE_TABLES) {
+    const tableChanges = changes.filter(
+      change => getScoreTable(change.boardKey) === table,
+    );
+    const userIds = tableChanges.map(change => change.userId);
+    const boardKeys = tableChanges.map(change => change.boardKey);
+    const values = tableChanges.map(change => change.value);
+    await transaction.execute(sql`
+      INSERT INTO ${table} AS scores (user_id, board_key, value, city_id, country_code, hide_public)
+      SELECT user_id, board_key, sum(value),
+        ${uploader.cityId}, ${uploader.countryCode}, ${uploader.hidePublic}
+      FROM unnest(
+        ${bindArray(userIds, 'uuid')}, ${bindArray(boardKeys, 'bigint')}, ${bindArray(values, 'bigint')}
+      ) AS change (user_id, board_key, value)
+      GROUP BY user_id, board_key
+      ORDER BY user_id, board_key
+      ON CONFLICT (user_id, board_key) DO UPDATE SET value = CASE
+        WHEN ${hasMetric('longest_ride')} OR ${hasMetric('trophies')}
+        THEN greatest(scores.value, excluded.value)
+        ELSE scores.value + excluded.value
+      END`);
+  }
 }
 
-/** Updates the outdated copies, locking the rows in the same order as applyScoreChanges. */
+/**
+ * Updates the outdated copies, locking the rows in the same order as applyScoreChanges. A transaction
+ * that calls both would break that order.
+ */
 export async function copyProfileToScores(
   transaction: Queryable,
   { userId, cityId, countryCode, hidePublic }: ProfileRow,
 ): Promise<void> {
   const values = sql`(${cityId}, ${countryCode}, ${hidePublic})`;
-  await transaction.execute(sql`
-    UPDATE scores SET (city_id, country_code, hide_public) = ${values}
-    WHERE user_id = ${userId} AND board_key = ANY(ARRAY(
-      SELECT board_key FROM scores
-      WHERE user_id = ${userId} AND (city_id, country_code, hide_public) IS DISTINCT FROM ${values}
-      ORDER BY board_key
-      FOR NO KEY UPDATE
-    ))`);
+  for (const table of SCORE_TABLES) {
+    await transaction.execute(sql`
+      UPDATE ${table} SET (city_id, country_code, hide_public) = ${values}
+      WHERE user_id = ${userId} AND board_key = ANY(ARRAY(
+        SELECT board_key FROM ${table}
+        WHERE user_id = ${userId} AND (city_id, country_code, hide_public) IS DISTINCT FROM ${values}
+        ORDER BY board_key
+        FOR NO KEY UPDATE
+      ))`);
+  }
 }
 
 export async function getScore(
@@ -60,10 +75,11 @@ export async function getScore(
   userId: string,
   boardKey: number,
 ): Promise<number> {
+  const table = getScoreTable(boardKey);
   const [score] = await database
-    .select({ value: scores.value })
-    .from(scores)
-    .where(and(eq(scores.userId, userId), eq(scores.boardKey, boardKey)));
+    .select({ value: table.value })
+    .from(table)
+    .where(and(eq(table.userId, userId), eq(table.boardKey, boardKey)));
   return score?.value ?? 0;
 }
 

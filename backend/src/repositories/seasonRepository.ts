@@ -61,7 +61,7 @@ export async function insertSeasonResults(
     SELECT user_id, ${seasonId}, city_id, value,
       CASE WHEN city_id IS NOT NULL THEN ${selectPublicRank(sql`PARTITION BY city_id`)} END,
       ${selectPublicRank(sql.empty())}
-    FROM scores
+    FROM area_scores
     WHERE board_key = ${getHoldingsBoardKey(seasonId)} AND value > 0`);
 }
 

@@ -1,7 +1,7 @@
 import type { DriveUpload, DriveUploadResult } from '../../../common/api';
 import { getSeasonId } from '../../../common/seasons';
 import { ApiError } from '../ApiError';
-import { findCitySummary } from '../catalog/cityCatalog';
+import { findCitySummary, requireCitySummary } from '../catalog/cityCatalog';
 import type { Queryable } from '../database/connection';
 import type { DriveRow, ProfileRow } from '../database/schema';
 import { runUserTransaction } from '../database/transactions';
@@ -16,7 +16,7 @@ import {
   readUploadState,
   type UploadState,
 } from '../repositories/driveRepository';
-import { upsertProfile } from '../repositories/profileRepository';
+import { findProfile, upsertProfile } from '../repositories/profileRepository';
 import { applyScoreChanges } from '../repositories/scoreRepository';
 import { adjustRollups } from '../repositories/viewportRepository';
 import { createClaim } from './createClaim';
@@ -83,19 +83,11 @@ async function recordDrive(
   assertSeasonIsOpen(claim.seasonId, lastClosedSeasonId, nowMs);
   // The app's city table can be of another version, so an unknown cityId does not fail the drive.
   const city = await findCitySummary(upload.cityId);
-  const uploader =
-    city && profile.cityId === null
-      ? await upsertProfile(transaction, {
-          ...profile,
-          cityId: city.id,
-          countryCode: city.countryCode,
-        })
-      : profile;
   const distanceM = Math.round(upload.distanceM);
   const cellCounts = await applyClaim(
     transaction,
     claim,
-    { uploader, distanceM, trophyCount },
+    { uploader: profile, distanceM, trophyCount },
     nowMs,
   );
   const drive = {
@@ -114,17 +106,46 @@ async function recordDrive(
   return drive;
 }
 
+/**
+ * Sets the profile's city unless it has one. It needs its own transaction, because it locks the
+ * user's area scores outside the lock order of an upload. If it fails, repeating the upload retries it.
+ */
+async function assignHomeCity(
+  context: ServiceContext,
+  userId: string,
+  cityId: string,
+): Promise<void> {
+  const { countryCode } = await requireCitySummary(cityId);
+  await runUserTransaction(context.database, userId, async transaction => {
+    const profile = await findProfile(transaction, userId);
+    if (profile?.cityId === null) {
+      await upsertProfile(transaction, { ...profile, cityId, countryCode });
+    }
+  });
+}
+
 /** Repeating `upload.id` returns the first result and changes nothing. */
-export function uploadDrive(
+export async function uploadDrive(
   context: ServiceContext,
   userId: string,
   upload: DriveUpload,
 ): Promise<DriveUploadResult> {
-  return runUserTransaction(context.database, userId, async transaction => {
-    const state = await readUploadState(transaction, userId, upload.id);
-    const nowMs = context.getCurrentTime().getTime();
-    const { seasonId, claimedCellCount, takenOverCellCount } =
-      state.drive ?? (await recordDrive(transaction, state, upload, nowMs));
-    return { seasonId, claimedCellCount, takenOverCellCount };
-  });
+  const { profile, drive } = await runUserTransaction(
+    context.database,
+    userId,
+    async transaction => {
+      const state = await readUploadState(transaction, userId, upload.id);
+      const nowMs = context.getCurrentTime().getTime();
+      return {
+        profile: state.profile,
+        drive:
+          state.drive ?? (await recordDrive(transaction, state, upload, nowMs)),
+      };
+    },
+  );
+  if (profile.cityId === null && drive.cityId !== null) {
+    await assignHomeCity(context, userId, drive.cityId);
+  }
+  const { seasonId, claimedCellCount, takenOverCellCount } = drive;
+  return { seasonId, claimedCellCount, takenOverCellCount };
 }

@@ -19,7 +19,7 @@ export async function runMaintenance(
   const closedSeasonId = await findLastClosedSeasonId(context.database);
   const selections = [
     ...selectExpiredCredentials(now),
-    selectExpiredScores(now),
+    ...selectExpiredScores(now),
     ...(closedSeasonId ? selectClosedSeasonRows(closedSeasonId) : []),
   ];
   for (const obsoleteRows of selections) {

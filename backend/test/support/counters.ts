@@ -40,10 +40,14 @@ function listScoreKeys(
 export async function readCounters(context: ServiceContext): Promise<Counters> {
   const { database } = context;
   const scores = await database.select().from(schema.scores);
+  const areaScores = await database.select().from(schema.areaScores);
   const rollups = await database.select().from(schema.cellRollups);
   const clubs = await database.select().from(schema.clubs);
   const counters = Object.fromEntries([
-    ...scores.map(row => [`${row.boardKey} ${row.userId}`, row.value]),
+    ...[...scores, ...areaScores].map(row => [
+      `${row.boardKey} ${row.userId}`,
+      row.value,
+    ]),
     ...rollups.map(row => [
       `rollup ${row.seasonId} ${row.cellId}`,
       row.cellCount,

@@ -8,39 +8,69 @@ import {
   text,
   unique,
   uuid,
+  type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import type { TrophyKind } from '../../../../common/api';
 import { userIdColumn } from './accounts';
 import { codeColumn, timestampColumn } from './columns';
 
 /**
- * Counter: one value per driver and board, which is a metric in a period. The last three columns
- * are copies of the profile's, so that each scope is ranked from one index without a join.
+ * One value per driver and board, which is a metric in a period. The last three columns are copies
+ * of the profile's, so that each scope is ranked from one index without a join.
  */
-export const scores = pgTable(
-  'scores',
-  {
+function createScoreColumns() {
+  return {
     userId: userIdColumn(),
     boardKey: bigint({ mode: 'number' }).notNull(),
     value: bigint({ mode: 'number' }).notNull(),
     cityId: codeColumn(),
     countryCode: codeColumn(),
     hidePublic: boolean().notNull(),
-  },
+  };
+}
+
+/** Omits userId, so that PostgreSQL deduplicates the index entries of tied drivers. */
+function getRankColumns(
+  table: Record<'value' | 'hidePublic', ExtraConfigColumn>,
+) {
+  return [table.value.desc().nullsFirst(), table.hidePublic];
+}
+
+/** Counter: the boards of every metric except `area`. */
+export const scores = pgTable('scores', createScoreColumns(), table => [
+  primaryKey({ columns: [table.userId, table.boardKey] }),
+  index('scores_world_index').on(table.boardKey, ...getRankColumns(table)),
+  index('scores_country_index').on(
+    table.boardKey,
+    table.countryCode,
+    ...getRankColumns(table),
+  ),
+  index('scores_city_index').on(
+    table.boardKey,
+    table.cityId,
+    ...getRankColumns(table),
+  ),
+]);
+
+/**
+ * Counter: the `area` boards. An upload updates the rows of every previous holder. A table of their
+ * own confines those writes to few pages, and leaves the pages of `scores` all-visible for
+ * index-only scans. The world index also serves countries, which saves one index write per row.
+ */
+export const areaScores = pgTable(
+  'area_scores',
+  createScoreColumns(),
   table => [
     primaryKey({ columns: [table.userId, table.boardKey] }),
-    // Without userId, PostgreSQL deduplicates tied entries, so an upload writes fewer index pages.
-    index('scores_world_index').on(
+    index('area_scores_world_index').on(
       table.boardKey,
-      table.value.desc().nullsFirst(),
-      table.hidePublic,
+      ...getRankColumns(table),
       table.countryCode,
     ),
-    index('scores_city_index').on(
+    index('area_scores_city_index').on(
       table.boardKey,
       table.cityId,
-      table.value.desc().nullsFirst(),
-      table.hidePublic,
+      ...getRankColumns(table),
     ),
   ],
 );
