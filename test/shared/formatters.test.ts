@@ -110,6 +110,7 @@ describe('getInitials', () => {
     ['hana', 'HA'],
     ['sixth_gear', 'SG'],
     ['_élan', 'ÉL'],
+    ['<Ana>', 'AN'],
     ['𠮷田太郎', '𠮷田'],
   ])('abbreviates %s as %s', (name, expected) => {
     expect(getInitials(name)).toBe(expected);

@@ -5,17 +5,19 @@ import { useServices } from '../hooks/useServices';
 interface EdgeFadeProps {
   edge: 'top' | 'bottom';
   height: number;
+  /** The background's opacity at half of `height`. */
+  middleOpacity?: number;
 }
 
-const OPACITIES = { top: [1, 0.7, 0], bottom: [0, 0.7, 1] };
-
 /** Fades the parent's content into the background at `edge`. Touches pass through. */
-export function EdgeFade({ edge, height }: EdgeFadeProps) {
+export function EdgeFade({ edge, height, middleOpacity = 0.7 }: EdgeFadeProps) {
   const { GradientView } = useServices();
+  const opacities =
+    edge === 'top' ? [1, middleOpacity, 0] : [0, middleOpacity, 1];
   return (
     <View style={[styles.fade, { [edge]: 0, height }]}>
       <GradientView
-        colors={OPACITIES[edge].map(opacity =>
+        colors={opacities.map(opacity =>
           applyOpacity(colors.background, opacity),
         )}
         style={StyleSheet.absoluteFill}

@@ -127,7 +127,7 @@ describe('a drive with needsConfirmation', () => {
 
     await pressControl('Yes, count it');
 
-    expect(await screen.findByLabelText('Drives, 1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Drive, 1')).toBeOnTheScreen();
   });
 
   it('is deleted after rejection', async () => {

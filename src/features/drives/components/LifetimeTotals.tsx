@@ -28,12 +28,12 @@ export function LifetimeTotals() {
         style={styles.total}
       />
       <Statistic
-        label={t('totals.drives')}
+        label={t('totals.drives', { count: totals.driveCount })}
         value={formatNumber(totals.driveCount)}
         style={styles.total}
       />
       <Statistic
-        label={t('totals.activeDays')}
+        label={t('totals.activeDays', { count: totals.activeDayCount })}
         value={formatNumber(totals.activeDayCount)}
         style={styles.total}
       />

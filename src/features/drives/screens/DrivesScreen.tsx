@@ -66,7 +66,7 @@ export function DrivesScreen() {
         ]}
         showsVerticalScrollIndicator={false}
       />
-      <EdgeFade edge="top" height={insets.top * 1.4} />
+      <EdgeFade edge="top" height={insets.top * 1.3} middleOpacity={0.95} />
       <EdgeFade edge="bottom" height={buttonAreaHeight} />
       <View style={[styles.buttonArea, { bottom: bottomPadding }]}>
         <StartRecordingButton />
