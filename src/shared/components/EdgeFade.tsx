@@ -15,7 +15,13 @@ export function EdgeFade({ edge, height, middleOpacity = 0.7 }: EdgeFadeProps) {
   const opacities =
     edge === 'top' ? [1, middleOpacity, 0] : [0, middleOpacity, 1];
   return (
-    <View style={[styles.fade, { [edge]: 0, height }]}>
+    <View
+      style={[
+        styles.fade,
+        edge === 'top' ? styles.top : styles.bottom,
+        { height },
+      ]}
+    >
       <GradientView
         colors={opacities.map(opacity =>
           applyOpacity(colors.background, opacity),
@@ -28,4 +34,6 @@ export function EdgeFade({ edge, height, middleOpacity = 0.7 }: EdgeFadeProps) {
 
 const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
 });

@@ -132,7 +132,7 @@ describe('import', () => {
     expect(screen.getByText('0 of 2 drives')).toBeOnTheScreen();
     await pressControl('Cancel');
     await resumeImport();
-    expect(await screen.findByLabelText('Drive, 1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Drives, 1')).toBeOnTheScreen();
     expect(screen.getByText(/Import stopped/)).toBeOnTheScreen();
   });
 
