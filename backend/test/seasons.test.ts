@@ -262,11 +262,9 @@ describe('maintenance', () => {
   });
 
   it('purges the address of an expired sign-in link', async () => {
-    await server
-      .createClient()
-      .callRoute('requestSignInLink', {
-        body: { email: 'visitor@example.com' },
-      });
+    await server.createClient().callRoute('requestSignInLink', {
+      body: { email: 'visitor@example.com' },
+    });
     server.currentTime = ROLLOVER_TIME;
     await runMaintenance(server.context, new AbortController().signal);
     expect(
