@@ -62,6 +62,7 @@ CREATE TABLE "scores" (
 	"city_id" text COLLATE "C",
 	"country_code" text COLLATE "C",
 	"hide_public" boolean NOT NULL,
+	"value_bucket" integer GENERATED ALWAYS AS (value / 4096) STORED,
 	CONSTRAINT "scores_user_id_board_key_pk" PRIMARY KEY("user_id","board_key")
 );
 --> statement-breakpoint
@@ -175,6 +176,7 @@ CREATE INDEX "area_scores_city_index" ON "area_scores" USING btree ("board_key",
 CREATE INDEX "scores_world_index" ON "scores" USING btree ("board_key","value" DESC NULLS FIRST,"hide_public");--> statement-breakpoint
 CREATE INDEX "scores_country_index" ON "scores" USING btree ("board_key","country_code","value" DESC NULLS FIRST,"hide_public");--> statement-breakpoint
 CREATE INDEX "scores_city_index" ON "scores" USING btree ("board_key","city_id","value" DESC NULLS FIRST,"hide_public");--> statement-breakpoint
+CREATE INDEX "scores_bucket_index" ON "scores" USING btree ("board_key","value_bucket") WHERE NOT hide_public;--> statement-breakpoint
 CREATE INDEX "club_members_club_index" ON "club_members" USING btree ("club_id","joined_at");--> statement-breakpoint
 CREATE INDEX "clubs_owner_index" ON "clubs" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "friendships_second_user_index" ON "friendships" USING btree ("second_user_id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { findLargestCitiesInBounds } from '../../common/cities';
+import { SCORE_BUCKET_WIDTH } from '../src/database/schema';
 import {
   createFriendship,
   formatRows,
@@ -45,6 +46,19 @@ describe('scopes', () => {
       });
     },
   );
+
+  it('computes world ranks on both sides of a score bucket boundary', async () => {
+    const drivers = [];
+    for (const [index, offsetM] of [1, 0, 0, -1, -2].entries()) {
+      const driver = await server.createDriver(`driver${index}`);
+      await driver.uploadDrive({ distanceM: SCORE_BUCKET_WIDTH + offsetM });
+      drivers.push(driver);
+    }
+    const boards = await Promise.all(
+      drivers.map(driver => getLeaderboard(driver, { scope: 'world' })),
+    );
+    expect(boards.map(board => board.ownRow.rank)).toEqual([1, 2, 2, 4, 5]);
+  });
 
   it("moves a driver's values to a new home city", async () => {
     const abroad = await server.createDriver('abroad', { cityId: PRAGUE_ID });

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
+import { SCORE_BUCKET_WIDTH, scores } from '../database/schema';
 import { isAnyUser } from '../database/sqlFragments';
 import { getHoldingsBoardKey, getScoreTable } from './boardKeys';
 
@@ -81,24 +82,33 @@ export async function listBoardEntries(
   return rows;
 }
 
+/** Counts the visible scores above `own_score`, in disjoint parts that each match one index. */
+function countHigherScores(board: Board): SQL {
+  const table = getScoreTable(board.boardKey);
+  const countScores = (condition: SQL) =>
+    sql`(SELECT count(*) FROM ${table} WHERE ${isOnBoard(board)} AND ${condition})`;
+  const isHigher = sql`value > own_score.value`;
+  const hiddenFriendCount = countScores(
+    sql`hide_public AND ${isHigher} AND ${isKnownUser(board)}`,
+  );
+  if (table !== scores || board.scope.kind !== 'world') {
+    return sql`${hiddenFriendCount} + ${countScores(sql`NOT hide_public AND ${isHigher}`)}`;
+  }
+  const bucketEnd = sql`(own_score.value_bucket + 1) * ${SCORE_BUCKET_WIDTH}::bigint`;
+  return sql`${hiddenFriendCount}
+    + ${countScores(sql`NOT hide_public AND ${isHigher} AND value < ${bucketEnd}`)}
+    + ${countScores(sql`NOT hide_public AND value_bucket > own_score.value_bucket`)}`;
+}
+
 /** Returns null if the user is not on the board. */
 export async function findBoardRank(
   database: Queryable,
   board: Board,
   userId: string,
 ): Promise<{ rank: number; value: number } | null> {
-  const table = getScoreTable(board.boardKey);
-  const countHigherScores = (condition: SQL) => sql`(
-    SELECT count(*) FROM ${table} WHERE ${isOnBoard(board)} AND value > own_score.value AND ${condition}
-  )`;
-  // Counted apart from the hidden friends, the public scores need only an index-only scan.
-  const publicCount = countHigherScores(sql`NOT hide_public`);
-  const hiddenFriendCount = countHigherScores(
-    sql`hide_public AND ${isKnownUser(board)}`,
-  );
   const { rows } = await database.execute<{ rank: number; value: number }>(sql`
-    SELECT value::float8, (1 + ${publicCount} + ${hiddenFriendCount})::integer AS rank
-    FROM ${table} AS own_score
+    SELECT value::float8, (1 + ${countHigherScores(board)})::integer AS rank
+    FROM ${getScoreTable(board.boardKey)} AS own_score
     WHERE ${isOnBoard(board)} AND value > 0 AND user_id = ${userId}`);
   return rows[0] ?? null;
 }

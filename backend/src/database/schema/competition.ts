@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -36,21 +37,36 @@ function getRankColumns(
   return [table.value.desc().nullsFirst(), table.hidePublic];
 }
 
+export const SCORE_BUCKET_WIDTH = 4096;
+
 /** Counter: the boards of every metric except `area`. */
-export const scores = pgTable('scores', createScoreColumns(), table => [
-  primaryKey({ columns: [table.userId, table.boardKey] }),
-  index('scores_world_index').on(table.boardKey, ...getRankColumns(table)),
-  index('scores_country_index').on(
-    table.boardKey,
-    table.countryCode,
-    ...getRankColumns(table),
-  ),
-  index('scores_city_index').on(
-    table.boardKey,
-    table.cityId,
-    ...getRankColumns(table),
-  ),
-]);
+export const scores = pgTable(
+  'scores',
+  {
+    ...createScoreColumns(),
+    valueBucket: integer().generatedAlwaysAs(
+      sql.raw(`value / ${SCORE_BUCKET_WIDTH}`),
+    ),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.boardKey] }),
+    index('scores_world_index').on(table.boardKey, ...getRankColumns(table)),
+    index('scores_country_index').on(
+      table.boardKey,
+      table.countryCode,
+      ...getRankColumns(table),
+    ),
+    index('scores_city_index').on(
+      table.boardKey,
+      table.cityId,
+      ...getRankColumns(table),
+    ),
+    // Distances rarely tie. Their buckets do, and deduplicated entries are counted faster.
+    index('scores_bucket_index')
+      .on(table.boardKey, table.valueBucket)
+      .where(sql`NOT hide_public`),
+  ],
+);
 
 /**
  * Counter: the `area` boards. An upload updates the rows of every previous holder. A table of their
