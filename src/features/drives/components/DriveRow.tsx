@@ -46,14 +46,32 @@ function CellCounts({ drive }: DriveRowProps) {
   );
 }
 
+function DriveTimes({ drive }: DriveRowProps) {
+  const { t } = useTranslation('drives');
+  const { formatDuration, formatTime } = useFormatters();
+  const startTime = formatTime(drive.startedAtMs, drive.utcOffsetMinutes);
+  const duration =
+    drive.status === 'done'
+      ? formatDuration(drive.durationS).text
+      : t('finalizing');
+  return (
+    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+      {`${startTime} · ${duration}`}
+    </Text>
+  );
+}
+
+function DriveDistance({ drive }: DriveRowProps) {
+  const { formatDistance } = useFormatters();
+  return <NumberText {...formatDistance(drive.distanceM)} size={25} />;
+}
+
+/** Only its children call `useFormatters`, so a change of units does not render whole rows. */
 export const DriveRow = memo(function DriveRowContent({
   drive,
 }: DriveRowProps) {
-  const { t } = useTranslation('drives');
   const navigation = useAppNavigation();
-  const { formatDistance, formatDuration, formatTime } = useFormatters();
   const isDone = drive.status === 'done';
-  const startTime = formatTime(drive.startedAtMs, drive.utcOffsetMinutes);
 
   return (
     <Card style={styles.card}>
@@ -72,13 +90,7 @@ export const DriveRow = memo(function DriveRowContent({
           <Text variant="row" numberOfLines={1}>
             {getDriveTitle(drive)}
           </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.4}
-          >
-            {`${startTime} · ${isDone ? formatDuration(drive.durationS).text : t('finalizing')}`}
-          </Text>
+          <DriveTimes drive={drive} />
           {isDone && !drive.needsConfirmation && (
             <>
               <CellCounts drive={drive} />
@@ -86,9 +98,7 @@ export const DriveRow = memo(function DriveRowContent({
             </>
           )}
         </View>
-        {isDone && (
-          <NumberText {...formatDistance(drive.distanceM)} size={25} />
-        )}
+        {isDone && <DriveDistance drive={drive} />}
       </Touchable>
       <InterruptionNotice drive={drive} style={styles.notice} />
       {/* The key resets the prompt's state when the list recycles this row. */}

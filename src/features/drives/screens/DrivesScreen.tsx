@@ -7,7 +7,7 @@ import { ListCell } from '../../../shared/components/ListCell';
 import { colors, sizes, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { StartRecordingButton } from '../../recording/components/StartRecordingButton';
-import { useSeasonRecapPrompt } from '../../trophies/hooks/useSeasonRecapPrompt';
+import { SeasonRecapPrompt } from '../../trophies/components/SeasonRecapPrompt';
 import { DayHeader } from '../components/DayHeader';
 import { DriveListStatus } from '../components/DriveListStatus';
 import { DriveRow } from '../components/DriveRow';
@@ -37,7 +37,6 @@ export function DrivesScreen() {
       ),
     [drivePages.data],
   );
-  useSeasonRecapPrompt();
   const buttonAreaHeight = bottomPadding + sizes.button + spacing.lg;
 
   return (
@@ -71,6 +70,7 @@ export function DrivesScreen() {
       <View style={[styles.buttonArea, { bottom: bottomPadding }]}>
         <StartRecordingButton />
       </View>
+      <SeasonRecapPrompt />
     </View>
   );
 }

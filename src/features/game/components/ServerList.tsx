@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ComponentProps, ReactNode } from 'react';
+import { useDeferredValue, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCell } from '../../../shared/components/ListCell';
 import { sizes, spacing } from '../../../shared/constants/theme';
@@ -42,7 +42,12 @@ export function ServerList<Item>({
   const refreshControl = useRefreshControl();
   const safeAreaPadding = useBottomPadding();
   const visibleItems = isPermanentRejection(query.error) ? [] : items;
+  // Cached rows would otherwise render in the same task as the screen that the tap opens.
+  const canShowList = useDeferredValue(true, false);
 
+  if (!canShowList) {
+    return null;
+  }
   return (
     <FlashList
       {...listProps}

@@ -5,7 +5,7 @@ import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useApiQuery } from '../../account/hooks/useApiQuery';
 import { useServerAccess } from '../../account/hooks/useSession';
-import { useLastSeenRecap } from './useLastSeenRecap';
+import { useLastSeenRecap } from '../hooks/useLastSeenRecap';
 
 function useHasUnseenRecap(): boolean {
   const { clock } = useServices();
@@ -22,8 +22,8 @@ function useHasUnseenRecap(): boolean {
   return !isOutdated && recap.seasonId !== lastSeenSeasonId;
 }
 
-/** Opens a recap that this account has not seen, as soon as the calling screen is visible. */
-export function useSeasonRecapPrompt(): void {
+/** Opens a recap that this account has not seen, as soon as the enclosing screen is visible. */
+export function SeasonRecapPrompt() {
   const navigation = useAppNavigation();
   const isScreenVisible = useIsScreenVisible();
   const hasUnseenRecap = useHasUnseenRecap();
@@ -33,4 +33,6 @@ export function useSeasonRecapPrompt(): void {
       navigation.navigate('SeasonRecap');
     }
   }, [hasUnseenRecap, isScreenVisible, navigation]);
+
+  return null;
 }
