@@ -84,7 +84,7 @@ describe('menu', () => {
     await pressControl('More actions');
     await pressControl('Export as GPX');
     await waitFor(() =>
-      expect(screen.queryByLabelText('Export as GPX')).toBeNull(),
+      expect(screen.queryByLabelText('Export as GPX')).not.toBeOnTheScreen(),
     );
     expect(platform.shareSheet.sharedFiles).toMatchObject([
       { fileName: expect.stringMatching(/\.gpx$/) },
