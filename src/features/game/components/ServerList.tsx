@@ -53,6 +53,7 @@ export function ServerList<Item>({
       {...listProps}
       data={visibleItems}
       CellRendererComponent={ListCell}
+      drawDistance={sizes.filteredListDrawDistance}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -85,6 +85,7 @@ export function CarCatalog({ cars, garage, header }: CarCatalogProps) {
       data={items}
       renderItem={renderItem}
       CellRendererComponent={ListCell}
+      drawDistance={sizes.filteredListDrawDistance}
       keyExtractor={item => ('id' in item ? String(item.id) : item.make)}
       getItemType={item => ('id' in item ? 'model' : 'make')}
       keyboardShouldPersistTaps="handled"
