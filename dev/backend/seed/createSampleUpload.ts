@@ -19,6 +19,8 @@ import { MONTEVIDEO_ID, type SampleDriver } from './sampleDrivers';
 
 const AVERAGE_SPEED_MPS = convertKmhToMps(32);
 const DESTINATIONS = Object.values(MONTEVIDEO_ENDPOINTS);
+/** Omits the coastal route, whose cells are new on the sample phone's latest drive. */
+const PAST_SEASON_ROUTES = MONTEVIDEO_ROUTES.slice(1);
 const MIN_TRIP_DISTANCE_M = 3000;
 const MAX_CENTER_OFFSET_M = 6000;
 
@@ -62,7 +64,7 @@ async function createPath(
 ): Promise<Coordinate[]> {
   if (driver.name === SAMPLE_DRIVER_NAME) {
     return router.findRoute(
-      ...MONTEVIDEO_ROUTES[seed % MONTEVIDEO_ROUTES.length]!.waypoints,
+      ...PAST_SEASON_ROUTES[seed % PAST_SEASON_ROUTES.length]!.waypoints,
     );
   }
   return driver.cityId === MONTEVIDEO_ID
