@@ -48,13 +48,7 @@ export const spacing = {
 
 export const radii = { input: 12, card: 20, panel: 24, full: 999 } as const;
 
-export const sizes = {
-  screenMargin: 16,
-  button: 52,
-  touchTarget: 44,
-  /** The `drawDistance` of a list whose rows a filter replaces, all in one task. */
-  filteredListDrawDistance: 200,
-} as const;
+export const sizes = { screenMargin: 16, button: 52, touchTarget: 44 } as const;
 
 /**
  * Each name is both the file name, which Android resolves, and the PostScript name, which iOS

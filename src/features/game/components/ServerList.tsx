@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ListCell } from '../../../shared/components/ListCell';
 import { sizes, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { isPermanentRejection } from '../../account/api/ApiError';
 import { ServerQueryView } from '../../account/components/ServerQueryView';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -42,6 +43,7 @@ export function ServerList<Item>({
   const refreshControl = useRefreshControl();
   const safeAreaPadding = useBottomPadding();
   const visibleItems = isPermanentRejection(query.error) ? [] : items;
+  const hasRenderedRows = useDebouncedValue(visibleItems.length > 0, 0);
   // Cached rows would otherwise render in the same task as the screen that the tap opens.
   const canShowList = useDeferredValue(true, false);
 
@@ -53,7 +55,8 @@ export function ServerList<Item>({
       {...listProps}
       data={visibleItems}
       CellRendererComponent={ListCell}
-      drawDistance={sizes.filteredListDrawDistance}
+      // The rows outside the screen render in a later task than the visible ones.
+      drawDistance={hasRenderedRows ? undefined : 0}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
