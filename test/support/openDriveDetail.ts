@@ -7,5 +7,6 @@ export async function openDriveDetail(platform: TestPlatform) {
   const services = await renderApp(platform);
   await pressControl(/Morning drive/);
   await screen.findByLabelText('Map of the route');
+  await screen.findByRole('button', { name: 'Replay' });
   return services;
 }

@@ -18,10 +18,30 @@ let runningApp: { platform: TestPlatform; services: AppServices } | null = null;
 // The first render loads modules, which takes seconds on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
 
+let isAsyncActPending = false;
+
+async function runInAsyncAct(callback: () => Promise<void>): Promise<void> {
+  isAsyncActPending = true;
+  try {
+    await act(callback);
+  } finally {
+    isAsyncActPending = false;
+  }
+}
+
+/** Joins a pending async act(), because a second act() would end its scope early. */
+function runInAct(callback: () => void): void {
+  if (isAsyncActPending) {
+    callback();
+  } else {
+    act(callback);
+  }
+}
+
 // Query results and FlashList's layout arrive on timers, outside the act() scope of any event.
-notifyManager.setNotifyFunction(notify => act(notify));
+notifyManager.setNotifyFunction(runInAct);
 globalThis.requestAnimationFrame = callback =>
-  Number(setTimeout(() => act(() => callback(performance.now()))));
+  Number(setTimeout(() => runInAct(() => callback(performance.now()))));
 
 /** Unmounts the app and stops its services. The platform's stored data remains. */
 export async function closeApp(): Promise<void> {
@@ -34,7 +54,7 @@ afterEach(closeApp);
 
 /** Runs the promise callbacks and effects that are already queued. */
 export async function flushUpdates(): Promise<void> {
-  await act(async () => {});
+  await runInAsyncAct(async () => {});
 }
 
 /** Launches the whole app on `platform`, after closing any running instance. */
@@ -53,7 +73,7 @@ export async function pressControl(
   role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
 ): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => {
+  await runInAsyncAct(async () => {
     fireEvent.press(control);
   });
 }
@@ -63,7 +83,7 @@ export async function recordSamples(
   samples: readonly SensorSample[],
 ): Promise<void> {
   const { platform, services } = runningApp!;
-  await act(async () => {
+  await runInAsyncAct(async () => {
     platform.driveSensor.emitSamples(samples);
     platform.clock.advanceTo(platform.driveSensor.getTimeMs());
     await services.recorder.processPendingSamples();
