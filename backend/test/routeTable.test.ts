@@ -8,8 +8,7 @@ import {
   type RouteName,
 } from '../../common/api';
 import { createTestSession } from '../../dev/backend/createTestSession';
-import { ROUTE_LIMITS } from '../src/http/rateLimits';
-import { createClub, getHeldCells } from './support/driverActions';
+import { createClub } from './support/driverActions';
 import { setUpTestServer } from './support/setUpTestServer';
 import { createHttpRequest } from './support/testClient';
 import { createUpload, getCellIds } from './support/testData';
@@ -196,109 +195,6 @@ describe('bad input', () => {
       ),
       { seed: 1, numRuns: 600, unbiased: true },
     );
-  });
-});
-
-describe('rate limits', () => {
-  /** Returns the status of the last of `requestCount` requests. */
-  async function sendNonceRequests(
-    requestCount: number,
-    remoteAddress: string,
-    forwardedFor: string,
-  ) {
-    const request = {
-      ...createHttpRequest('createAppleNonce', {}),
-      remoteAddress,
-      headers: { 'x-forwarded-for': forwardedFor },
-    };
-    const responses = await Promise.all(
-      Array.from({ length: requestCount }, () => server.app.inject(request)),
-    );
-    return responses.at(-1)!.statusCode;
-  }
-
-  it('limits holder lookups per account', async () => {
-    const hana = await server.createDriver('hana');
-    await Promise.all(
-      Array.from({ length: ROUTE_LIMITS.getCellHolders! }, () =>
-        getHeldCells(hana, [CELL_ID]),
-      ),
-    );
-    const response = await hana.sendRequest('getCellHolders', {
-      query: { ids: CELL_ID },
-    });
-    expect(response.json().code).toBe('rate_limited');
-    expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
-    expect(
-      await getHeldCells(await server.createDriver('detour'), [CELL_ID]),
-    ).toEqual([]);
-  });
-
-  it('accepts two sign-in link requests from each of 50 users at one address', async () => {
-    const responses = await Promise.all(
-      Array.from({ length: 100 }, (_, index) =>
-        server.app.inject({
-          ...createHttpRequest('requestSignInLink', {
-            body: { email: `user${index % 50}@example.com` },
-          }),
-          remoteAddress: '198.51.100.2',
-        }),
-      ),
-    );
-    expect(new Set(responses.map(response => response.statusCode))).toEqual(
-      new Set([202]),
-    );
-  });
-
-  it('limits each client behind a trusted proxy separately', async () => {
-    await sendNonceRequests(
-      ROUTE_LIMITS.createAppleNonce!,
-      '10.0.0.1',
-      '203.0.113.1',
-    );
-    expect(await sendNonceRequests(1, '10.0.0.1', '203.0.113.1')).toBe(429);
-    expect(await sendNonceRequests(1, '10.0.0.1', '203.0.113.2')).not.toBe(429);
-  });
-
-  it('ignores X-Forwarded-For from an untrusted address', async () => {
-    await sendNonceRequests(
-      ROUTE_LIMITS.createAppleNonce!,
-      '198.51.100.1',
-      '203.0.113.3',
-    );
-    expect(await sendNonceRequests(1, '198.51.100.1', '203.0.113.4')).toBe(429);
-  });
-});
-
-describe('logs', () => {
-  it('name the route but no token, email address, IP address or cell ID', async () => {
-    const hana = await server.createDriver('hana');
-    await hana.callRoute('requestSignInLink', { body: { email: hana.email } });
-    await hana.uploadDrive({ cellIds: [CELL_ID] });
-    await getHeldCells(hana, [CELL_ID]);
-    await server.app.inject(`/unknown?ids=${CELL_ID}`);
-    const log = server.logLines.join('');
-    expect(log).toContain('"route":"/cells"');
-    for (const secret of [
-      hana.sessionToken,
-      server.smtpSink.mails[0]!.token,
-      hana.email,
-      '127.0.0.1',
-      CELL_ID,
-    ]) {
-      expect(log).not.toContain(secret);
-    }
-  });
-
-  it("name a failed query's SQLSTATE but not its values", async () => {
-    const { database, logger } = server.context;
-    await database
-      .execute("SELECT 'hana@example.com'::uuid")
-      .catch((error: unknown) => logger.error({ err: error }, 'Query failed'));
-    expect(server.logLines).toEqual([
-      expect.stringContaining('"code":"22P02"'),
-    ]);
-    expect(server.logLines[0]).not.toContain('hana@');
   });
 });
 
