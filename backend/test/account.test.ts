@@ -199,6 +199,7 @@ describe('DELETE /account', () => {
       'area_scores',
       'cell_claims',
       'cell_history',
+      'cell_losses',
       'club_members',
       'clubs',
       'drives',

@@ -43,7 +43,7 @@ function runClients<Result>(
   );
 }
 
-it('keeps every counter exact while 16 clients on 2 instances contend, retry, move city and delete accounts', async () => {
+it('keeps every counter exact while 16 clients on 2 instances contend, retry, read, move city and delete accounts', async () => {
   const { app: secondApp } = await server.createInstance();
   const club = await createClub(await server.createDriver('founder'));
   const statusCodes = new Set<number>();
@@ -75,6 +75,7 @@ it('keeps every counter exact while 16 clients on 2 instances contend, retry, mo
           { body },
         ),
         driver.sendRequest('saveProfile', { body: profile }),
+        driver.sendRequest('getSeason'),
         driver.sendRequest(
           shouldDeleteAccount ? 'deleteAccount' : 'joinClub',
           club,

@@ -7,11 +7,16 @@ import type { Logger } from 'pino';
 import { SECOND_MS } from '../../../common/units';
 import { DatabaseConnectionError } from './databaseErrors';
 
-const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
+export const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const QUERY_TIMEOUT_MS = 30 * SECOND_MS;
 
-export const ADVISORY_LOCK_IDS = { migration: 1, game: 2, signInEmail: 3 };
+export const ADVISORY_LOCK_IDS = {
+  migration: 1,
+  game: 2,
+  signInEmail: 3,
+  cellLosses: 4,
+};
 
 export type Database = ReturnType<typeof connectDatabase>;
 

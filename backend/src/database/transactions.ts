@@ -1,6 +1,6 @@
-// Writers avoid deadlocks by locking in one order: the game lock, the acting user's row, cell claims
-// by cell ID, area scores by user ID and board key, and rollups by cell ID. A user's other scores
-// are guarded by that user's row lock.
+// Writers avoid deadlocks by locking in one order: the game lock, the cell loss queue, the acting
+// user's row, cell claims by cell ID, area scores by user ID and board key, and rollups by cell ID.
+// A user's other scores are guarded by that user's row lock.
 import { eq, sql } from 'drizzle-orm';
 import { ApiError } from '../ApiError';
 import {

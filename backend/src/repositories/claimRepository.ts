@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { cellClaims, profiles } from '../database/schema';
+import { cellClaims, profiles, type CellLoss } from '../database/schema';
 import { decodeCellId } from '../database/schema/columns';
 import { bindCellIds } from '../database/sqlFragments';
 
@@ -13,23 +13,20 @@ export interface Claim {
   cellIds: string[];
 }
 
-/** The cells that a claim won from one previous holder and day. */
-export interface CellTransfer {
-  /** Can be the claimant. */
-  holderId: string;
-  day: string;
-  cellCount: number;
-}
-
 export type ClaimResult = {
-  transfers: CellTransfer[];
-  /** The won cells that had no holder. */
+  claimedCellCount: number;
+  /** The claimed cells that another driver held. */
+  takenOverCellCount: number;
+  /** The claimant's own earlier claims that were overwritten. */
+  ownLosses: CellLoss[];
+  /** The claimed cells that had no holder. */
   newCellIds: string[];
 };
 
 /**
- * Gives the claimant each cell that has no later claim. One statement locks the cells in ID order
- * and reports what it overwrote: a separate read of the previous holders would race.
+ * Gives the claimant each cell that has no later claim, and queues the losses of other drivers. One
+ * statement locks the cells in ID order and reports what it overwrote: a separate read of the
+ * previous holders would race.
  */
 export async function upsertClaims(
   transaction: Queryable,
@@ -48,14 +45,21 @@ export async function upsertClaims(
         previous_holder_id = cell_claims.holder_id,
         previous_day = cell_claims.day
       WHERE cell_claims.claimed_at <= excluded.claimed_at
-      RETURNING cell_id, previous_holder_id, previous_day
-    ), transfers AS (
-      SELECT previous_holder_id AS "holderId", previous_day AS day, count(*) AS "cellCount"
+      RETURNING season_id, cell_id, previous_holder_id, previous_day
+    ), losses AS (
+      SELECT previous_holder_id AS "userId", season_id AS "seasonId", previous_day AS day,
+        count(*) AS "cellCount"
       FROM won_claims
       WHERE previous_holder_id IS NOT NULL
-      GROUP BY previous_holder_id, previous_day
+      GROUP BY previous_holder_id, season_id, previous_day
+    ), queued_losses AS (
+      INSERT INTO cell_losses (user_id, season_id, day, cell_count)
+      SELECT * FROM losses WHERE "userId" <> ${userId}
+      RETURNING cell_count
     )
-    SELECT (SELECT coalesce(json_agg(transfers), '[]') FROM transfers) AS transfers,
+    SELECT (SELECT count(*)::integer FROM won_claims) AS "claimedCellCount",
+      (SELECT coalesce(sum(cell_count), 0)::integer FROM queued_losses) AS "takenOverCellCount",
+      (SELECT coalesce(json_agg(losses), '[]') FROM losses WHERE "userId" = ${userId}) AS "ownLosses",
       ARRAY(SELECT to_hex(cell_id) FROM won_claims WHERE previous_holder_id IS NULL) AS "newCellIds"`);
   return rows[0]!;
 }

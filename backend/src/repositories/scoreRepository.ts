@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import type { ProfileRow } from '../database/schema';
 import { bindArray } from '../database/sqlFragments';
@@ -16,31 +16,35 @@ export interface ScoreChange {
   value: number;
 }
 
-/**
- * Applies the changes in one statement per table, which locks the rows by user ID and board key. New
- * rows copy their columns from `uploader`, because the rows of a cell's previous holder already exist.
- */
-export async function applyScoreChanges(
+/** Returns a FROM item with the sum of `changes` per user and board. */
+function sumChanges(changes: ScoreChange[]): SQL {
+  const userIds = changes.map(change => change.userId);
+  const boardKeys = changes.map(change => change.boardKey);
+  const values = changes.map(change => change.value);
+  return sql`(
+    SELECT user_id, board_key, sum(value) AS value
+    FROM unnest(
+      ${bindArray(userIds, 'uuid')}, ${bindArray(boardKeys, 'bigint')}, ${bindArray(values, 'bigint')}
+    ) AS change (user_id, board_key, value)
+    GROUP BY user_id, board_key
+  ) AS changes`;
+}
+
+/** Applies changes to the scores of `profile` in one statement per table, which locks them by board key. */
+export async function upsertUserScores(
   transaction: Queryable,
-  uploader: ProfileRow,
+  profile: ProfileRow,
   changes: ScoreChange[],
 ): Promise<void> {
   for (const table of SCORE_TABLES) {
     const tableChanges = changes.filter(
       change => getScoreTable(change.boardKey) === table,
     );
-    const userIds = tableChanges.map(change => change.userId);
-    const boardKeys = tableChanges.map(change => change.boardKey);
-    const values = tableChanges.map(change => change.value);
     await transaction.execute(sql`
       INSERT INTO ${table} AS scores (user_id, board_key, value, city_id, country_code, hide_public)
-      SELECT user_id, board_key, sum(value),
-        ${uploader.cityId}, ${uploader.countryCode}, ${uploader.hidePublic}
-      FROM unnest(
-        ${bindArray(userIds, 'uuid')}, ${bindArray(boardKeys, 'bigint')}, ${bindArray(values, 'bigint')}
-      ) AS change (user_id, board_key, value)
-      GROUP BY user_id, board_key
-      ORDER BY user_id, board_key
+      SELECT user_id, board_key, value, ${profile.cityId}, ${profile.countryCode}, ${profile.hidePublic}
+      FROM ${sumChanges(tableChanges)}
+      ORDER BY board_key
       ON CONFLICT (user_id, board_key) DO UPDATE SET value = CASE
         WHEN ${hasMetric('longest_ride')} OR ${hasMetric('trophies')}
         THEN greatest(scores.value, excluded.value)
@@ -49,8 +53,24 @@ export async function applyScoreChanges(
   }
 }
 
+/** Locks the rows by user ID and board key, and ignores the changes to purged boards. */
+export async function incrementAreaScores(
+  transaction: Queryable,
+  changes: ScoreChange[],
+): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE area_scores SET value = value + increment
+    FROM (
+      SELECT user_id, board_key, changes.value AS increment
+      FROM ${sumChanges(changes)} JOIN area_scores USING (user_id, board_key)
+      ORDER BY user_id, board_key
+      FOR NO KEY UPDATE OF area_scores
+    ) AS locked_scores
+    WHERE area_scores.user_id = locked_scores.user_id AND area_scores.board_key = locked_scores.board_key`);
+}
+
 /**
- * Updates the outdated copies, locking the rows in the same order as applyScoreChanges. A transaction
+ * Updates the outdated copies, locking the rows in the same order as upsertUserScores. A transaction
  * that calls both would break that order.
  */
 export async function copyProfileToScores(

@@ -12,6 +12,7 @@ import {
   listCityEntries,
   type CityEntry,
 } from '../repositories/leaderboardRepository';
+import { flushCellLosses } from './cellLossService';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
 async function toCityTotals(
@@ -33,6 +34,7 @@ export async function getCityStandings(
   viewer: ProfileRow,
   { offset, language }: ParsedRouteRequest<'getCityStandings'>['query'],
 ): Promise<RouteResponse<'getCityStandings'>> {
+  await flushCellLosses(context.database);
   const seasonId = getCurrentSeasonId(context);
   const entries = await listCityEntries(
     context.database,

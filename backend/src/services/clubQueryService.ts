@@ -11,6 +11,7 @@ import {
   type ClubWithTotals,
 } from '../repositories/clubRepository';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
+import { flushCellLosses } from './cellLossService';
 import { getBoardPage, type BoardQuery } from './leaderboardService';
 import { toClubSummary, toDriver } from './responseMappers';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
@@ -21,15 +22,23 @@ export function createClubNotFoundError(): ApiError {
   return new ApiError('not_found', 'No club has this clubId');
 }
 
+async function listCurrentClubTotals(
+  context: ServiceContext,
+  clubIds: string[],
+): Promise<ClubWithTotals[]> {
+  await flushCellLosses(context.database);
+  return listClubsWithTotals(
+    context.database,
+    clubIds,
+    getCurrentSeasonId(context),
+  );
+}
+
 async function requireClubWithTotals(
   context: ServiceContext,
   clubId: string,
 ): Promise<ClubWithTotals> {
-  const [row] = await listClubsWithTotals(
-    context.database,
-    [clubId],
-    getCurrentSeasonId(context),
-  );
+  const [row] = await listCurrentClubTotals(context, [clubId]);
   if (!row) {
     throw createClubNotFoundError();
   }
@@ -47,11 +56,7 @@ export async function searchClubs(
     findUserClubId(database, viewer.userId),
   ]);
   const clubIds = ownClubId ? [...matchingIds, ownClubId] : matchingIds;
-  const rows = await listClubsWithTotals(
-    database,
-    clubIds,
-    getCurrentSeasonId(context),
-  );
+  const rows = await listCurrentClubTotals(context, clubIds);
   const summaries = await Promise.all(rows.map(toClubSummary));
   return {
     clubs: summaries.filter(club => matchingIds.includes(club.id)),

@@ -6,21 +6,17 @@ import type { Queryable } from '../database/connection';
 import type { DriveRow, ProfileRow } from '../database/schema';
 import { runUserTransaction } from '../database/transactions';
 import { upsertCellHistory } from '../repositories/cellHistoryRepository';
-import {
-  upsertClaims,
-  type CellTransfer,
-  type Claim,
-} from '../repositories/claimRepository';
+import { upsertClaims, type Claim } from '../repositories/claimRepository';
 import {
   insertDrive,
   readUploadState,
   type UploadState,
 } from '../repositories/driveRepository';
 import { findProfile, upsertProfile } from '../repositories/profileRepository';
-import { applyScoreChanges } from '../repositories/scoreRepository';
+import { upsertUserScores } from '../repositories/scoreRepository';
 import { adjustRollups } from '../repositories/viewportRepository';
 import { createClaim } from './createClaim';
-import { computeScoreChanges } from './scoreChanges';
+import { computeDriveChanges } from './scoreChanges';
 import type { ServiceContext } from './serviceContext';
 
 function assertSeasonIsOpen(
@@ -38,11 +34,7 @@ function assertSeasonIsOpen(
   }
 }
 
-function countTransferredCells(transfers: CellTransfer[]): number {
-  return transfers.reduce((sum, transfer) => sum + transfer.cellCount, 0);
-}
-
-/** Writes the claim, its history and every counter that derives from them. */
+/** Writes the claim, its history, the uploader's scores and the rollups. */
 async function applyClaim(
   transaction: Queryable,
   claim: Claim,
@@ -53,23 +45,18 @@ async function applyClaim(
   nowMs: number,
 ): Promise<Pick<DriveRow, 'claimedCellCount' | 'takenOverCellCount'>> {
   const distinctCellCount = await upsertCellHistory(transaction, claim);
-  const { transfers, newCellIds } = await upsertClaims(transaction, claim);
-  const claimedCellCount = newCellIds.length + countTransferredCells(transfers);
-  const effects = { ...values, transfers, claimedCellCount, distinctCellCount };
-  await applyScoreChanges(
+  const { claimedCellCount, takenOverCellCount, ownLosses, newCellIds } =
+    await upsertClaims(transaction, claim);
+  const effects = { ...values, ownLosses, claimedCellCount, distinctCellCount };
+  await upsertUserScores(
     transaction,
     uploader,
-    computeScoreChanges(claim, effects, nowMs),
+    computeDriveChanges(claim, effects, nowMs),
   );
   if (newCellIds.length > 0) {
     await adjustRollups(transaction, claim.seasonId, newCellIds, 1);
   }
-  return {
-    claimedCellCount,
-    takenOverCellCount: countTransferredCells(
-      transfers.filter(({ holderId }) => holderId !== claim.userId),
-    ),
-  };
+  return { claimedCellCount, takenOverCellCount };
 }
 
 async function recordDrive(

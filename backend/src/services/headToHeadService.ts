@@ -9,6 +9,7 @@ import { getRelations } from '../repositories/friendshipRepository';
 import { findProfile } from '../repositories/profileRepository';
 import { getScore } from '../repositories/scoreRepository';
 import { countUserTrophies } from '../repositories/seasonRepository';
+import { flushCellLosses } from './cellLossService';
 import { toDriver } from './responseMappers';
 import { closeEndedSeasons } from './seasonService';
 import {
@@ -52,6 +53,7 @@ export async function getHeadToHead(
     throw new ApiError('not_friends', 'userId is not a friend of this driver');
   }
   await closeEndedSeasons(context);
+  await flushCellLosses(database);
   const selection = selectPeriod(context, query);
   const [own, friend] = await Promise.all([
     getSide(database, viewer, selection),

@@ -15,6 +15,7 @@ import {
   listBoardEntries,
   type BoardScope,
 } from '../repositories/leaderboardRepository';
+import { flushCellLosses } from './cellLossService';
 import { toDriver } from './responseMappers';
 import { closeEndedSeasons } from './seasonService';
 import {
@@ -40,6 +41,9 @@ export async function getBoardPage(
   const { metric, offset } = query;
   if (metric === 'trophies') {
     await closeEndedSeasons(context);
+  }
+  if (metric === 'area') {
+    await flushCellLosses(database);
   }
   const board = {
     boardKey: getBoardKey(metric, selectPeriod(context, query)),

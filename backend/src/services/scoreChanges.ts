@@ -1,83 +1,63 @@
 import type { LeaderboardMetric } from '../../../common/api';
 import { PERIODS } from '../../../common/seasons';
+import type { CellLoss } from '../database/schema';
 import {
   getBoardKey,
   getDistinctCellsBoardKey,
   getMinBoardKey,
 } from '../repositories/boardKeys';
-import type { CellTransfer, Claim } from '../repositories/claimRepository';
+import type { Claim } from '../repositories/claimRepository';
 import type { ScoreChange } from '../repositories/scoreRepository';
 
 interface DriveEffects {
   distanceM: number;
-  transfers: CellTransfer[];
   claimedCellCount: number;
+  ownLosses: CellLoss[];
   /** The cells that the driver had not yet claimed in this season. */
   distinctCellCount: number;
   trophyCount: number;
 }
 
-/** Returns the keys of the unexpired boards on which a drive of `day` counts. */
-function listBoardKeys(
+/** Returns one change for each board of `metric` on which a drive of `day` counts. */
+function createChanges(
   metric: LeaderboardMetric,
-  { day, seasonId }: Pick<Claim, 'day' | 'seasonId'>,
-  minBoardKey: number,
-): number[] {
-  return PERIODS.map(period =>
-    getBoardKey(metric, { period, day, seasonId }),
-  ).filter(boardKey => boardKey >= minBoardKey);
-}
-
-function computeDriverChanges(
-  claim: Claim,
-  effects: DriveEffects,
-  minBoardKey: number,
+  { userId, day, seasonId }: Pick<Claim, 'userId' | 'day' | 'seasonId'>,
+  value: number,
 ): ScoreChange[] {
-  const { userId, seasonId } = claim;
-  const { distanceM, claimedCellCount, distinctCellCount, trophyCount } =
-    effects;
-  const createChanges = (metric: LeaderboardMetric, value: number) =>
-    listBoardKeys(metric, claim, minBoardKey).map(boardKey => ({
-      userId,
-      boardKey,
-      value,
-    }));
-  return [
-    ...createChanges('distance', distanceM),
-    ...createChanges('longest_ride', distanceM),
-    ...createChanges('area', claimedCellCount),
-    ...(trophyCount > 0 ? createChanges('trophies', trophyCount) : []),
-    {
-      userId,
-      boardKey: getDistinctCellsBoardKey(seasonId),
-      value: distinctCellCount,
-    },
-  ];
+  return PERIODS.map(period => ({
+    userId,
+    boardKey: getBoardKey(metric, { period, day, seasonId }),
+    value,
+  }));
 }
 
-function computePreviousHolderChanges(
-  { seasonId }: Claim,
-  { transfers }: DriveEffects,
-  minBoardKey: number,
-): ScoreChange[] {
-  return transfers.flatMap(({ holderId, day, cellCount }) =>
-    listBoardKeys('area', { day, seasonId }, minBoardKey).map(boardKey => ({
-      userId: holderId,
-      boardKey,
-      value: -cellCount,
-    })),
-  );
+export function computeLossChanges(losses: CellLoss[]): ScoreChange[] {
+  return losses.flatMap(loss => createChanges('area', loss, -loss.cellCount));
 }
 
-/** Returns what one drive of the current season changes on all boards. */
-export function computeScoreChanges(
+/** Returns what one drive of the current season changes in its driver's scores on unexpired boards. */
+export function computeDriveChanges(
   claim: Claim,
-  effects: DriveEffects,
+  {
+    distanceM,
+    claimedCellCount,
+    ownLosses,
+    distinctCellCount,
+    trophyCount,
+  }: DriveEffects,
   nowMs: number,
 ): ScoreChange[] {
   const minBoardKey = getMinBoardKey(nowMs);
   return [
-    ...computeDriverChanges(claim, effects, minBoardKey),
-    ...computePreviousHolderChanges(claim, effects, minBoardKey),
-  ];
+    ...createChanges('distance', claim, distanceM),
+    ...createChanges('longest_ride', claim, distanceM),
+    ...createChanges('area', claim, claimedCellCount),
+    ...computeLossChanges(ownLosses),
+    ...(trophyCount > 0 ? createChanges('trophies', claim, trophyCount) : []),
+    {
+      userId: claim.userId,
+      boardKey: getDistinctCellsBoardKey(claim.seasonId),
+      value: distinctCellCount,
+    },
+  ].filter(change => change.boardKey >= minBoardKey);
 }

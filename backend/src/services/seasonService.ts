@@ -14,6 +14,7 @@ import {
   listUserTrophies,
   markSeasonClosed,
 } from '../repositories/seasonRepository';
+import { applyCellLosses, flushCellLosses } from './cellLossService';
 import { toTrophy } from './responseMappers';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
@@ -22,6 +23,7 @@ function closeSeason(context: ServiceContext, seasonId: string): Promise<void> {
     if (
       await markSeasonClosed(transaction, seasonId, context.getCurrentTime())
     ) {
+      await applyCellLosses(transaction);
       await insertSeasonResults(transaction, seasonId);
       await insertTrophies(
         transaction,
@@ -53,6 +55,7 @@ export async function getSeasonSummary(
 ): Promise<SeasonSummary> {
   const seasonId = getCurrentSeasonId(context);
   const { startsAtMs, endsAtMs } = getSeasonBounds(seasonId);
+  await flushCellLosses(context.database);
   const cellCount = await getScore(
     context.database,
     userId,

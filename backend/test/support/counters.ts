@@ -7,6 +7,7 @@ import {
   getMinBoardKey,
   type ScoreMetric,
 } from '../../src/repositories/boardKeys';
+import { flushCellLosses } from '../../src/services/cellLossService';
 import type { ServiceContext } from '../../src/services/serviceContext';
 
 /** The key of a score starts with its board key, and any other key starts with a letter. */
@@ -36,9 +37,10 @@ function listScoreKeys(
   );
 }
 
-/** Returns the stored scores, cell rollups and member counts. */
+/** Returns the scores, cell rollups and member counts that a request would read. */
 export async function readCounters(context: ServiceContext): Promise<Counters> {
   const { database } = context;
+  await flushCellLosses(database);
   const scores = await database.select().from(schema.scores);
   const areaScores = await database.select().from(schema.areaScores);
   const rollups = await database.select().from(schema.cellRollups);

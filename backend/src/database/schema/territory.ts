@@ -27,7 +27,7 @@ export const drives = pgTable(
   table => [primaryKey({ columns: [table.userId, table.id] })],
 );
 
-// cell_claims and cell_history have no foreign keys, which would cost one check per uploaded cell.
+// The tables below have no foreign keys, which would cost one check per uploaded cell.
 // Account deletion removes their rows explicitly.
 
 export const cellClaims = pgTable(
@@ -51,6 +51,15 @@ export const cellClaims = pgTable(
     ),
   ],
 );
+
+/** Queue: the cells that were taken over, but are not yet subtracted from `area_scores`. */
+export const cellLosses = pgTable('cell_losses', {
+  userId: uuid().notNull(),
+  seasonId: codeColumn().notNull(),
+  /** The day of the overwritten claims. */
+  day: date().notNull(),
+  cellCount: integer().notNull(),
+});
 
 export const cellHistory = pgTable(
   'cell_history',
@@ -78,3 +87,4 @@ export const cellRollups = pgTable(
 );
 
 export type DriveRow = typeof drives.$inferSelect;
+export type CellLoss = typeof cellLosses.$inferSelect;

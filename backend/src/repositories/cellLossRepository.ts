@@ -1,0 +1,23 @@
+import { sql } from 'drizzle-orm';
+import { ADVISORY_LOCK_IDS, type Queryable } from '../database/connection';
+import { cellLosses, type CellLoss } from '../database/schema';
+
+/** Stays true until the transaction that dequeues the losses has committed. */
+export async function hasQueuedCellLosses(
+  database: Queryable,
+): Promise<boolean> {
+  const { rowCount } = await database.execute(
+    'SELECT FROM cell_losses LIMIT 1',
+  );
+  return rowCount === 1;
+}
+
+/** Empties the queue. Other consumers wait until `transaction` ends, but uploads do not. */
+export async function dequeueCellLosses(
+  transaction: Queryable,
+): Promise<CellLoss[]> {
+  await transaction.execute(
+    sql`SELECT pg_advisory_xact_lock(${ADVISORY_LOCK_IDS.cellLosses})`,
+  );
+  return transaction.delete(cellLosses).returning();
+}
