@@ -2,6 +2,7 @@
 // user's row, cell claims by cell ID, area scores by user ID and board key, and rollups by cell ID.
 // A user's other scores are guarded by that user's row lock.
 import { eq, sql } from 'drizzle-orm';
+import type { PoolClient } from 'pg';
 import { ApiError } from '../ApiError';
 import {
   ADVISORY_LOCK_IDS,
@@ -10,9 +11,22 @@ import {
   type Queryable,
 } from './connection';
 import { createOutageError, isDatabaseOutage } from './databaseErrors';
+import { memoizePerConnection } from './memoizePerConnection';
 import { users } from './schema';
 
 type Operation<Result> = (transaction: Queryable) => Promise<Result>;
+
+/** A connection keeps one wrapper across transactions, so that its prepared queries are built once. */
+const getWrappedClient = memoizePerConnection(wrapClient<PoolClient>);
+
+const getUserLockQuery = memoizePerConnection((transaction: Queryable) =>
+  transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update')
+    .prepare('lock_user'),
+);
 
 /**
  * Checks out the connection itself, because Drizzle's pooled `transaction` leaks it when BEGIN
@@ -27,7 +41,8 @@ export async function runTransaction<Result>(
   });
   let shouldDiscardClient = false;
   try {
-    return await wrapClient(client).transaction(operation);
+    const connection = getWrappedClient(client);
+    return await connection.transaction(() => operation(connection));
   } catch (error) {
     shouldDiscardClient = isDatabaseOutage(error);
     throw error;
@@ -69,11 +84,7 @@ export function runUserTransaction<Result>(
   operation: Operation<Result>,
 ): Promise<Result> {
   return runSharedTransaction(database, async transaction => {
-    const [user] = await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    const [user] = await getUserLockQuery(transaction).execute({ userId });
     if (!user) {
       throw new ApiError('unauthorized', 'The account was deleted');
     }

@@ -9,6 +9,7 @@ import {
 } from 'drizzle-orm';
 import { getPeriodDays } from '../../../common/seasons';
 import type { Queryable } from '../database/connection';
+import { memoizePerConnection } from '../database/memoizePerConnection';
 import {
   drives,
   profiles,
@@ -25,13 +26,9 @@ export interface UploadState {
   lastClosedSeasonId: string | null;
 }
 
-/** Reads all that an upload depends on in one round trip. The user must have a profile. */
-export async function readUploadState(
-  database: Queryable,
-  userId: string,
-  driveId: string,
-): Promise<UploadState> {
-  const [state] = await database
+const getUploadStateQuery = memoizePerConnection((database: Queryable) => {
+  const userId = sql.placeholder('userId');
+  return database
     .select({
       profile: profiles,
       drive: drives,
@@ -44,8 +41,24 @@ export async function readUploadState(
       >`(SELECT max(id) FROM closed_seasons)`,
     })
     .from(profiles)
-    .leftJoin(drives, and(eq(drives.userId, userId), eq(drives.id, driveId)))
-    .where(eq(profiles.userId, userId));
+    .leftJoin(
+      drives,
+      and(eq(drives.userId, userId), eq(drives.id, sql.placeholder('driveId'))),
+    )
+    .where(eq(profiles.userId, userId))
+    .prepare('read_upload_state');
+});
+
+/** Reads all that an upload depends on in one round trip. The user must have a profile. */
+export async function readUploadState(
+  database: Queryable,
+  userId: string,
+  driveId: string,
+): Promise<UploadState> {
+  const [state] = await getUploadStateQuery(database).execute({
+    userId,
+    driveId,
+  });
   return state!;
 }
 

@@ -1,5 +1,6 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
+import { memoizePerConnection } from '../database/memoizePerConnection';
 import { profiles, sessions, users, type ProfileRow } from '../database/schema';
 
 export interface Session {
@@ -17,8 +18,8 @@ export async function insertSession(
   await database.insert(sessions).values(session);
 }
 
-function prepareSessionQuery(database: Queryable) {
-  return database
+const getSessionQuery = memoizePerConnection((database: Queryable) =>
+  database
     .select({
       tokenHash: sessions.tokenHash,
       expiresAt: sessions.expiresAt,
@@ -35,23 +36,15 @@ function prepareSessionQuery(database: Queryable) {
         gt(sessions.expiresAt, sql.placeholder('now')),
       ),
     )
-    .prepare('find_session');
-}
-
-/** Almost every request runs this query, so it is built and planned only once. */
-const sessionQueries = new WeakMap<
-  Queryable,
-  ReturnType<typeof prepareSessionQuery>
->();
+    .prepare('find_session'),
+);
 
 export async function findSession(
   database: Queryable,
   tokenHash: string,
   now: Date,
 ): Promise<Session | null> {
-  const query = sessionQueries.get(database) ?? prepareSessionQuery(database);
-  sessionQueries.set(database, query);
-  const [session] = await query.execute({ tokenHash, now });
+  const [session] = await getSessionQuery(database).execute({ tokenHash, now });
   return session ?? null;
 }
 
