@@ -12,18 +12,20 @@ export async function upsertCellHistory(
   transaction: Queryable,
   { userId, seasonId, claimedAt, cellIds }: Claim,
 ): Promise<number> {
-  const cellIdArray = bindCellIds(cellIds);
   const { rowCount } = await transaction.execute(sql`
-    WITH updated_rows AS (
+    WITH claimed_cells AS (
+      SELECT unnest(${bindCellIds(cellIds)}) AS cell_id
+    ), updated_rows AS (
       UPDATE cell_history SET
         first_claimed_at = least(first_claimed_at, ${claimedAt}),
         last_claimed_at = greatest(last_claimed_at, ${claimedAt})
-      WHERE user_id = ${userId} AND cell_id = ANY(${cellIdArray}) AND season_id = ${seasonId}
+      WHERE user_id = ${userId} AND season_id = ${seasonId}
+        AND cell_id = ANY(ARRAY(SELECT cell_id FROM claimed_cells))
       RETURNING cell_id
     )
     INSERT INTO cell_history (user_id, cell_id, season_id, first_claimed_at, last_claimed_at)
     SELECT ${userId}, cell_id, ${seasonId}, ${claimedAt}, ${claimedAt}
-    FROM unnest(${cellIdArray}) AS cell_id
+    FROM claimed_cells
     WHERE cell_id NOT IN (SELECT cell_id FROM updated_rows)`);
   return rowCount!;
 }
