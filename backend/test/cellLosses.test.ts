@@ -1,8 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 import { computeAreaM2 } from '../../common/cells';
 import { PERIODS } from '../../common/seasons';
-import { runTransaction } from '../src/database/transactions';
-import { hasQueuedCellLosses } from '../src/repositories/cellLossRepository';
+import { cellLosses } from '../src/database/schema';
+import { runExclusiveTransaction } from '../src/database/transactions';
+import {
+  hasQueuedCellLosses,
+  LOSS_BATCH_SIZE,
+} from '../src/repositories/cellLossRepository';
 import { scheduleJobs } from '../src/scheduleJobs';
 import { applyCellLosses } from '../src/services/cellLossService';
 import { readCounters, recomputeCounters } from './support/counters';
@@ -93,7 +97,7 @@ describe('the first read after a takeover', () => {
   it('waits for another transaction that is applying the losses', async () => {
     const { database } = server.context;
     await takeOverThreeCells();
-    const { pendingSummary } = await runTransaction(
+    const { pendingSummary } = await runExclusiveTransaction(
       database,
       async transaction => {
         await applyCellLosses(transaction);
@@ -110,7 +114,7 @@ describe('the cell loss queue', () => {
   it('keeps the losses of a transaction that rolls back', async () => {
     await takeOverThreeCells();
     await expect(
-      runTransaction(server.context.database, async transaction => {
+      runExclusiveTransaction(server.context.database, async transaction => {
         await applyCellLosses(transaction);
         throw new Error('Simulated failure');
       }),
@@ -140,5 +144,32 @@ describe('the cell loss queue', () => {
     expect(await readCounters(context)).toEqual(
       await recomputeCounters(context),
     );
+  });
+});
+
+describe('a queue that exceeds one batch', () => {
+  beforeEach(async () => {
+    const lossCount = LOSS_BATCH_SIZE + 1;
+    const { seasonId } = await hana.uploadDrive({
+      cellIds: getCellIds(10, lossCount),
+    });
+    const loss = {
+      userId: hana.userId,
+      seasonId,
+      day: server.currentTime.slice(0, 10),
+      cellCount: 1,
+    };
+    await server.context.database
+      .insert(cellLosses)
+      .values(Array(lossCount).fill(loss));
+  });
+
+  it('is applied completely before a read', async () => {
+    expect((await hana.callRoute('getSeason')).cellCount).toBe(10);
+  });
+
+  it('is emptied by an account deletion', async () => {
+    await hana.callRoute('deleteAccount');
+    expect(await hasQueuedCellLosses(server.context.database)).toBe(false);
   });
 });

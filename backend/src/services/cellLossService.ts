@@ -5,14 +5,24 @@ import { runTransaction } from '../database/transactions';
 import {
   dequeueCellLosses,
   hasQueuedCellLosses,
+  LOSS_BATCH_SIZE,
 } from '../repositories/cellLossRepository';
 import { incrementAreaScores } from '../repositories/scoreRepository';
 import { computeLossChanges } from './scoreChanges';
 
-/** Subtracts all queued losses from the area scores. */
-export async function applyCellLosses(transaction: Queryable): Promise<void> {
+/** Subtracts one batch of losses from the area scores. Returns whether more may remain. */
+async function applyLossBatch(transaction: Queryable): Promise<boolean> {
   const losses = await dequeueCellLosses(transaction);
   await incrementAreaScores(transaction, computeLossChanges(losses));
+  return losses.length === LOSS_BATCH_SIZE;
+}
+
+/** Empties the queue. `transaction` must be exclusive, because the lock order holds only per batch. */
+export async function applyCellLosses(transaction: Queryable): Promise<void> {
+  let hasMoreLosses = true;
+  while (hasMoreLosses) {
+    hasMoreLosses = await applyLossBatch(transaction);
+  }
 }
 
 /**
@@ -20,7 +30,8 @@ export async function applyCellLosses(transaction: Queryable): Promise<void> {
  * first, so none depends on the scheduled job.
  */
 export async function flushCellLosses(database: Database): Promise<void> {
-  if (await hasQueuedCellLosses(database)) {
-    await runTransaction(database, applyCellLosses);
+  let hasMoreLosses = await hasQueuedCellLosses(database);
+  while (hasMoreLosses) {
+    hasMoreLosses = await runTransaction(database, applyLossBatch);
   }
 }
