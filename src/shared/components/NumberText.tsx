@@ -30,15 +30,7 @@ export function NumberText({
       numberOfLines={1}
       allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={1.2}
-      style={[
-        styles.number,
-        {
-          fontSize: size,
-
-          color: colors[color],
-        },
-        style,
-      ]}
+      style={[styles.number, { fontSize: size, color: colors[color] }, style]}
     >
       {value}
       {unit ? (

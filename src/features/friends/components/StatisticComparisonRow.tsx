@@ -69,7 +69,7 @@ export function StatisticComparisonRow({
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
   values: { flexDirection: 'row', alignItems: 'center' },
-  value: { flex: 1 },
+  value: { minWidth: '30%', flexShrink: 0 },
   rivalValue: { textAlign: 'right' },
-  label: { maxWidth: '40%' },
+  label: { flex: 1 },
 });

@@ -42,6 +42,7 @@ function CityColumn({ side, standing }: CityColumnProps) {
       <NumberText
         {...formatArea(standing.areaM2)}
         size={30}
+        allowFontScaling={false}
         color={SIDE_COLORS[side]}
       />
     </View>

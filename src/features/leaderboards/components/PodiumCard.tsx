@@ -56,7 +56,8 @@ export function PodiumCard({ row, metric, onPress }: PodiumCardProps) {
         >
           {carName ?? '\u00A0'}
         </Text>
-        <NumberText {...score} size={21} />
+        {/* Six digits fill the card's width on a small phone. */}
+        <NumberText {...score} size={21} allowFontScaling={false} />
       </TintedCard>
     </Touchable>
   );
