@@ -2,8 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { sql } from 'drizzle-orm';
 import { startDevelopmentBackend } from '../../dev/backend/startDevelopmentBackend';
 import { isDatabaseOutage } from '../src/database/databaseErrors';
+import { prepareStatement } from '../src/database/prepareStatement';
 import { runTransaction } from '../src/database/transactions';
 import { deleteUser } from '../src/repositories/userRepository';
 import { startDatabaseProxy } from './support/databaseProxy';
@@ -68,6 +70,17 @@ describe('a database outage', () => {
     expect(
       await createTestClient(app, hana.sessionToken).callRoute('getAccount'),
     ).toMatchObject({ id: hana.userId });
+  });
+
+  it('is recognized in the error of a prepared statement', async () => {
+    const { context } = await server.createInstance({
+      DATABASE_URL: proxy.url,
+    });
+    const executeStatement = prepareStatement('select_one', sql`SELECT 1`);
+    await proxy.stop();
+    expect(
+      await executeStatement(context.database, {}).catch(isDatabaseOutage),
+    ).toBe(true);
   });
 
   it('fails the development backend with one line that names DATABASE_URL', async () => {

@@ -1,21 +1,13 @@
 import { like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { encodeCellId } from './schema/columns';
-
-/** Binds `values` as one array parameter. */
-export function bindArray(
-  values: readonly (string | number)[],
-  elementType: 'bigint' | 'text' | 'uuid',
-): SQL {
-  return sql`${sql.param(values)}::${sql.raw(elementType)}[]`;
-}
+import { encodeCellIds } from './schema/columns';
 
 export function bindCellIds(cellIds: readonly string[]): SQL {
-  return bindArray(cellIds.map(encodeCellId), 'bigint');
+  return sql`${encodeCellIds(cellIds)}::bigint[]`;
 }
 
 export function isAnyUser(column: SQLWrapper, userIds: readonly string[]): SQL {
-  return sql`${column} = ANY(${bindArray(userIds, 'uuid')})`;
+  return sql`${column} = ANY(${sql.param(userIds)}::uuid[])`;
 }
 
 export function containsText(column: PgColumn, text: string): SQL {

@@ -1,8 +1,8 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
+import { prepareStatement } from '../database/prepareStatement';
 import { cellClaims, profiles, type CellLoss } from '../database/schema';
-import { decodeCellId } from '../database/schema/columns';
-import { bindCellIds } from '../database/sqlFragments';
+import { decodeCellId, encodeCellIds } from '../database/schema/columns';
 
 export interface Claim {
   userId: string;
@@ -23,20 +23,14 @@ export type ClaimResult = {
   newCellIds: string[];
 };
 
-/**
- * Gives the claimant each cell that has no later claim, and queues the losses of other drivers. One
- * statement locks the cells in ID order and reports what it overwrote: a separate read of the
- * previous holders would race.
- */
-export async function upsertClaims(
-  transaction: Queryable,
-  { userId, seasonId, day, claimedAt, cellIds }: Claim,
-): Promise<ClaimResult> {
-  const { rows } = await transaction.execute<ClaimResult>(sql`
+const executeClaimUpsert = prepareStatement<ClaimResult>(
+  'upsert_claims',
+  sql`
     WITH won_claims AS (
       INSERT INTO cell_claims (season_id, cell_id, holder_id, claimed_at, day)
-      SELECT ${seasonId}, cell_id, ${userId}, ${claimedAt}, ${day}
-      FROM unnest(${bindCellIds(cellIds)}) AS cell_id
+      SELECT ${sql.placeholder('seasonId')}, cell_id, ${sql.placeholder('userId')},
+        ${sql.placeholder('claimedAt')}, ${sql.placeholder('day')}
+      FROM unnest(${sql.placeholder('cellIds')}::bigint[]) AS cell_id
       ORDER BY cell_id
       ON CONFLICT (season_id, cell_id) DO UPDATE SET
         holder_id = excluded.holder_id,
@@ -54,13 +48,28 @@ export async function upsertClaims(
       GROUP BY previous_holder_id, season_id, previous_day
     ), queued_losses AS (
       INSERT INTO cell_losses (user_id, season_id, day, cell_count)
-      SELECT * FROM losses WHERE "userId" <> ${userId}
+      SELECT * FROM losses WHERE "userId" <> ${sql.placeholder('userId')}
       RETURNING cell_count
     )
     SELECT (SELECT count(*)::integer FROM won_claims) AS "claimedCellCount",
       (SELECT coalesce(sum(cell_count), 0)::integer FROM queued_losses) AS "takenOverCellCount",
-      (SELECT coalesce(json_agg(losses), '[]') FROM losses WHERE "userId" = ${userId}) AS "ownLosses",
-      ARRAY(SELECT to_hex(cell_id) FROM won_claims WHERE previous_holder_id IS NULL) AS "newCellIds"`);
+      (SELECT coalesce(json_agg(losses), '[]') FROM losses WHERE "userId" = ${sql.placeholder('userId')}) AS "ownLosses",
+      ARRAY(SELECT to_hex(cell_id) FROM won_claims WHERE previous_holder_id IS NULL) AS "newCellIds"`,
+);
+
+/**
+ * Gives the claimant each cell that has no later claim, and queues the losses of other drivers. One
+ * statement locks the cells in ID order and reports what it overwrote: a separate read of the
+ * previous holders would race.
+ */
+export async function upsertClaims(
+  transaction: Queryable,
+  claim: Claim,
+): Promise<ClaimResult> {
+  const { rows } = await executeClaimUpsert(transaction, {
+    ...claim,
+    cellIds: encodeCellIds(claim.cellIds),
+  });
   return rows[0]!;
 }
 

@@ -1,7 +1,7 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableName, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
+import { prepareStatement } from '../database/prepareStatement';
 import type { ProfileRow } from '../database/schema';
-import { bindArray } from '../database/sqlFragments';
 import {
   getScoreTable,
   hasMetric,
@@ -16,19 +16,42 @@ export interface ScoreChange {
   value: number;
 }
 
-/** Returns a FROM item with the sum of `changes` per user and board. */
-function sumChanges(changes: ScoreChange[]): SQL {
-  const userIds = changes.map(change => change.userId);
-  const boardKeys = changes.map(change => change.boardKey);
-  const values = changes.map(change => change.value);
-  return sql`(
-    SELECT user_id, board_key, sum(value) AS value
-    FROM unnest(
-      ${bindArray(userIds, 'uuid')}, ${bindArray(boardKeys, 'bigint')}, ${bindArray(values, 'bigint')}
-    ) AS change (user_id, board_key, value)
-    GROUP BY user_id, board_key
-  ) AS changes`;
+/** A FROM item with the sum per user and board of the changes that toChangeArrays binds. */
+const SUMMED_CHANGES = sql`(
+  SELECT user_id, board_key, sum(value) AS value
+  FROM unnest(
+    ${sql.placeholder('userIds')}::uuid[],
+    ${sql.placeholder('boardKeys')}::bigint[],
+    ${sql.placeholder('values')}::bigint[]
+  ) AS change (user_id, board_key, value)
+  GROUP BY user_id, board_key
+) AS changes`;
+
+function toChangeArrays(changes: ScoreChange[]) {
+  return {
+    userIds: changes.map(change => change.userId),
+    boardKeys: changes.map(change => change.boardKey),
+    values: changes.map(change => change.value),
+  };
 }
+
+const SCORE_UPSERTS = SCORE_TABLES.map(table => ({
+  table,
+  executeUpsert: prepareStatement(
+    `upsert_${getTableName(table)}`,
+    sql`
+      INSERT INTO ${table} AS scores (user_id, board_key, value, city_id, country_code, hide_public)
+      SELECT user_id, board_key, value,
+        ${sql.placeholder('cityId')}, ${sql.placeholder('countryCode')}, ${sql.placeholder('hidePublic')}
+      FROM ${SUMMED_CHANGES}
+      ORDER BY board_key
+      ON CONFLICT (user_id, board_key) DO UPDATE SET value = CASE
+        WHEN ${hasMetric('longest_ride')} OR ${hasMetric('trophies')}
+        THEN greatest(scores.value, excluded.value)
+        ELSE scores.value + excluded.value
+      END`,
+  ),
+}));
 
 /** Applies changes to the scores of `profile` in one statement per table, which locks them by board key. */
 export async function upsertUserScores(
@@ -36,37 +59,36 @@ export async function upsertUserScores(
   profile: ProfileRow,
   changes: ScoreChange[],
 ): Promise<void> {
-  for (const table of SCORE_TABLES) {
+  for (const { table, executeUpsert } of SCORE_UPSERTS) {
     const tableChanges = changes.filter(
       change => getScoreTable(change.boardKey) === table,
     );
-    await transaction.execute(sql`
-      INSERT INTO ${table} AS scores (user_id, board_key, value, city_id, country_code, hide_public)
-      SELECT user_id, board_key, value, ${profile.cityId}, ${profile.countryCode}, ${profile.hidePublic}
-      FROM ${sumChanges(tableChanges)}
-      ORDER BY board_key
-      ON CONFLICT (user_id, board_key) DO UPDATE SET value = CASE
-        WHEN ${hasMetric('longest_ride')} OR ${hasMetric('trophies')}
-        THEN greatest(scores.value, excluded.value)
-        ELSE scores.value + excluded.value
-      END`);
+    await executeUpsert(transaction, {
+      ...profile,
+      ...toChangeArrays(tableChanges),
+    });
   }
 }
+
+const executeAreaIncrement = prepareStatement(
+  'increment_area_scores',
+  sql`
+    UPDATE area_scores SET value = value + increment
+    FROM (
+      SELECT user_id, board_key, changes.value AS increment
+      FROM ${SUMMED_CHANGES} JOIN area_scores USING (user_id, board_key)
+      ORDER BY user_id, board_key
+      FOR NO KEY UPDATE OF area_scores
+    ) AS locked_scores
+    WHERE area_scores.user_id = locked_scores.user_id AND area_scores.board_key = locked_scores.board_key`,
+);
 
 /** Locks the rows by user ID and board key, and ignores the changes to purged boards. */
 export async function incrementAreaScores(
   transaction: Queryable,
   changes: ScoreChange[],
 ): Promise<void> {
-  await transaction.execute(sql`
-    UPDATE area_scores SET value = value + increment
-    FROM (
-      SELECT user_id, board_key, changes.value AS increment
-      FROM ${sumChanges(changes)} JOIN area_scores USING (user_id, board_key)
-      ORDER BY user_id, board_key
-      FOR NO KEY UPDATE OF area_scores
-    ) AS locked_scores
-    WHERE area_scores.user_id = locked_scores.user_id AND area_scores.board_key = locked_scores.board_key`);
+  await executeAreaIncrement(transaction, toChangeArrays(changes));
 }
 
 /**

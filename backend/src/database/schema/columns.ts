@@ -9,6 +9,11 @@ export function encodeCellId(cellId: string): string {
   return BigInt(`0x${cellId}`).toString();
 }
 
+/** Returns a `bigint[]` literal, which saves the driver from escaping each element. */
+export function encodeCellIds(cellIds: readonly string[]): string {
+  return `{${cellIds.map(encodeCellId).join(',')}}`;
+}
+
 export function decodeCellId(columnValue: string): string {
   return BigInt(columnValue).toString(16);
 }
