@@ -8,7 +8,7 @@ import {
   LOSS_BATCH_SIZE,
 } from '../src/repositories/cellLossRepository';
 import { scheduleJobs } from '../src/scheduleJobs';
-import { applyCellLosses } from '../src/services/cellLossService';
+import { flushCellLossesInTransaction } from '../src/services/cellLossService';
 import { readCounters, recomputeCounters } from './support/counters';
 import {
   findTablesContaining,
@@ -100,7 +100,7 @@ describe('the first read after a takeover', () => {
     const { pendingSummary } = await runExclusiveTransaction(
       database,
       async transaction => {
-        await applyCellLosses(transaction);
+        await flushCellLossesInTransaction(transaction);
         const result = { pendingSummary: hana.callRoute('getSeason') };
         await waitUntil(() => isAnyQueryBlocked(database));
         return result;
@@ -115,7 +115,7 @@ describe('the cell loss queue', () => {
     await takeOverThreeCells();
     await expect(
       runExclusiveTransaction(server.context.database, async transaction => {
-        await applyCellLosses(transaction);
+        await flushCellLossesInTransaction(transaction);
         throw new Error('Simulated failure');
       }),
     ).rejects.toThrow('Simulated failure');

@@ -42,6 +42,7 @@ export async function runTransaction<Result>(
   let shouldDiscardClient = false;
   try {
     const connection = getWrappedClient(client);
+    // Drizzle's own transaction argument is a new object each time, which would miss every cache entry.
     return await connection.transaction(() => operation(connection));
   } catch (error) {
     shouldDiscardClient = isDatabaseOutage(error);

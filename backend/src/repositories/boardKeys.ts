@@ -40,7 +40,7 @@ function encodeDay(day: string): number {
   return Number(day.replaceAll('-', '')) * 10_000;
 }
 
-/** An upload needs hundreds of keys. Only recent days occur, so this grows by a few entries a day. */
+/** A batch of cell losses needs thousands of keys. Only recent days occur, so this grows slowly. */
 const lastDayCache = new Map<string, number>();
 
 function encodeLastDay({ period, day, seasonId }: PeriodSelection): number {

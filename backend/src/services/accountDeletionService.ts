@@ -5,7 +5,7 @@ import { findUserClubId } from '../repositories/clubMemberRepository';
 import { deleteSignInTokens } from '../repositories/signInRepository';
 import { deleteUser } from '../repositories/userRepository';
 import { adjustRollups } from '../repositories/viewportRepository';
-import { applyCellLosses } from './cellLossService';
+import { flushCellLossesInTransaction } from './cellLossService';
 import { endMembership } from './clubService';
 import type { ServiceContext } from './serviceContext';
 
@@ -17,7 +17,7 @@ export async function deleteAccount(
     context.database,
     async transaction => {
       // Queued losses can refer to the user.
-      await applyCellLosses(transaction);
+      await flushCellLossesInTransaction(transaction);
       const clubId = await findUserClubId(transaction, userId);
       if (clubId) {
         await endMembership(transaction, clubId, userId);

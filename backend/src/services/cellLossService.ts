@@ -17,8 +17,13 @@ async function applyLossBatch(transaction: Queryable): Promise<boolean> {
   return losses.length === LOSS_BATCH_SIZE;
 }
 
-/** Empties the queue. `transaction` must be exclusive, because the lock order holds only per batch. */
-export async function applyCellLosses(transaction: Queryable): Promise<void> {
+/**
+ * Empties the queue. It must run in runExclusiveTransaction, because each batch restarts the lock
+ * order of the area scores.
+ */
+export async function flushCellLossesInTransaction(
+  transaction: Queryable,
+): Promise<void> {
   let hasMoreLosses = true;
   while (hasMoreLosses) {
     hasMoreLosses = await applyLossBatch(transaction);

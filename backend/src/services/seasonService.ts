@@ -14,7 +14,10 @@ import {
   listUserTrophies,
   markSeasonClosed,
 } from '../repositories/seasonRepository';
-import { applyCellLosses, flushCellLosses } from './cellLossService';
+import {
+  flushCellLossesInTransaction,
+  flushCellLosses,
+} from './cellLossService';
 import { toTrophy } from './responseMappers';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
@@ -23,7 +26,7 @@ function closeSeason(context: ServiceContext, seasonId: string): Promise<void> {
     if (
       await markSeasonClosed(transaction, seasonId, context.getCurrentTime())
     ) {
-      await applyCellLosses(transaction);
+      await flushCellLossesInTransaction(transaction);
       await insertSeasonResults(transaction, seasonId);
       await insertTrophies(
         transaction,

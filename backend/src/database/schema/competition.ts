@@ -69,7 +69,7 @@ export const scores = pgTable(
 );
 
 /**
- * Counter: the `area` boards. An upload updates the rows of every previous holder. A table of their
+ * Counter: the `area` boards. Cell losses update the rows of many drivers at once. A table of their
  * own confines those writes to few pages, and leaves the pages of `scores` all-visible for
  * index-only scans. The world index also serves countries, which saves one index write per row.
  */

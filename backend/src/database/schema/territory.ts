@@ -27,8 +27,8 @@ export const drives = pgTable(
   table => [primaryKey({ columns: [table.userId, table.id] })],
 );
 
-// The tables below have no foreign keys, which would cost one check per uploaded cell.
-// Account deletion removes their rows explicitly.
+// cell_claims, cell_losses and cell_history have no foreign keys, which would cost one check per
+// written row. Account deletion removes their rows explicitly.
 
 export const cellClaims = pgTable(
   'cell_claims',
