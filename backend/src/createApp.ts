@@ -71,8 +71,8 @@ export async function createApp(
   );
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendErrorResponse);
-  app.setNotFoundHandler(() => {
-    throw new ApiError('not_found', 'No route has this method and path');
+  app.setNotFoundHandler(({ method, url }) => {
+    throw new ApiError('not_found', `No route matches ${method} ${url}`);
   });
 
   await app.register(helmet, {

@@ -2,7 +2,7 @@ import type { Config } from './config';
 import { createApp } from './createApp';
 import { closeServiceContext } from './createServiceContext';
 import { migrateDatabase } from './database/connection';
-import { scheduleJobs } from './scheduleJobs';
+import { scheduleMaintenance } from './scheduleMaintenance';
 import { closeEndedSeasons } from './services/seasonService';
 import type { ServiceContext } from './services/serviceContext';
 
@@ -20,11 +20,11 @@ export async function startServer(
   await closeEndedSeasons(context);
   const app = await createApp(config, context);
   const url = await app.listen({ host: config.HOST, port: config.PORT });
-  const stopJobs = scheduleJobs(context);
+  const stopMaintenance = scheduleMaintenance(context);
   return {
     url,
     async close() {
-      await Promise.all([app.close(), stopJobs()]);
+      await Promise.all([app.close(), stopMaintenance()]);
       await closeServiceContext(context);
     },
   };

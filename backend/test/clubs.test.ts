@@ -73,14 +73,19 @@ describe('GET /clubs', () => {
     });
   });
 
-  it('matches a part of the name without accents, and returns the own club separately', async () => {
+  it('matches a part of the name without accents', async () => {
     await createClub(outsider, [], { name: 'Peña Ñandú' });
-    expect(
-      await member.callRoute('searchClubs', { query: { query: 'NANDU' } }),
-    ).toMatchObject({
-      clubs: [{ name: 'Peña Ñandú' }],
-      ownClub: { name: 'Rambla Cruisers' },
+    const { clubs } = await member.callRoute('searchClubs', {
+      query: { query: 'NANDU' },
     });
+    expect(clubs).toMatchObject([{ name: 'Peña Ñandú' }]);
+  });
+
+  it('returns the own club although it does not match', async () => {
+    const { ownClub } = await member.callRoute('searchClubs', {
+      query: { query: 'NANDU' },
+    });
+    expect(ownClub?.name).toBe('Rambla Cruisers');
   });
 });
 

@@ -26,13 +26,15 @@ beforeEach(async () => {
 });
 
 describe('claiming', () => {
-  it("takes over a cell and keeps it in the previous holder's history", async () => {
-    await hana.uploadDrive({
-      cellIds: CELL_IDS,
-      claimedAt: '2026-10-14T10:00:00Z',
-    });
+  it('takes over a cell', async () => {
+    await hana.uploadDrive({ cellIds: CELL_IDS });
     await detour.uploadDrive({ cellIds: CELL_IDS });
     expect(await getHolderNames(hana, CELL_IDS)).toEqual(['detour']);
+  });
+
+  it("keeps a lost cell in the previous holder's history", async () => {
+    await hana.uploadDrive({ cellIds: CELL_IDS });
+    await detour.uploadDrive({ cellIds: CELL_IDS });
     expect(await getHistoryCellIds(hana)).toEqual(CELL_IDS);
   });
 

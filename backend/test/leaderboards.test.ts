@@ -1,5 +1,4 @@
 import { findLargestCitiesInBounds } from '../../common/cities';
-import { SCORE_BUCKET_WIDTH } from '../src/database/schema';
 import {
   createFriendship,
   formatRows,
@@ -47,11 +46,11 @@ describe('scopes', () => {
     },
   );
 
-  it('computes world ranks on both sides of a score bucket boundary', async () => {
+  it('gives tied drivers the same own rank', async () => {
     const drivers = [];
-    for (const [index, offsetM] of [1, 0, 0, -1, -2].entries()) {
+    for (const [index, distanceM] of [901, 900, 900, 899, 898].entries()) {
       const driver = await server.createDriver(`driver${index}`);
-      await driver.uploadDrive({ distanceM: SCORE_BUCKET_WIDTH + offsetM });
+      await driver.uploadDrive({ distanceM });
       drivers.push(driver);
     }
     const boards = await Promise.all(

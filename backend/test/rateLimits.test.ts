@@ -1,6 +1,6 @@
 import { ROUTE_LIMITS } from '../src/http/rateLimits';
 import { getHeldCells } from './support/driverActions';
-import { setUpTestServer } from './support/setUpTestServer';
+import { setUpTestServer, type TestDriver } from './support/setUpTestServer';
 import { createHttpRequest } from './support/testClient';
 import { getCellIds } from './support/testData';
 
@@ -26,21 +26,29 @@ describe('rate limits', () => {
     return responses.at(-1)!.statusCode;
   }
 
-  it('limits holder lookups per account', async () => {
-    const hana = await server.createDriver('hana');
-    await Promise.all(
-      Array.from({ length: ROUTE_LIMITS.getCellHolders! }, () =>
-        getHeldCells(hana, [CELL_ID]),
-      ),
-    );
-    const response = await hana.sendRequest('getCellHolders', {
-      query: { ids: CELL_ID },
+  describe('after an account has used its holder lookups', () => {
+    const request = { query: { ids: CELL_ID } };
+    let hana: TestDriver;
+
+    beforeEach(async () => {
+      hana = await server.createDriver('hana');
+      await Promise.all(
+        Array.from({ length: ROUTE_LIMITS.getCellHolders! }, () =>
+          hana.callRoute('getCellHolders', request),
+        ),
+      );
     });
-    expect(response.json().code).toBe('rate_limited');
-    expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
-    expect(
-      await getHeldCells(await server.createDriver('detour'), [CELL_ID]),
-    ).toEqual([]);
+
+    it('refuses its next lookup with a Retry-After header', async () => {
+      const response = await hana.sendRequest('getCellHolders', request);
+      expect(response.json().code).toBe('rate_limited');
+      expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
+    });
+
+    it("answers another account's lookup", async () => {
+      const detour = await server.createDriver('detour');
+      expect(await getHeldCells(detour, [CELL_ID])).toEqual([]);
+    });
   });
 
   it('accepts two sign-in link requests from each of 50 users at one address', async () => {

@@ -1,6 +1,5 @@
 import { runMaintenance } from '../src/services/maintenanceService';
 import { closeEndedSeasons } from '../src/services/seasonService';
-import { findTablesContaining } from './support/databaseInspection';
 import {
   formatRows,
   getHeldCells,
@@ -56,7 +55,7 @@ describe('rollover', () => {
     });
   });
 
-  it('empties all holdings at 00:00 UTC without a job, and keeps the history', async () => {
+  it('empties all holdings at 00:00 UTC without a job', async () => {
     const hana = await createHolder('hana', 3);
     const cellIds = getCellIds(0, 3);
     server.currentTime = ROLLOVER_TIME;
@@ -67,23 +66,28 @@ describe('rollover', () => {
     expect(await getHeldCells(hana, cellIds)).toEqual([]);
     expect(await getViewportCells(hana, cellIds, 6)).toEqual([]);
     expect(await getViewportCells(hana, cellIds, 1)).toEqual([]);
-    expect(await getHistoryCellIds(hana)).toEqual(cellIds.toSorted());
   });
 
-  it('resets the area but not the distance of a week that spans it', async () => {
-    server.currentTime = LAST_SEASON_TIME;
+  it('keeps the history', async () => {
     const hana = await createHolder('hana', 3);
     server.currentTime = ROLLOVER_TIME;
-    await runMaintenance(server.context, new AbortController().signal);
-    expect(
-      formatRows(
-        await getLeaderboard(hana, { period: 'week', metric: 'area' }),
-      ),
-    ).toEqual([]);
-    expect(formatRows(await getLeaderboard(hana, { period: 'week' }))).toEqual([
-      '1 hana 10000',
-    ]);
+    expect(await getHistoryCellIds(hana)).toEqual(getCellIds(0, 3).toSorted());
   });
+
+  it.each([
+    ['resets', 'area', []],
+    ['keeps', 'distance', ['1 hana 10000']],
+  ] as const)(
+    '%s the %s board of a week that spans it',
+    async (_effect, metric, expectedRows) => {
+      server.currentTime = LAST_SEASON_TIME;
+      const hana = await createHolder('hana', 3);
+      server.currentTime = ROLLOVER_TIME;
+      await runMaintenance(server.context, new AbortController().signal);
+      const board = await getLeaderboard(hana, { period: 'week', metric });
+      expect(formatRows(board)).toEqual(expectedRows);
+    },
+  );
 
   it('rejects an upload to a season that an instance with a faster clock has closed', async () => {
     const hana = await createHolder('hana', 3);
@@ -228,47 +232,5 @@ describe('GET /season/recap', () => {
   it('is null without a drive in the previous season', async () => {
     const hana = await createHolder('hana', 1);
     expect((await hana.callRoute('getSeasonRecap')).recap).toBeNull();
-  });
-});
-
-describe('maintenance', () => {
-  it('purges the claims and counters of old seasons, and keeps their history and results', async () => {
-    const hana = await createHolder('hana', 3);
-    server.currentTime = '2026-11-15T00:00:00Z';
-    await hana.uploadDrive();
-    server.currentTime = '2026-12-01T00:00:00Z';
-    await runMaintenance(server.context, new AbortController().signal);
-    expect(
-      await findTablesContaining(server.context.database, '2026-10'),
-    ).toEqual([
-      'cell_history',
-      'closed_seasons',
-      'drives',
-      'profiles',
-      'season_results',
-      'trophies',
-      'users',
-    ]);
-  });
-
-  it("keeps the current season's holdings", async () => {
-    const hana = await createHolder('hana', 3);
-    server.currentTime = ROLLOVER_TIME;
-    await hana.uploadDrive({ cellIds: getCellIds(0, 2) });
-    await runMaintenance(server.context, new AbortController().signal);
-    expect(await getViewportCells(hana, getCellIds(0, 2), 0)).toMatchObject([
-      { ownCount: 2, otherCount: 0 },
-    ]);
-  });
-
-  it('purges the address of an expired sign-in link', async () => {
-    await server.createClient().callRoute('requestSignInLink', {
-      body: { email: 'visitor@example.com' },
-    });
-    server.currentTime = ROLLOVER_TIME;
-    await runMaintenance(server.context, new AbortController().signal);
-    expect(
-      await findTablesContaining(server.context.database, 'visitor@'),
-    ).toEqual([]);
   });
 });

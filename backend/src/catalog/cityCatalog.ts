@@ -24,7 +24,7 @@ export async function findCitySummary(
 export async function requireCitySummary(cityId: string): Promise<CitySummary> {
   const city = await findCitySummary(cityId);
   if (!city) {
-    throw createFieldError('cityId', 'is not in the city table');
+    throw createFieldError('cityId', `${cityId} is not in the city table`);
   }
   return city;
 }

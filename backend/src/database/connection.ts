@@ -1,6 +1,7 @@
 import path from 'node:path';
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Client, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { SECOND_MS } from '../../../common/units';
@@ -14,13 +15,12 @@ export const ADVISORY_LOCK_IDS = {
   migration: 1,
   game: 2,
   signInEmail: 3,
-  cellLosses: 4,
 };
 
 export type Database = ReturnType<typeof connectDatabase>;
 
 /** The connection pool or an open transaction. */
-export type Queryable = NodePgDatabase & { $client: Pick<Pool, 'query'> };
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 export function wrapClient<Connection extends Pool | Client | PoolClient>(
   client: Connection,

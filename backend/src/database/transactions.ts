@@ -1,8 +1,7 @@
-// Writers avoid deadlocks by locking in one order: the game lock, the cell loss queue, the acting
-// user's row, cell claims by cell ID, area scores by user ID and board key, and rollups by cell ID.
-// A user's other scores are guarded by that user's row lock.
+// Writers avoid deadlocks by locking in one order: the game lock, the acting user's row, and then
+// cell claims, area scores and rollups, each in primary key order. A user's history and other
+// scores are guarded by that user's row lock.
 import { eq, sql } from 'drizzle-orm';
-import type { PoolClient } from 'pg';
 import { ApiError } from '../ApiError';
 import {
   ADVISORY_LOCK_IDS,
@@ -11,22 +10,9 @@ import {
   type Queryable,
 } from './connection';
 import { createOutageError, isDatabaseOutage } from './databaseErrors';
-import { memoizePerConnection } from './memoizePerConnection';
 import { users } from './schema';
 
 type Operation<Result> = (transaction: Queryable) => Promise<Result>;
-
-/** A connection keeps one wrapper across transactions, so that its prepared queries are built once. */
-const getWrappedClient = memoizePerConnection(wrapClient<PoolClient>);
-
-const getUserLockQuery = memoizePerConnection((transaction: Queryable) =>
-  transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .for('no key update')
-    .prepare('lock_user'),
-);
 
 /**
  * Checks out the connection itself, because Drizzle's pooled `transaction` leaks it when BEGIN
@@ -41,9 +27,7 @@ export async function runTransaction<Result>(
   });
   let shouldDiscardClient = false;
   try {
-    const connection = getWrappedClient(client);
-    // Drizzle's own transaction argument is a new object each time, which would miss every cache entry.
-    return await connection.transaction(() => operation(connection));
+    return await wrapClient(client).transaction(operation);
   } catch (error) {
     shouldDiscardClient = isDatabaseOutage(error);
     throw error;
@@ -85,9 +69,13 @@ export function runUserTransaction<Result>(
   operation: Operation<Result>,
 ): Promise<Result> {
   return runSharedTransaction(database, async transaction => {
-    const [user] = await getUserLockQuery(transaction).execute({ userId });
+    const [user] = await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update');
     if (!user) {
-      throw new ApiError('unauthorized', 'The account was deleted');
+      throw new ApiError('unauthorized', `The account ${userId} was deleted`);
     }
     return operation(transaction);
   });

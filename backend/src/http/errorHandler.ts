@@ -57,7 +57,7 @@ function convertError(
   if (statusCode === STATUS_BY_ERROR_CODE.unsupported_media_type) {
     return new ApiError(
       'unsupported_media_type',
-      'Content-Type must be application/json',
+      `Content-Type is ${request.headers['content-type']}; it must be application/json`,
     );
   }
   return statusCode < 500

@@ -1,43 +1,27 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { prepareStatement } from '../database/prepareStatement';
 import { cellHistory } from '../database/schema';
-import { encodeCellIds } from '../database/schema/columns';
+import { bindCellIds } from '../database/sqlFragments';
 import type { Claim } from './claimRepository';
 
-const executeHistoryUpsert = prepareStatement(
-  'upsert_cell_history',
-  sql`
-    WITH claimed_cells AS (
-      SELECT unnest(${sql.placeholder('cellIds')}::bigint[]) AS cell_id
-    ), updated_rows AS (
-      UPDATE cell_history SET
-        first_claimed_at = least(first_claimed_at, ${sql.placeholder('claimedAt')}),
-        last_claimed_at = greatest(last_claimed_at, ${sql.placeholder('claimedAt')})
-      WHERE user_id = ${sql.placeholder('userId')} AND season_id = ${sql.placeholder('seasonId')}
-        AND cell_id = ANY(ARRAY(SELECT cell_id FROM claimed_cells))
-      RETURNING cell_id
-    )
-    INSERT INTO cell_history (user_id, cell_id, season_id, first_claimed_at, last_claimed_at)
-    SELECT ${sql.placeholder('userId')}, cell_id, ${sql.placeholder('seasonId')},
-      ${sql.placeholder('claimedAt')}, ${sql.placeholder('claimedAt')}
-    FROM claimed_cells
-    WHERE cell_id NOT IN (SELECT cell_id FROM updated_rows)`,
-);
-
-/**
- * Returns the number of cells that the user had not yet claimed in this season. It must run in
- * runUserTransaction, which keeps other transactions from inserting the same rows.
- */
+/** Returns the number of cells that the user had not yet claimed in this season. */
 export async function upsertCellHistory(
   transaction: Queryable,
-  claim: Claim,
+  { userId, seasonId, claimedAt, cellIds }: Claim,
 ): Promise<number> {
-  const { rowCount } = await executeHistoryUpsert(transaction, {
-    ...claim,
-    cellIds: encodeCellIds(claim.cellIds),
-  });
-  return rowCount!;
+  // The system column xmax is 0 in an inserted row, and holds the upsert's lock in an updated one.
+  const { rows } = await transaction.execute<{ insertedCount: number }>(sql`
+    WITH written_rows AS (
+      INSERT INTO cell_history (user_id, cell_id, season_id, first_claimed_at, last_claimed_at)
+      SELECT ${userId}, cell_id, ${seasonId}, ${claimedAt}, ${claimedAt}
+      FROM unnest(${bindCellIds(cellIds)}) AS cell_id
+      ON CONFLICT (user_id, cell_id, season_id) DO UPDATE SET
+        first_claimed_at = least(cell_history.first_claimed_at, excluded.first_claimed_at),
+        last_claimed_at = greatest(cell_history.last_claimed_at, excluded.last_claimed_at)
+      RETURNING xmax = 0 AS is_inserted
+    )
+    SELECT count(*)::integer AS "insertedCount" FROM written_rows WHERE is_inserted`);
+  return rows[0]!.insertedCount;
 }
 
 /** Merges all seasons, and returns up to `maxCount` cells after `afterCellId` in ID order. */

@@ -1,8 +1,9 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { prepareStatement } from '../database/prepareStatement';
-import { cellClaims, profiles, type CellLoss } from '../database/schema';
-import { decodeCellId, encodeCellIds } from '../database/schema/columns';
+import { cellClaims, profiles } from '../database/schema';
+import { decodeCellId } from '../database/schema/columns';
+import { bindCellIds } from '../database/sqlFragments';
+import type { AreaChange } from './scoreRepository';
 
 export interface Claim {
   userId: string;
@@ -13,24 +14,29 @@ export interface Claim {
   cellIds: string[];
 }
 
-export type ClaimResult = {
+type ClaimResult = {
   claimedCellCount: number;
   /** The claimed cells that another driver held. */
   takenOverCellCount: number;
-  /** The claimant's own earlier claims that were overwritten. */
-  ownLosses: CellLoss[];
+  /** The overwritten claims, including the claimant's own. */
+  losses: AreaChange[];
   /** The claimed cells that had no holder. */
-  newCellIds: string[];
+  unheldCellIds: string[];
 };
 
-const executeClaimUpsert = prepareStatement<ClaimResult>(
-  'upsert_claims',
-  sql`
+/**
+ * Gives the claimant each cell that has no later claim. One statement locks the cells in ID order
+ * and reports what it overwrote: a separate read of the previous holders would race.
+ */
+export async function upsertClaims(
+  transaction: Queryable,
+  { userId, seasonId, day, claimedAt, cellIds }: Claim,
+): Promise<ClaimResult> {
+  const { rows } = await transaction.execute<ClaimResult>(sql`
     WITH won_claims AS (
       INSERT INTO cell_claims (season_id, cell_id, holder_id, claimed_at, day)
-      SELECT ${sql.placeholder('seasonId')}, cell_id, ${sql.placeholder('userId')},
-        ${sql.placeholder('claimedAt')}, ${sql.placeholder('day')}
-      FROM unnest(${sql.placeholder('cellIds')}::bigint[]) AS cell_id
+      SELECT ${seasonId}, cell_id, ${userId}, ${claimedAt}, ${day}
+      FROM unnest(${bindCellIds(cellIds)}) AS cell_id
       ORDER BY cell_id
       ON CONFLICT (season_id, cell_id) DO UPDATE SET
         holder_id = excluded.holder_id,
@@ -39,37 +45,18 @@ const executeClaimUpsert = prepareStatement<ClaimResult>(
         previous_holder_id = cell_claims.holder_id,
         previous_day = cell_claims.day
       WHERE cell_claims.claimed_at <= excluded.claimed_at
-      RETURNING season_id, cell_id, previous_holder_id, previous_day
+      RETURNING cell_id, previous_holder_id, previous_day
     ), losses AS (
-      SELECT previous_holder_id AS "userId", season_id AS "seasonId", previous_day AS day,
-        count(*) AS "cellCount"
+      SELECT previous_holder_id AS "userId", previous_day AS day, -count(*) AS increment
       FROM won_claims
       WHERE previous_holder_id IS NOT NULL
-      GROUP BY previous_holder_id, season_id, previous_day
-    ), queued_losses AS (
-      INSERT INTO cell_losses (user_id, season_id, day, cell_count)
-      SELECT * FROM losses WHERE "userId" <> ${sql.placeholder('userId')}
-      RETURNING cell_count
+      GROUP BY previous_holder_id, previous_day
     )
-    SELECT (SELECT count(*)::integer FROM won_claims) AS "claimedCellCount",
-      (SELECT coalesce(sum(cell_count), 0)::integer FROM queued_losses) AS "takenOverCellCount",
-      (SELECT coalesce(json_agg(losses), '[]') FROM losses WHERE "userId" = ${sql.placeholder('userId')}) AS "ownLosses",
-      ARRAY(SELECT to_hex(cell_id) FROM won_claims WHERE previous_holder_id IS NULL) AS "newCellIds"`,
-);
-
-/**
- * Gives the claimant each cell that has no later claim, and queues the losses of other drivers. One
- * statement locks the cells in ID order and reports what it overwrote: a separate read of the
- * previous holders would race.
- */
-export async function upsertClaims(
-  transaction: Queryable,
-  claim: Claim,
-): Promise<ClaimResult> {
-  const { rows } = await executeClaimUpsert(transaction, {
-    ...claim,
-    cellIds: encodeCellIds(claim.cellIds),
-  });
+    SELECT count(*)::integer AS "claimedCellCount",
+      count(*) FILTER (WHERE previous_holder_id <> ${userId})::integer AS "takenOverCellCount",
+      (SELECT coalesce(json_agg(losses), '[]') FROM losses) AS losses,
+      coalesce(array_agg(to_hex(cell_id)) FILTER (WHERE previous_holder_id IS NULL), '{}') AS "unheldCellIds"
+    FROM won_claims`);
   return rows[0]!;
 }
 

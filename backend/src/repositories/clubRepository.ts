@@ -3,7 +3,7 @@ import { createNameKey, createSearchKey } from '../../../common/text';
 import type { Queryable } from '../database/connection';
 import { clubs, type ClubRow } from '../database/schema';
 import { containsText } from '../database/sqlFragments';
-import { getHoldingsBoardKey } from './boardKeys';
+import { getHoldingsBoard, isOnBoard } from './boards';
 
 export interface ClubWithTotals {
   club: ClubRow;
@@ -96,7 +96,7 @@ export async function listClubsWithTotals(
 ): Promise<ClubWithTotals[]> {
   const cellCount = sql`(
     SELECT coalesce(sum(value), 0) FROM club_members JOIN area_scores USING (user_id)
-    WHERE club_id = clubs.id AND board_key = ${getHoldingsBoardKey(seasonId)}
+    WHERE club_id = clubs.id AND ${isOnBoard(getHoldingsBoard(seasonId))}
   )`.mapWith(Number);
   const rows = await database
     .select({ club: clubs, cellCount })

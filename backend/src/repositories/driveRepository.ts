@@ -9,57 +9,19 @@ import {
 } from 'drizzle-orm';
 import { getPeriodDays } from '../../../common/seasons';
 import type { Queryable } from '../database/connection';
-import { memoizePerConnection } from '../database/memoizePerConnection';
-import {
-  drives,
-  profiles,
-  type DriveRow,
-  type ProfileRow,
-} from '../database/schema';
-import type { PeriodSelection } from './boardKeys';
+import { drives, type DriveRow } from '../database/schema';
+import type { PeriodSelection } from './boards';
 
-export interface UploadState {
-  profile: ProfileRow;
-  /** The stored drive, if the upload is a repetition. */
-  drive: DriveRow | null;
-  trophyCount: number;
-  lastClosedSeasonId: string | null;
-}
-
-const getUploadStateQuery = memoizePerConnection((database: Queryable) => {
-  const userId = sql.placeholder('userId');
-  return database
-    .select({
-      profile: profiles,
-      drive: drives,
-      trophyCount:
-        sql`(SELECT count(*) FROM trophies WHERE user_id = ${userId})`.mapWith(
-          Number,
-        ),
-      lastClosedSeasonId: sql<
-        string | null
-      >`(SELECT max(id) FROM closed_seasons)`,
-    })
-    .from(profiles)
-    .leftJoin(
-      drives,
-      and(eq(drives.userId, userId), eq(drives.id, sql.placeholder('driveId'))),
-    )
-    .where(eq(profiles.userId, userId))
-    .prepare('read_upload_state');
-});
-
-/** Reads all that an upload depends on in one round trip. The user must have a profile. */
-export async function readUploadState(
+export async function findDrive(
   database: Queryable,
   userId: string,
   driveId: string,
-): Promise<UploadState> {
-  const [state] = await getUploadStateQuery(database).execute({
-    userId,
-    driveId,
-  });
-  return state!;
+): Promise<DriveRow | null> {
+  const [drive] = await database
+    .select()
+    .from(drives)
+    .where(and(eq(drives.userId, userId), eq(drives.id, driveId)));
+  return drive ?? null;
 }
 
 export async function insertDrive(

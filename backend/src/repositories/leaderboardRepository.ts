@@ -1,8 +1,12 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { SCORE_BUCKET_WIDTH, scores } from '../database/schema';
 import { isAnyUser } from '../database/sqlFragments';
-import { getHoldingsBoardKey, getScoreTable } from './boardKeys';
+import {
+  getHoldingsBoard,
+  getScoreTable,
+  isOnBoard,
+  type Board,
+} from './boards';
 
 /** A null `cityId` or `countryCode` matches no driver. */
 export type BoardScope =
@@ -12,8 +16,9 @@ export type BoardScope =
   | { kind: 'club'; clubId: string }
   | { kind: 'friends' };
 
-interface Board {
-  boardKey: number;
+/** The part of a board that one viewer requests. */
+interface BoardView {
+  board: Board;
   scope: BoardScope;
   /** The viewer and the viewer's friends, who are listed even if hidden. */
   knownUserIds: string[];
@@ -36,12 +41,12 @@ export type CityEntry = {
   driverCount: number;
 };
 
-function isKnownUser({ knownUserIds }: Board): SQL {
+function isKnownUser({ knownUserIds }: BoardView): SQL {
   return isAnyUser(sql`user_id`, knownUserIds);
 }
 
-function isInScope(board: Board): SQL {
-  const { scope } = board;
+function isInScope(view: BoardView): SQL {
+  const { scope } = view;
   switch (scope.kind) {
     case 'world':
       return sql`true`;
@@ -52,18 +57,18 @@ function isInScope(board: Board): SQL {
     case 'club':
       return sql`user_id IN (SELECT user_id FROM club_members WHERE club_id = ${scope.clubId})`;
     case 'friends':
-      return isKnownUser(board);
+      return isKnownUser(view);
   }
 }
 
-/** Tests whether a score is on the board, regardless of `hide_public`. */
-function isOnBoard(board: Board): SQL {
-  return sql`board_key = ${board.boardKey} AND ${isInScope(board)}`;
+/** Tests whether a score is on the board and in the scope, regardless of `hide_public`. */
+function isInView(view: BoardView): SQL {
+  return sql`${isOnBoard(view.board)} AND ${isInScope(view)}`;
 }
 
 export async function listBoardEntries(
   database: Queryable,
-  board: Board,
+  view: BoardView,
   offset: number,
   maxCount: number,
 ): Promise<BoardEntry[]> {
@@ -72,8 +77,8 @@ export async function listBoardEntries(
       car_model_id AS "carModelId", value::float8
     FROM (
       SELECT user_id, value, rank() OVER (ORDER BY value DESC ROWS UNBOUNDED PRECEDING)
-      FROM ${getScoreTable(board.boardKey)}
-      WHERE ${isOnBoard(board)} AND value > 0 AND (NOT hide_public OR ${isKnownUser(board)})
+      FROM ${getScoreTable(view.board)}
+      WHERE ${isInView(view)} AND value > 0 AND (NOT hide_public OR ${isKnownUser(view)})
       ORDER BY value DESC, user_id
       OFFSET ${offset} LIMIT ${maxCount}
     ) AS page
@@ -82,34 +87,25 @@ export async function listBoardEntries(
   return rows;
 }
 
-/** Counts the visible scores above `own_score`, in disjoint parts that each match one index. */
-function countHigherScores(board: Board): SQL {
-  const table = getScoreTable(board.boardKey);
-  const countScores = (condition: SQL) =>
-    sql`(SELECT count(*) FROM ${table} WHERE ${isOnBoard(board)} AND ${condition})`;
-  const isHigher = sql`value > own_score.value`;
-  const hiddenFriendCount = countScores(
-    sql`hide_public AND ${isHigher} AND ${isKnownUser(board)}`,
-  );
-  if (table !== scores || board.scope.kind !== 'world') {
-    return sql`${hiddenFriendCount} + ${countScores(sql`NOT hide_public AND ${isHigher}`)}`;
-  }
-  const bucketEnd = sql`(own_score.value_bucket + 1) * ${SCORE_BUCKET_WIDTH}::bigint`;
-  return sql`${hiddenFriendCount}
-    + ${countScores(sql`NOT hide_public AND ${isHigher} AND value < ${bucketEnd}`)}
-    + ${countScores(sql`NOT hide_public AND value_bucket > own_score.value_bucket`)}`;
+/** Counts the visible scores above `own_score`. The public ones are counted from an index alone. */
+function countHigherScores(view: BoardView): SQL {
+  const countScores = (condition: SQL) => sql`(
+    SELECT count(*) FROM ${getScoreTable(view.board)}
+    WHERE ${isInView(view)} AND value > own_score.value AND ${condition}
+  )`;
+  return sql`${countScores(sql`NOT hide_public`)} + ${countScores(sql`hide_public AND ${isKnownUser(view)}`)}`;
 }
 
 /** Returns null if the user is not on the board. */
 export async function findBoardRank(
   database: Queryable,
-  board: Board,
+  view: BoardView,
   userId: string,
 ): Promise<{ rank: number; value: number } | null> {
   const { rows } = await database.execute<{ rank: number; value: number }>(sql`
-    SELECT value::float8, (1 + ${countHigherScores(board)})::integer AS rank
-    FROM ${getScoreTable(board.boardKey)} AS own_score
-    WHERE ${isOnBoard(board)} AND value > 0 AND user_id = ${userId}`);
+    SELECT value::float8, (1 + ${countHigherScores(view)})::integer AS rank
+    FROM ${getScoreTable(view.board)} AS own_score
+    WHERE ${isInView(view)} AND value > 0 AND user_id = ${userId}`);
   return rows[0] ?? null;
 }
 
@@ -127,7 +123,7 @@ export async function listCityEntries(
         rank() OVER (ORDER BY sum(value) DESC)::integer AS rank,
         row_number() OVER (ORDER BY sum(value) DESC, city_id)::integer - 1 AS "rowIndex"
       FROM area_scores
-      WHERE board_key = ${getHoldingsBoardKey(seasonId)} AND value > 0 AND city_id IS NOT NULL
+      WHERE ${isOnBoard(getHoldingsBoard(seasonId))} AND value > 0 AND city_id IS NOT NULL
       GROUP BY city_id
     ) AS standings
     WHERE ("rowIndex" >= ${offset} AND "rowIndex" < ${offset + maxCount}) OR "cityId" = ${ownCityId}

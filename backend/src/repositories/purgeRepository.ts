@@ -3,12 +3,14 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../database/connection';
 import {
   appleNonces,
+  areaScores,
   cellClaims,
   cellRollups,
+  scores,
   sessions,
   signInTokens,
 } from '../database/schema';
-import { getMinBoardKey, SCORE_TABLES } from './boardKeys';
+import { getMinLastDay } from './boards';
 
 const BATCH_SIZE = 10_000;
 
@@ -26,9 +28,9 @@ export function selectExpiredCredentials(now: Date): ObsoleteRows[] {
 }
 
 export function selectExpiredScores(now: Date): ObsoleteRows[] {
-  return SCORE_TABLES.map(table => ({
+  return [scores, areaScores].map(table => ({
     table,
-    condition: lt(table.boardKey, getMinBoardKey(now.getTime())),
+    condition: lt(table.lastDay, getMinLastDay(now.getTime())),
   }));
 }
 

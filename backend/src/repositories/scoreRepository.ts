@@ -1,127 +1,91 @@
-import { and, eq, getTableName, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { prepareStatement } from '../database/prepareStatement';
-import type { ProfileRow } from '../database/schema';
-import {
-  getScoreTable,
-  hasMetric,
-  replaceMetric,
-  SCORE_TABLES,
-} from './boardKeys';
+import { areaScores, scores, type ProfileRow } from '../database/schema';
+import { bindDayPeriods, getScoreTable, isOnBoard, type Board } from './boards';
 
-export interface ScoreChange {
+/** `value` is a candidate for the maximum on a `longest_ride` or `trophies` board, or else an increment. */
+export type ScoreChange = Pick<
+  typeof scores.$inferInsert,
+  'metric' | 'period' | 'lastDay' | 'value'
+>;
+
+/** A change in the number of cells that a driver holds by claims of `day`. */
+export type AreaChange = {
   userId: string;
-  boardKey: number;
-  /** A candidate for the maximum on a `longest_ride` or `trophies` board, or else an increment. */
-  value: number;
-}
+  day: string;
+  increment: number;
+};
 
-/** A FROM item with the sum per user and board of the changes that toChangeArrays binds. */
-const SUMMED_CHANGES = sql`(
-  SELECT user_id, board_key, sum(value) AS value
-  FROM unnest(
-    ${sql.placeholder('userIds')}::uuid[],
-    ${sql.placeholder('boardKeys')}::bigint[],
-    ${sql.placeholder('values')}::bigint[]
-  ) AS change (user_id, board_key, value)
-  GROUP BY user_id, board_key
-) AS changes`;
-
-function toChangeArrays(changes: ScoreChange[]) {
-  return {
-    userIds: changes.map(change => change.userId),
-    boardKeys: changes.map(change => change.boardKey),
-    values: changes.map(change => change.value),
-  };
-}
-
-const SCORE_UPSERTS = SCORE_TABLES.map(table => ({
-  table,
-  executeUpsert: prepareStatement(
-    `upsert_${getTableName(table)}`,
-    sql`
-      INSERT INTO ${table} AS scores (user_id, board_key, value, city_id, country_code, hide_public)
-      SELECT user_id, board_key, value,
-        ${sql.placeholder('cityId')}, ${sql.placeholder('countryCode')}, ${sql.placeholder('hidePublic')}
-      FROM ${SUMMED_CHANGES}
-      ORDER BY board_key
-      ON CONFLICT (user_id, board_key) DO UPDATE SET value = CASE
-        WHEN ${hasMetric('longest_ride')} OR ${hasMetric('trophies')}
-        THEN greatest(scores.value, excluded.value)
-        ELSE scores.value + excluded.value
-      END`,
-  ),
-}));
-
-/** Applies changes to the scores of `profile` in one statement per table, which locks them by board key. */
+/** Requires the user's row lock. */
 export async function upsertUserScores(
   transaction: Queryable,
-  profile: ProfileRow,
+  { userId, cityId, countryCode, hidePublic }: ProfileRow,
   changes: ScoreChange[],
 ): Promise<void> {
-  for (const { table, executeUpsert } of SCORE_UPSERTS) {
-    const tableChanges = changes.filter(
-      change => getScoreTable(change.boardKey) === table,
-    );
-    await executeUpsert(transaction, {
-      ...profile,
-      ...toChangeArrays(tableChanges),
+  const profileColumns = { userId, cityId, countryCode, hidePublic };
+  await transaction
+    .insert(scores)
+    .values(changes.map(change => ({ ...change, ...profileColumns })))
+    .onConflictDoUpdate({
+      target: [scores.userId, scores.metric, scores.period, scores.lastDay],
+      set: {
+        value: sql`CASE WHEN scores.metric IN ('longest_ride', 'trophies')
+          THEN greatest(scores.value, excluded.value)
+          ELSE scores.value + excluded.value
+        END`,
+      },
     });
-  }
 }
 
-const executeAreaIncrement = prepareStatement(
-  'increment_area_scores',
-  sql`
-    UPDATE area_scores SET value = value + increment
-    FROM (
-      SELECT user_id, board_key, changes.value AS increment
-      FROM ${SUMMED_CHANGES} JOIN area_scores USING (user_id, board_key)
-      ORDER BY user_id, board_key
-      FOR NO KEY UPDATE OF area_scores
-    ) AS locked_scores
-    WHERE area_scores.user_id = locked_scores.user_id AND area_scores.board_key = locked_scores.board_key`,
-);
-
-/** Locks the rows by user ID and board key, and ignores the changes to purged boards. */
-export async function incrementAreaScores(
+/** Applies `changes` to the unexpired boards in one statement, which locks the rows in primary key order. */
+export async function upsertAreaScores(
   transaction: Queryable,
-  changes: ScoreChange[],
+  seasonId: string,
+  changes: AreaChange[],
+  nowMs: number,
 ): Promise<void> {
-  await executeAreaIncrement(transaction, toChangeArrays(changes));
+  const days = changes.map(change => change.day);
+  await transaction.execute(sql`
+    INSERT INTO area_scores (user_id, season_id, period, last_day, value, city_id, country_code, hide_public)
+    SELECT user_id, ${seasonId}, period, last_day, sum(increment), city_id, country_code, hide_public
+    FROM json_to_recordset(${JSON.stringify(changes)}) AS changes ("userId" uuid, day date, increment integer)
+    JOIN ${bindDayPeriods(days, seasonId, nowMs)} USING (day)
+    JOIN profiles ON user_id = "userId"
+    GROUP BY user_id, period, last_day
+    HAVING sum(increment) <> 0
+    ORDER BY user_id, period, last_day
+    ON CONFLICT (user_id, season_id, period, last_day) DO UPDATE
+    SET value = area_scores.value + excluded.value`);
 }
 
-/**
- * Updates the outdated copies, locking the rows in the same order as upsertUserScores. A transaction
- * that calls both would break that order.
- */
+/** Requires the user's row lock. A transaction that also calls upsertAreaScores would break the lock order. */
 export async function copyProfileToScores(
   transaction: Queryable,
   { userId, cityId, countryCode, hidePublic }: ProfileRow,
 ): Promise<void> {
-  const values = sql`(${cityId}, ${countryCode}, ${hidePublic})`;
-  for (const table of SCORE_TABLES) {
-    await transaction.execute(sql`
-      UPDATE ${table} SET (city_id, country_code, hide_public) = ${values}
-      WHERE user_id = ${userId} AND board_key = ANY(ARRAY(
-        SELECT board_key FROM ${table}
-        WHERE user_id = ${userId} AND (city_id, country_code, hide_public) IS DISTINCT FROM ${values}
-        ORDER BY board_key
-        FOR NO KEY UPDATE
-      ))`);
+  const isOutdated = sql`user_id = ${userId}
+    AND (city_id, country_code, hide_public) IS DISTINCT FROM (${cityId}, ${countryCode}, ${hidePublic})`;
+  // Other drivers' uploads write these rows too, and UPDATE locks rows in no defined order.
+  await transaction.execute(sql`
+    SELECT FROM area_scores WHERE ${isOutdated} ORDER BY season_id, period, last_day FOR NO KEY UPDATE`);
+  for (const table of [scores, areaScores]) {
+    await transaction
+      .update(table)
+      .set({ cityId, countryCode, hidePublic })
+      .where(isOutdated);
   }
 }
 
 export async function getScore(
   database: Queryable,
   userId: string,
-  boardKey: number,
+  board: Board,
 ): Promise<number> {
-  const table = getScoreTable(boardKey);
+  const table = getScoreTable(board);
   const [score] = await database
     .select({ value: table.value })
     .from(table)
-    .where(and(eq(table.userId, userId), eq(table.boardKey, boardKey)));
+    .where(and(eq(table.userId, userId), isOnBoard(board)));
   return score?.value ?? 0;
 }
 
@@ -131,14 +95,13 @@ export async function refreshTrophyScores(
   seasonId: string,
 ): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO scores (user_id, board_key, value, city_id, country_code, hide_public)
-    SELECT user_id, ${replaceMetric('trophies')}, trophy_count,
-      city_id, country_code, hide_public
+    INSERT INTO scores (user_id, metric, period, last_day, value, city_id, country_code, hide_public)
+    SELECT user_id, 'trophies', period, last_day, trophy_count, city_id, country_code, hide_public
     FROM (
       SELECT user_id, count(*) AS trophy_count FROM trophies
       GROUP BY user_id HAVING bool_or(season_id = ${seasonId})
     ) AS winners
     JOIN scores USING (user_id)
-    WHERE ${hasMetric('distance')}
-    ON CONFLICT (user_id, board_key) DO UPDATE SET value = excluded.value`);
+    WHERE metric = 'distance'
+    ON CONFLICT (user_id, metric, period, last_day) DO UPDATE SET value = excluded.value`);
 }

@@ -7,7 +7,7 @@ import {
   trophies,
   type TrophyRow,
 } from '../database/schema';
-import { getDistinctCellsBoardKey, getHoldingsBoardKey } from './boardKeys';
+import { getBoard, getHoldingsBoard, isOnBoard, selectSeason } from './boards';
 
 const MAX_TROPHY_CITY_RANK = 3;
 
@@ -62,7 +62,7 @@ export async function insertSeasonResults(
       CASE WHEN city_id IS NOT NULL THEN ${selectPublicRank(sql`PARTITION BY city_id`)} END,
       ${selectPublicRank(sql.empty())}
     FROM area_scores
-    WHERE board_key = ${getHoldingsBoardKey(seasonId)} AND value > 0`);
+    WHERE ${isOnBoard(getHoldingsBoard(seasonId))} AND value > 0`);
 }
 
 /** Requires the season's results. Hidden drivers win nothing, and tied drivers each win. */
@@ -82,7 +82,7 @@ export async function insertTrophies(
     INSERT INTO trophies (user_id, season_id, kind, awarded_at)
     SELECT user_id, ${seasonId}, 'most_cells_season', ${awardedAt}
     FROM scores
-    WHERE board_key = ${getDistinctCellsBoardKey(seasonId)} AND NOT hide_public
+    WHERE ${isOnBoard(getBoard('distinct_cells', selectSeason(seasonId)))} AND NOT hide_public
     ORDER BY value DESC
     FETCH FIRST 1 ROW WITH TIES`);
 }

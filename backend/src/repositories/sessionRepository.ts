@@ -1,6 +1,5 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { memoizePerConnection } from '../database/memoizePerConnection';
 import { profiles, sessions, users, type ProfileRow } from '../database/schema';
 
 export interface Session {
@@ -18,8 +17,12 @@ export async function insertSession(
   await database.insert(sessions).values(session);
 }
 
-const getSessionQuery = memoizePerConnection((database: Queryable) =>
-  database
+export async function findSession(
+  database: Queryable,
+  tokenHash: string,
+  now: Date,
+): Promise<Session | null> {
+  const [session] = await database
     .select({
       tokenHash: sessions.tokenHash,
       expiresAt: sessions.expiresAt,
@@ -30,21 +33,7 @@ const getSessionQuery = memoizePerConnection((database: Queryable) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(profiles, eq(profiles.userId, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('find_session'),
-);
-
-export async function findSession(
-  database: Queryable,
-  tokenHash: string,
-  now: Date,
-): Promise<Session | null> {
-  const [session] = await getSessionQuery(database).execute({ tokenHash, now });
+    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
   return session ?? null;
 }
 

@@ -5,7 +5,6 @@ import { findUserClubId } from '../repositories/clubMemberRepository';
 import { deleteSignInTokens } from '../repositories/signInRepository';
 import { deleteUser } from '../repositories/userRepository';
 import { adjustRollups } from '../repositories/viewportRepository';
-import { flushCellLossesInTransaction } from './cellLossService';
 import { endMembership } from './clubService';
 import type { ServiceContext } from './serviceContext';
 
@@ -16,8 +15,6 @@ export async function deleteAccount(
   const deletedUser = await runExclusiveTransaction(
     context.database,
     async transaction => {
-      // Queued losses can refer to the user.
-      await flushCellLossesInTransaction(transaction);
       const clubId = await findUserClubId(transaction, userId);
       if (clubId) {
         await endMembership(transaction, clubId, userId);

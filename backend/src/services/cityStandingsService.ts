@@ -12,7 +12,6 @@ import {
   listCityEntries,
   type CityEntry,
 } from '../repositories/leaderboardRepository';
-import { flushCellLosses } from './cellLossService';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
 async function toCityTotals(
@@ -34,7 +33,6 @@ export async function getCityStandings(
   viewer: ProfileRow,
   { offset, language }: ParsedRouteRequest<'getCityStandings'>['query'],
 ): Promise<RouteResponse<'getCityStandings'>> {
-  await flushCellLosses(context.database);
   const seasonId = getCurrentSeasonId(context);
   const entries = await listCityEntries(
     context.database,

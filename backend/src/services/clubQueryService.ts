@@ -11,22 +11,20 @@ import {
   type ClubWithTotals,
 } from '../repositories/clubRepository';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
-import { flushCellLosses } from './cellLossService';
 import { getBoardPage, type BoardQuery } from './leaderboardService';
 import { toClubSummary, toDriver } from './responseMappers';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
 const MAX_SEARCH_RESULTS = 30;
 
-export function createClubNotFoundError(): ApiError {
-  return new ApiError('not_found', 'No club has this clubId');
+export function createClubNotFoundError(clubId: string): ApiError {
+  return new ApiError('not_found', `No club has clubId ${clubId}`);
 }
 
-async function listCurrentClubTotals(
+function listCurrentClubTotals(
   context: ServiceContext,
   clubIds: string[],
 ): Promise<ClubWithTotals[]> {
-  await flushCellLosses(context.database);
   return listClubsWithTotals(
     context.database,
     clubIds,
@@ -40,7 +38,7 @@ async function requireClubWithTotals(
 ): Promise<ClubWithTotals> {
   const [row] = await listCurrentClubTotals(context, [clubId]);
   if (!row) {
-    throw createClubNotFoundError();
+    throw createClubNotFoundError(clubId);
   }
   return row;
 }

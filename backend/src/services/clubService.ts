@@ -21,15 +21,22 @@ import {
 import { createClubNotFoundError, getClub } from './clubQueryService';
 import type { ServiceContext } from './serviceContext';
 
-function createAlreadyInClubError(): ApiError {
-  return new ApiError('already_in_club', 'A driver can be in only one club');
+function createAlreadyInClubError(clubId: string): ApiError {
+  return new ApiError(
+    'already_in_club',
+    `The driver is already a member of club ${clubId}`,
+  );
 }
 
-function rethrowNameConflict(error: unknown): never {
+function rethrowNameConflict(error: unknown, name: string): never {
   throw isConstraintViolation(error, CLUB_NAME_CONSTRAINT)
-    ? new ApiError('club_name_taken', 'name is already taken in this city', {
-        field: 'name',
-      })
+    ? new ApiError(
+        'club_name_taken',
+        `name "${name}" is already taken in this city`,
+        {
+          field: 'name',
+        },
+      )
     : error;
 }
 
@@ -39,7 +46,7 @@ async function lockExistingClub(
 ): Promise<ClubRow> {
   const club = await lockClub(transaction, clubId);
   if (!club) {
-    throw createClubNotFoundError();
+    throw createClubNotFoundError(clubId);
   }
   return club;
 }
@@ -53,7 +60,10 @@ function runOwnerTransaction(
   return runUserTransaction(context.database, userId, async transaction => {
     const club = await lockExistingClub(transaction, clubId);
     if (club.ownerId !== userId) {
-      throw new ApiError('not_club_owner', "Only the club's owner may do this");
+      throw new ApiError(
+        'not_club_owner',
+        `The driver is not the owner of club ${clubId}`,
+      );
     }
     await operation(transaction);
   });
@@ -89,14 +99,15 @@ export async function createClub(
     context.database,
     userId,
     async transaction => {
-      if (await findUserClubId(transaction, userId)) {
-        throw createAlreadyInClubError();
+      const currentClubId = await findUserClubId(transaction, userId);
+      if (currentClubId) {
+        throw createAlreadyInClubError(currentClubId);
       }
       const clubId = await insertClub(transaction, {
         ...input,
         ownerId: userId,
         createdAt: now,
-      }).catch(rethrowNameConflict);
+      }).catch(error => rethrowNameConflict(error, input.name));
       await insertMember(transaction, { clubId, userId, joinedAt: now });
       return clubId;
     },
@@ -119,7 +130,7 @@ export async function joinClub(
         joinedAt: context.getCurrentTime(),
       });
     } else if (currentClubId !== clubId) {
-      throw createAlreadyInClubError();
+      throw createAlreadyInClubError(currentClubId);
     }
   });
   return getClub(context, userId, clubId);
@@ -142,7 +153,9 @@ export async function renameClub(
   name: string,
 ): Promise<Club> {
   await runOwnerTransaction(context, userId, clubId, transaction =>
-    updateClubName(transaction, clubId, name).catch(rethrowNameConflict),
+    updateClubName(transaction, clubId, name).catch(error =>
+      rethrowNameConflict(error, name),
+    ),
   );
   return getClub(context, userId, clubId);
 }

@@ -3,7 +3,7 @@ import { getSeasonId, getUtcDay } from '../../../common/seasons';
 import { SECOND_MS } from '../../../common/units';
 import { createFieldError } from '../ApiError';
 import type { Claim } from '../repositories/claimRepository';
-import { overlapsInAnyTimeZone } from './localDays';
+import { overlapsInAnyTimeZone } from './periods';
 
 /**
  * Converts an upload to a claim. A `claimedAt` or `day` in the future is clamped to `nowMs`. Throws
@@ -21,7 +21,7 @@ export function createClaim(
   if (!overlapsInAnyTimeZone(days, startMs, reportedEndMs)) {
     throw createFieldError(
       'day',
-      `${upload.day} is not a local date of a drive that ended at claimedAt`,
+      `${upload.day} is not a local date of a drive that ended at claimedAt ${upload.claimedAt}`,
     );
   }
   return {

@@ -5,26 +5,20 @@ import { findCitySummary, requireCitySummary } from '../catalog/cityCatalog';
 import type { Queryable } from '../database/connection';
 import type { DriveRow, ProfileRow } from '../database/schema';
 import { runUserTransaction } from '../database/transactions';
-import { upsertCellHistory } from '../repositories/cellHistoryRepository';
-import { upsertClaims, type Claim } from '../repositories/claimRepository';
-import {
-  insertDrive,
-  readUploadState,
-  type UploadState,
-} from '../repositories/driveRepository';
+import { findDrive, insertDrive } from '../repositories/driveRepository';
 import { findProfile, upsertProfile } from '../repositories/profileRepository';
-import { upsertUserScores } from '../repositories/scoreRepository';
-import { adjustRollups } from '../repositories/viewportRepository';
+import { findLastClosedSeasonId } from '../repositories/seasonRepository';
+import { applyDrive } from './applyDrive';
 import { createClaim } from './createClaim';
-import { computeDriveChanges } from './scoreChanges';
 import type { ServiceContext } from './serviceContext';
 
-function assertSeasonIsOpen(
+async function assertSeasonIsOpen(
+  transaction: Queryable,
   seasonId: string,
-  lastClosedSeasonId: string | null,
   nowMs: number,
-): void {
+): Promise<void> {
   // An instance whose clock is ahead of this one's may have closed the season already.
+  const lastClosedSeasonId = await findLastClosedSeasonId(transaction);
   const isClosed =
     lastClosedSeasonId !== null && seasonId <= lastClosedSeasonId;
   if (isClosed || seasonId !== getSeasonId(nowMs)) {
@@ -34,47 +28,21 @@ function assertSeasonIsOpen(
   }
 }
 
-/** Writes the claim, its history, the uploader's scores and the rollups. */
-async function applyClaim(
-  transaction: Queryable,
-  claim: Claim,
-  {
-    uploader,
-    ...values
-  }: { uploader: ProfileRow; distanceM: number; trophyCount: number },
-  nowMs: number,
-): Promise<Pick<DriveRow, 'claimedCellCount' | 'takenOverCellCount'>> {
-  const distinctCellCount = await upsertCellHistory(transaction, claim);
-  const { claimedCellCount, takenOverCellCount, ownLosses, newCellIds } =
-    await upsertClaims(transaction, claim);
-  const effects = { ...values, ownLosses, claimedCellCount, distinctCellCount };
-  await upsertUserScores(
-    transaction,
-    uploader,
-    computeDriveChanges(claim, effects, nowMs),
-  );
-  if (newCellIds.length > 0) {
-    await adjustRollups(transaction, claim.seasonId, newCellIds, 1);
-  }
-  return { claimedCellCount, takenOverCellCount };
-}
-
 async function recordDrive(
   transaction: Queryable,
-  { profile, trophyCount, lastClosedSeasonId }: UploadState,
+  uploader: ProfileRow,
   upload: DriveUpload,
   nowMs: number,
 ): Promise<DriveRow> {
-  const { userId } = profile;
+  const { userId } = uploader;
   const claim = createClaim(userId, upload, nowMs);
-  assertSeasonIsOpen(claim.seasonId, lastClosedSeasonId, nowMs);
+  await assertSeasonIsOpen(transaction, claim.seasonId, nowMs);
   // The app's city table can be of another version, so an unknown cityId does not fail the drive.
   const city = await findCitySummary(upload.cityId);
   const distanceM = Math.round(upload.distanceM);
-  const cellCounts = await applyClaim(
+  const cellCounts = await applyDrive(
     transaction,
-    claim,
-    { uploader: profile, distanceM, trophyCount },
+    { uploader, claim, distanceM },
     nowMs,
   );
   const drive = {
@@ -121,12 +89,14 @@ export async function uploadDrive(
     context.database,
     userId,
     async transaction => {
-      const state = await readUploadState(transaction, userId, upload.id);
+      const uploader = (await findProfile(transaction, userId))!;
+      const storedDrive = await findDrive(transaction, userId, upload.id);
       const nowMs = context.getCurrentTime().getTime();
       return {
-        profile: state.profile,
+        profile: uploader,
         drive:
-          state.drive ?? (await recordDrive(transaction, state, upload, nowMs)),
+          storedDrive ??
+          (await recordDrive(transaction, uploader, upload, nowMs)),
       };
     },
   );

@@ -36,7 +36,7 @@ async function assertFriendCapacity(
   if (friendCount >= MAX_FRIENDS) {
     throw new ApiError(
       'friend_limit_reached',
-      `The maximum is ${MAX_FRIENDS} friends and outgoing requests`,
+      `The driver has ${friendCount} friends and outgoing requests; the maximum is ${MAX_FRIENDS}`,
     );
   }
 }
@@ -78,11 +78,11 @@ export async function sendFriendRequest(
   recipientId: string,
 ): Promise<FriendRelation> {
   if (recipientId === userId) {
-    throw createFieldError('userId', 'must not be the ID of the sender');
+    throw createFieldError('userId', `${recipientId} is the ID of the sender`);
   }
   return runUserTransaction(context.database, userId, async transaction => {
     if (!(await findProfile(transaction, recipientId))) {
-      throw new ApiError('not_found', 'No driver has this userId');
+      throw new ApiError('not_found', `No driver has userId ${recipientId}`);
     }
     await assertFriendCapacity(transaction, userId, recipientId);
     return upsertFriendRequest(
@@ -102,7 +102,10 @@ export function acceptFriendRequest(
   return runUserTransaction(context.database, userId, async transaction => {
     await assertFriendCapacity(transaction, userId, requesterId);
     if (!(await markRequestAccepted(transaction, userId, requesterId))) {
-      throw new ApiError('not_found', 'There is no friend request from userId');
+      throw new ApiError(
+        'not_found',
+        `There is no friend request from userId ${requesterId}`,
+      );
     }
   });
 }

@@ -3,29 +3,25 @@ import { computeAreaM2 } from '../../../common/cells';
 import { ApiError } from '../ApiError';
 import type { Queryable } from '../database/connection';
 import type { ProfileRow } from '../database/schema';
-import { getBoardKey, type PeriodSelection } from '../repositories/boardKeys';
+import { getBoard, type PeriodSelection } from '../repositories/boards';
 import { getDriveTotals } from '../repositories/driveRepository';
 import { getRelations } from '../repositories/friendshipRepository';
 import { findProfile } from '../repositories/profileRepository';
 import { getScore } from '../repositories/scoreRepository';
 import { countUserTrophies } from '../repositories/seasonRepository';
-import { flushCellLosses } from './cellLossService';
+import { selectPeriod, type PeriodQuery } from './periods';
 import { toDriver } from './responseMappers';
 import { closeEndedSeasons } from './seasonService';
-import {
-  selectPeriod,
-  type PeriodQuery,
-  type ServiceContext,
-} from './serviceContext';
+import type { ServiceContext } from './serviceContext';
 
-async function getSide(
+async function getDriverWithStatistics(
   database: Queryable,
   profile: ProfileRow,
   selection: PeriodSelection,
 ): Promise<HeadToHead['own']> {
   const [totals, heldCellCount, trophyCount] = await Promise.all([
     getDriveTotals(database, profile.userId, selection),
-    getScore(database, profile.userId, getBoardKey('area', selection)),
+    getScore(database, profile.userId, getBoard('area', selection)),
     countUserTrophies(database, profile.userId),
   ]);
   return {
@@ -50,14 +46,16 @@ export async function getHeadToHead(
     findProfile(database, friendId),
   ]);
   if (relations.get(friendId) !== 'friend' || !friendProfile) {
-    throw new ApiError('not_friends', 'userId is not a friend of this driver');
+    throw new ApiError(
+      'not_friends',
+      `userId ${friendId} is not a friend of this driver`,
+    );
   }
   await closeEndedSeasons(context);
-  await flushCellLosses(database);
   const selection = selectPeriod(context, query);
   const [own, friend] = await Promise.all([
-    getSide(database, viewer, selection),
-    getSide(database, friendProfile, selection),
+    getDriverWithStatistics(database, viewer, selection),
+    getDriverWithStatistics(database, friendProfile, selection),
   ]);
   return { own, friend };
 }

@@ -8,21 +8,17 @@ import {
 import { computeAreaM2 } from '../../../common/cells';
 import { findCitySummary, getCountryName } from '../catalog/cityCatalog';
 import type { ProfileRow } from '../database/schema';
-import { getBoardKey } from '../repositories/boardKeys';
+import { getBoard } from '../repositories/boards';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
 import {
   findBoardRank,
   listBoardEntries,
   type BoardScope,
 } from '../repositories/leaderboardRepository';
-import { flushCellLosses } from './cellLossService';
+import { selectPeriod, type PeriodQuery } from './periods';
 import { toDriver } from './responseMappers';
 import { closeEndedSeasons } from './seasonService';
-import {
-  selectPeriod,
-  type PeriodQuery,
-  type ServiceContext,
-} from './serviceContext';
+import type { ServiceContext } from './serviceContext';
 
 export interface BoardQuery extends PeriodQuery {
   metric: LeaderboardMetric;
@@ -42,17 +38,14 @@ export async function getBoardPage(
   if (metric === 'trophies') {
     await closeEndedSeasons(context);
   }
-  if (metric === 'area') {
-    await flushCellLosses(database);
-  }
-  const board = {
-    boardKey: getBoardKey(metric, selectPeriod(context, query)),
+  const view = {
+    board: getBoard(metric, selectPeriod(context, query)),
     scope,
     knownUserIds: await listKnownUserIds(database, viewer.userId),
   };
   const [entries, ownEntry] = await Promise.all([
-    listBoardEntries(database, board, offset, LEADERBOARD_PAGE_SIZE + 1),
-    findBoardRank(database, board, viewer.userId),
+    listBoardEntries(database, view, offset, LEADERBOARD_PAGE_SIZE + 1),
+    findBoardRank(database, view, viewer.userId),
   ]);
   const convertScore = (score: number) =>
     metric === 'area' ? computeAreaM2(score) : score;

@@ -29,7 +29,10 @@ export async function saveProfile(
   input: ProfileInput,
 ): Promise<Profile> {
   if (input.carModelId !== null && !findCarModel(input.carModelId)) {
-    throw createFieldError('carModelId', 'is not in the car catalogue');
+    throw createFieldError(
+      'carModelId',
+      `${input.carModelId} is not in the car catalogue`,
+    );
   }
   try {
     const row = await runUserTransaction(
@@ -46,9 +49,13 @@ export async function saveProfile(
     return await toProfile(row);
   } catch (error) {
     throw isConstraintViolation(error, PROFILE_NAME_CONSTRAINT)
-      ? new ApiError('display_name_taken', 'displayName is already taken', {
-          field: 'displayName',
-        })
+      ? new ApiError(
+          'display_name_taken',
+          `displayName "${input.displayName}" is already taken`,
+          {
+            field: 'displayName',
+          },
+        )
       : error;
   }
 }

@@ -3,7 +3,7 @@ import { computeAreaM2 } from '../../../common/cells';
 import { getPreviousSeasonId, getSeasonBounds } from '../../../common/seasons';
 import { findCitySummary } from '../catalog/cityCatalog';
 import { runExclusiveTransaction } from '../database/transactions';
-import { getHoldingsBoardKey, selectSeason } from '../repositories/boardKeys';
+import { getHoldingsBoard, selectSeason } from '../repositories/boards';
 import { getDriveTotals } from '../repositories/driveRepository';
 import { getScore, refreshTrophyScores } from '../repositories/scoreRepository';
 import {
@@ -14,10 +14,6 @@ import {
   listUserTrophies,
   markSeasonClosed,
 } from '../repositories/seasonRepository';
-import {
-  flushCellLossesInTransaction,
-  flushCellLosses,
-} from './cellLossService';
 import { toTrophy } from './responseMappers';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
@@ -26,7 +22,6 @@ function closeSeason(context: ServiceContext, seasonId: string): Promise<void> {
     if (
       await markSeasonClosed(transaction, seasonId, context.getCurrentTime())
     ) {
-      await flushCellLossesInTransaction(transaction);
       await insertSeasonResults(transaction, seasonId);
       await insertTrophies(
         transaction,
@@ -58,11 +53,10 @@ export async function getSeasonSummary(
 ): Promise<SeasonSummary> {
   const seasonId = getCurrentSeasonId(context);
   const { startsAtMs, endsAtMs } = getSeasonBounds(seasonId);
-  await flushCellLosses(context.database);
   const cellCount = await getScore(
     context.database,
     userId,
-    getHoldingsBoardKey(seasonId),
+    getHoldingsBoard(seasonId),
   );
   return {
     seasonId,

@@ -1,15 +1,8 @@
 import type { Logger } from 'pino';
-import {
-  getPeriodDays,
-  getSeasonId,
-  getUtcDay,
-  type Period,
-} from '../../../common/seasons';
+import { getSeasonId } from '../../../common/seasons';
 import type { AppleClient } from '../apple/AppleClient';
 import type { Database } from '../database/connection';
 import type { Mailer } from '../mail/mailer';
-import type { PeriodSelection } from '../repositories/boardKeys';
-import { overlapsInAnyTimeZone } from './localDays';
 
 export interface ServiceContext {
   database: Database;
@@ -21,11 +14,6 @@ export interface ServiceContext {
   getCurrentTime(): Date;
 }
 
-export interface PeriodQuery {
-  period: Period;
-  day?: string;
-}
-
 export function getCurrentSeasonId(context: ServiceContext): string {
   return getSeasonId(context.getCurrentTime().getTime());
 }
@@ -35,21 +23,4 @@ export function getExpiryTime(
   lifetimeMs: number,
 ): Date {
   return new Date(context.getCurrentTime().getTime() + lifetimeMs);
-}
-
-/** Falls back to the UTC date if the period that contains `day` is not current in any time zone. */
-export function selectPeriod(
-  context: ServiceContext,
-  { period, day }: PeriodQuery,
-): PeriodSelection {
-  const nowMs = context.getCurrentTime().getTime();
-  const isDayUsable =
-    day !== undefined &&
-    period !== 'season' &&
-    overlapsInAnyTimeZone(getPeriodDays(period, day), nowMs, nowMs);
-  return {
-    period,
-    day: isDayUsable ? day : getUtcDay(nowMs),
-    seasonId: getSeasonId(nowMs),
-  };
 }

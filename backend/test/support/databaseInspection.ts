@@ -29,11 +29,3 @@ export async function findTablesContaining(
   );
   return rows.map(row => row.name).sort();
 }
-
-/** Returns whether a query on this database is waiting for a lock. */
-export async function isAnyQueryBlocked(database: Database): Promise<boolean> {
-  const { rows } = await database.$client.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rows.length > 0;
-}

@@ -1,6 +1,7 @@
 import { cellToParent } from 'h3-js';
 import type { LeaderboardPage, RouteRequest } from '../../../common/api';
 import type { TestDriver } from './setUpTestServer';
+import type { TestClient } from './testClient';
 import { MONTEVIDEO_ID } from './testData';
 
 export async function createFriendship(
@@ -27,7 +28,7 @@ export async function createClub(
   return club;
 }
 
-export async function getHeldCells(viewer: TestDriver, cellIds: string[]) {
+export async function getHeldCells(viewer: TestClient, cellIds: string[]) {
   const { cells } = await viewer.callRoute('getCellHolders', {
     query: { ids: cellIds.join(',') },
   });
@@ -35,7 +36,7 @@ export async function getHeldCells(viewer: TestDriver, cellIds: string[]) {
 }
 
 export async function getHolderNames(
-  viewer: TestDriver,
+  viewer: TestClient,
   cellIds: string[],
 ): Promise<string[]> {
   const cells = await getHeldCells(viewer, cellIds);
@@ -49,7 +50,7 @@ export async function getHistoryCellIds(driver: TestDriver): Promise<string[]> {
 
 /** Reads the viewport whose parents of `parentResolution` cover `cellIds`. */
 export async function getViewportCells(
-  viewer: TestDriver,
+  viewer: TestClient,
   cellIds: string[],
   parentResolution: number,
 ) {
@@ -63,7 +64,7 @@ export async function getViewportCells(
 }
 
 export function getLeaderboard(
-  viewer: TestDriver,
+  viewer: TestClient,
   query: Partial<RouteRequest<'getLeaderboard'>['query']> = {},
 ) {
   return viewer.callRoute('getLeaderboard', {

@@ -118,11 +118,19 @@ class TestServer {
   }
 }
 
-/** Registers the hooks that give each test of the calling file an empty database. */
-export function setUpTestServer(environment: Environment = {}): TestServer {
+/** Registers the hooks that give all tests of the calling file one database. */
+export function setUpSharedTestServer(
+  environment: Environment = {},
+): TestServer {
   const server = new TestServer();
   beforeAll(() => server.start(environment));
-  beforeEach(() => server.reset());
   afterAll(() => server.stop());
+  return server;
+}
+
+/** Registers the hooks that give each test of the calling file an empty database. */
+export function setUpTestServer(environment: Environment = {}): TestServer {
+  const server = setUpSharedTestServer(environment);
+  beforeEach(() => server.reset());
   return server;
 }

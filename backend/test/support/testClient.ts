@@ -13,6 +13,8 @@ export interface RequestParts {
   body?: unknown;
 }
 
+export type TestClient = ReturnType<typeof createTestClient>;
+
 export function createHttpRequest(
   name: RouteName,
   { params = {}, query = {}, body }: RequestParts,

@@ -1,4 +1,4 @@
-import { readUploadState } from '../../../backend/src/repositories/driveRepository';
+import { findDrive } from '../../../backend/src/repositories/driveRepository';
 import type { ServiceContext } from '../../../backend/src/services/serviceContext';
 import { getSeasonBounds, getSeasonId } from '../../../common/seasons';
 import { loadStreetRouter } from '../../simulation/streets/loadStreetRouter';
@@ -53,11 +53,7 @@ export async function seedWorld(context: ServiceContext): Promise<void> {
     };
     for (const [index, driver] of drivers.entries()) {
       for (const plan of planDrives(driver, index * SEEDS_PER_DRIVER)) {
-        const { drive } = await readUploadState(
-          context.database,
-          driver.userId,
-          plan.id,
-        );
+        const drive = await findDrive(context.database, driver.userId, plan.id);
         if (!drive) {
           const upload = await createSampleUpload(router, driver, plan);
           await seedDriveUploads(uploadContext, driver.userId, [upload]);

@@ -4,17 +4,20 @@ import {
   integer,
   pgTable,
   text,
+  timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { timestampColumn } from './columns';
 
-/** Each user has either `email` or `appleSubject`. */
+/** Each user has `email`, `appleSubject` or both. */
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().unique('users_email_unique'),
   appleSubject: text().unique('users_apple_subject_unique'),
   appleRefreshToken: text(),
   createdAt: timestampColumn(),
+  /** Set by the operator. */
+  suspendedAt: timestamp({ withTimezone: true }),
 });
 
 export function userIdColumn() {
@@ -41,6 +44,17 @@ export const signInTokens = pgTable(
     expiresAt: timestampColumn(),
   },
   table => [index('sign_in_tokens_email_index').on(table.email)],
+);
+
+/** The links that `/delete-account` mails. They cannot be used to sign in. */
+export const accountDeletionTokens = pgTable(
+  'account_deletion_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    userId: userIdColumn(),
+    expiresAt: timestampColumn(),
+  },
+  table => [index('account_deletion_tokens_user_index').on(table.userId)],
 );
 
 export const appleNonces = pgTable('apple_nonces', {

@@ -1,9 +1,10 @@
-import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  date,
   index,
   integer,
+  pgEnum,
   pgTable,
   primaryKey,
   text,
@@ -12,8 +13,18 @@ import {
   type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import type { TrophyKind } from '../../../../common/api';
+import { PERIODS } from '../../../../common/seasons';
 import { userIdColumn } from './accounts';
 import { codeColumn, timestampColumn } from './columns';
+
+export const scorePeriod = pgEnum('score_period', PERIODS);
+
+export const scoreMetric = pgEnum('score_metric', [
+  'distance',
+  'longest_ride',
+  'trophies',
+  'distinct_cells',
+]);
 
 /**
  * One value per driver and board, which is a metric in a period. The last three columns are copies
@@ -22,7 +33,9 @@ import { codeColumn, timestampColumn } from './columns';
 function createScoreColumns() {
   return {
     userId: userIdColumn(),
-    boardKey: bigint({ mode: 'number' }).notNull(),
+    period: scorePeriod().notNull(),
+    /** The last date of the period. */
+    lastDay: date().notNull(),
     value: bigint({ mode: 'number' }).notNull(),
     cityId: codeColumn(),
     countryCode: codeColumn(),
@@ -30,65 +43,51 @@ function createScoreColumns() {
   };
 }
 
-/** Omits userId, so that PostgreSQL deduplicates the index entries of tied drivers. */
-function getRankColumns(
-  table: Record<'value' | 'hidePublic', ExtraConfigColumn>,
-) {
-  return [table.value.desc().nullsFirst(), table.hidePublic];
-}
+type ScoreColumns = Record<
+  keyof ReturnType<typeof createScoreColumns>,
+  ExtraConfigColumn
+>;
 
-export const SCORE_BUCKET_WIDTH = 4096;
+/** The indexes omit userId, so that PostgreSQL deduplicates the entries of tied drivers. */
+function createScoreKeys(
+  tableName: string,
+  table: ScoreColumns,
+  firstBoardColumn: ExtraConfigColumn,
+) {
+  const boardColumns = [firstBoardColumn, table.period, table.lastDay] as const;
+  const createRankIndex = (scope: string, ...columns: ExtraConfigColumn[]) =>
+    index(`${tableName}_${scope}_index`).on(
+      ...boardColumns,
+      ...columns,
+      table.value.desc().nullsFirst(),
+      table.hidePublic,
+    );
+  return [
+    primaryKey({
+      name: `${tableName}_pk`,
+      columns: [table.userId, ...boardColumns],
+    }),
+    createRankIndex('world'),
+    createRankIndex('country', table.countryCode),
+    createRankIndex('city', table.cityId),
+  ];
+}
 
 /** Counter: the boards of every metric except `area`. */
 export const scores = pgTable(
   'scores',
-  {
-    ...createScoreColumns(),
-    valueBucket: integer().generatedAlwaysAs(
-      sql.raw(`value / ${SCORE_BUCKET_WIDTH}`),
-    ),
-  },
-  table => [
-    primaryKey({ columns: [table.userId, table.boardKey] }),
-    index('scores_world_index').on(table.boardKey, ...getRankColumns(table)),
-    index('scores_country_index').on(
-      table.boardKey,
-      table.countryCode,
-      ...getRankColumns(table),
-    ),
-    index('scores_city_index').on(
-      table.boardKey,
-      table.cityId,
-      ...getRankColumns(table),
-    ),
-    // Distances rarely tie. Their buckets do, and deduplicated entries are counted faster.
-    index('scores_bucket_index')
-      .on(table.boardKey, table.valueBucket)
-      .where(sql`NOT hide_public`),
-  ],
+  { ...createScoreColumns(), metric: scoreMetric().notNull() },
+  table => createScoreKeys('scores', table, table.metric),
 );
 
 /**
- * Counter: the `area` boards. Cell losses update the rows of many drivers at once. A table of their
- * own confines those writes to few pages, and leaves the pages of `scores` all-visible for
- * index-only scans. The world index also serves countries, which saves one index write per row.
+ * Counter: the `area` boards. Holdings reset with the season, even during a day, week or month
+ * that spans the rollover, so the season is part of the board.
  */
 export const areaScores = pgTable(
   'area_scores',
-  createScoreColumns(),
-  table => [
-    primaryKey({ columns: [table.userId, table.boardKey] }),
-    index('area_scores_world_index').on(
-      table.boardKey,
-      ...getRankColumns(table),
-      table.countryCode,
-    ),
-    index('area_scores_city_index').on(
-      table.boardKey,
-      table.cityId,
-      ...getRankColumns(table),
-    ),
-  ],
+  { ...createScoreColumns(), seasonId: codeColumn().notNull() },
+  table => createScoreKeys('area_scores', table, table.seasonId),
 );
 
 /** The seasons whose results and trophies are final. */

@@ -1,4 +1,5 @@
 export * from './accounts';
 export * from './competition';
+export * from './safety';
 export * from './social';
 export * from './territory';

@@ -24,11 +24,14 @@ export const drives = pgTable(
     claimedCellCount: integer().notNull(),
     takenOverCellCount: integer().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.id] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('drives_day_index').on(table.userId, table.day),
+  ],
 );
 
-// cell_claims, cell_losses and cell_history have no foreign keys, which would cost one check per
-// written row. Account deletion removes their rows explicitly.
+// cell_claims and cell_history have no foreign keys, which would cost one check per written row.
+// Account deletion removes their rows explicitly.
 
 export const cellClaims = pgTable(
   'cell_claims',
@@ -51,15 +54,6 @@ export const cellClaims = pgTable(
     ),
   ],
 );
-
-/** Queue: the cells that were taken over, but are not yet subtracted from `area_scores`. */
-export const cellLosses = pgTable('cell_losses', {
-  userId: uuid().notNull(),
-  seasonId: codeColumn().notNull(),
-  /** The day of the overwritten claims. */
-  day: date().notNull(),
-  cellCount: integer().notNull(),
-});
 
 export const cellHistory = pgTable(
   'cell_history',
@@ -87,4 +81,3 @@ export const cellRollups = pgTable(
 );
 
 export type DriveRow = typeof drives.$inferSelect;
-export type CellLoss = typeof cellLosses.$inferSelect;
