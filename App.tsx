@@ -4,11 +4,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorBoundary } from './src/app/ErrorBoundary';
 import { RootNavigator } from './src/app/RootNavigator';
 import { StartupGate } from './src/app/StartupGate';
-import { RecordingGuard } from './src/features/recording/components/RecordingGuard';
+import { RecordingGuard } from './src/features/recording';
+import type { AppServices } from './src/services/appServices';
 import { ToastHost } from './src/shared/components/ToastHost';
 import { colors } from './src/shared/constants/theme';
 import { ServicesContext } from './src/shared/hooks/useServices';
-import type { AppServices } from './src/shared/types/services';
 
 interface AppProps {
   services: AppServices;

@@ -5,7 +5,7 @@ import type {
   Clock,
   DeviceLocale,
 } from '../../src/shared/types/device';
-import type { PlatformServices } from '../../src/shared/types/services';
+import type { PlatformServices } from '../../src/shared/types/platformServices';
 import type { SqlExecutor } from '../../src/shared/types/storage';
 import {
   FakeAppleSignIn,

@@ -5,8 +5,8 @@ import {
   listDrivesByStatus,
 } from '../../src/database/driveQueries';
 import { updateDriveSync } from '../../src/database/driveRepository';
-import { buildDriveUpload } from '../../src/features/sync/utils/buildDriveUpload';
-import { markRecapSeen } from '../../src/features/trophies/services/seenRecaps';
+import { markRecapSeen } from '../../src/services/session/seenRecaps';
+import { buildDriveUpload } from '../../src/services/sync/buildDriveUpload';
 import type { DevelopmentBackend } from '../backend/startDevelopmentBackend';
 import { SAMPLE_DRIVER_EMAIL } from '../backend/testLogins';
 import { storeSession } from '../fakes/storeSession';

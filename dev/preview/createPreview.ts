@@ -1,5 +1,5 @@
 import { createAppServices } from '../../src/app/createAppServices';
-import type { AppServices } from '../../src/shared/types/services';
+import type { AppServices } from '../../src/services/appServices';
 import {
   createPreviewPlatform,
   type PreviewPlatform,

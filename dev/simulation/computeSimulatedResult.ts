@@ -1,5 +1,5 @@
-import type { DriveResult } from '../../src/database/driveCompletion';
-import { computeDriveResult } from '../../src/features/recording/utils/computeDriveResult';
+import { computeDriveResult } from '../../src/domain/statistics/computeDriveResult';
+import type { DriveResult } from '../../src/shared/types/drive';
 import type { SimulatedDrive } from './simulatedDrive';
 
 /** Returns the summary and the route that the app would store for a simulated drive. */

@@ -4,7 +4,7 @@ import {
   computeCrossProduct,
   scaleVector,
   ZERO_VECTOR,
-} from '../../src/features/statistics/utils/vector3';
+} from '../../src/domain/statistics/vector3';
 import type { Vector3 } from '../../src/shared/types/sensorSample';
 
 const MOVE_DURATION_S = 3;

@@ -1,7 +1,7 @@
 import {
   addScaledVector,
   computeDotProduct,
-} from '../../src/features/statistics/utils/vector3';
+} from '../../src/domain/statistics/vector3';
 import type {
   MotionSample,
   Vector3,

@@ -1,6 +1,6 @@
 import type { Database } from '../../src/database/createDatabase';
-import { createRecorder } from '../../src/features/recording/services/createRecorder';
-import type { RecorderDependencies } from '../../src/features/recording/services/recorderDependencies';
+import { createRecorder } from '../../src/services/recorder/createRecorder';
+import type { RecorderDependencies } from '../../src/services/recorder/recorderDependencies';
 import { createRecordingStore } from '../../src/store/recordingStore';
 import { createSettingsStore } from '../../src/store/settingsStore';
 import { FakeClock } from '../fakes/FakeClock';

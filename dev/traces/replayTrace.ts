@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../common/units';
 import type { Database } from '../../src/database/createDatabase';
 import { listDrivesByStatus } from '../../src/database/driveQueries';
-import { NO_FIX_TIMEOUT_MS } from '../../src/features/recording/utils/thresholds';
+import { NO_FIX_TIMEOUT_MS } from '../../src/domain/detection/thresholds';
 import type { Drive, StartMode } from '../../src/shared/types/drive';
 import type { SensorSample } from '../../src/shared/types/sensorSample';
 import { createRecorderHarness } from './createRecorderHarness';

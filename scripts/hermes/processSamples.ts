@@ -1,10 +1,10 @@
 // The code under test of checkOnHermes.ts, which runs it on both JavaScript engines.
-import { createDetectionState } from '../../src/features/recording/utils/detection/detectionState';
-import { reduceSamples } from '../../src/features/recording/utils/detection/reduceSamples';
-import { analyzeDrive } from '../../src/features/statistics/utils/analyzeDrive';
-import { computeRouteCells } from '../../src/features/statistics/utils/route/computeRouteCells';
-import { computeRouteThumbnail } from '../../src/features/statistics/utils/route/computeRouteThumbnail';
-import { isProbablyNotCar } from '../../src/features/statistics/utils/transport/isProbablyNotCar';
+import { createDetectionState } from '../../src/domain/detection/detectionState';
+import { reduceSamples } from '../../src/domain/detection/reduceSamples';
+import { computeRouteCells } from '../../src/domain/geometry/computeRouteCells';
+import { computeRouteThumbnail } from '../../src/domain/geometry/computeRouteThumbnail';
+import { analyzeDrive } from '../../src/domain/statistics/analyzeDrive';
+import { isProbablyNotCar } from '../../src/domain/statistics/transport/isProbablyNotCar';
 import type { SensorSample } from '../../src/shared/types/sensorSample';
 
 export function processSamples(samples: readonly SensorSample[]) {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { License } from '../../src/features/settings/utils/loadLicenses';
+import type { License } from '../../src/features/settings/hooks/licenseQueries';
 import { collectPackageLicenses } from './collectPackageLicenses';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');

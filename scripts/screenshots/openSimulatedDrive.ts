@@ -1,10 +1,8 @@
 import type { Page } from 'playwright-core';
 import type { SimulatedDrive } from '../../dev/simulation/simulatedDrive';
 import type { Drive } from '../../src/shared/types/drive';
-import {
-  createSettingsStore,
-  type Settings,
-} from '../../src/store/settingsStore';
+import type { Settings } from '../../src/shared/types/settings';
+import { createSettingsStore } from '../../src/store/settingsStore';
 import { storeSimulatedDrive } from '../../test/support/storeSimulatedDrive';
 import type { ScenarioContext } from './scenario';
 

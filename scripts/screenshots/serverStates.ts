@@ -7,8 +7,8 @@ import {
   type RouteName,
   type RouteResponse,
 } from '../../common/api';
-import { SERVER_QUERY_KEY } from '../../src/features/account/api/serverQueries';
-import type { Settings } from '../../src/store/settingsStore';
+import { SERVER_QUERY_KEY } from '../../src/services/api/serverQueries';
+import type { Settings } from '../../src/shared/types/settings';
 import { setOnline } from '../../test/support/browser/pageActions';
 import type { ScenarioContext } from './scenario';
 

@@ -9,8 +9,8 @@ import type { Installation } from '../../dev/installation/createInstallation';
 import { MONTEVIDEO_ENDPOINTS } from '../../dev/simulation/montevideoRoutes';
 import { simulateDrive } from '../../dev/simulation/simulateDrive';
 import { loadStreetRouter } from '../../dev/simulation/streets/loadStreetRouter';
-import { computeRouteCells } from '../../src/features/statistics/utils/route/computeRouteCells';
-import { buildDriveUpload } from '../../src/features/sync/utils/buildDriveUpload';
+import { computeRouteCells } from '../../src/domain/geometry/computeRouteCells';
+import { buildDriveUpload } from '../../src/services/sync/buildDriveUpload';
 import { createSessionStore } from '../../src/store/sessionStore';
 import { createSettingsStore } from '../../src/store/settingsStore';
 import {

@@ -4,36 +4,38 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { SignInLinkListener } from '../features/account/components/SignInLinkListener';
-import { DeleteAccountScreen } from '../features/account/screens/DeleteAccountScreen';
-import { ProfileFormScreen } from '../features/account/screens/ProfileFormScreen';
-import { ProfileScreen } from '../features/account/screens/ProfileScreen';
-import { SignInScreen } from '../features/account/screens/SignInScreen';
-import { ClubScreen } from '../features/clubs/screens/ClubScreen';
-import { ClubsScreen } from '../features/clubs/screens/ClubsScreen';
-import { CreateClubScreen } from '../features/clubs/screens/CreateClubScreen';
-import { DriveDetailScreen } from '../features/driveDetail/screens/DriveDetailScreen';
-import { RouteMapScreen } from '../features/driveDetail/screens/RouteMapScreen';
-import { DrivesScreen } from '../features/drives/screens/DrivesScreen';
-import { FriendsScreen } from '../features/friends/screens/FriendsScreen';
-import { HeadToHeadScreen } from '../features/friends/screens/HeadToHeadScreen';
-import { GarageScreen } from '../features/garage/screens/GarageScreen';
-import { CityStandingsScreen } from '../features/leaderboards/screens/CityStandingsScreen';
-import { LeaderboardsScreen } from '../features/leaderboards/screens/LeaderboardsScreen';
-import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen';
-import { ReplayScreen } from '../features/replay/screens/ReplayScreen';
-import { AboutScreen } from '../features/settings/screens/AboutScreen';
-import { LicensesScreen } from '../features/settings/screens/LicensesScreen';
-import { PrivacyScreen } from '../features/settings/screens/PrivacyScreen';
-import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
-import { ShareCardScreen } from '../features/sharing/screens/ShareCardScreen';
-import { TerritoryScreen } from '../features/territory/screens/TerritoryScreen';
-import { TransferScreen } from '../features/transfer/screens/TransferScreen';
-import { SeasonRecapScreen } from '../features/trophies/screens/SeasonRecapScreen';
+import {
+  DeleteAccountScreen,
+  ProfileFormScreen,
+  ProfileScreen,
+  SignInLinkListener,
+  SignInScreen,
+} from '../features/account';
+import { ClubScreen, ClubsScreen, CreateClubScreen } from '../features/clubs';
+import { DriveDetailScreen, RouteMapScreen } from '../features/drives';
+import { FriendsScreen, HeadToHeadScreen } from '../features/friends';
+import { GarageScreen } from '../features/garage';
+import {
+  CityStandingsScreen,
+  LeaderboardsScreen,
+} from '../features/leaderboards';
+import { OnboardingScreen } from '../features/onboarding';
+import { ReplayScreen } from '../features/replay';
+import {
+  AboutScreen,
+  LicensesScreen,
+  PrivacyScreen,
+  SettingsScreen,
+} from '../features/settings';
+import { ShareCardScreen } from '../features/sharing';
+import { TerritoryScreen } from '../features/territory';
+import { TransferScreen } from '../features/transfer';
+import { SeasonRecapScreen } from '../features/trophies';
 import { colors } from '../shared/constants/theme';
 import { useIsRecording } from '../shared/hooks/useIsRecording';
 import { useServices } from '../shared/hooks/useServices';
 import type { RootStackParamList } from '../shared/types/navigation';
+import { HomeScreen } from './home/HomeScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -67,7 +69,7 @@ export function RootNavigator() {
         }}
       >
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-        <Stack.Screen name="Drives" component={DrivesScreen} />
+        <Stack.Screen name="Drives" component={HomeScreen} />
         <Stack.Screen name="DriveDetail" component={DriveDetailScreen} />
         <Stack.Screen name="RouteMap" component={RouteMapScreen} />
         <Stack.Screen name="Replay" component={ReplayScreen} />

@@ -1,14 +1,10 @@
 import { createDatabase } from '../database/createDatabase';
 import { migrateDatabase } from '../database/migrateDatabase';
-import { createAccountServices } from '../features/account/services/createAccountServices';
-import { createPermissionServices } from '../features/permissions/services/createPermissionServices';
-import { createRecorder } from '../features/recording/services/createRecorder';
 import { initializeI18n, resolveLocale } from '../i18n';
-import type {
-  AppServices,
-  CoreServices,
-  PlatformServices,
-} from '../shared/types/services';
+import type { AppServices, CoreServices } from '../services/appServices';
+import { createPermissionServices } from '../services/permissions/createPermissionServices';
+import { createRecorder } from '../services/recorder/createRecorder';
+import type { PlatformServices } from '../shared/types/platformServices';
 import {
   createQueryClient,
   invalidateLocalQueries,
@@ -16,6 +12,7 @@ import {
 import { createRecordingStore } from '../store/recordingStore';
 import { createSettingsStore } from '../store/settingsStore';
 import { createToastStore } from '../store/toastStore';
+import { createAccountServices } from './createAccountServices';
 
 function createCoreServices(platform: PlatformServices): CoreServices {
   return {

@@ -1,4 +1,4 @@
-import type { AppServices } from '../shared/types/services';
+import type { AppServices } from '../services/appServices';
 import { logError } from '../shared/utils/logError';
 
 /**

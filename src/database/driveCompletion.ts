@@ -1,7 +1,6 @@
 // The transactions that make a drive count: each one writes its cells and the totals together.
 import { eq } from 'drizzle-orm';
-import type { Drive, DriveRoute } from '../shared/types/drive';
-import type { DriveStatistics } from '../shared/types/driveStatistics';
+import type { Drive, DriveResult } from '../shared/types/drive';
 import { claimCells } from './cellRepository';
 import type { Database, Queryable } from './createDatabase';
 import { getDrive, getDriveCells } from './driveQueries';
@@ -10,18 +9,6 @@ import { deleteDriveSamples } from './sampleRepository';
 import { driveRoutes } from './schema';
 import { encodeElevationProfile, encodeTrackPoints } from './seriesCodec';
 import { refreshLifetimeTotals } from './totalsRepository';
-
-/** Everything that finalization computes from a drive's samples. */
-export interface DriveResult {
-  summary: DriveStatistics &
-    Pick<Drive, 'needsConfirmation' | 'startPlace' | 'cityId' | 'thumbnail'>;
-  route: Omit<DriveRoute, 'newCellIds'>;
-  /**
-   * The cells that were new on the phone that recorded an imported drive. This phone's map may
-   * already hold them from the server's history.
-   */
-  originalNewCellIds?: string[];
-}
 
 function claimDriveCells(
   transaction: Queryable,

@@ -128,3 +128,13 @@ export async function getDriveCells(
     .where(eq(driveRoutes.driveId, driveId));
   return row ?? null;
 }
+
+const RECENT_DRIVE_COUNT = 10;
+
+/** Returns those of the latest drives whose cells are on the all-time map, newest first. */
+export async function listRecentDrives(database: Queryable): Promise<Drive[]> {
+  const page = await listDrives(database, null, RECENT_DRIVE_COUNT);
+  return page.drives.filter(
+    drive => drive.status === 'done' && !drive.needsConfirmation,
+  );
+}

@@ -1,9 +1,5 @@
 import { asc, eq, isNull } from 'drizzle-orm';
-import type { TrackPoint } from '../shared/types/drive';
-import type {
-  ActivitySample,
-  MotionSample,
-} from '../shared/types/sensorSample';
+import type { DriveSamples } from '../shared/types/drive';
 import type { Queryable } from './createDatabase';
 import { recorderCheckpoint, sampleChunks } from './schema';
 import {
@@ -12,12 +8,6 @@ import {
   encodeMotionSamples,
   encodeTrackPoints,
 } from './seriesCodec';
-
-export interface DriveSamples {
-  trackPoints: TrackPoint[];
-  motionSamples: MotionSample[];
-  activitySamples: ActivitySample[];
-}
 
 type RecorderCheckpoint = typeof recorderCheckpoint.$inferSelect;
 

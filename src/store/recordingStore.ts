@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { StartMode } from '../shared/types/drive';
+import type { DiscardReason, StartMode } from '../shared/types/drive';
 
 export interface ActiveDrive {
   id: string;
@@ -10,7 +10,7 @@ export interface ActiveDrive {
 export interface RecordingState {
   activeDrive: ActiveDrive | null;
   /** Why the last manual drive was discarded. The screen that shows the message resets it. */
-  discardReason: 'distance_too_short' | 'duration_too_short' | null;
+  discardReason: DiscardReason | null;
   /** True while database writes fail. The samples stay in the journal until a retry succeeds. */
   hasStorageError: boolean;
 }

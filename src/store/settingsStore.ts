@@ -1,16 +1,7 @@
 import { z } from 'zod';
+import type { Settings } from '../shared/types/settings';
 import type { KeyValueStore } from '../shared/types/storage';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
-
-export type Units = 'km' | 'mi';
-
-export interface Settings {
-  deviceOnly: boolean;
-  /** Mirrors the server's value; it is written only after the server has confirmed it. */
-  hidePublic: boolean;
-  autoDetect: boolean;
-  units: Units;
-}
 
 export type SettingsStore = PersistedStore<Settings>;
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getSeasonBounds } from '../../common/seasons';
 import { MINUTE_MS } from '../../common/units';
 import { FakeClock } from '../../dev/fakes/FakeClock';
-import { ROLLOVER_CHECK_INTERVAL_MS } from '../../src/features/territory/hooks/useSeasonCountdown';
+import { ROLLOVER_CHECK_INTERVAL_MS } from '../../src/shared/game/useSeasonCountdown';
 import { advanceTime } from '../support/advanceTime';
 import { createSignedInPlatform } from '../support/createSignedInPlatform';
 import type { TestPlatform } from '../support/createTestPlatform';

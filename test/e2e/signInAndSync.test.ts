@@ -1,7 +1,7 @@
 import { createInstallation } from '../../dev/installation/createInstallation';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
-import { createHttpClient } from '../../src/features/account/api/createHttpClient';
+import { createHttpClient } from '../../src/services/api/createHttpClient';
 import {
   pressControl,
   recordSamples,

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight } from '../../dev/simulation/legs';
-import { NO_INSETS } from '../../src/features/maps/utils/camera';
+import { NO_INSETS } from '../../src/domain/geometry/camera';
 import { LazyMapboxMapView } from '../../src/platform/mapbox/LazyMapboxMapView';
 import { mapColors } from '../../src/shared/constants/theme';
 import type { MapViewHandle, MapViewProps } from '../../src/shared/types/map';

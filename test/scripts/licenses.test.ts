@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildLicenseList } from '../../scripts/licenses/buildLicenseList';
 import { collectPackageLicenses } from '../../scripts/licenses/collectPackageLicenses';
-import { loadLicenses } from '../../src/features/settings/utils/loadLicenses';
+import { loadLicenses } from '../../src/features/settings/hooks/licenseQueries';
 
 it('bundles the output of "npm run licenses:generate" for the installed dependencies', async () => {
   expect(await loadLicenses()).toEqual(buildLicenseList());

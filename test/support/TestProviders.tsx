@@ -1,8 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { AppServices } from '../../src/services/appServices';
 import { ServicesContext } from '../../src/shared/hooks/useServices';
-import type { AppServices } from '../../src/shared/types/services';
 
 interface TestProvidersProps {
   services: AppServices;

@@ -11,7 +11,7 @@ import type {
 import { CELL_RESOLUTION } from '../../common/cells';
 import { getUtcDay } from '../../common/seasons';
 import type { FakeClock } from '../../dev/fakes/FakeClock';
-import { createHttpClient } from '../../src/features/account/api/createHttpClient';
+import { createHttpClient } from '../../src/services/api/createHttpClient';
 
 /** InMemoryApiServer, or the real backend. */
 export interface TestApiServer {

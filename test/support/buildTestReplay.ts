@@ -1,10 +1,10 @@
 import { offsetCoordinate } from '../../common/geo';
 import type { SimulatedDrive } from '../../dev/simulation/simulatedDrive';
+import { computeRouteCells } from '../../src/domain/geometry/computeRouteCells';
+import { analyzeDrive } from '../../src/domain/statistics/analyzeDrive';
 import type { Replay } from '../../src/features/replay/utils/buildReplay';
 import { buildReplayPath } from '../../src/features/replay/utils/replayPath';
 import { buildReplaySources } from '../../src/features/replay/utils/replaySources';
-import { analyzeDrive } from '../../src/features/statistics/utils/analyzeDrive';
-import { computeRouteCells } from '../../src/features/statistics/utils/route/computeRouteCells';
 
 const DRIFT_RADIUS_M = 5;
 

@@ -1,12 +1,12 @@
 import { HOUR_MS } from '../../common/units';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveCurve, driveStraight, type Leg } from '../../dev/simulation/legs';
+import type { ImportErrorCode } from '../../src/domain/gpx/ImportError';
 import {
   MAX_ELEMENT_DEPTH,
   MAX_TEXT_LENGTH,
   MAX_TRACK_POINT_COUNT,
-} from '../../src/features/transfer/constants/transferLimits';
-import type { ImportErrorCode } from '../../src/features/transfer/utils/ImportError';
+} from '../../src/domain/gpx/transferLimits';
 import type { TrackPoint } from '../../src/shared/types/drive';
 
 export const TRACK_START_MS = Date.UTC(2025, 5, 1, 10);

@@ -4,8 +4,8 @@ import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeDriveSensor } from '../../dev/fakes/FakeDriveSensor';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { createLeg, type Leg } from '../../dev/simulation/legs';
-import { createDetectionState } from '../../src/features/recording/utils/detection/detectionState';
-import { reduceSamples } from '../../src/features/recording/utils/detection/reduceSamples';
+import { createDetectionState } from '../../src/domain/detection/detectionState';
+import { reduceSamples } from '../../src/domain/detection/reduceSamples';
 import type { EndReason, StartMode } from '../../src/shared/types/drive';
 import type {
   ActivitySample,

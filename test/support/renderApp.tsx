@@ -9,8 +9,8 @@ import {
 } from '@testing-library/react-native';
 import { App } from '../../App';
 import { createAppServices } from '../../src/app/createAppServices';
+import type { AppServices } from '../../src/services/appServices';
 import type { SensorSample } from '../../src/shared/types/sensorSample';
-import type { AppServices } from '../../src/shared/types/services';
 import type { TestPlatform } from './createTestPlatform';
 
 let runningApp: { platform: TestPlatform; services: AppServices } | null = null;

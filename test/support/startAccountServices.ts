@@ -6,10 +6,10 @@ import {
 } from '../../dev/fakes/deviceFakes';
 import { InMemoryKeyValueStore } from '../../dev/fakes/InMemoryKeyValueStore';
 import { storeSession } from '../../dev/fakes/storeSession';
+import { createAccountServices } from '../../src/app/createAccountServices';
 import { getDrive } from '../../src/database/driveQueries';
-import { createAccountServices } from '../../src/features/account/services/createAccountServices';
+import type { ServiceLifecycle } from '../../src/services/appServices';
 import type { Drive, DriveRoute } from '../../src/shared/types/drive';
-import type { ServiceLifecycle } from '../../src/shared/types/services';
 import { createQueryClient } from '../../src/shared/utils/queryClient';
 import { createSettingsStore } from '../../src/store/settingsStore';
 import type { TestApiServer } from './apiTestDrivers';

@@ -1,5 +1,5 @@
 import { createRecorderHarness } from '../../dev/traces/createRecorderHarness';
-import { createRecorder } from '../../src/features/recording/services/createRecorder';
+import { createRecorder } from '../../src/services/recorder/createRecorder';
 import type { Recorder } from '../../src/shared/types/recorder';
 import { createRecordingStore } from '../../src/store/recordingStore';
 import { createTestDatabase } from './createTestDatabase';

@@ -6,7 +6,7 @@ import {
   type Coordinate,
 } from '../../../common/geo';
 import { convertKmhToMps } from '../../../common/units';
-import { computeRouteCells } from '../../../src/features/statistics/utils/route/computeRouteCells';
+import { computeRouteCells } from '../../../src/domain/geometry/computeRouteCells';
 import {
   MONTEVIDEO_ENDPOINTS,
   MONTEVIDEO_ROUTES,

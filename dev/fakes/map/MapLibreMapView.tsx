@@ -1,6 +1,5 @@
 import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import {
   useEffect,
   useEffectEvent,
@@ -13,14 +12,16 @@ import {
   MAX_PITCH_DEG,
   MAX_ZOOM,
   MIN_ZOOM,
-} from '../../../src/features/maps/utils/camera';
-import { computeOrnamentPosition } from '../../../src/features/maps/utils/ornamentPosition';
+} from '../../../src/domain/geometry/camera';
 import { colors, fonts } from '../../../src/shared/constants/theme';
+import { computeOrnamentPosition } from '../../../src/shared/map/utils/ornamentPosition';
 import type { MapCamera, MapViewProps } from '../../../src/shared/types/map';
-import { REVOKED_ACCESS_TOKEN } from './revokedAccessToken';
 import { MapLibreSources } from './MapLibreSources';
 import { buildPreviewStyle } from './previewStyle';
+import { REVOKED_ACCESS_TOKEN } from './revokedAccessToken';
 import { showCityLabels } from './showCityLabels';
+
+import 'maplibre-gl/dist/maplibre-gl.css';
 
 setWorkerUrl(workerUrl);
 

@@ -1,10 +1,10 @@
 import type { FeatureCollection } from 'geojson';
 import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 import type { Coordinate } from '../../../common/geo';
-import { findUpperLayerId } from '../../../src/features/maps/utils/baseMapStyle';
-import { buildMarkerSource } from '../../../src/features/maps/utils/pointSources';
-import { findRevealThreshold } from '../../../src/features/maps/utils/reveal';
-import { buildRevealFilter } from '../../../src/features/maps/utils/styleExpressions';
+import { findUpperLayerId } from '../../../src/shared/map/utils/baseMapStyle';
+import { buildMarkerSource } from '../../../src/shared/map/utils/pointSources';
+import { findRevealThreshold } from '../../../src/shared/map/utils/reveal';
+import { buildRevealFilter } from '../../../src/shared/map/utils/styleExpressions';
 import type { MapSource } from '../../../src/shared/types/map';
 import {
   buildTrimGradient,

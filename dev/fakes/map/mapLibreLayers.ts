@@ -1,9 +1,9 @@
 import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
+import { colors } from '../../../src/shared/constants/theme';
 import {
   buildLineWidth,
   convertToExpression,
-} from '../../../src/features/maps/utils/styleExpressions';
-import { colors } from '../../../src/shared/constants/theme';
+} from '../../../src/shared/map/utils/styleExpressions';
 import type { MapLayer } from '../../../src/shared/types/map';
 
 export function convertToLayerSpecification(

@@ -1,10 +1,10 @@
 import type { FilterSpecification, StyleSpecification } from 'maplibre-gl';
+import labelFontUrl from '../../../src/shared/assets/fonts/Barlow-SemiBold.ttf?url';
+import { fonts, mapColors } from '../../../src/shared/constants/theme';
 import {
   baseLayers,
   buildLabelLayers,
-} from '../../../src/features/maps/utils/baseMapStyle';
-import labelFontUrl from '../../../src/shared/assets/fonts/Barlow-SemiBold.ttf?url';
-import { fonts, mapColors } from '../../../src/shared/constants/theme';
+} from '../../../src/shared/map/utils/baseMapStyle';
 import type { MapViewProps } from '../../../src/shared/types/map';
 import greenUrl from '../../basemap/green.geojson?url';
 import placesUrl from '../../basemap/places.geojson?url';

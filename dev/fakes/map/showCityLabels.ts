@@ -1,7 +1,7 @@
 import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 import { findLargestCitiesInBounds } from '../../../common/cities';
 import { wrapDegrees } from '../../../common/geo';
-import { buildPointFeature } from '../../../src/features/maps/utils/mapFeatures';
+import { buildPointFeature } from '../../../src/shared/map/utils/mapFeatures';
 import { logRejection } from '../../../src/shared/utils/logError';
 import { CITY_SOURCE_ID } from './previewStyle';
 

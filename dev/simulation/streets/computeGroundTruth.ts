@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '../../../common/geo';
-import { splitRuns } from '../../../src/features/statistics/utils/splitRuns';
+import { splitRuns } from '../../../src/domain/statistics/splitRuns';
 import type { Leg } from '../legs';
 import type { TrafficSection } from './addTrafficStops';
 

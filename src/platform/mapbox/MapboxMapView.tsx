@@ -11,15 +11,15 @@ import type { Position } from 'geojson';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { wrapDegrees, type Coordinate } from '../../../common/geo';
-import { findUpperLayerId } from '../../features/maps/utils/baseMapStyle';
 import {
   MAX_PITCH_DEG,
   MAX_ZOOM,
   MIN_ZOOM,
-} from '../../features/maps/utils/camera';
-import { createFrameStore } from '../../features/maps/utils/frameStore';
-import { computeOrnamentPosition } from '../../features/maps/utils/ornamentPosition';
-import { MARKER_LAYERS } from '../../features/maps/utils/pointSources';
+} from '../../domain/geometry/camera';
+import { findUpperLayerId } from '../../shared/map/utils/baseMapStyle';
+import { createFrameStore } from '../../shared/map/utils/frameStore';
+import { computeOrnamentPosition } from '../../shared/map/utils/ornamentPosition';
+import { MARKER_LAYERS } from '../../shared/map/utils/pointSources';
 import type {
   CameraTransition,
   MapCamera,

@@ -1,10 +1,10 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
 import { memo } from 'react';
 import { useStore } from 'zustand';
-import type { FrameStore } from '../../features/maps/utils/frameStore';
-import { buildMarkerSource } from '../../features/maps/utils/pointSources';
-import { findRevealThreshold } from '../../features/maps/utils/reveal';
-import { buildRevealFilter } from '../../features/maps/utils/styleExpressions';
+import type { FrameStore } from '../../shared/map/utils/frameStore';
+import { buildMarkerSource } from '../../shared/map/utils/pointSources';
+import { findRevealThreshold } from '../../shared/map/utils/reveal';
+import { buildRevealFilter } from '../../shared/map/utils/styleExpressions';
 import type { MapLayer, MapSource } from '../../shared/types/map';
 import {
   buildCircleStyle,

@@ -1,7 +1,7 @@
 import {
   baseLayers,
   buildLabelLayers,
-} from '../../features/maps/utils/baseMapStyle';
+} from '../../shared/map/utils/baseMapStyle';
 
 const LABEL_FONTS = ['DIN Pro Medium', 'Arial Unicode MS Regular'];
 const PARK_CLASSES = ['park', 'grass', 'wood', 'scrub', 'cemetery', 'pitch'];

@@ -6,7 +6,7 @@ import type {
 import {
   buildLineWidth,
   convertToExpression,
-} from '../../features/maps/utils/styleExpressions';
+} from '../../shared/map/utils/styleExpressions';
 import type { CircleLayer, FillLayer, LineLayer } from '../../shared/types/map';
 
 export function buildFillStyle(layer: FillLayer): FillLayerStyle {

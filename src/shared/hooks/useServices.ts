@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { AppServices } from '../types/services';
+import type { AppServices } from '../../services/appServices';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 

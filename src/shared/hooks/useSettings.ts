@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { Settings } from '../../store/settingsStore';
+import type { Settings } from '../types/settings';
 import { useServices } from './useServices';
 
 export function useSettings<Value>(

@@ -5,7 +5,6 @@ import type {
   RouteResponse,
   SignInResult,
 } from '../../../common/api';
-import type { SessionStore } from '../../store/sessionStore';
 
 export interface RequestOptions {
   signal?: AbortSignal;
@@ -46,11 +45,4 @@ export interface SyncQueue {
    * upload is attempted once, and a transient error rejects.
    */
   sendDrive(driveId: string): Promise<void>;
-}
-
-export interface AccountServices {
-  apiClient: ApiClient;
-  session: Session;
-  sessionStore: SessionStore;
-  syncQueue: SyncQueue;
 }

@@ -4,6 +4,7 @@ import type {
   DriveStatistics,
   ElevationPoint,
 } from './driveStatistics';
+import type { ActivitySample, MotionSample } from './sensorSample';
 
 /** An accepted GPS fix. A null field was not measured. */
 export interface TrackPoint extends Coordinate {
@@ -32,6 +33,8 @@ export type InterruptionReason = (typeof INTERRUPTION_REASONS)[number];
 
 export type EndReason =
   'parked' | 'walking' | 'user_stopped' | 'signal_lost' | InterruptionReason;
+
+export type DiscardReason = 'distance_too_short' | 'duration_too_short';
 
 /** The simplified route, centred in a square of THUMBNAIL_SIZE units with y pointing down. */
 export type RouteThumbnail = [x: number, y: number][];
@@ -80,4 +83,22 @@ export interface DriveRoute {
   events: DriveEvent[];
   /** Empty if altitude was not measured. */
   elevationProfile: ElevationPoint[];
+}
+
+export interface DriveSamples {
+  trackPoints: TrackPoint[];
+  motionSamples: MotionSample[];
+  activitySamples: ActivitySample[];
+}
+
+/** Everything that finalization computes from a drive's samples. */
+export interface DriveResult {
+  summary: DriveStatistics &
+    Pick<Drive, 'needsConfirmation' | 'startPlace' | 'cityId' | 'thumbnail'>;
+  route: Omit<DriveRoute, 'newCellIds'>;
+  /**
+   * The cells that were new on the phone that recorded an imported drive. This phone's map may
+   * already hold them from the server's history.
+   */
+  originalNewCellIds?: string[];
 }

@@ -1,3 +1,4 @@
+import { getPeriodDays } from '../../../common/seasons';
 import { MINUTE_MS } from '../../../common/units';
 import type { Clock } from '../types/device';
 
@@ -14,4 +15,11 @@ export function getLocalDay(
 export function getToday(clock: Clock): string {
   const timeMs = clock.getTimeMs();
   return getLocalDay(timeMs, clock.getUtcOffsetMinutes(timeMs));
+}
+
+/** Returns the start of the month that contains `timeMs`, in the phone's time zone. */
+export function getMonthStartMs(timeMs: number, clock: Clock): number {
+  const day = getLocalDay(timeMs, clock.getUtcOffsetMinutes(timeMs));
+  const utcMidnightMs = Date.parse(getPeriodDays('month', day).firstDay);
+  return utcMidnightMs - clock.getUtcOffsetMinutes(utcMidnightMs) * MINUTE_MS;
 }

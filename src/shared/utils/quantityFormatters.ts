@@ -3,7 +3,7 @@ import {
   METERS_PER_KILOMETER,
   METERS_PER_MILE,
 } from '../../../common/units';
-import type { Units } from '../../store/settingsStore';
+import type { Units } from '../types/settings';
 import { memoize } from './memoize';
 
 /** A formatted number and its unit, which screens set in different sizes. */

@@ -7,8 +7,8 @@ import { PHONE_ORIENTATIONS } from '../../../dev/simulation/phonePose';
 import { simulateDrive } from '../../../dev/simulation/simulateDrive';
 import { createStreetRouter } from '../../../dev/simulation/streets/createStreetRouter';
 import { loadStreetRouter } from '../../../dev/simulation/streets/loadStreetRouter';
-import { analyzeDrive } from '../../../src/features/statistics/utils/analyzeDrive';
-import { isProbablyNotCar } from '../../../src/features/statistics/utils/transport/isProbablyNotCar';
+import { analyzeDrive } from '../../../src/domain/statistics/analyzeDrive';
+import { isProbablyNotCar } from '../../../src/domain/statistics/transport/isProbablyNotCar';
 
 const router = loadStreetRouter();
 const { flat, upright, sideways } = PHONE_ORIENTATIONS;

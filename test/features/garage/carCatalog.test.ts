@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { listCarModels } from '../../../backend/src/catalog/carCatalog';
 import modelsByBodyStyle from '../../../src/features/garage/constants/modelsByBodyStyle.json';
 import { createCarSearch } from '../../../src/features/garage/utils/createCarSearch';
-import { formatCarName } from '../../../src/features/garage/utils/formatCarName';
 import { getBodyStyle } from '../../../src/features/garage/utils/getBodyStyle';
+import { formatCarName } from '../../../src/shared/utils/drivers';
 
 const cars = listCarModels();
 

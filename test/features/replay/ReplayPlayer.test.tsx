@@ -2,14 +2,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { REVOKED_ACCESS_TOKEN } from '../../../dev/fakes/map/revokedAccessToken';
 import { createAppServices } from '../../../src/app/createAppServices';
-import { MAP_LOAD_TIMEOUT_MS } from '../../../src/features/maps/hooks/useMapFallback';
-import { computeCenterOffset } from '../../../src/features/maps/utils/camera';
+import { computeCenterOffset } from '../../../src/domain/geometry/camera';
 import { ReplayPlayer } from '../../../src/features/replay/components/ReplayPlayer';
 import {
   buildReplay,
   type Replay,
 } from '../../../src/features/replay/utils/buildReplay';
-import type { AppServices } from '../../../src/shared/types/services';
+import type { AppServices } from '../../../src/services/appServices';
+import { MAP_LOAD_TIMEOUT_MS } from '../../../src/shared/map/hooks/useMapFallback';
 import { advanceTime } from '../../support/advanceTime';
 import {
   createTestDrive,

@@ -9,14 +9,14 @@ import {
   omitFixes,
   standStill,
 } from '../../../dev/simulation/legs';
-import { countRevealedFeatures } from '../../../src/features/maps/utils/reveal';
+import { computeRouteCells } from '../../../src/domain/geometry/computeRouteCells';
+import { analyzeDrive } from '../../../src/domain/statistics/analyzeDrive';
 import {
   buildReplay,
   type Replay,
 } from '../../../src/features/replay/utils/buildReplay';
 import { sampleCar } from '../../../src/features/replay/utils/sampleReplay';
-import { analyzeDrive } from '../../../src/features/statistics/utils/analyzeDrive';
-import { computeRouteCells } from '../../../src/features/statistics/utils/route/computeRouteCells';
+import { countRevealedFeatures } from '../../../src/shared/map/utils/reveal';
 import { addParkedDrift, buildTestReplay } from '../../support/buildTestReplay';
 import { createTestRoute } from '../../support/createTestDrive';
 

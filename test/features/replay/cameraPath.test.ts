@@ -8,7 +8,7 @@ import {
   omitFixes,
   standStill,
 } from '../../../dev/simulation/legs';
-import { computeCenterOffset } from '../../../src/features/maps/utils/camera';
+import { computeCenterOffset } from '../../../src/domain/geometry/camera';
 import type { Replay } from '../../../src/features/replay/utils/buildReplay';
 import { MAX_TURN_RATE_DEG_PER_S } from '../../../src/features/replay/utils/cameraPath';
 import {

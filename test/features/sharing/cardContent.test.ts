@@ -3,9 +3,9 @@ import { buildCardContent } from '../../../src/features/sharing/utils/cardConten
 import type { CardVariant } from '../../../src/features/sharing/utils/cardLayout';
 import { initializeI18n } from '../../../src/i18n';
 import type { Drive } from '../../../src/shared/types/drive';
+import type { Units } from '../../../src/shared/types/settings';
 import { createDateFormatters } from '../../../src/shared/utils/dateFormatters';
 import { createQuantityFormatters } from '../../../src/shared/utils/quantityFormatters';
-import type { Units } from '../../../src/store/settingsStore';
 import { createTestDrive } from '../../support/createTestDrive';
 
 initializeI18n('en-IE');

@@ -12,18 +12,16 @@ import {
   createProjection,
   MAX_ZOOM,
   MIN_ZOOM,
-} from '../../../src/features/maps/utils/camera';
-import { computeCellBounds } from '../../../src/features/territory/utils/cellBounds';
+} from '../../../src/domain/geometry/camera';
+import { computeCellBounds } from '../../../src/domain/geometry/cellBounds';
 import {
   computeLocalRegion,
   computeSeasonRegion,
   limitRegion,
   MAX_POLYGON_COUNT,
-} from '../../../src/features/territory/utils/cellRegion';
-import {
-  buildSeasonSource,
-  splitIntoTiles,
-} from '../../../src/features/territory/utils/seasonTiles';
+} from '../../../src/domain/geometry/cellRegion';
+import { splitIntoTiles } from '../../../src/domain/geometry/seasonTiles';
+import { buildSeasonSource } from '../../../src/features/territory/utils/buildSeasonSource';
 import { colors } from '../../../src/shared/constants/theme';
 import {
   createCellDisk,

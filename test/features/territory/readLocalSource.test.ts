@@ -9,9 +9,9 @@ import {
   computeViewport,
   MAX_ZOOM,
   MIN_ZOOM,
-} from '../../../src/features/maps/utils/camera';
-import { readLocalSource } from '../../../src/features/territory/services/readLocalSource';
-import { MAX_POLYGON_COUNT } from '../../../src/features/territory/utils/cellRegion';
+} from '../../../src/domain/geometry/camera';
+import { MAX_POLYGON_COUNT } from '../../../src/domain/geometry/cellRegion';
+import { readLocalSource } from '../../../src/features/territory/hooks/cellQueries';
 import { findPressedCell } from '../../../src/features/territory/utils/findPressedCell';
 import type { TerritorySource } from '../../../src/features/territory/utils/territorySources';
 import { createTestDatabase } from '../../support/createTestDatabase';

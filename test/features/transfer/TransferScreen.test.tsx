@@ -16,7 +16,7 @@ import {
   exportAllDrives,
   readStoredData,
   setPickedFile,
-} from './transferActions';
+} from '../../support/transferActions';
 
 let platform: TestPlatform;
 

@@ -1,6 +1,6 @@
 import { SIGN_IN_LINK_LIFETIME_MINUTES } from '../../../common/api';
 import { MINUTE_MS } from '../../../common/units';
-import { createHttpClient } from '../../../src/features/account/api/createHttpClient';
+import { createHttpClient } from '../../../src/services/api/createHttpClient';
 import {
   createCellIds,
   createFriendship,

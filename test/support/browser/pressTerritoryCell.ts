@@ -1,9 +1,9 @@
 import { cellToLatLng } from 'h3-js';
 import type { Page } from 'playwright-core';
 import { offsetCoordinate } from '../../../common/geo';
-import { computeMetersPerPoint } from '../../../src/features/maps/utils/mercator';
-import { DISTRICT_ZOOM } from '../../../src/features/territory/services/cameraTargets';
+import { computeMetersPerPoint } from '../../../src/domain/geometry/mercator';
 import { en } from '../../../src/i18n/locales/en';
+import { DISTRICT_ZOOM } from '../../../src/services/territory/cameraTargets';
 import { sizes, spacing } from '../../../src/shared/constants/theme';
 import { pressControl } from './pageActions';
 

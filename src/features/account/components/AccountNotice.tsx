@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components/Notice';
-import { useAccessAction } from '../hooks/useAccessAction';
-import { useServerAccess } from '../hooks/useSession';
+import { useAccessAction } from '../../../shared/hooks/useAccessAction';
+import { useServerAccess } from '../../../shared/hooks/useSession';
 
 /** Tells a driver with an account why drives are not syncing. */
 export function AccountNotice() {

@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -10,12 +9,11 @@ import {
 import { ListRow } from '../../../shared/components/ListRow';
 import { MessageState } from '../../../shared/components/MessageState';
 import { SearchField } from '../../../shared/components/SearchField';
+import { ServerQueryView } from '../../../shared/components/ServerQueryView';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { spacing } from '../../../shared/constants/theme';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
-import { useApiQuery } from '../hooks/useApiQuery';
-import { getApiLanguage } from '../utils/getApiLanguage';
-import { ServerQueryView } from './ServerQueryView';
+import { useCitySearch } from '../hooks/accountQueries';
 
 interface CitySearchProps {
   onSelect(city: CitySummary): void;
@@ -30,11 +28,7 @@ function formatRegion({ regionCode, countryName }: CitySearchResult): string {
 
 function CityResults({ query, onSelect }: CitySearchProps & { query: string }) {
   const { t } = useTranslation('account');
-  const search = useApiQuery(
-    'searchCities',
-    { query: { query, language: getApiLanguage() } },
-    { isPersisted: false, placeholderData: keepPreviousData },
-  );
+  const search = useCitySearch(query);
 
   return (
     <ServerQueryView

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../../shared/components/Button';
-import { FormTextField } from '../../../shared/components/FormTextField';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
+import { FormTextField } from '../../../shared/components/FormTextField';
 import { spacing } from '../../../shared/constants/theme';
+import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import { useServices } from '../../../shared/hooks/useServices';
 import { useToast } from '../../../shared/hooks/useToast';
-import { useInlineApiAction } from '../hooks/useAccountActions';
+import { useAccountDeletion } from '../hooks/accountQueries';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -24,7 +24,7 @@ const deletionFormSchema = z.object({
 
 export function DeleteAccountForm() {
   const { t } = useTranslation('account');
-  const { session } = useServices();
+  const deleteAccount = useAccountDeletion();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const form = useForm({
@@ -34,7 +34,7 @@ export function DeleteAccountForm() {
   const label = t('deletion.confirmation', { word: CONFIRMATION_WORD });
 
   const deleteAction = useInlineApiAction(async () => {
-    await session.deleteAccount();
+    await deleteAccount();
     showToast(t('deletion.done'));
     navigation.popToTop();
   });

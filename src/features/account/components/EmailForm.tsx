@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { emailSchema } from '../../../../common/api';
+import { getFieldErrorMessage } from '../../../services/api/apiMessages';
 import { Button } from '../../../shared/components/Button';
-import { FormTextField } from '../../../shared/components/FormTextField';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
+import { FormTextField } from '../../../shared/components/FormTextField';
 import { spacing } from '../../../shared/constants/theme';
-import { useInlineApiAction } from '../hooks/useAccountActions';
-import { getFieldErrorMessage } from '../utils/apiErrors';
+import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
 
 interface EmailFormProps {
   initialEmail: string;

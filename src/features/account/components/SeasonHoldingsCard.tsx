@@ -7,12 +7,11 @@ import { Statistic } from '../../../shared/components/Statistic';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { radii, spacing } from '../../../shared/constants/theme';
+import { formatRemainingTime } from '../../../shared/game/formatRemainingTime';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useServices } from '../../../shared/hooks/useServices';
-import { useLocalCellCount } from '../../territory/hooks/useLocalCellCount';
-import { formatRemainingTime } from '../../territory/utils/formatRemainingTime';
-import { useApiQuery } from '../hooks/useApiQuery';
+import { useLocalCellCount, useSeason } from '../../territory';
 
 const CARD_HEIGHT = 116;
 const NUMBER_SIZE = 32;
@@ -23,7 +22,7 @@ export function SeasonHoldingsCard() {
   const { clock } = useServices();
   const navigation = useAppNavigation();
   const { formatArea, formatMonth, formatNumber } = useFormatters();
-  const { data: season, isFetching } = useApiQuery('getSeason', {});
+  const { data: season, isFetching } = useSeason();
   const allTimeCellCount = useLocalCellCount().data;
   const remainingMs = season
     ? Date.parse(season.endsAt) - clock.getTimeMs()

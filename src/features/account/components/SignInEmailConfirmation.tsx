@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { MessageState } from '../../../shared/components/MessageState';
 import { Screen } from '../../../shared/components/Screen';
-import { useServices } from '../../../shared/hooks/useServices';
-import { verifySignInLink } from '../services/signIn';
+import { useSignIn } from '../hooks/accountQueries';
 import { EmailForm } from './EmailForm';
 
 interface SignInEmailConfirmationProps {
@@ -17,7 +16,7 @@ export function SignInEmailConfirmation({
   onRequestNewLink,
 }: SignInEmailConfirmationProps) {
   const { t } = useTranslation('account');
-  const services = useServices();
+  const { verifySignInLink } = useSignIn();
 
   return (
     <Screen
@@ -27,7 +26,7 @@ export function SignInEmailConfirmation({
           <EmailForm
             initialEmail=""
             submitLabel={t('link.confirm')}
-            onSubmit={email => verifySignInLink(services, email, token)}
+            onSubmit={email => verifySignInLink(email, token)}
           />
           <Button
             variant="text"

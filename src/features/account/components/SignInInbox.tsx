@@ -8,12 +8,12 @@ import { HexIllustration } from '../../../shared/components/HexIllustration';
 import { Screen } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
+import { useApiAction } from '../../../shared/hooks/useApiAction';
 import { useCurrentTimeMs } from '../../../shared/hooks/useCurrentTimeMs';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useToast } from '../../../shared/hooks/useToast';
-import { clamp } from '../../../shared/utils/clamp';
-import { useApiAction } from '../hooks/useAccountActions';
-import { requestSignInLink } from '../services/signIn';
+import { clamp } from '../../../shared/utils/numbers';
+import { useSignIn } from '../hooks/accountQueries';
 
 interface SignInInboxProps {
   email: string;
@@ -25,7 +25,8 @@ const RESEND_DELAY_S = 30;
 /** The step after a sign-in link has been sent. */
 export function SignInInbox({ email, onChangeEmail }: SignInInboxProps) {
   const { t } = useTranslation('account');
-  const services = useServices();
+  const { clock } = useServices();
+  const { requestSignInLink } = useSignIn();
   const showToast = useToast();
   const timeMs = useCurrentTimeMs(SECOND_MS);
   const [sentAtMs, setSentAtMs] = useState(timeMs);
@@ -36,8 +37,8 @@ export function SignInInbox({ email, onChangeEmail }: SignInInboxProps) {
   );
 
   const resendAction = useApiAction(async () => {
-    await requestSignInLink(services, email);
-    setSentAtMs(services.clock.getTimeMs());
+    await requestSignInLink(email);
+    setSentAtMs(clock.getTimeMs());
     showToast(t('inbox.resent'));
   });
 

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { parseSignInToken } from '../../../services/session/signIn';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useToast } from '../../../shared/hooks/useToast';
 import { logRejection } from '../../../shared/utils/logError';
 import { hasValidSession } from '../../../store/sessionStore';
-import { parseSignInToken } from '../utils/parseSignInToken';
 
 /** Opens the sign-in screen for a sign-in link, including the link that launched the app. */
 export function SignInLinkListener() {

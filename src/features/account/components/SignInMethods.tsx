@@ -4,10 +4,10 @@ import { Button } from '../../../shared/components/Button';
 import { Screen } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
+import { useApiAction } from '../../../shared/hooks/useApiAction';
 import { useServices } from '../../../shared/hooks/useServices';
-import { useApiAction } from '../hooks/useAccountActions';
-import { useAccount, useSignInEmail } from '../hooks/useSession';
-import { requestSignInLink, signInWithApple } from '../services/signIn';
+import { useAccount, useSignInEmail } from '../../../shared/hooks/useSession';
+import { useSignIn } from '../hooks/accountQueries';
 import { EmailForm } from './EmailForm';
 import { FactList } from './FactList';
 import { TerritoryIllustration } from './TerritoryIllustration';
@@ -19,10 +19,11 @@ interface SignInMethodsProps {
 /** The first step of sign-in. The form is in the footer, which stays above the keyboard. */
 export function SignInMethods({ onLinkSent }: SignInMethodsProps) {
   const { t } = useTranslation('account');
-  const services = useServices();
+  const { appleSignIn } = useServices();
+  const { requestSignInLink, signInWithApple } = useSignIn();
   const expiredAccount = useAccount();
   const signInEmail = useSignInEmail();
-  const appleAction = useApiAction(() => signInWithApple(services));
+  const appleAction = useApiAction(() => signInWithApple());
 
   return (
     <Screen
@@ -32,11 +33,9 @@ export function SignInMethods({ onLinkSent }: SignInMethodsProps) {
           <EmailForm
             initialEmail={signInEmail ?? expiredAccount?.email ?? ''}
             submitLabel={t('signIn.sendLink')}
-            onSubmit={email =>
-              requestSignInLink(services, email).then(onLinkSent)
-            }
+            onSubmit={email => requestSignInLink(email).then(onLinkSent)}
           />
-          {services.appleSignIn.isSupported && (
+          {appleSignIn.isSupported && (
             <Button
               variant="inverted"
               icon="apple"

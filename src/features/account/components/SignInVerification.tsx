@@ -1,14 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPermanentRejection } from '../../../services/api/ApiError';
+import { getApiErrorMessage } from '../../../services/api/apiMessages';
 import { Button } from '../../../shared/components/Button';
 import { MessageState } from '../../../shared/components/MessageState';
 import { Screen } from '../../../shared/components/Screen';
-import { useServices } from '../../../shared/hooks/useServices';
-import { isPermanentRejection } from '../api/ApiError';
-import { useApiAction } from '../hooks/useAccountActions';
-import { requestSignInLink, verifySignInLink } from '../services/signIn';
-import { getApiErrorMessage, logUnexpectedError } from '../utils/apiErrors';
+import { useApiAction } from '../../../shared/hooks/useApiAction';
+import { useLinkVerification, useSignIn } from '../hooks/accountQueries';
 
 interface SignInVerificationProps {
   email: string;
@@ -25,15 +23,11 @@ export function SignInVerification({
   onChangeEmail,
 }: SignInVerificationProps) {
   const { t } = useTranslation(['account', 'common']);
-  const services = useServices();
+  const { requestSignInLink } = useSignIn();
   const resendAction = useApiAction(() =>
-    requestSignInLink(services, email).then(onLinkSent),
+    requestSignInLink(email).then(onLinkSent),
   );
-  const { mutate: verifyToken, error } = useMutation({
-    mutationFn: (linkToken: string) =>
-      verifySignInLink(services, email, linkToken),
-    onError: cause => logUnexpectedError('Verifying the sign-in link', cause),
-  });
+  const { mutate: verifyToken, error } = useLinkVerification(email);
 
   // A token is single-use, and React may run an effect more than once.
   const submittedTokenRef = useRef<string | null>(null);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { colors, sizes } from '../../../shared/constants/theme';
 import { createHexagonPath } from '../../../shared/utils/hexagonPath';
-import { RouteLine } from '../../onboarding/components/shapes/RouteLine';
+import { RouteLine } from '../../onboarding';
 
 /** One character per cell: Y is the driver's, C the club's and O another driver's. */
 const ROWS = [

@@ -7,10 +7,10 @@ import {
   displayNameSchema,
   type Profile,
 } from '../../../../common/api';
-import { useServices } from '../../../shared/hooks/useServices';
-import { hasErrorCode } from '../api/ApiError';
-import { getApiErrorMessage } from '../utils/apiErrors';
-import { useInlineApiAction } from './useAccountActions';
+import { hasErrorCode } from '../../../services/api/ApiError';
+import { getApiErrorMessage } from '../../../services/api/apiMessages';
+import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
+import { useProfileUpdate } from './accountQueries';
 
 const profileFormSchema = z.object({
   displayName: displayNameSchema,
@@ -18,7 +18,7 @@ const profileFormSchema = z.object({
 });
 
 export function useProfileForm(initialProfile: Profile | null) {
-  const { session } = useServices();
+  const updateProfile = useProfileUpdate();
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
@@ -33,7 +33,7 @@ export function useProfileForm(initialProfile: Profile | null) {
     city,
   }: z.output<typeof profileFormSchema>) {
     try {
-      await session.updateProfile({ displayName, cityId: city?.id ?? null });
+      await updateProfile({ displayName, cityId: city?.id ?? null });
       setIsSaved(true);
     } catch (error) {
       if (!hasErrorCode(error, 'display_name_taken')) {

@@ -5,11 +5,11 @@ import { MessageState } from '../../../shared/components/MessageState';
 import { Screen } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
+import { useAccessAction } from '../../../shared/hooks/useAccessAction';
+import { useAccount, useServerAccess } from '../../../shared/hooks/useSession';
 import { DeleteAccountForm } from '../components/DeleteAccountForm';
 import { DeviceOnlyState } from '../components/DeviceOnlyState';
 import { FactList } from '../components/FactList';
-import { useAccessAction } from '../hooks/useAccessAction';
-import { useAccount, useServerAccess } from '../hooks/useSession';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');

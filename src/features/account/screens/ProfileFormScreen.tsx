@@ -2,19 +2,19 @@ import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DISPLAY_NAME_LENGTH } from '../../../../common/api';
+import { getFieldErrorMessage } from '../../../services/api/apiMessages';
 import { Button } from '../../../shared/components/Button';
-import { FormTextField } from '../../../shared/components/FormTextField';
+import { DiscardChangesSheet } from '../../../shared/components/DiscardChangesSheet';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
+import { FormTextField } from '../../../shared/components/FormTextField';
 import { Screen } from '../../../shared/components/Screen';
+import { AccountGate } from '../../../shared/game/AccountGate';
+import { useProfile, useServerAccess } from '../../../shared/hooks/useSession';
 import { useToast } from '../../../shared/hooks/useToast';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { AccountGate } from '../components/AccountGate';
 import { CityField } from '../components/CityField';
-import { DiscardChangesSheet } from '../components/DiscardChangesSheet';
 import { LeaderboardPreview } from '../components/LeaderboardPreview';
 import { useProfileForm } from '../hooks/useProfileForm';
-import { useProfile, useServerAccess } from '../hooks/useSession';
-import { getFieldErrorMessage } from '../utils/apiErrors';
 
 export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
   const { t } = useTranslation('account');

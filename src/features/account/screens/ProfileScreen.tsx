@@ -4,14 +4,14 @@ import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
+import { AccountGate } from '../../../shared/game/AccountGate';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
+import { useProfile, useServerAccess } from '../../../shared/hooks/useSession';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { CarShowcase } from '../../garage/components/CarShowcase';
-import { TrophyShelf } from '../../trophies/components/TrophyShelf';
-import { AccountGate } from '../components/AccountGate';
+import { CarShowcase } from '../../garage';
+import { TrophyShelf } from '../../trophies';
 import { ProfileHeader } from '../components/ProfileHeader';
 import { SeasonHoldingsCard } from '../components/SeasonHoldingsCard';
-import { useProfile, useServerAccess } from '../hooks/useSession';
 
 function ProfileContent({ profile }: { profile: Profile }) {
   const { t } = useTranslation('account');

@@ -2,6 +2,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageState } from '../../../shared/components/MessageState';
 import { Screen } from '../../../shared/components/Screen';
+import {
+  useProfile,
+  useServerAccess,
+  useSignInEmail,
+} from '../../../shared/hooks/useSession';
 import { useToast } from '../../../shared/hooks/useToast';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { DeviceOnlyState } from '../components/DeviceOnlyState';
@@ -9,11 +14,6 @@ import { SignInEmailConfirmation } from '../components/SignInEmailConfirmation';
 import { SignInInbox } from '../components/SignInInbox';
 import { SignInMethods } from '../components/SignInMethods';
 import { SignInVerification } from '../components/SignInVerification';
-import {
-  useProfile,
-  useServerAccess,
-  useSignInEmail,
-} from '../hooks/useSession';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('account');

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { MessageState } from '../../../shared/components/MessageState';
 import { Notice } from '../../../shared/components/Notice';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { spacing } from '../../../shared/constants/theme';
+import { ServerList } from '../../../shared/game/ServerList';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import { useProfile } from '../../account/hooks/useSession';
-import { SectionHeading } from '../../game/components/SectionHeading';
-import { ServerList } from '../../game/components/ServerList';
-import { useClubSearch } from '../hooks/useClubSearch';
+import { useProfile } from '../../../shared/hooks/useSession';
+import { useClubSearch } from '../hooks/clubQueries';
 import {
   buildClubListItems,
   type ClubListItem,

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/Text';
+import { TintedCard } from '../../../shared/components/TintedCard';
 import { spacing } from '../../../shared/constants/theme';
-import { TintedCard } from '../../game/components/TintedCard';
 import { selectCrest } from '../utils/selectCrest';
 import { ClubCrest } from './ClubCrest';
 

@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Club } from '../../../../common/api';
-import { useApiPages } from '../../account/hooks/useApiQuery';
-import { useDriverDetails } from '../../friends/hooks/useDriverDetails';
-import { ServerList } from '../../game/components/ServerList';
-import { usePeriodQuery } from '../../game/hooks/usePeriodQuery';
-import { getUserId } from '../../game/utils/getUserId';
+import { ServerList } from '../../../shared/game/ServerList';
+import { getUserId } from '../../../shared/utils/drivers';
+import { useDriverDetails } from '../../friends';
 import {
   BoardFilters,
   DEFAULT_BOARD_SELECTION,
-} from '../../leaderboards/components/BoardFilters';
-import { EmptyBoardState } from '../../leaderboards/components/EmptyBoardState';
-import { PinnedOwnRow } from '../../leaderboards/components/PinnedOwnRow';
-import { RankedDriverRow } from '../../leaderboards/components/RankedDriverRow';
-import { usePagedRows } from '../../leaderboards/hooks/usePagedRows';
+  EmptyBoardState,
+  PinnedOwnRow,
+  RankedDriverRow,
+  usePagedRows,
+} from '../../leaderboards';
+import { useClubLeaderboard } from '../hooks/clubQueries';
 
 interface ClubLeaderboardProps {
   club: Club;
@@ -28,10 +27,7 @@ export function ClubLeaderboard({ club, header }: ClubLeaderboardProps) {
   const { openDriver, driverSheet } = useDriverDetails();
   const [selection, setSelection] = useState(DEFAULT_BOARD_SELECTION);
   const { metric, period } = selection;
-  const query = useApiPages('getClubLeaderboard', {
-    params: { clubId: club.id },
-    query: { metric, ...usePeriodQuery(period) },
-  });
+  const query = useClubLeaderboard(club.id, metric, period);
   const { rows, listProps } = usePagedRows(query, getUserId);
   const ownRow = query.data?.pages[0]?.ownRow;
   const isMember = club.viewerRole !== 'none';

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Club, Driver } from '../../../../common/api';
 import { Notice } from '../../../shared/components/Notice';
-import { useDriverDetails } from '../../friends/hooks/useDriverDetails';
-import { SectionHeading } from '../../game/components/SectionHeading';
-import { ServerList } from '../../game/components/ServerList';
-import { getUserId } from '../../game/utils/getUserId';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { ServerList } from '../../../shared/game/ServerList';
+import { getUserId } from '../../../shared/utils/drivers';
+import { useDriverDetails } from '../../friends';
 import { MemberRow } from './MemberRow';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
 

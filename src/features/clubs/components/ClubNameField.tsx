@@ -1,9 +1,9 @@
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CLUB_NAME_LENGTH } from '../../../../common/api';
+import { getFieldErrorMessage } from '../../../services/api/apiMessages';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import type { TextFieldProps } from '../../../shared/components/TextField';
-import { getFieldErrorMessage } from '../../account/utils/apiErrors';
 
 interface ClubNameFieldProps<Input extends FieldValues, Output> extends Pick<
   TextFieldProps,

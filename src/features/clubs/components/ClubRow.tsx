@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ClubSummary } from '../../../../common/api';
 import { NumberText } from '../../../shared/components/NumberText';
+import { RowCard } from '../../../shared/components/RowCard';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { RowCard } from '../../game/components/RowCard';
 import { selectCrest } from '../utils/selectCrest';
 import { ClubCrest } from './ClubCrest';
 

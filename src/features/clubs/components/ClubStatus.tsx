@@ -2,13 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Club } from '../../../../common/api';
+import { hasErrorCode } from '../../../services/api/ApiError';
 import { MessageState } from '../../../shared/components/MessageState';
+import { RowsSkeleton } from '../../../shared/components/RowsSkeleton';
+import { ServerQueryView } from '../../../shared/components/ServerQueryView';
 import { SkeletonBlock } from '../../../shared/components/Skeleton';
 import { radii, sizes } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import { hasErrorCode } from '../../account/api/ApiError';
-import { ServerQueryView } from '../../account/components/ServerQueryView';
-import { RowsSkeleton } from '../../game/components/RowsSkeleton';
 
 interface ClubStatusProps {
   query: UseQueryResult<Club>;

@@ -1,8 +1,8 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { collapseWhitespace } from '../../../../common/text';
-import { CityField } from '../../account/components/CityField';
-import { getFieldErrorMessage } from '../../account/utils/apiErrors';
+import { getFieldErrorMessage } from '../../../services/api/apiMessages';
+import { CityField } from '../../account';
 import type { useCreateClubForm } from '../hooks/useCreateClubForm';
 import { ClubIdentityCard } from './ClubIdentityCard';
 import { ClubNameField } from './ClubNameField';

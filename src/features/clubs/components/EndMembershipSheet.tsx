@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { Club } from '../../../../common/api';
+import { ApiConfirmationSheet } from '../../../shared/components/ApiConfirmationSheet';
+import { useCloseScreen } from '../../../shared/hooks/useCloseScreen';
 import { useToast } from '../../../shared/hooks/useToast';
-import { useApiMutation } from '../../account/hooks/useApiMutation';
-import { ApiConfirmationSheet } from '../../game/components/ApiConfirmationSheet';
-import { useCloseScreen } from '../../game/hooks/useCloseScreen';
+import { useClubMutation } from '../hooks/clubQueries';
 
 interface EndMembershipSheetProps {
   club: Club;
@@ -20,7 +20,7 @@ export function EndMembershipSheet({
   const { t } = useTranslation('clubs');
   const showToast = useToast();
   const closeScreen = useCloseScreen();
-  const mutation = useApiMutation(
+  const mutation = useClubMutation(
     action === 'leave' ? 'leaveClub' : 'deleteClub',
     {
       onSuccess() {

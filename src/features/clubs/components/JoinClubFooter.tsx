@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { Club } from '../../../../common/api';
 import { Button } from '../../../shared/components/Button';
 import { Text } from '../../../shared/components/Text';
+import { useApiAction } from '../../../shared/hooks/useApiAction';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useToast } from '../../../shared/hooks/useToast';
-import { useApiAction } from '../../account/hooks/useAccountActions';
-import { useApiMutation } from '../../account/hooks/useApiMutation';
-import { useOwnClub } from '../hooks/useClubSearch';
+import { useClubMutation, useOwnClub } from '../hooks/clubQueries';
 
 interface JoinClubFooterProps {
   club: Club;
@@ -17,7 +16,7 @@ export function JoinClubFooter({ club }: JoinClubFooterProps) {
   const navigation = useAppNavigation();
   const showToast = useToast();
   const ownClub = useOwnClub();
-  const mutation = useApiMutation('joinClub', {
+  const mutation = useClubMutation('joinClub', {
     onSuccess: ({ name }) => showToast(t('join.done', { name })),
   });
   const joinAction = useApiAction(() =>

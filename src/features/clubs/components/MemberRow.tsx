@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { ClubMember, Driver } from '../../../../common/api';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
+import { RowCard } from '../../../shared/components/RowCard';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
-import { DriverIdentity } from '../../game/components/DriverIdentity';
-import { RowCard } from '../../game/components/RowCard';
+import { DriverIdentity } from '../../../shared/game/DriverIdentity';
 
 interface MemberRowProps {
   member: ClubMember;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Driver } from '../../../../common/api';
+import { ApiConfirmationSheet } from '../../../shared/components/ApiConfirmationSheet';
 import { useToast } from '../../../shared/hooks/useToast';
-import { useApiMutation } from '../../account/hooks/useApiMutation';
-import { ApiConfirmationSheet } from '../../game/components/ApiConfirmationSheet';
+import { useClubMutation } from '../hooks/clubQueries';
 
 interface RemoveMemberSheetProps {
   clubId: string;
@@ -17,7 +17,7 @@ export function RemoveMemberSheet({
 }: RemoveMemberSheetProps) {
   const { t } = useTranslation('clubs');
   const showToast = useToast();
-  const mutation = useApiMutation('removeClubMember', {
+  const mutation = useClubMutation('removeClubMember', {
     onSuccess: () => showToast(t('removeMember.done', { name })),
   });
 

@@ -5,8 +5,8 @@ import { apiRoutes, type Club } from '../../../../common/api';
 import { BottomSheet } from '../../../shared/components/BottomSheet';
 import { Button } from '../../../shared/components/Button';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
-import { useInlineApiAction } from '../../account/hooks/useAccountActions';
-import { useApiMutation } from '../../account/hooks/useApiMutation';
+import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
+import { useClubMutation } from '../hooks/clubQueries';
 import { reportNameConflict } from '../utils/reportNameConflict';
 import { ClubNameField } from './ClubNameField';
 
@@ -23,7 +23,7 @@ export function RenameClubSheet({
   onClose,
 }: RenameClubSheetProps) {
   const { t } = useTranslation(['clubs', 'common']);
-  const mutation = useApiMutation('renameClub');
+  const mutation = useClubMutation('renameClub');
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(apiRoutes.renameClub.body),
     values: { name: club.name },

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { citySummarySchema, clubInputSchema } from '../../../../common/api';
-import { useInlineApiAction } from '../../account/hooks/useAccountActions';
-import { useApiMutation } from '../../account/hooks/useApiMutation';
-import { useProfile } from '../../account/hooks/useSession';
+import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
+import { useProfile } from '../../../shared/hooks/useSession';
 import { reportNameConflict } from '../utils/reportNameConflict';
+import { useClubMutation } from './clubQueries';
 
 const formSchema = z.object({
   name: clubInputSchema.shape.name,
@@ -24,7 +24,7 @@ export function useCreateClubForm() {
     resolver: zodResolver(formSchema),
     defaultValues: { name: '', city: homeCity },
   });
-  const mutation = useApiMutation('createClub', {
+  const mutation = useClubMutation('createClub', {
     onSuccess: club => setCreatedClubId(club.id),
   });
 

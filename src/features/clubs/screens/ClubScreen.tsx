@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Club } from '../../../../common/api';
+import { isPermanentRejection } from '../../../services/api/ApiError';
+import { GameScreen } from '../../../shared/game/GameScreen';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { isPermanentRejection } from '../../account/api/ApiError';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
-import { GameScreen } from '../../game/components/GameScreen';
 import { ClubContent } from '../components/ClubContent';
 import { ClubStatus } from '../components/ClubStatus';
 import { EndMembershipSheet } from '../components/EndMembershipSheet';
 import { JoinClubFooter } from '../components/JoinClubFooter';
 import { RenameClubSheet } from '../components/RenameClubSheet';
+import { useClub } from '../hooks/clubQueries';
 
 const ACTION_ICONS = {
   rename: 'pencil-outline',
@@ -26,11 +26,7 @@ const ACTIONS_BY_ROLE: Record<Club['viewerRole'], ClubAction[]> = {
 
 export function ClubScreen({ route }: ScreenProps<'Club'>) {
   const { t } = useTranslation('clubs');
-  const query = useApiQuery(
-    'getClub',
-    { params: route.params },
-    { staleTime: 0 },
-  );
+  const query = useClub(route.params.clubId);
   const club = isPermanentRejection(query.error) ? undefined : query.data;
   const [selectedAction, setSelectedAction] = useState<ClubAction | null>(null);
   const closeSheet = () => setSelectedAction(null);

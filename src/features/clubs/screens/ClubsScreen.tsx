@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DebouncedSearchField } from '../../../shared/components/DebouncedSearchField';
 import { IconButton } from '../../../shared/components/IconButton';
+import { GameScreen } from '../../../shared/game/GameScreen';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { DebouncedSearchField } from '../../game/components/DebouncedSearchField';
-import { GameScreen } from '../../game/components/GameScreen';
 import { ClubDirectory } from '../components/ClubDirectory';
 
 export function ClubsScreen({ navigation }: ScreenProps<'Clubs'>) {

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
-import { MessageState } from '../../../shared/components/MessageState';
+import { DiscardChangesSheet } from '../../../shared/components/DiscardChangesSheet';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
+import { MessageState } from '../../../shared/components/MessageState';
+import { GameScreen } from '../../../shared/game/GameScreen';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { DiscardChangesSheet } from '../../account/components/DiscardChangesSheet';
-import { GameScreen } from '../../game/components/GameScreen';
 import { CreateClubFields } from '../components/CreateClubFields';
-import { useOwnClub } from '../hooks/useClubSearch';
+import { useOwnClub } from '../hooks/clubQueries';
 import { useCreateClubForm } from '../hooks/useCreateClubForm';
 
 export function CreateClubScreen({ navigation }: ScreenProps<'CreateClub'>) {

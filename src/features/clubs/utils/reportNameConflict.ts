@@ -1,6 +1,6 @@
 import type { UseFormSetError } from 'react-hook-form';
-import { hasErrorCode } from '../../account/api/ApiError';
-import { getApiErrorMessage } from '../../account/utils/apiErrors';
+import { hasErrorCode } from '../../../services/api/ApiError';
+import { getApiErrorMessage } from '../../../services/api/apiMessages';
 
 /** Shows a `club_name_taken` error under the form's `name` field. Rethrows any other error. */
 export function reportNameConflict(

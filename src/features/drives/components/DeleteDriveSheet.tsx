@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteDrive } from '../../../database/driveRepository';
 import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { useServices } from '../../../shared/hooks/useServices';
 import { useToast } from '../../../shared/hooks/useToast';
 import type { Drive } from '../../../shared/types/drive';
 import { logError } from '../../../shared/utils/logError';
-import { invalidateLocalQueries } from '../../../shared/utils/queryClient';
+import { useDriveMutations } from '../hooks/driveQueries';
 
 interface DeleteDriveSheetProps {
   drive: Drive;
@@ -21,17 +19,16 @@ export function DeleteDriveSheet({
   onDeleted,
 }: DeleteDriveSheetProps) {
   const { t } = useTranslation('drives');
-  const { database, queryClient } = useServices();
+  const { deleteDrive } = useDriveMutations(drive.id);
   const showToast = useToast();
   const [hasError, setHasError] = useState(false);
   const deleteAction = useAsyncAction(
-    async () => {
-      await deleteDrive(database, drive.id);
-      onClose();
-      onDeleted?.();
-      showToast(t('deletion.done'));
-      await invalidateLocalQueries(queryClient);
-    },
+    () =>
+      deleteDrive(() => {
+        onClose();
+        onDeleted?.();
+        showToast(t('deletion.done'));
+      }),
     error => {
       logError(`Deleting drive ${drive.id}`, error);
       setHasError(true);

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { confirmDrive } from '../../../database/driveCompletion';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { spacing } from '../../../shared/constants/theme';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { useServices } from '../../../shared/hooks/useServices';
 import type { Drive } from '../../../shared/types/drive';
-import { invalidateLocalQueries } from '../../../shared/utils/queryClient';
+import { useDriveMutations } from '../hooks/driveQueries';
 import { DeleteDriveSheet } from './DeleteDriveSheet';
 
 interface DriveConfirmationPromptProps {
@@ -24,13 +22,9 @@ export function DriveConfirmationPrompt({
   style,
 }: DriveConfirmationPromptProps) {
   const { t } = useTranslation('drives');
-  const { database, queryClient, syncQueue } = useServices();
+  const { confirmDrive } = useDriveMutations(drive.id);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
-  const confirmAction = useAsyncAction(async () => {
-    await confirmDrive(database, drive.id);
-    await invalidateLocalQueries(queryClient);
-    await syncQueue.uploadPendingDrives();
-  });
+  const confirmAction = useAsyncAction(confirmDrive);
 
   return (
     <Notice

@@ -10,7 +10,7 @@ import { radii, sizes, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { Drive } from '../../../shared/types/drive';
-import { DriveSyncLabel } from '../../sync/components/DriveSyncLabel';
+import { DriveSyncLabel } from '../../sync';
 import { getDriveTitle } from '../utils/getDriveTitle';
 import { DriveConfirmationPrompt } from './DriveConfirmationPrompt';
 import { InterruptionNotice } from './InterruptionNotice';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/Text';
 import { sizes, spacing } from '../../../shared/constants/theme';
-import { StepIllustration } from '../../onboarding/components/StepIllustration';
+import { StepIllustration } from '../../onboarding';
 
 export function EmptyDriveList() {
   const { t } = useTranslation('drives');

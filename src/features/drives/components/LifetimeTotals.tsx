@@ -4,7 +4,7 @@ import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Statistic } from '../../../shared/components/Statistic';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useLifetimeTotals } from '../hooks/useDriveQueries';
+import { useLifetimeTotals } from '../hooks/driveQueries';
 
 export function LifetimeTotals() {
   const { t } = useTranslation('drives');

@@ -1,10 +1,9 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { Driver } from '../../../../common/api';
 import { MessageState } from '../../../shared/components/MessageState';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
-import { SectionHeading } from '../../game/components/SectionHeading';
-import { ServerList } from '../../game/components/ServerList';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { ServerList } from '../../../shared/game/ServerList';
+import { useDriverSearch } from '../hooks/friendQueries';
 import { FriendRow } from './FriendRow';
 
 interface DriverSearchResultsProps {
@@ -17,11 +16,7 @@ export function DriverSearchResults({
   onDriverPress,
 }: DriverSearchResultsProps) {
   const { t } = useTranslation('friends');
-  const query = useApiQuery(
-    'searchDrivers',
-    { query: { query: searchText } },
-    { isPersisted: false, placeholderData: keepPreviousData, staleTime: 0 },
-  );
+  const query = useDriverSearch(searchText);
   const drivers = query.data?.drivers ?? [];
 
   return (

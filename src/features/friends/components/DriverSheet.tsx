@@ -3,19 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import type { Driver, FriendRelation } from '../../../../common/api';
 import { BottomSheet } from '../../../shared/components/BottomSheet';
 import { Button } from '../../../shared/components/Button';
-import { HexAvatar } from '../../../shared/components/HexAvatar';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
+import { HexAvatar } from '../../../shared/components/HexAvatar';
+import { ServerQueryView } from '../../../shared/components/ServerQueryView';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { radii, sizes, spacing } from '../../../shared/constants/theme';
-import { ServerQueryView } from '../../account/components/ServerQueryView';
-import { useInlineApiAction } from '../../account/hooks/useAccountActions';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
-import { formatCarName } from '../../garage/utils/formatCarName';
+import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
+import { formatCarName } from '../../../shared/utils/drivers';
 import {
+  useFriendList,
   useFriendRequestUpdate,
   type FriendRequestAction,
-} from '../hooks/useFriendRequestUpdate';
+} from '../hooks/friendQueries';
 import { getRelation } from '../utils/friendRelations';
 
 interface DriverSheetProps {
@@ -73,7 +73,7 @@ function RelationDetails({
 
 /** Shows another driver, with the friend request actions that apply. It is visible while mounted. */
 export function DriverSheet({ driver, onClose }: DriverSheetProps) {
-  const friendListQuery = useApiQuery('listFriends', {}, { staleTime: 0 });
+  const friendListQuery = useFriendList({ staleTime: 0 });
   return (
     <BottomSheet isVisible title={driver.displayName} onClose={onClose}>
       <ServerQueryView

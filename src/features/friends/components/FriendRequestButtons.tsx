@@ -4,8 +4,8 @@ import type { Driver } from '../../../../common/api';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { colors, sizes, spacing } from '../../../shared/constants/theme';
-import { useApiAction } from '../../account/hooks/useAccountActions';
-import { useFriendRequestUpdate } from '../hooks/useFriendRequestUpdate';
+import { useApiAction } from '../../../shared/hooks/useApiAction';
+import { useFriendRequestUpdate } from '../hooks/friendQueries';
 
 interface FriendRequestButtonsProps {
   driver: Driver;

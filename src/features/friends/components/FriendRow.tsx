@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Driver, FriendRelation } from '../../../../common/api';
 import { Icon } from '../../../shared/components/Icon';
+import { RowCard } from '../../../shared/components/RowCard';
 import { Text } from '../../../shared/components/Text';
-import { DriverIdentity } from '../../game/components/DriverIdentity';
-import { RowCard } from '../../game/components/RowCard';
+import { DriverIdentity } from '../../../shared/game/DriverIdentity';
 import { FriendRequestButtons } from './FriendRequestButtons';
 
 interface FriendRowProps {

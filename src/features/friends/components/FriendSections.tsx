@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Driver } from '../../../../common/api';
 import { MessageState } from '../../../shared/components/MessageState';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { ServerList } from '../../../shared/game/ServerList';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
-import { useProfile } from '../../account/hooks/useSession';
-import { SectionHeading } from '../../game/components/SectionHeading';
-import { ServerList } from '../../game/components/ServerList';
+import { useProfile } from '../../../shared/hooks/useSession';
+import { useFriendList } from '../hooks/friendQueries';
 import { buildFriendListItems } from '../utils/friendRelations';
 import { FriendRow } from './FriendRow';
 
@@ -19,7 +19,7 @@ export function FriendSections({ onDriverPress }: FriendSectionsProps) {
   const { t } = useTranslation('friends');
   const { formatNumber } = useFormatters();
   const profile = useProfile();
-  const query = useApiQuery('listFriends', {}, { staleTime: 0 });
+  const query = useFriendList({ staleTime: 0 });
   const items = useMemo(
     () => (query.data ? buildFriendListItems(query.data) : []),
     [query.data],

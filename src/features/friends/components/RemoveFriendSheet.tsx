@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Driver } from '../../../../common/api';
+import { ApiConfirmationSheet } from '../../../shared/components/ApiConfirmationSheet';
 import { useToast } from '../../../shared/hooks/useToast';
-import { useApiMutation } from '../../account/hooks/useApiMutation';
-import { ApiConfirmationSheet } from '../../game/components/ApiConfirmationSheet';
+import { useFriendRemoval } from '../hooks/friendQueries';
 
 interface RemoveFriendSheetProps {
   friend: Driver;
@@ -17,11 +17,9 @@ export function RemoveFriendSheet({
 }: RemoveFriendSheetProps) {
   const { t } = useTranslation('friends');
   const showToast = useToast();
-  const mutation = useApiMutation('removeFriend', {
-    onSuccess() {
-      showToast(t('removal.done', { name }));
-      onRemoved();
-    },
+  const mutation = useFriendRemoval(() => {
+    showToast(t('removal.done', { name }));
+    onRemoved();
   });
 
   return (

@@ -5,13 +5,13 @@ import { HexAvatar } from '../../../shared/components/HexAvatar';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
-import { useDriverLabels } from '../../game/hooks/useDriverLabels';
 import {
   getLeadingSide,
   SIDE_COLORS,
   type ComparisonSide,
   type ComparisonValues,
-} from '../../game/utils/comparison';
+} from '../../../shared/game/comparison';
+import { useDriverLabels } from '../../../shared/game/useDriverLabels';
 
 interface ScoreboardProps {
   own: Driver;

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { ComparisonBar } from '../../game/components/ComparisonBar';
 import {
   getLeadingSide,
   SIDE_COLORS,
   type ComparisonSide,
-} from '../../game/utils/comparison';
-import { formatScore } from '../../game/utils/formatScore';
+} from '../../../shared/game/comparison';
+import { ComparisonBar } from '../../../shared/game/ComparisonBar';
+import { formatScore } from '../../../shared/game/scores';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { StatisticComparison } from '../utils/compareStatistics';
 
 interface StatisticComparisonRowProps {

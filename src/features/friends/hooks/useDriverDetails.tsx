@@ -2,10 +2,10 @@ import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Driver } from '../../../../common/api';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
-import { useAccount } from '../../account/hooks/useSession';
+import { useAccount } from '../../../shared/hooks/useSession';
 import { DriverSheet } from '../components/DriverSheet';
 import { getRelation } from '../utils/friendRelations';
+import { useFriendList } from './friendQueries';
 
 /**
  * `openDriver` opens the own profile, the head-to-head with a friend, or a sheet for anyone else.
@@ -14,7 +14,7 @@ import { getRelation } from '../utils/friendRelations';
 export function useDriverDetails() {
   const navigation = useAppNavigation();
   const ownUserId = useAccount()?.id;
-  const { data: friendList } = useApiQuery('listFriends', {});
+  const { data: friendList } = useFriendList();
   const [sheetDriver, setSheetDriver] = useState<Driver | null>(null);
 
   const openDriver = useCallback(

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DebouncedSearchField } from '../../game/components/DebouncedSearchField';
-import { GameScreen } from '../../game/components/GameScreen';
+import { DebouncedSearchField } from '../../../shared/components/DebouncedSearchField';
+import { GameScreen } from '../../../shared/game/GameScreen';
 import { DriverSearchResults } from '../components/DriverSearchResults';
 import { FriendSections } from '../components/FriendSections';
 import { useDriverDetails } from '../hooks/useDriverDetails';

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { PERIODS, type Period } from '../../../../common/seasons';
 import { MessageState } from '../../../shared/components/MessageState';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { ServerQueryView } from '../../../shared/components/ServerQueryView';
+import { GameScreen } from '../../../shared/game/GameScreen';
+import { useRefreshControl } from '../../../shared/game/useRefreshControl';
+import { useCloseScreen } from '../../../shared/hooks/useCloseScreen';
+import { useProfile } from '../../../shared/hooks/useSession';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { ServerQueryView } from '../../account/components/ServerQueryView';
-import { useProfile } from '../../account/hooks/useSession';
-import { GameScreen } from '../../game/components/GameScreen';
-import { useCloseScreen } from '../../game/hooks/useCloseScreen';
-import { useRefreshControl } from '../../game/hooks/useRefreshControl';
 import {
   HeadToHeadCard,
   HeadToHeadSkeleton,
 } from '../components/HeadToHeadCard';
 import { RemoveFriendSheet } from '../components/RemoveFriendSheet';
 import { Scoreboard } from '../components/Scoreboard';
-import { useHeadToHead } from '../hooks/useHeadToHead';
+import { useHeadToHead } from '../hooks/friendQueries';
 
 export function HeadToHeadScreen({
   navigation,

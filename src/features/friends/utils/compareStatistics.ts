@@ -3,8 +3,8 @@ import {
   getLeadingSide,
   type ComparisonSide,
   type ComparisonValues,
-} from '../../game/utils/comparison';
-import type { ScoreDimension } from '../../game/utils/formatScore';
+} from '../../../shared/game/comparison';
+import type { ScoreDimension } from '../../../shared/game/scores';
 
 interface StatisticDefinition {
   name: keyof HeadToHeadStatistics;

@@ -5,8 +5,8 @@ import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { formatCarName } from '../../../shared/utils/drivers';
 import { CAR_SHAPES, CAR_VIEW_WIDTH, GROUND_Y } from '../constants/carShapes';
-import { formatCarName } from '../utils/formatCarName';
 import { getBodyStyle } from '../utils/getBodyStyle';
 import { CarOutline } from './CarOutline';
 

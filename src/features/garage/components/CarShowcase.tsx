@@ -5,7 +5,7 @@ import type { CarModel } from '../../../../common/api';
 import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
-import { formatCarName } from '../utils/formatCarName';
+import { formatCarName } from '../../../shared/utils/drivers';
 import { getBodyStyle } from '../utils/getBodyStyle';
 import { CarIllustration } from './CarIllustration';
 

@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useApiAction } from '../../../shared/hooks/useApiAction';
 import { useServices } from '../../../shared/hooks/useServices';
-import { useApiAction } from '../../account/hooks/useAccountActions';
-import { useProfile } from '../../account/hooks/useSession';
+import { useProfile } from '../../../shared/hooks/useSession';
+import { useCarUpdate } from './carQueries';
 
 export type Garage = ReturnType<typeof useGarage>;
 
 /** Holds the garage's filters, and saves the chosen car. */
 export function useGarage() {
-  const { backButton, session } = useServices();
+  const { backButton } = useServices();
+  const updateCar = useCarUpdate();
   const ownCar = useProfile()?.car ?? null;
   const [searchText, setSearchText] = useState('');
   const [openMake, setOpenMake] = useState<string | null>(null);
@@ -17,7 +19,7 @@ export function useGarage() {
   const saveAction = useApiAction(async (carModelId: number | null) => {
     Keyboard.dismiss();
     setRequestedCarId(carModelId);
-    await session.updateProfile({ carModelId });
+    await updateCar(carModelId);
     changeSearchText('');
   });
 

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../../../common/api';
-import { DAY_MS } from '../../../../common/units';
 import { Button } from '../../../shared/components/Button';
 import { SearchField } from '../../../shared/components/SearchField';
+import { ServerQueryView } from '../../../shared/components/ServerQueryView';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { sizes, spacing } from '../../../shared/constants/theme';
-import { ServerQueryView } from '../../account/components/ServerQueryView';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
-import { GameScreen } from '../../game/components/GameScreen';
+import { GameScreen } from '../../../shared/game/GameScreen';
 import { CarCatalog } from '../components/CarCatalog';
 import { CarShowcase } from '../components/CarShowcase';
+import { useCarCatalog } from '../hooks/carQueries';
 import { useGarage } from '../hooks/useGarage';
 
 export function GarageScreen() {
   const { t } = useTranslation('garage');
   const garage = useGarage();
-  const catalog = useApiQuery('listCarModels', {}, { staleTime: DAY_MS });
+  const catalog = useCarCatalog();
   const { openMake, ownCar } = garage;
 
   const showcase = garage.query === '' && openMake === null && (

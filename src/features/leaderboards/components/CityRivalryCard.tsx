@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import type { CityStanding } from '../../../../common/api';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
+import { TintedCard } from '../../../shared/components/TintedCard';
 import { spacing } from '../../../shared/constants/theme';
+import {
+  SIDE_COLORS,
+  type ComparisonSide,
+} from '../../../shared/game/comparison';
+import { ComparisonBar } from '../../../shared/game/ComparisonBar';
+import { formatRank } from '../../../shared/game/scores';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { ComparisonBar } from '../../game/components/ComparisonBar';
-import { TintedCard } from '../../game/components/TintedCard';
-import { SIDE_COLORS, type ComparisonSide } from '../../game/utils/comparison';
-import { formatRank } from '../utils/formatRank';
 
 type OwnCityStanding = Omit<CityStanding, 'rank'> & { rank: number | null };
 

@@ -5,8 +5,8 @@ import type { CityStanding } from '../../../../common/api';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { formatRank } from '../../../shared/game/scores';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { formatRank } from '../utils/formatRank';
 import { RankNumber } from './RankNumber';
 
 interface CityStandingRowProps {

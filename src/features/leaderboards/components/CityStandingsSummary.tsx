@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { CityStanding, RouteResponse } from '../../../../common/api';
 import { MessageState } from '../../../shared/components/MessageState';
-import { SectionHeading } from '../../game/components/SectionHeading';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { findRivalCity } from '../utils/findRivalCity';
 import { CityRivalryCard } from './CityRivalryCard';
 import { NoCityState } from './NoCityState';

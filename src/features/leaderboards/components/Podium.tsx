@@ -4,9 +4,9 @@ import type {
   LeaderboardMetric,
   LeaderboardRow,
 } from '../../../../common/api';
+import { RowsSkeleton } from '../../../shared/components/RowsSkeleton';
 import { SkeletonBlock } from '../../../shared/components/Skeleton';
 import { radii, spacing } from '../../../shared/constants/theme';
-import { RowsSkeleton } from '../../game/components/RowsSkeleton';
 import { PodiumCard, VacantPodiumCard } from './PodiumCard';
 
 interface PodiumProps {

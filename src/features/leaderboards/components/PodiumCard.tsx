@@ -10,10 +10,10 @@ import { HexBadge } from '../../../shared/components/HexBadge';
 import { Icon } from '../../../shared/components/Icon';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
+import { TintedCard } from '../../../shared/components/TintedCard';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, fonts, radii, spacing } from '../../../shared/constants/theme';
-import { TintedCard } from '../../game/components/TintedCard';
-import { getMedalColor } from '../../game/utils/getMedalColor';
+import { getMedalColor } from '../../../shared/game/scores';
 import { useRowLabels } from '../hooks/useRowLabels';
 
 interface PodiumCardProps {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { NumberText } from '../../../shared/components/NumberText';
+import { getMedalColor } from '../../../shared/game/scores';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { getMedalColor } from '../../game/utils/getMedalColor';
 
 interface RankNumberProps {
   rank: number | null;

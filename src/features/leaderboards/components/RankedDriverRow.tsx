@@ -9,7 +9,7 @@ import type {
 import { NumberText } from '../../../shared/components/NumberText';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
-import { DriverIdentity } from '../../game/components/DriverIdentity';
+import { DriverIdentity } from '../../../shared/game/DriverIdentity';
 import { useRowLabels } from '../hooks/useRowLabels';
 import { RankNumber } from './RankNumber';
 

@@ -3,15 +3,13 @@ import { StyleSheet } from 'react-native';
 import type { LeaderboardScope } from '../../../../common/api';
 import { Button, type ButtonProps } from '../../../shared/components/Button';
 import { spacing } from '../../../shared/constants/theme';
+import { PODIUM_SIZE } from '../../../shared/game/scores';
+import { ServerList } from '../../../shared/game/ServerList';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import { useApiPages } from '../../account/hooks/useApiQuery';
-import { useProfile } from '../../account/hooks/useSession';
-import { getApiLanguage } from '../../account/utils/getApiLanguage';
-import { useDriverDetails } from '../../friends/hooks/useDriverDetails';
-import { ServerList } from '../../game/components/ServerList';
-import { usePeriodQuery } from '../../game/hooks/usePeriodQuery';
-import { PODIUM_SIZE } from '../../game/utils/getMedalColor';
-import { getUserId } from '../../game/utils/getUserId';
+import { useProfile } from '../../../shared/hooks/useSession';
+import { getUserId } from '../../../shared/utils/drivers';
+import { useDriverDetails } from '../../friends';
+import { useLeaderboard } from '../hooks/leaderboardQueries';
 import { usePagedRows } from '../hooks/usePagedRows';
 import { BoardFilters, type BoardSelection } from './BoardFilters';
 import { EmptyBoardState } from './EmptyBoardState';
@@ -36,14 +34,7 @@ export function ScopeLeaderboard({
   const homeCity = useProfile()?.city;
   const { openDriver, driverSheet } = useDriverDetails();
   const { metric, period } = selection;
-  const query = useApiPages('getLeaderboard', {
-    query: {
-      scope,
-      metric,
-      ...usePeriodQuery(period),
-      language: getApiLanguage(),
-    },
-  });
+  const query = useLeaderboard(scope, metric, period);
   const { rows, listProps } = usePagedRows(query, getUserId);
   const firstPage = query.data?.pages[0];
   const scopeName =

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getSeasonBounds } from '../../../../common/seasons';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { formatRemainingTime } from '../../../shared/game/formatRemainingTime';
+import { useSeasonCountdown } from '../../../shared/game/useSeasonCountdown';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { SectionHeading } from '../../game/components/SectionHeading';
-import { useSeasonCountdown } from '../../territory/hooks/useSeasonCountdown';
-import { formatRemainingTime } from '../../territory/utils/formatRemainingTime';
 
 interface SeasonHeadingProps {
   seasonId: string;

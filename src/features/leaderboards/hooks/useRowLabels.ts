@@ -2,10 +2,13 @@ import type {
   LeaderboardMetric,
   LeaderboardPage,
 } from '../../../../common/api';
+import {
+  formatRank,
+  formatScore,
+  type ScoreDimension,
+} from '../../../shared/game/scores';
+import { useDriverLabels } from '../../../shared/game/useDriverLabels';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useDriverLabels } from '../../game/hooks/useDriverLabels';
-import { formatScore, type ScoreDimension } from '../../game/utils/formatScore';
-import { formatRank } from '../utils/formatRank';
 
 const DIMENSION_BY_METRIC: Record<LeaderboardMetric, ScoreDimension> = {
   distance: 'distance',

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { CityStanding } from '../../../../common/api';
+import { RowsSkeleton } from '../../../shared/components/RowsSkeleton';
 import { SkeletonBlock } from '../../../shared/components/Skeleton';
 import { radii } from '../../../shared/constants/theme';
-import { useApiPages } from '../../account/hooks/useApiQuery';
-import { getApiLanguage } from '../../account/utils/getApiLanguage';
-import { GameScreen } from '../../game/components/GameScreen';
-import { RowsSkeleton } from '../../game/components/RowsSkeleton';
-import { ServerList } from '../../game/components/ServerList';
+import { GameScreen } from '../../../shared/game/GameScreen';
+import { ServerList } from '../../../shared/game/ServerList';
 import { CityStandingRow } from '../components/CityStandingRow';
 import { CityStandingsSummary } from '../components/CityStandingsSummary';
+import { useCityStandings } from '../hooks/leaderboardQueries';
 import { usePagedRows } from '../hooks/usePagedRows';
 
 function getCityId(standing: CityStanding): string {
@@ -17,9 +16,7 @@ function getCityId(standing: CityStanding): string {
 
 export function CityStandingsScreen() {
   const { t } = useTranslation('leaderboards');
-  const query = useApiPages('getCityStandings', {
-    query: { language: getApiLanguage() },
-  });
+  const query = useCityStandings();
   const { rows, listProps } = usePagedRows(query, getCityId);
   const firstPage = query.data?.pages[0];
   const maxCellCount = rows[0]?.cellCount ?? 0;

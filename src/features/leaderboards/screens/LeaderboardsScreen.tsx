@@ -8,9 +8,9 @@ import {
 import { IconButton } from '../../../shared/components/IconButton';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { sizes, spacing } from '../../../shared/constants/theme';
+import { GameScreen } from '../../../shared/game/GameScreen';
+import { useProfile } from '../../../shared/hooks/useSession';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { useProfile } from '../../account/hooks/useSession';
-import { GameScreen } from '../../game/components/GameScreen';
 import { DEFAULT_BOARD_SELECTION } from '../components/BoardFilters';
 import { ScopeLeaderboard } from '../components/ScopeLeaderboard';
 

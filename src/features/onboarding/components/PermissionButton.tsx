@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { resolveRequirement } from '../../../services/permissions/resolveRequirement';
 import { Button } from '../../../shared/components/Button';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';
-import { resolveRequirement } from '../../permissions/services/resolveRequirement';
 import type { PermissionStep } from '../utils/onboardingSteps';
 
 interface PermissionButtonProps {

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { spacing, type ColorName } from '../../../shared/constants/theme';
 import { useServices } from '../../../shared/hooks/useServices';
-import { useDetectionStatus } from '../../permissions/hooks/useDetectionStatus';
+import { useDetectionStatus } from '../../permissions';
 import type { OnboardingStep } from '../utils/onboardingSteps';
 
 interface StepHintProps {

@@ -1,4 +1,4 @@
-import type { Point } from '../../maps/utils/mercator';
+import type { Point } from '../../../domain/geometry/mercator';
 
 /** The coordinate space of every illustration. */
 export const CANVAS_WIDTH = 390;

@@ -1,6 +1,6 @@
-import type { Point } from '../../maps/utils/mercator';
-import { buildPolygonPath, CANVAS_CENTER } from './canvas';
+import type { Point } from '../../../domain/geometry/mercator';
 import { listHexagonVertices } from '../../../shared/utils/hexagonPath';
+import { buildPolygonPath, CANVAS_CENTER } from './canvas';
 
 interface GroundPlaneOptions {
   /** The canvas position of the ground's origin is (`CANVAS_CENTER.x`, `originY`). */

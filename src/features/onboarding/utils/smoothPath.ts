@@ -1,5 +1,7 @@
-import { interpolatePoint } from '../../maps/utils/interpolatePoint';
-import type { Point } from '../../maps/utils/mercator';
+import {
+  interpolatePoint,
+  type Point,
+} from '../../../domain/geometry/mercator';
 
 const ITERATION_COUNT = 4;
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { RELIABLE_DETECTION_REQUIREMENTS } from '../../../services/permissions/requirements';
 import { Notice } from '../../../shared/components/Notice';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useSettings } from '../../../shared/hooks/useSettings';
 import { useUnmetRequirement } from '../hooks/useUnmetRequirement';
-import { RELIABLE_DETECTION_REQUIREMENTS } from '../utils/requirements';
 import { RequirementNotice } from './RequirementNotice';
 
 /** Shows the first unmet requirement of detection for as long as `autoDetect` is on. */

@@ -2,6 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import {
+  ALL_REQUIREMENTS,
+  getRequirement,
+  type RequirementName,
+} from '../../../services/permissions/requirements';
+import {
   BottomSheet,
   type BottomSheetProps,
 } from '../../../shared/components/BottomSheet';
@@ -10,11 +15,6 @@ import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useUnmetRequirement } from '../hooks/useUnmetRequirement';
-import {
-  ALL_REQUIREMENTS,
-  getRequirement,
-  type RequirementName,
-} from '../utils/requirements';
 import { RequirementNotice } from './RequirementNotice';
 
 type PermissionChecklistSheetProps = Pick<

@@ -1,9 +1,9 @@
+import type { Requirement } from '../../../services/permissions/requirements';
+import { resolveRequirement } from '../../../services/permissions/resolveRequirement';
 import { Notice } from '../../../shared/components/Notice';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useRequirementContent } from '../hooks/useRequirementContent';
-import { resolveRequirement } from '../services/resolveRequirement';
-import type { Requirement } from '../utils/requirements';
 
 interface RequirementNoticeProps {
   requirement: Requirement;

@@ -1,6 +1,6 @@
+import type { Requirement } from '../../../services/permissions/requirements';
 import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
 import { useRequirementContent } from '../hooks/useRequirementContent';
-import type { Requirement } from '../utils/requirements';
 
 export interface RequirementSheetProps {
   /** Null hides the sheet. */

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { useServices } from '../../../shared/hooks/useServices';
-import type { RequirementSheetProps } from '../components/RequirementSheet';
-import { resolveRequirement } from '../services/resolveRequirement';
 import {
   findUnmetRequirement,
   FOREGROUND_LOCATION_REQUIREMENTS,
   type Requirement,
-} from '../utils/requirements';
+} from '../../../services/permissions/requirements';
+import { resolveRequirement } from '../../../services/permissions/resolveRequirement';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useServices } from '../../../shared/hooks/useServices';
+import type { RequirementSheetProps } from '../components/RequirementSheet';
 
 /**
  * Wraps an action that needs precise location in the foreground. `run` shows the system prompt if

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import type {
+  Requirement,
+  RequirementName,
+} from '../../../services/permissions/requirements';
 import type { IconName } from '../../../shared/components/Icon';
 import { useServices } from '../../../shared/hooks/useServices';
-import type { Requirement, RequirementName } from '../utils/requirements';
 
 interface RequirementContent {
   icon: IconName;

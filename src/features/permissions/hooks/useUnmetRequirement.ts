@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useServices } from '../../../shared/hooks/useServices';
 import {
   findUnmetRequirement,
   type Requirement,
   type RequirementName,
-} from '../utils/requirements';
+} from '../../../services/permissions/requirements';
+import { useServices } from '../../../shared/hooks/useServices';
 
 export function useUnmetRequirement(
   names: readonly RequirementName[],

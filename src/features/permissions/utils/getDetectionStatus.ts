@@ -1,9 +1,9 @@
-import type { PermissionState } from '../../../store/permissionStore';
 import {
   DETECTION_REQUIREMENTS,
   findUnmetRequirement,
   RELIABLE_DETECTION_REQUIREMENTS,
-} from './requirements';
+} from '../../../services/permissions/requirements';
+import type { PermissionState } from '../../../store/permissionStore';
 
 /**
  * `off` is the user's choice, `manual` means that detection cannot run, and `limited` means that

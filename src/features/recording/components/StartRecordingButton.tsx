@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { applyOpacity, colors, spacing } from '../../../shared/constants/theme';
 import { useServices } from '../../../shared/hooks/useServices';
-import { RequirementSheet } from '../../permissions/components/RequirementSheet';
-import { useLocationAction } from '../../permissions/hooks/useLocationAction';
+import { RequirementSheet, useLocationAction } from '../../permissions';
 
 export function StartRecordingButton() {
   const { t } = useTranslation('recording');

@@ -11,10 +11,10 @@ import {
 import { Text } from '../../../shared/components/Text';
 import { sizes } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { FALLBACK_ICONS } from '../../../shared/map/components/MapFallbackNotice';
+import type { MapFallbackReason } from '../../../shared/map/hooks/useMapFallback';
 import type { Drive } from '../../../shared/types/drive';
-import { getDriveTitle } from '../../drives/utils/getDriveTitle';
-import { FALLBACK_ICONS } from '../../maps/components/MapFallbackNotice';
-import type { MapFallbackReason } from '../../maps/hooks/useMapFallback';
+import { getDriveTitle } from '../../drives';
 
 interface ReplayHeaderProps {
   drive: Drive;

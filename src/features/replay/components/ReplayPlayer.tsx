@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { NO_INSETS } from '../../../domain/geometry/camera';
 import { EdgeFade } from '../../../shared/components/EdgeFade';
 import { colors, sizes } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
+import { AppMap } from '../../../shared/map/components/AppMap';
+import type { MapStatus } from '../../../shared/map/hooks/useMapFallback';
 import type { Drive } from '../../../shared/types/drive';
-import { AppMap } from '../../maps/components/AppMap';
-import type { MapStatus } from '../../maps/hooks/useMapFallback';
-import { NO_INSETS } from '../../maps/utils/camera';
 import { usePlaybackStore } from '../hooks/usePlaybackStore';
 import { useReplayMap } from '../hooks/useReplayMap';
 import type { Replay } from '../utils/buildReplay';

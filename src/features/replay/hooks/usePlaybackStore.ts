@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useIsRecording } from '../../../shared/hooks/useIsRecording';
 import { useServices } from '../../../shared/hooks/useServices';
-import { startFrameLoop } from '../../maps/utils/frameLoop';
+import { startFrameLoop } from '../../../shared/map/utils/frameLoop';
 import {
   createPlaybackStore,
   selectIsAdvancing,

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { AppMapHandle } from '../../maps/components/AppMap';
+import type { AppMapHandle } from '../../../shared/map/components/AppMap';
 import type { Replay } from '../utils/buildReplay';
 import { connectCar, connectChaseCamera } from '../utils/mapConnections';
 import type { PlaybackStore } from '../utils/playbackStore';

@@ -1,6 +1,5 @@
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { DriveUnavailable } from '../../driveDetail/components/DriveUnavailable';
-import { useDriveContent } from '../../driveDetail/hooks/useDriveContent';
+import { DriveUnavailable, useDriveContent } from '../../drives';
 import { ReplayPlayer } from '../components/ReplayPlayer';
 import { ReplaySkeleton } from '../components/ReplaySkeleton';
 import { buildReplay } from '../utils/buildReplay';

@@ -1,12 +1,12 @@
 import { RADIANS_PER_DEGREE, wrapDegrees } from '../../../../common/geo';
-import type { MapCamera } from '../../../shared/types/map';
-import { applyMovingAverage } from '../../../shared/utils/applyMovingAverage';
-import { clamp } from '../../../shared/utils/clamp';
 import {
   computeWorldSize,
   computeZoomForWorldSize,
   unprojectFromWorld,
-} from '../../maps/utils/mercator';
+} from '../../../domain/geometry/mercator';
+import type { MapCamera } from '../../../shared/types/map';
+import { applyMovingAverage } from '../../../shared/utils/applyMovingAverage';
+import { clamp } from '../../../shared/utils/numbers';
 import { KEYFRAMES_PER_SECOND } from './replayTiming';
 import type { WorldPath } from './worldPath';
 

@@ -1,7 +1,7 @@
 import { interpolateCoordinate, type Coordinate } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
 import type { TrackPoint } from '../../../shared/types/drive';
-import { interpolateNumber } from './interpolateNumber';
+import { interpolateNumber } from '../../../shared/utils/numbers';
 import { LAST_KEYFRAME_INDEX } from './replayTiming';
 import {
   buildTimelineSteps,

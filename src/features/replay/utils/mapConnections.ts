@@ -1,5 +1,5 @@
+import type { MapCommands } from '../../../shared/map/hooks/useMapCommands';
 import type { Unsubscribe } from '../../../shared/types/subscription';
-import type { MapCommands } from '../../maps/hooks/useMapCommands';
 import type { Replay } from './buildReplay';
 import {
   selectHasEnded,

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { clamp } from '../../../shared/utils/clamp';
+import { clamp } from '../../../shared/utils/numbers';
 import { advancePosition, type PlaybackSpeed } from './replayTiming';
 
 export interface PlaybackState {

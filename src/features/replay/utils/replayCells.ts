@@ -3,7 +3,7 @@ import { CELL_RESOLUTION } from '../../../../common/cells';
 import {
   groupCellsByParent,
   selectRouteCellResolution,
-} from '../../maps/utils/routeCells';
+} from '../../../domain/geometry/routeCells';
 import type { Keyframe } from './keyframes';
 
 /** A cell lights up at most this many keyframes late. Each sample costs a call to H3. */

@@ -1,13 +1,13 @@
+import { selectRuns } from '../../../domain/statistics/splitRuns';
 import { colors } from '../../../shared/constants/theme';
-import type { MapSource } from '../../../shared/types/map';
-import { buildCellSource } from '../../maps/utils/cellSource';
-import { buildLineFeature } from '../../maps/utils/mapFeatures';
+import { buildCellSource } from '../../../shared/map/utils/cellSource';
+import { buildLineFeature } from '../../../shared/map/utils/mapFeatures';
 import {
   buildEndpointSources,
   buildRouteLayers,
   ROUTE_WIDTH,
-} from '../../maps/utils/routeSources';
-import { selectRuns } from '../../statistics/utils/splitRuns';
+} from '../../../shared/map/utils/routeSources';
+import type { MapSource } from '../../../shared/types/map';
 import type { Keyframe } from './keyframes';
 import { findReplayCells } from './replayCells';
 import type { ReplayPath } from './replayPath';

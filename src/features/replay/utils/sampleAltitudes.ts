@@ -1,6 +1,5 @@
 import type { ElevationPoint } from '../../../shared/types/driveStatistics';
-import { clamp } from '../../../shared/utils/clamp';
-import { interpolateNumber } from './interpolateNumber';
+import { clamp, interpolateNumber } from '../../../shared/utils/numbers';
 import type { Keyframe } from './keyframes';
 
 /** Interpolates `profile` at each keyframe. Returns null if it has fewer than 2 points. */

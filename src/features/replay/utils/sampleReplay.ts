@@ -1,7 +1,7 @@
 import { interpolateCoordinate, type Coordinate } from '../../../../common/geo';
+import { interpolateNumber } from '../../../shared/utils/numbers';
 import type { Replay } from './buildReplay';
 import type { ChaseCamera } from './cameraPath';
-import { interpolateNumber } from './interpolateNumber';
 import { LAST_KEYFRAME_INDEX } from './replayTiming';
 
 /** Returns the keyframe before `position`, and the fraction of the way to the next one. */

@@ -1,8 +1,8 @@
 import { computeDistanceM } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
+import { measureSegments } from '../../../domain/geometry/measureSegments';
+import { splitTrack } from '../../../domain/geometry/splitTrack';
 import type { TrackPoint } from '../../../shared/types/drive';
-import { measureSegments } from '../../statistics/utils/route/measureSegments';
-import { splitTrack } from '../../statistics/utils/route/splitTrack';
 
 /** Slower movement is paced like this speed, so that a traffic jam does not fill the replay. */
 const MIN_PACING_SPEED_MPS = 4;

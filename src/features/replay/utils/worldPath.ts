@@ -1,5 +1,5 @@
 import type { Coordinate } from '../../../../common/geo';
-import { projectToWorld, type Point } from '../../maps/utils/mercator';
+import { projectToWorld, type Point } from '../../../domain/geometry/mercator';
 
 /** A path in Web Mercator units, continuous across the antimeridian. */
 export interface WorldPath {

@@ -4,7 +4,7 @@ import { HexBadge } from '../../../shared/components/HexBadge';
 import { Icon } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import { useProfile, useSessionStatus } from '../../account/hooks/useSession';
+import { useProfile, useSessionStatus } from '../../../shared/hooks/useSession';
 
 const AVATAR_SIZE = 52;
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
+import { useSessionStatus } from '../../../shared/hooks/useSession';
 import { useSettings } from '../../../shared/hooks/useSettings';
-import { useSessionStatus } from '../../account/hooks/useSession';
 import { useSaveSettings } from '../hooks/useSaveSettings';
 import { SwitchRow } from './SwitchRow';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useServerAccess } from '../../../shared/hooks/useSession';
 import { useSettings } from '../../../shared/hooks/useSettings';
-import { useSetHidePublic } from '../../account/hooks/useAccountActions';
-import { useServerAccess } from '../../account/hooks/useSession';
+import { useSetHidePublic } from '../../account';
 import { SwitchRow } from './SwitchRow';
 
 export function HidePublicRow() {

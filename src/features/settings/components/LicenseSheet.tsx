@@ -1,6 +1,6 @@
 import { BottomSheet } from '../../../shared/components/BottomSheet';
 import { Text } from '../../../shared/components/Text';
-import type { License } from '../utils/loadLicenses';
+import type { License } from '../hooks/licenseQueries';
 
 interface LicenseSheetProps {
   license: License;

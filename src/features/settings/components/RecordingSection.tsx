@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ALL_REQUIREMENTS } from '../../../services/permissions/requirements';
 import { ListRow } from '../../../shared/components/ListRow';
 import { useSettings } from '../../../shared/hooks/useSettings';
-import { PermissionBanner } from '../../permissions/components/PermissionBanner';
-import { PermissionChecklistSheet } from '../../permissions/components/PermissionChecklistSheet';
-import { useDetectionStatus } from '../../permissions/hooks/useDetectionStatus';
-import { useUnmetRequirement } from '../../permissions/hooks/useUnmetRequirement';
-import { ALL_REQUIREMENTS } from '../../permissions/utils/requirements';
+import {
+  PermissionBanner,
+  PermissionChecklistSheet,
+  useDetectionStatus,
+  useUnmetRequirement,
+} from '../../permissions';
 import { useSaveSettings } from '../hooks/useSaveSettings';
 import { SettingsSection } from './SettingsSection';
 import { SwitchRow } from './SwitchRow';

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
 import { ListRow } from '../../../shared/components/ListRow';
 import { colors } from '../../../shared/constants/theme';
-import { useSignOut } from '../../account/hooks/useAccountActions';
+import { useSignOut } from '../../account';
 
 export function SignOutRow() {
   const { t } = useTranslation('settings');

@@ -1,6 +1,6 @@
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';
-import type { Settings } from '../../../store/settingsStore';
+import type { Settings } from '../../../shared/types/settings';
 
 /** Returns a function that saves settings. A failed write shows a toast and changes nothing. */
 export function useSaveSettings(): (

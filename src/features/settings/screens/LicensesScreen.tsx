@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,18 +9,13 @@ import { sizes, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { LicenseSheet } from '../components/LicenseSheet';
 import { RowSeparator } from '../components/RowSeparator';
-import { loadLicenses, type License } from '../utils/loadLicenses';
+import { useLicenses, type License } from '../hooks/licenseQueries';
 
 export function LicensesScreen() {
   const { t } = useTranslation('settings');
   const paddingBottom = useBottomPadding();
   const [selectedLicense, setSelectedLicense] = useState<License | null>(null);
-  const licenses = useQuery({
-    queryKey: ['licenses'],
-    queryFn: loadLicenses,
-    staleTime: 'static',
-    throwOnError: true,
-  });
+  const licenses = useLicenses();
 
   return (
     <Screen title={t('licenses.title')} isScrollable={false}>

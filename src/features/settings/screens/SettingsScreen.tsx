@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
+import { useSessionStatus } from '../../../shared/hooks/useSession';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { useSessionStatus } from '../../account/hooks/useSession';
 import { AccountRow } from '../components/AccountRow';
 import { DeviceOnlyRow } from '../components/DeviceOnlyRow';
 import { DrivesSection } from '../components/DrivesSection';

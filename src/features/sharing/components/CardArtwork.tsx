@@ -5,8 +5,7 @@ import { colors } from '../../../shared/constants/theme';
 import type { MapInsets } from '../../../shared/types/map';
 import type { CardRoute } from '../utils/buildCardRoute';
 import { CARD_SIZE, type CardVariant } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/convertToPoints';
-import { projectCardRoute } from '../utils/projectCardRoute';
+import { convertToPoints, projectCardRoute } from '../utils/projectCardRoute';
 import { CardGlow } from './CardGlow';
 import { CardRouteLine } from './CardRouteLine';
 

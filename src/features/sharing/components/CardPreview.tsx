@@ -4,7 +4,7 @@ import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { colors, radii } from '../../../shared/constants/theme';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import { CARD_SIZE } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/convertToPoints';
+import { convertToPoints } from '../utils/projectCardRoute';
 
 interface CardPreviewProps {
   /** A `ShareCard`. A skeleton is shown without it. */

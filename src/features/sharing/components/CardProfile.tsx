@@ -7,7 +7,7 @@ import {
   createProfileProjection,
 } from '../../../shared/utils/profileProjection';
 import { BLOCK_HEIGHTS_PX, CARD_CONTENT_WIDTH_PX } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/convertToPoints';
+import { convertToPoints } from '../utils/projectCardRoute';
 
 interface CardProfileProps {
   profile: readonly ElevationPoint[];

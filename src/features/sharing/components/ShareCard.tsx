@@ -17,7 +17,7 @@ import {
   computeRouteInsetsPx,
   type CardVariant,
 } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/convertToPoints';
+import { convertToPoints } from '../utils/projectCardRoute';
 import { computeTitleLayout } from '../utils/titleLayout';
 import { CardArtwork } from './CardArtwork';
 import { CardHeader } from './CardHeader';

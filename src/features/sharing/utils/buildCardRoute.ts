@@ -3,19 +3,22 @@ import {
   type Bounds,
   type Coordinate,
 } from '../../../../common/geo';
+import { resolveCamera } from '../../../domain/geometry/camera';
+import { computeMetersPerPoint } from '../../../domain/geometry/mercator';
+import { simplifyPath } from '../../../domain/geometry/simplifyPath';
+import { splitTrack } from '../../../domain/geometry/splitTrack';
+import {
+  computePrivacyZones,
+  isOutsideZones,
+} from '../../../domain/places/privacyZones';
+import { buildLineFeature } from '../../../shared/map/utils/mapFeatures';
 import type { DriveRoute } from '../../../shared/types/drive';
 import type { ElevationPoint } from '../../../shared/types/driveStatistics';
 import type { MapFeature } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
-import { resolveCamera } from '../../maps/utils/camera';
-import { buildLineFeature } from '../../maps/utils/mapFeatures';
-import { computeMetersPerPoint } from '../../maps/utils/mercator';
-import { simplifyPath } from '../../maps/utils/simplifyPath';
-import { splitTrack } from '../../statistics/utils/route/splitTrack';
 import { buildCardCells, type CardCells } from './cardCells';
 import { CARD_CONTENT_WIDTH_PX } from './cardLayout';
 import { clipPaths } from './clipPaths';
-import { computePrivacyZones, isOutsideZones } from './privacyZones';
 
 /** The part of a route that is outside its privacy zones. A card receives nothing else of it. */
 export interface CardRoute extends CardCells {

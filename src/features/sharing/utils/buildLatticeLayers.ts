@@ -1,9 +1,11 @@
+import {
+  interpolatePoint,
+  type Point,
+} from '../../../domain/geometry/mercator';
 import { colors } from '../../../shared/constants/theme';
 import type { MapInsets } from '../../../shared/types/map';
-import { clamp } from '../../../shared/utils/clamp';
 import { createHexagonPath } from '../../../shared/utils/hexagonPath';
-import { interpolatePoint } from '../../maps/utils/interpolatePoint';
-import type { Point } from '../../maps/utils/mercator';
+import { clamp } from '../../../shared/utils/numbers';
 import { CARD_SIZE } from './cardLayout';
 
 const RADIUS_PX = 52;

@@ -1,6 +1,8 @@
-import { interpolatePoint } from '../../maps/utils/interpolatePoint';
-import type { Point } from '../../maps/utils/mercator';
-import { formatPoint } from '../../maps/utils/svgPaths';
+import {
+  interpolatePoint,
+  type Point,
+} from '../../../domain/geometry/mercator';
+import { formatPoint } from '../../../shared/map/utils/svgPaths';
 
 /** Returns SVG path data for a line whose curves start at most `cornerSize` before each vertex. */
 export function buildRoundedPath(

@@ -7,12 +7,15 @@ import {
 } from 'h3-js';
 import { CELL_RESOLUTION } from '../../../../common/cells';
 import type { Coordinate } from '../../../../common/geo';
+import { groupCellsByParent } from '../../../domain/geometry/routeCells';
+import {
+  isOutsideZones,
+  type PrivacyZone,
+} from '../../../domain/places/privacyZones';
+import { buildCellFeature } from '../../../shared/map/utils/mapFeatures';
 import type { DriveRoute } from '../../../shared/types/drive';
 import type { MapFeature } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
-import { buildCellFeature } from '../../maps/utils/mapFeatures';
-import { groupCellsByParent } from '../../maps/utils/routeCells';
-import { isOutsideZones, type PrivacyZone } from './privacyZones';
 
 export interface CardCells {
   newCells: MapFeature[];

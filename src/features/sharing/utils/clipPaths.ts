@@ -5,7 +5,7 @@ import {
   wrapDegrees,
   type Coordinate,
 } from '../../../../common/geo';
-import type { PrivacyZone } from './privacyZones';
+import type { PrivacyZone } from '../../../domain/places/privacyZones';
 
 type Path = readonly Coordinate[];
 

@@ -1,12 +1,16 @@
+import { PixelRatio } from 'react-native';
 import { computeBounds } from '../../../../common/geo';
-import type { MapInsets } from '../../../shared/types/map';
 import {
   createProjection,
   resolveCamera,
   type Projection,
-} from '../../maps/utils/camera';
-import { computeMetersPerPoint } from '../../maps/utils/mercator';
-import { buildSvgPath, projectFeature } from '../../maps/utils/svgPaths';
+} from '../../../domain/geometry/camera';
+import { computeMetersPerPoint } from '../../../domain/geometry/mercator';
+import {
+  buildSvgPath,
+  projectFeature,
+} from '../../../shared/map/utils/svgPaths';
+import type { MapInsets } from '../../../shared/types/map';
 import type { CardRoute } from './buildCardRoute';
 import { buildLatticeLayers } from './buildLatticeLayers';
 import { buildRoundedPath } from './buildRoundedPath';
@@ -97,4 +101,12 @@ export function projectCardRoute(
       y2: topRight.y,
     },
   };
+}
+
+/**
+ * Converts pixels of the saved image to layout points. The card is laid out with one device pixel
+ * per image pixel, so its capture is sharp on a phone of any density.
+ */
+export function convertToPoints(lengthPx: number): number {
+  return lengthPx / PixelRatio.get();
 }

@@ -1,4 +1,4 @@
-import { clamp } from '../../../shared/utils/clamp';
+import { clamp } from '../../../shared/utils/numbers';
 import { CARD_CONTENT_WIDTH_PX, LINE_HEIGHT_FACTOR } from './cardLayout';
 
 export interface TitleLayout {

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { getDrive } from '../../../database/driveQueries';
 import { Button } from '../../../shared/components/Button';
+import { useAccessAction } from '../../../shared/hooks/useAccessAction';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
-import { useServices } from '../../../shared/hooks/useServices';
-import { useToast } from '../../../shared/hooks/useToast';
-import { useAccessAction } from '../../account/hooks/useAccessAction';
 import {
   useServerAccess,
   useSessionStatus,
-} from '../../account/hooks/useSession';
+} from '../../../shared/hooks/useSession';
+import { useToast } from '../../../shared/hooks/useToast';
+import { useDriveSync } from '../hooks/syncQueries';
 import type { SyncStatus } from '../utils/getSyncStatus';
 import { SendDriveButton } from './SendDriveButton';
 
@@ -29,16 +28,14 @@ const SENDABLE_STATUSES: SyncStatus[] = [
 /** The button that leads to the drive's upload, if one is possible. */
 export function DriveSyncAction({ driveId, status }: DriveSyncActionProps) {
   const { t } = useTranslation('sync');
-  const { database, syncQueue } = useServices();
+  const { retryUpload } = useDriveSync(driveId);
   const showToast = useToast();
   const isOnline = useIsOnline();
   const sessionStatus = useSessionStatus();
   const access = useServerAccess();
   const accessAction = useAccessAction(access);
   const retryAction = useAsyncAction(async () => {
-    await syncQueue.retryPendingDrives();
-    const drive = await getDrive(database, driveId);
-    if (drive?.syncState === 'pending') {
+    if ((await retryUpload()) === 'pending') {
       showToast(t('stillPending'), 'info');
     }
   });

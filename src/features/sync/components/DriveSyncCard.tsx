@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CELLS_PER_UPLOAD } from '../../../../common/cells';
+import { translateErrorBody } from '../../../services/api/apiMessages';
 import { Card } from '../../../shared/components/Card';
 import { HexBadge } from '../../../shared/components/HexBadge';
 import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import type { Drive } from '../../../shared/types/drive';
-import { translateErrorBody } from '../../account/utils/apiErrors';
 import { SYNC_STATUS_ICONS } from '../constants/syncStatusIcons';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { DriveSyncAction } from './DriveSyncAction';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
+import { useServerAccess } from '../../../shared/hooks/useSession';
 import type { Drive } from '../../../shared/types/drive';
-import { useServerAccess } from '../../account/hooks/useSession';
 import { SYNC_STATUS_ICONS } from '../constants/syncStatusIcons';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 

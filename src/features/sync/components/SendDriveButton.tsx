@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
-import { useServices } from '../../../shared/hooks/useServices';
-import { useSettings } from '../../../shared/hooks/useSettings';
 import {
   useApiAction,
   useInlineApiAction,
-} from '../../account/hooks/useAccountActions';
+} from '../../../shared/hooks/useApiAction';
+import { useSettings } from '../../../shared/hooks/useSettings';
+import { useDriveSync } from '../hooks/syncQueries';
 
 interface SendDriveButtonProps {
   driveId: string;
@@ -18,9 +18,9 @@ function DeviceOnlyOptInSheet({
   onClose,
 }: SendDriveButtonProps & { onClose(): void }) {
   const { t } = useTranslation('sync');
-  const { syncQueue } = useServices();
+  const { sendDrive } = useDriveSync(driveId);
   const sendAction = useInlineApiAction(async () => {
-    await syncQueue.sendDrive(driveId);
+    await sendDrive();
     onClose();
   });
 
@@ -42,10 +42,10 @@ function DeviceOnlyOptInSheet({
 /** Sends a skipped or rejected drive. In device-only mode it asks for confirmation first. */
 export function SendDriveButton({ driveId }: SendDriveButtonProps) {
   const { t } = useTranslation('sync');
-  const { syncQueue } = useServices();
+  const { sendDrive } = useDriveSync(driveId);
   const isDeviceOnly = useSettings(settings => settings.deviceOnly);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const sendAction = useApiAction(() => syncQueue.sendDrive(driveId));
+  const sendAction = useApiAction(sendDrive);
 
   return (
     <>

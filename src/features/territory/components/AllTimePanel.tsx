@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../shared/constants/theme';
-import { useLocalTotals } from '../hooks/useLocalTerritory';
+import { useLocalTotals } from '../hooks/cellQueries';
 import { INTENSITY_STYLES } from '../utils/cellStyles';
 import { CellSwatch } from './CellSwatch';
 import { CellTotals } from './CellTotals';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MessageState } from '../../../shared/components/MessageState';
 import { spacing } from '../../../shared/constants/theme';
-import { StartRecordingButton } from '../../recording/components/StartRecordingButton';
+import { StartRecordingButton } from '../../recording';
 import { MapPanel } from './MapPanel';
 
 /** Large text scrolls beyond this height, so that the panel stays below the header. */

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { isConnectionError } from '../../../services/api/ApiError';
+import { getApiErrorMessage } from '../../../services/api/apiMessages';
 import type { IconName } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import type { ColorName } from '../../../shared/constants/theme';
-import { useServices } from '../../../shared/hooks/useServices';
-import { invalidateLocalQueries } from '../../../shared/utils/queryClient';
-import { isConnectionError } from '../../account/api/ApiError';
-import { invalidateServerQueries } from '../../account/api/serverQueries';
-import { getApiErrorMessage } from '../../account/utils/apiErrors';
+import { useServerRefetch } from '../../../shared/hooks/useApiQuery';
+import { useCellRefetch } from '../hooks/cellQueries';
 import { MapPanel } from './MapPanel';
 import { PanelCaption } from './PanelCaption';
 import { PanelBadge, PanelHeading } from './PanelHeading';
@@ -57,14 +56,14 @@ function ErrorPanel({
 
 export function LocalErrorPanel({ onClose }: LocalErrorPanelProps) {
   const { t } = useTranslation();
-  const { queryClient } = useServices();
+  const refetch = useCellRefetch();
   return (
     <ErrorPanel
       icon="database-alert"
       color="error"
       title={t('readError.title')}
       message={t('readError.message')}
-      onRetry={() => invalidateLocalQueries(queryClient)}
+      onRetry={refetch}
       onClose={onClose}
     />
   );
@@ -72,7 +71,7 @@ export function LocalErrorPanel({ onClose }: LocalErrorPanelProps) {
 
 export function ServerErrorPanel({ error, onClose }: ServerErrorPanelProps) {
   const { t } = useTranslation('account');
-  const { queryClient } = useServices();
+  const refetch = useServerRefetch();
   const isOffline = isConnectionError(error);
   return (
     <ErrorPanel
@@ -80,7 +79,7 @@ export function ServerErrorPanel({ error, onClose }: ServerErrorPanelProps) {
       color={isOffline ? 'warning' : 'error'}
       title={t(isOffline ? 'query.offlineTitle' : 'query.errorTitle')}
       message={getApiErrorMessage(error)}
-      onRetry={() => invalidateServerQueries(queryClient)}
+      onRetry={refetch}
       onClose={onClose}
     />
   );

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NO_INSETS } from '../../../domain/geometry/camera';
 import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import { AppMap } from '../../maps/components/AppMap';
-import { NO_INSETS } from '../../maps/utils/camera';
-import { useLocalSource } from '../hooks/useLocalTerritory';
+import { AppMap } from '../../../shared/map/components/AppMap';
+import { useLocalSource } from '../hooks/cellQueries';
 import { useNewCellHighlight } from '../hooks/useNewCellHighlight';
 import { useTerritoryCamera } from '../hooks/useTerritoryCamera';
 import { splitNewCells } from '../utils/territorySources';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { getSeasonId } from '../../../../common/seasons';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useLocalCell } from '../hooks/cellQueries';
 import { useClaimTimeFormatter } from '../hooks/useClaimTimeFormatter';
-import { useLocalCell } from '../hooks/useLocalTerritory';
 import { LocalErrorPanel } from './ErrorPanels';
 import { MapPanel } from './MapPanel';
 import { PanelField } from './PanelField';

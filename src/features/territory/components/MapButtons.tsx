@@ -1,17 +1,19 @@
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DISTRICT_ZOOM } from '../../../services/territory/cameraTargets';
 import { IconButton } from '../../../shared/components/IconButton';
 import { spacing } from '../../../shared/constants/theme';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useToast } from '../../../shared/hooks/useToast';
+import type { AppMapHandle } from '../../../shared/map/components/AppMap';
 import { logError } from '../../../shared/utils/logError';
-import type { AppMapHandle } from '../../maps/components/AppMap';
-import { RequirementSheet } from '../../permissions/components/RequirementSheet';
-import { useLocationAction } from '../../permissions/hooks/useLocationAction';
-import { useLocalCellCount } from '../hooks/useLocalCellCount';
-import { DISTRICT_ZOOM, readTerritoryTarget } from '../services/cameraTargets';
+import { RequirementSheet, useLocationAction } from '../../permissions';
+import {
+  useLocalCellCount,
+  useTerritoryTargetReader,
+} from '../hooks/cellQueries';
 
 interface MapButtonsProps {
   mapRef: RefObject<AppMapHandle | null>;
@@ -19,9 +21,9 @@ interface MapButtonsProps {
 
 function FitButton({ mapRef }: MapButtonsProps) {
   const { t } = useTranslation('territory');
-  const { database } = useServices();
+  const readTarget = useTerritoryTargetReader();
   const fitAction = useAsyncAction(async () => {
-    const target = await readTerritoryTarget(database);
+    const target = await readTarget();
     if (target) {
       mapRef.current?.showTarget(target);
     }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../../shared/components/Chip';
-import { useAccessAction } from '../../account/hooks/useAccessAction';
-import type { ServerAccess } from '../../account/hooks/useSession';
+import { useAccessAction } from '../../../shared/hooks/useAccessAction';
+import type { ServerAccess } from '../../../shared/hooks/useSession';
 
 interface SeasonAccessChipProps {
   access: Exclude<ServerAccess, 'ready'>;

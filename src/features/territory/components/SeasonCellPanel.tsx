@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HexAvatar } from '../../../shared/components/HexAvatar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
+import { useCellHolder } from '../hooks/seasonQueries';
 import { useClaimTimeFormatter } from '../hooks/useClaimTimeFormatter';
 import { OWNERSHIP_COLORS } from '../utils/cellStyles';
 import { ServerErrorPanel } from './ErrorPanels';
@@ -21,11 +21,7 @@ export function SeasonCellPanel({ cellId, onClose }: SeasonCellPanelProps) {
   const { t } = useTranslation('territory');
   const { formatMonth } = useFormatters();
   const formatClaimTime = useClaimTimeFormatter();
-  const { data, error } = useApiQuery(
-    'getCellHolders',
-    { query: { ids: cellId } },
-    { isPersisted: false },
-  );
+  const { data, error } = useCellHolder(cellId);
 
   if (!data) {
     return error ? (

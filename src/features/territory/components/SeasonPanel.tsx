@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import type { SeasonTerritory } from '../hooks/useSeasonTerritory';
+import type { SeasonTerritory } from '../hooks/seasonQueries';
 import { CellTotals } from './CellTotals';
 import { ServerErrorPanel } from './ErrorPanels';
 import { MapPanel } from './MapPanel';

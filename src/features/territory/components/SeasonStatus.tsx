@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { getApiErrorMessage } from '../../../services/api/apiMessages';
 import { Notice } from '../../../shared/components/Notice';
+import { StaleDataNotice } from '../../../shared/components/ServerQueryView';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { formatRemainingTime } from '../../../shared/game/formatRemainingTime';
+import { useSeasonCountdown } from '../../../shared/game/useSeasonCountdown';
+import { useServerRefetch } from '../../../shared/hooks/useApiQuery';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
-import { useServices } from '../../../shared/hooks/useServices';
-import { invalidateServerQueries } from '../../account/api/serverQueries';
-import { StaleDataNotice } from '../../account/components/ServerQueryView';
-import { getApiErrorMessage } from '../../account/utils/apiErrors';
-import { useSeasonCountdown } from '../hooks/useSeasonCountdown';
-import type { SeasonTerritory } from '../hooks/useSeasonTerritory';
-import { formatRemainingTime } from '../utils/formatRemainingTime';
+import type { SeasonTerritory } from '../hooks/seasonQueries';
 import { MapBadge } from './MapBadge';
 import { OwnershipLegend } from './OwnershipLegend';
 
@@ -36,8 +35,7 @@ function SeasonNotice({
   season: { seasonQuery, tileQuery },
 }: SeasonStatusProps) {
   const { t } = useTranslation(['territory', 'common']);
-  const { queryClient } = useServices();
-  const refetch = () => invalidateServerQueries(queryClient);
+  const refetch = useServerRefetch();
   // A badge that appeared on every pan would flicker.
   const isLoadingSlowly =
     useDebouncedValue(tileQuery.isLoading) && tileQuery.isLoading;

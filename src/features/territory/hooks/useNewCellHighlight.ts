@@ -1,13 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { useServices } from '../../../shared/hooks/useServices';
-import { clamp } from '../../../shared/utils/clamp';
-import { logRejection } from '../../../shared/utils/logError';
-import { LOCAL_QUERY_KEY } from '../../../shared/utils/queryClient';
-import type { AppMapHandle } from '../../maps/components/AppMap';
-import { startFrameLoop } from '../../maps/utils/frameLoop';
-import { markCellsSeen, readUnseenCells } from '../services/unseenCells';
+import type { AppMapHandle } from '../../../shared/map/components/AppMap';
+import { startFrameLoop } from '../../../shared/map/utils/frameLoop';
+import { clamp } from '../../../shared/utils/numbers';
+import { useUnseenCells } from './cellQueries';
 
 /** Lets the camera arrive at the new drive first. */
 const REVEAL_DELAY_MS = 600;
@@ -41,11 +38,8 @@ export function useNewCellHighlight(
   mapRef: RefObject<AppMapHandle | null>,
   isMapReady: boolean,
 ): string[] | undefined {
-  const { animationSupport, database, keyValueStore } = useServices();
-  const { data: unseenCells, refetch } = useQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'unseenCells'],
-    queryFn: () => readUnseenCells(database, keyValueStore),
-  });
+  const { animationSupport } = useServices();
+  const { unseenCells, markAllSeen } = useUnseenCells();
   const isVisible = useIsScreenVisible() && isMapReady;
 
   useEffect(() => {
@@ -60,14 +54,7 @@ export function useNewCellHighlight(
     }
   }, [animationSupport, isVisible, mapRef, unseenCells]);
 
-  const endHighlight = useEffectEvent(() => {
-    if (unseenCells) {
-      logRejection(
-        'Marking the new cells as seen',
-        markCellsSeen(keyValueStore, unseenCells).then(() => refetch()),
-      );
-    }
-  });
+  const endHighlight = useEffectEvent(markAllSeen);
   useEffect(() => {
     if (isVisible) {
       return () => endHighlight();

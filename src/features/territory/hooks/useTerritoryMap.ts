@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { CELL_RESOLUTION } from '../../../../common/cells';
 import type { Coordinate } from '../../../../common/geo';
+import { computeCellBounds } from '../../../domain/geometry/cellBounds';
+import { DISTRICT_ZOOM } from '../../../services/territory/cameraTargets';
 import type { RootStackParamList } from '../../../shared/types/navigation';
-import { DISTRICT_ZOOM } from '../services/cameraTargets';
-import { computeCellBounds } from '../utils/cellBounds';
 import { findPressedCell } from '../utils/findPressedCell';
+import { useLocalSource } from './cellQueries';
+import { useSeasonTerritory } from './seasonQueries';
 import { useCellSelection } from './useCellSelection';
-import { useLocalSource } from './useLocalTerritory';
-import { useSeasonTerritory } from './useSeasonTerritory';
 import { useTerritoryCamera } from './useTerritoryCamera';
 
 export type TerritoryTab = NonNullable<RootStackParamList['Territory']>['tab'];

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NO_INSETS } from '../../../domain/geometry/camera';
 import { EdgeFade } from '../../../shared/components/EdgeFade';
 import { SCREEN_HEADER_HEIGHT } from '../../../shared/components/ScreenHeader';
 import { mapColors, sizes, spacing } from '../../../shared/constants/theme';
 import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
+import { useServerAccess } from '../../../shared/hooks/useSession';
+import { AppMap } from '../../../shared/map/components/AppMap';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { useServerAccess } from '../../account/hooks/useSession';
-import { AppMap } from '../../maps/components/AppMap';
-import { NO_INSETS } from '../../maps/utils/camera';
 import { MapButtons } from '../components/MapButtons';
 import { MIN_PANEL_HEIGHT } from '../components/MapPanel';
 import { SeasonAccessChip } from '../components/SeasonAccessChip';

@@ -1,7 +1,7 @@
 import type { HeldCell, TerritoryCell } from '../../../../common/api';
 import { CELL_RESOLUTION } from '../../../../common/cells';
 import { colors, type ColorName } from '../../../shared/constants/theme';
-import type { StyledCell } from '../../maps/utils/cellSource';
+import type { StyledCell } from '../../../shared/map/utils/cellSource';
 
 export type CellStyle = Pick<
   StyledCell,

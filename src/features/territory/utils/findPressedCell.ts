@@ -1,8 +1,8 @@
 import { gridDiskDistances, latLngToCell } from 'h3-js';
 import type { Coordinate } from '../../../../common/geo';
+import { computeEdgeLength } from '../../../domain/geometry/cellSize';
 import { sizes } from '../../../shared/constants/theme';
 import type { MapViewport } from '../../../shared/types/map';
-import { computeEdgeLength } from './cellSize';
 import type { TerritorySource } from './territorySources';
 
 const TOUCH_RADIUS = sizes.touchTarget / 2;

@@ -1,9 +1,12 @@
+import { computeEdgeLength } from '../../../domain/geometry/cellSize';
+import { groupCellsByParent } from '../../../domain/geometry/routeCells';
 import { colors } from '../../../shared/constants/theme';
+import {
+  buildCellSource,
+  type StyledCell,
+} from '../../../shared/map/utils/cellSource';
 import type { MapSource, MapViewport } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
-import { buildCellSource, type StyledCell } from '../../maps/utils/cellSource';
-import { groupCellsByParent } from '../../maps/utils/routeCells';
-import { computeEdgeLength } from './cellSize';
 
 export interface TerritorySource extends MapSource {
   cellResolution: number;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MAX_FILE_SIZE_GB } from '../../../domain/gpx/transferLimits';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
-import { MAX_FILE_SIZE_GB } from '../constants/transferLimits';
 
 interface ImportCardProps {
   isPrimary: boolean;

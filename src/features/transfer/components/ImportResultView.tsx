@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { ImportResult } from '../../../domain/gpx/transferTypes';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import type { MessageStateProps } from '../../../shared/components/MessageState';
@@ -8,7 +9,6 @@ import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
-import type { ImportResult } from '../utils/transferTypes';
 import { OutcomeMessage } from './OutcomeMessage';
 import { SkippedItemsCard } from './SkippedItemsCard';
 import { TransferLayout } from './TransferLayout';

@@ -1,5 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import {
+  MIN_DRIVE_DISTANCE_M,
+  MIN_DRIVE_DURATION_S,
+} from '../../../domain/detection/thresholds';
+import {
+  SKIP_REASONS,
+  type ImportResult,
+  type SkipReason,
+} from '../../../domain/gpx/transferTypes';
 import { Card } from '../../../shared/components/Card';
 import type { IconName } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -7,15 +16,6 @@ import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import {
-  MIN_DRIVE_DISTANCE_M,
-  MIN_DRIVE_DURATION_S,
-} from '../../recording/utils/thresholds';
-import {
-  SKIP_REASONS,
-  type ImportResult,
-  type SkipReason,
-} from '../utils/transferTypes';
 
 interface SkippedItemsCardProps {
   result: ImportResult;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import type { IconName } from '../../../shared/components/Icon';
-import { Text } from '../../../shared/components/Text';
 import {
   MAX_ELEMENT_DEPTH,
   MAX_FILE_SIZE_GB,
   MAX_TEXT_LENGTH,
   MAX_TRACK_POINT_COUNT,
-} from '../constants/transferLimits';
+} from '../../../domain/gpx/transferLimits';
+import { Button } from '../../../shared/components/Button';
+import type { IconName } from '../../../shared/components/Icon';
+import { Text } from '../../../shared/components/Text';
 import type { TransferFailure } from '../hooks/useTransferState';
 import { OutcomeMessage } from './OutcomeMessage';
 import { TransferLayout } from './TransferLayout';

@@ -4,7 +4,7 @@ import { ReadErrorState } from '../../../shared/components/ReadErrorState';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { radii, spacing } from '../../../shared/constants/theme';
-import { useExportTotals } from '../hooks/useExportTotals';
+import { useExportTotals } from '../hooks/transferQueries';
 import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import { CellTrail } from './CellTrail';
 import { ExportCard } from './ExportCard';

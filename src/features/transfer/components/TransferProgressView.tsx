@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { computePercentage } from '../../../domain/gpx/transferProgress';
+import type { TransferProgress } from '../../../domain/gpx/transferTypes';
 import { Button } from '../../../shared/components/Button';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
-import { computePercentage } from '../utils/transferProgress';
-import type { TransferProgress } from '../utils/transferTypes';
 import { CellTrail } from './CellTrail';
 import { TransferLayout } from './TransferLayout';
 

@@ -1,13 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { logError } from '../../../shared/utils/logError';
-import { ImportError, type ImportErrorCode } from '../utils/ImportError';
-import { computePercentage } from '../utils/transferProgress';
+import {
+  ImportError,
+  type ImportErrorCode,
+} from '../../../domain/gpx/ImportError';
+import { computePercentage } from '../../../domain/gpx/transferProgress';
 import type {
   ImportResult,
   TransferOptions,
   TransferProgress,
-} from '../utils/transferTypes';
+} from '../../../domain/gpx/transferTypes';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { logError } from '../../../shared/utils/logError';
 
 /** The code of any error other than an ImportError. */
 type FallbackErrorCode = 'exportFailed' | 'importFailed';

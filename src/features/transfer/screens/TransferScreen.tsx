@@ -3,7 +3,7 @@ import { NextPartView } from '../components/NextPartView';
 import { TransferFailureView } from '../components/TransferFailureView';
 import { TransferOverview } from '../components/TransferOverview';
 import { TransferProgressView } from '../components/TransferProgressView';
-import { useTransfer } from '../hooks/useTransfer';
+import { useTransfer } from '../hooks/transferQueries';
 
 export function TransferScreen() {
   const { state, startExport, startImport, cancelTask, resetState } =

@@ -6,8 +6,8 @@ import { Icon } from '../../../shared/components/Icon';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
+import { getMedalColor, PODIUM_SIZE } from '../../../shared/game/scores';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { getMedalColor, PODIUM_SIZE } from '../../game/utils/getMedalColor';
 import { HoneycombBackdrop } from './HoneycombBackdrop';
 import { Medal } from './Medal';
 

@@ -4,9 +4,9 @@ import type { SeasonRecap } from '../../../../common/api';
 import { Card } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Statistic } from '../../../shared/components/Statistic';
+import { TintedCard } from '../../../shared/components/TintedCard';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { TintedCard } from '../../game/components/TintedCard';
 import { TROPHY_COLORS, TrophyArtwork } from './TrophyArtwork';
 
 interface RecapResultsProps {

@@ -3,15 +3,14 @@ import { getPreviousSeasonId, getSeasonId } from '../../../../common/seasons';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { useServices } from '../../../shared/hooks/useServices';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
-import { useServerAccess } from '../../account/hooks/useSession';
-import { useLastSeenRecap } from '../hooks/useLastSeenRecap';
+import { useServerAccess } from '../../../shared/hooks/useSession';
+import { useLastSeenRecap, useSeasonRecap } from '../hooks/trophyQueries';
 
 function useHasUnseenRecap(): boolean {
   const { clock } = useServices();
   const access = useServerAccess();
   const { lastSeenSeasonId } = useLastSeenRecap();
-  const recap = useApiQuery('getSeasonRecap', {}).data?.recap;
+  const recap = useSeasonRecap().data?.recap;
 
   if (access !== 'ready' || !recap || lastSeenSeasonId === undefined) {
     return false;

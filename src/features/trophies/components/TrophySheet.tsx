@@ -8,7 +8,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { useProfile } from '../../account/hooks/useSession';
+import { useProfile } from '../../../shared/hooks/useSession';
 import { HoneycombBackdrop } from './HoneycombBackdrop';
 import { TROPHY_COLORS, TrophyArtwork } from './TrophyArtwork';
 

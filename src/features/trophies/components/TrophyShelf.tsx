@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { TROPHY_KINDS } from '../../../../common/api';
 import { Card } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
+import { ServerQueryView } from '../../../shared/components/ServerQueryView';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { ServerQueryView } from '../../account/components/ServerQueryView';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
+import { useSeasonRecap, useTrophies } from '../hooks/trophyQueries';
 import { TrophyKindButton } from './TrophyKindButton';
 
 function RecapLink() {
   const { t } = useTranslation('trophies');
   const navigation = useAppNavigation();
   const { formatMonth } = useFormatters();
-  const recap = useApiQuery('getSeasonRecap', {}).data?.recap;
+  const recap = useSeasonRecap().data?.recap;
 
   return (
     recap && (
@@ -35,7 +35,7 @@ function RecapLink() {
 /** Shows every trophy kind, won or not, and a link to the last season's recap. */
 export function TrophyShelf() {
   const { t } = useTranslation('trophies');
-  const query = useApiQuery('listTrophies', {});
+  const query = useTrophies();
 
   return (
     <ServerQueryView

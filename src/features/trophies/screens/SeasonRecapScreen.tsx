@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { MessageState } from '../../../shared/components/MessageState';
+import { ServerQueryView } from '../../../shared/components/ServerQueryView';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { radii, spacing } from '../../../shared/constants/theme';
+import { GameScreen } from '../../../shared/game/GameScreen';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { ServerQueryView } from '../../account/components/ServerQueryView';
-import { useApiQuery } from '../../account/hooks/useApiQuery';
-import { GameScreen } from '../../game/components/GameScreen';
 import { RecapHeadline } from '../components/RecapHeadline';
 import { RecapResults } from '../components/RecapResults';
-import { useLastSeenRecap } from '../hooks/useLastSeenRecap';
+import { useLastSeenRecap, useSeasonRecap } from '../hooks/trophyQueries';
 
 function RecapSkeleton() {
   return (
@@ -28,7 +27,7 @@ function RecapSkeleton() {
 export function SeasonRecapScreen({ navigation }: ScreenProps<'SeasonRecap'>) {
   const { t } = useTranslation('trophies');
   const { markSeasonSeen } = useLastSeenRecap();
-  const query = useApiQuery('getSeasonRecap', {});
+  const query = useSeasonRecap();
   const seasonId = query.data?.recap?.seasonId;
 
   useEffect(() => {

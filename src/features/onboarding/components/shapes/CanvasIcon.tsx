@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import type { Point } from '../../../../domain/geometry/mercator';
 import { Icon, type IconName } from '../../../../shared/components/Icon';
 import type { ColorName } from '../../../../shared/constants/theme';
-import type { Point } from '../../../maps/utils/mercator';
 
 interface CanvasIconProps {
   name: IconName;

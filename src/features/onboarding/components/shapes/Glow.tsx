@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
+import type { Point } from '../../../../domain/geometry/mercator';
 import { colors } from '../../../../shared/constants/theme';
-import type { Point } from '../../../maps/utils/mercator';
 
 interface GlowProps {
   center: Point;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
+import type { Point } from '../../../../domain/geometry/mercator';
 import { colors } from '../../../../shared/constants/theme';
-import type { Point } from '../../../maps/utils/mercator';
 import { FadingShape } from './FadingShape';
 
 interface MapPinProps {

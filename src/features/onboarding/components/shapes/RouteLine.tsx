@@ -1,6 +1,6 @@
 import { Circle, Path } from 'react-native-svg';
+import type { Point } from '../../../../domain/geometry/mercator';
 import { colors } from '../../../../shared/constants/theme';
-import type { Point } from '../../../maps/utils/mercator';
 import { buildLinePath } from '../../utils/canvas';
 
 interface RouteLineProps {

@@ -1,0 +1,92 @@
+import type {
+  CaptureStartedSample,
+  CaptureStoppedSample,
+} from '../../shared/types/sensorSample';
+import type { Detection } from './detectionState';
+import { findInterruptionReason } from './deviceStateRules';
+import { endMovement, resetMovement, startDrive } from './driveTransitions';
+import { createFixFilter } from './fixFilter';
+import { applyPendingFix } from './pointRules';
+import {
+  IDLE_CAPTURE_TIMEOUT_MS,
+  MAX_TIMESTAMP_SKEW_MS,
+  NO_FIX_TIMEOUT_MS,
+} from './thresholds';
+import { advanceTime } from './timeoutRules';
+
+/** Applies the last fix of the capture that has ended, and empties the filter. */
+function resetFixFilter(detection: Detection): void {
+  applyPendingFix(detection, detection.timeMs + MAX_TIMESTAMP_SKEW_MS);
+  detection.fixFilter = createFixFilter();
+}
+
+/** Each capture reads the wall clock anew, so its timestamps can precede the previous capture's. */
+function restartAfterClockChange(
+  detection: Detection,
+  sample: CaptureStartedSample,
+): void {
+  const { drive } = detection;
+  endMovement(detection, 'process_death');
+  detection.timeMs = sample.timestampMs;
+  if (drive && sample.trigger === 'recovery') {
+    startDrive(detection, { ...drive, startedAtMs: sample.timestampMs });
+  }
+}
+
+export function applyCaptureStart(
+  detection: Detection,
+  sample: CaptureStartedSample,
+): void {
+  const elapsedMs = sample.timestampMs - detection.timeMs;
+  resetFixFilter(detection);
+  if (elapsedMs < -MAX_TIMESTAMP_SKEW_MS) {
+    restartAfterClockChange(detection, sample);
+  } else if (detection.isCapturing && elapsedMs >= NO_FIX_TIMEOUT_MS) {
+    endMovement(detection, 'process_death');
+  }
+  advanceTime(detection, sample.timestampMs);
+  if (sample.trigger === 'manual' && !detection.drive) {
+    resetMovement(detection);
+    startDrive(detection, {
+      startMode: 'manual',
+      startedAtMs: sample.timestampMs,
+    });
+  }
+  detection.isCapturing = true;
+  detection.captureStartedAtMs = sample.timestampMs;
+  detection.captureDeadlineMs = sample.timestampMs + IDLE_CAPTURE_TIMEOUT_MS;
+  detection.deviceState = null;
+}
+
+/** An automatic drive outlasts a capture that timed out: a trigger after a tunnel continues it. */
+export function applyCaptureStop(
+  detection: Detection,
+  { reason }: CaptureStoppedSample,
+): void {
+  resetFixFilter(detection);
+  const { drive, isStartSuppressed, movement } = detection;
+  const isAutomaticDrive = drive?.startMode === 'auto';
+  if (reason === 'interrupted') {
+    endMovement(
+      detection,
+      findInterruptionReason(detection) ?? 'process_death',
+    );
+  } else if (reason === 'user') {
+    endMovement(detection, 'user_stopped');
+  } else if (!isAutomaticDrive) {
+    endMovement(detection, 'signal_lost');
+  }
+  const shouldSuppressStart =
+    isStartSuppressed || (isAutomaticDrive && reason === 'user');
+  if (shouldSuppressStart && movement.lastPoint) {
+    // The next capture needs these fields to tell whether the user has parked or walked since.
+    const { lastPoint, stopPoint, vehicleMovedAtMs } = movement;
+    Object.assign(detection.movement, {
+      lastPoint,
+      stopPoint,
+      vehicleMovedAtMs,
+    });
+    detection.isStartSuppressed = true;
+  }
+  detection.isCapturing = false;
+}

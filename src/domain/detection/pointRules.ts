@@ -1,0 +1,96 @@
+import type { TrackPoint } from '../../shared/types/drive';
+import type { Detection } from './detectionState';
+import { endMovement, getSampleBuffer, startDrive } from './driveTransitions';
+import { flushFix } from './fixFilter';
+import { computeImpliedSpeedMps, isWithinParkingRadius } from './fixGeometry';
+import { addPointToMovement } from './movementTracking';
+import {
+  AUTO_STATIONARY_TIMEOUT_MS,
+  DRIVING_SPEED_MPS,
+  IDLE_CAPTURE_TIMEOUT_MS,
+  MANUAL_STATIONARY_TIMEOUT_MS,
+} from './thresholds';
+import { advanceTime } from './timeoutRules';
+
+function getStationaryTimeoutMs({
+  drive,
+  isAutoDetectEnabled,
+}: Detection): number {
+  if (drive?.startMode !== 'manual') {
+    return AUTO_STATIONARY_TIMEOUT_MS;
+  }
+  return isAutoDetectEnabled ? MANUAL_STATIONARY_TIMEOUT_MS : Infinity;
+}
+
+/** Returns true if `point` follows a pause in the fixes during which the car stood still. */
+function hasParkedWithoutFixes(
+  detection: Detection,
+  point: TrackPoint,
+): boolean {
+  const { lastPoint } = detection.movement;
+  if (
+    !lastPoint ||
+    point.timestampMs - lastPoint.timestampMs <
+      getStationaryTimeoutMs(detection)
+  ) {
+    return false;
+  }
+  // Without a drive the capture may have stopped, and the next one starts far outside the radius.
+  return detection.drive
+    ? isWithinParkingRadius(lastPoint, point)
+    : computeImpliedSpeedMps(lastPoint, point) <= DRIVING_SPEED_MPS;
+}
+
+function hasParked(detection: Detection, point: TrackPoint): boolean {
+  const { stopPoint } = detection.movement;
+  return (
+    (stopPoint !== null &&
+      point.timestampMs - stopPoint.timestampMs >=
+        getStationaryTimeoutMs(detection) &&
+      isWithinParkingRadius(stopPoint, point)) ||
+    hasParkedWithoutFixes(detection, point)
+  );
+}
+
+function shouldStartDrive(detection: Detection): boolean {
+  return (
+    detection.isAutoDetectEnabled &&
+    !detection.drive &&
+    !detection.isStartSuppressed &&
+    detection.movement.hasVehicleLabel &&
+    detection.movement.hasSustainedSpeed
+  );
+}
+
+export function startDriveIfDetected(detection: Detection): void {
+  if (shouldStartDrive(detection)) {
+    startDrive(detection, {
+      startMode: 'auto',
+      startedAtMs: detection.movement.startedAtMs!,
+    });
+  }
+}
+
+export function applyPoint(detection: Detection, point: TrackPoint): void {
+  advanceTime(detection, point.timestampMs);
+  if (hasParked(detection, point)) {
+    endMovement(detection, 'parked');
+  }
+  // Fixes can be delivered after a label that follows them in time.
+  const isInVehicle =
+    point.timestampMs >= (detection.inVehicleSinceMs ?? Infinity);
+  addPointToMovement(detection.movement, point, isInVehicle);
+  getSampleBuffer(detection).trackPoints.push(point);
+  if (detection.movement.vehicleMovedAtMs === point.timestampMs) {
+    detection.captureDeadlineMs = point.timestampMs + IDLE_CAPTURE_TIMEOUT_MS;
+  }
+  startDriveIfDetected(detection);
+}
+
+/** Applies the fix that the filter still holds, if its timeout has passed at `timeMs`. */
+export function applyPendingFix(detection: Detection, timeMs: number): void {
+  const point = flushFix(detection.fixFilter, timeMs);
+  if (point) {
+    applyPoint(detection, point);
+  }
+}

@@ -1,0 +1,81 @@
+import type {
+  LocationSample,
+  SensorSample,
+} from '../../shared/types/sensorSample';
+import { applyActivity } from './activityRules';
+import { applyCaptureStart, applyCaptureStop } from './captureRules';
+import {
+  getDeliveryTimeMs,
+  type Detection,
+  type DetectionEvent,
+  type DetectionState,
+} from './detectionState';
+import { applyDeviceState } from './deviceStateRules';
+import { getSampleBuffer } from './driveTransitions';
+import { pushFix } from './fixFilter';
+import { applyPendingFix, applyPoint } from './pointRules';
+import { MAX_TIMESTAMP_SKEW_MS } from './thresholds';
+import { advanceTime } from './timeoutRules';
+
+function applyFix(detection: Detection, fix: LocationSample): void {
+  const isCached =
+    detection.captureStartedAtMs - fix.timestampMs > MAX_TIMESTAMP_SKEW_MS;
+  const point = isCached ? null : pushFix(detection.fixFilter, fix);
+  if (point) {
+    detection.fixLatencyMs = Math.max(
+      0,
+      getDeliveryTimeMs(detection) - fix.timestampMs,
+    );
+    applyPoint(detection, point);
+  }
+}
+
+function applySample(detection: Detection, sample: SensorSample): void {
+  switch (sample.type) {
+    case 'motion':
+      getSampleBuffer(detection).motionSamples.push(sample);
+      break;
+    case 'location':
+      applyFix(detection, sample);
+      break;
+    case 'heartbeat':
+      applyPendingFix(detection, sample.timestampMs);
+      advanceTime(detection, sample.timestampMs);
+      break;
+    case 'activity':
+      applyActivity(detection, sample);
+      break;
+    case 'device_state':
+      applyDeviceState(detection, sample);
+      break;
+    case 'capture_started':
+      applyCaptureStart(detection, sample);
+      break;
+    case 'capture_stopped':
+      applyCaptureStop(detection, sample);
+      break;
+  }
+}
+
+/**
+ * A pure reducer over sample timestamps. The result does not depend on how a sequence of samples
+ * is split across calls.
+ */
+export function reduceSamples(
+  state: DetectionState,
+  samples: readonly SensorSample[],
+  isAutoDetectEnabled: boolean,
+): { state: DetectionState; events: DetectionEvent[] } {
+  const detection: Detection = {
+    ...state,
+    fixFilter: { ...state.fixFilter },
+    movement: { ...state.movement },
+    isAutoDetectEnabled,
+    events: [],
+  };
+  for (const sample of samples) {
+    applySample(detection, sample);
+  }
+  const { events, ...nextState } = detection;
+  return { state: nextState, events };
+}

@@ -1,0 +1,103 @@
+import { computeDistanceM } from '../../../common/geo';
+import { SECOND_MS } from '../../../common/units';
+import type { TrackPoint } from '../../shared/types/drive';
+import type {
+  DriveEvent,
+  DriveEventType,
+  DriveStatistics,
+  ElevationPoint,
+} from '../../shared/types/driveStatistics';
+import type { MotionSample } from '../../shared/types/sensorSample';
+import { findPointIndex } from '../geometry/findPointIndex';
+import {
+  getTotalDistanceM,
+  measureSegments,
+} from '../geometry/measureSegments';
+import { splitTrack } from '../geometry/splitTrack';
+import { detectDriveEvents, type EventIntervals } from './detectDriveEvents';
+import { analyzeElevation } from './elevation/analyzeElevation';
+import { computeTopSpeedMps } from './speed/computeTopSpeed';
+import { getTimeInterval, sumDurationsMs } from './timeInterval';
+
+const EVENT_TYPES: readonly DriveEventType[] = [
+  'left_turn',
+  'right_turn',
+  'brake',
+  'lane_change',
+  'stop',
+];
+
+interface DriveAnalysis {
+  statistics: DriveStatistics;
+  /** In chronological order. */
+  events: DriveEvent[];
+  /** Empty if altitude was not measured. */
+  elevationProfile: ElevationPoint[];
+}
+
+function convertToWholeSeconds(durationMs: number): number {
+  return Math.round(durationMs / SECOND_MS);
+}
+
+/** Positions each event at the track point in the middle of its interval. */
+function locateEvents(
+  trackPoints: readonly TrackPoint[],
+  intervals: EventIntervals,
+): DriveEvent[] {
+  return EVENT_TYPES.flatMap(type =>
+    (intervals[type] ?? []).map(({ startMs, endMs }) => {
+      const index = findPointIndex(trackPoints, (startMs + endMs) / 2);
+      const { timestampMs, latitude, longitude } = trackPoints[index]!;
+      return { type, timestampMs, latitude, longitude };
+    }),
+  ).sort((a, b) => a.timestampMs - b.timestampMs);
+}
+
+/** The timestamps of `trackPoints` must increase. Either argument may be empty. */
+export function analyzeDrive(
+  trackPoints: readonly TrackPoint[],
+  motionSamples: readonly MotionSample[],
+): DriveAnalysis {
+  const { segments, gaps } = splitTrack(trackPoints);
+  const measuredSegments = measureSegments(segments);
+  const intervals = detectDriveEvents(
+    trackPoints,
+    measuredSegments,
+    motionSamples,
+  );
+  const elevation = analyzeElevation(measuredSegments);
+
+  const distanceM = getTotalDistanceM(measuredSegments);
+  const measuredMs = sumDurationsMs(segments.map(getTimeInterval));
+  const gapMs = sumDurationsMs(
+    gaps.map(({ from, to }) => getTimeInterval([from, to])),
+  );
+  const durationS = convertToWholeSeconds(measuredMs + gapMs);
+  const measuredS = convertToWholeSeconds(measuredMs);
+  const stoppedS = convertToWholeSeconds(sumDurationsMs(intervals.stop));
+  const movingS = measuredS - stoppedS;
+
+  return {
+    statistics: {
+      distanceM,
+      durationS,
+      movingS,
+      stoppedS,
+      stops: intervals.stop.length,
+      topSpeedMps: computeTopSpeedMps(segments),
+      avgSpeedMps: movingS > 0 ? distanceM / movingS : null,
+      ...elevation.statistics,
+      brakes: intervals.brake?.length ?? null,
+      leftTurns: intervals.left_turn?.length ?? null,
+      rightTurns: intervals.right_turn?.length ?? null,
+      laneChanges: intervals.lane_change?.length ?? null,
+      gapDistanceM: gaps.reduce(
+        (totalM, { from, to }) => totalM + computeDistanceM(from, to),
+        0,
+      ),
+      gapDurationS: durationS - measuredS,
+    },
+    events: locateEvents(trackPoints, intervals),
+    elevationProfile: elevation.profile,
+  };
+}

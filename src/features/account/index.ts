@@ -1,0 +1,8 @@
+export { AccountNotice } from './components/AccountNotice';
+export { CityField } from './components/CityField';
+export { SignInLinkListener } from './components/SignInLinkListener';
+export { useSetHidePublic, useSignOut } from './hooks/accountQueries';
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+export { ProfileFormScreen } from './screens/ProfileFormScreen';
+export { ProfileScreen } from './screens/ProfileScreen';
+export { SignInScreen } from './screens/SignInScreen';

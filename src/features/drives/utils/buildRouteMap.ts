@@ -1,0 +1,40 @@
+import { computeBounds } from '../../../../common/geo';
+import {
+  buildRouteCellSource,
+  buildRouteSources,
+} from '../../../shared/map/utils/routeSources';
+import type { DriveRoute } from '../../../shared/types/drive';
+import type { CameraTarget, MapSource } from '../../../shared/types/map';
+import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
+
+export interface RouteMap extends Pick<
+  DriveRoute,
+  'events' | 'elevationProfile'
+> {
+  sources: MapSource[];
+  /** Shows the whole route. */
+  overviewTarget: CameraTarget;
+}
+
+/** Keeps the route above the notice and the button in a map's bottom corners. */
+const BOTTOM_MARGIN_FRACTION = 0.2;
+
+/** Runs each step in its own task, so that a long route does not delay touches. */
+export async function buildRouteMap(route: DriveRoute): Promise<RouteMap> {
+  const { trackPoints, events, elevationProfile } = route;
+  await yieldToEventLoop();
+  const bounds = computeBounds(trackPoints);
+  if (!bounds) {
+    throw new Error('route.trackPoints is empty');
+  }
+  const south =
+    bounds.south - BOTTOM_MARGIN_FRACTION * (bounds.north - bounds.south);
+  const lineSources = buildRouteSources(trackPoints);
+  await yieldToEventLoop();
+  return {
+    sources: [buildRouteCellSource(route), ...lineSources],
+    overviewTarget: { bounds: { ...bounds, south } },
+    events,
+    elevationProfile,
+  };
+}

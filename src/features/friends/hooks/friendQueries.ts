@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { Driver } from '../../../../common/api';
+import type { Period } from '../../../../common/seasons';
+import { hasErrorCode } from '../../../services/api/ApiError';
+import { usePeriodQuery } from '../../../shared/game/usePeriodQuery';
+import { useApiMutation } from '../../../shared/hooks/useApiMutation';
+import { useApiQuery } from '../../../shared/hooks/useApiQuery';
+import { useServerAccess } from '../../../shared/hooks/useSession';
+import { useToast } from '../../../shared/hooks/useToast';
+import { computeScore } from '../utils/compareStatistics';
+
+export function useFriendList(options?: {
+  enabled?: boolean;
+  staleTime?: number;
+}) {
+  return useApiQuery('listFriends', {}, options);
+}
+
+export function useDriverSearch(searchText: string) {
+  return useApiQuery(
+    'searchDrivers',
+    { query: { query: searchText } },
+    { isPersisted: false, placeholderData: keepPreviousData, staleTime: 0 },
+  );
+}
+
+/** Returns the number of incoming requests, or 0 while the driver cannot answer them. */
+export function useFriendRequestCount(): number {
+  const access = useServerAccess();
+  // Re-enabling the query refetches a stale list when the driver returns to the screen.
+  const { data: friendList } = useFriendList({ enabled: useIsFocused() });
+  return access === 'ready' ? (friendList?.incomingRequests.length ?? 0) : 0;
+}
+
+export function useHeadToHead(userId: string, period: Period) {
+  const query = useApiQuery(
+    'getHeadToHead',
+    { params: { userId }, query: usePeriodQuery(period) },
+    { staleTime: 0 },
+  );
+  const { data: friendList } = useFriendList();
+  const { data, error } = query;
+
+  return {
+    query,
+    /** The friend list supplies it while the statistics are loading. */
+    friend:
+      data?.friend ??
+      friendList?.friends.find(driver => driver.userId === userId),
+    score: data && computeScore(data.own.statistics, data.friend.statistics),
+    hasFriendshipEnded: hasErrorCode(error, 'not_friends'),
+  };
+}
+
+export type FriendRequestAction = 'send' | 'cancel' | 'accept' | 'decline';
+
+/** Changes the friend request between the signed-in driver and another driver. */
+export function useFriendRequestUpdate(
+  { userId, displayName }: Driver,
+  onSuccess?: () => void,
+) {
+  const { t } = useTranslation('friends');
+  const showToast = useToast();
+
+  function reportSuccess(action: FriendRequestAction) {
+    showToast(t(`actions.${action}.done`, { name: displayName }));
+    onSuccess?.();
+  }
+
+  const mutations = {
+    send: useApiMutation('sendFriendRequest', {
+      // Sending a request accepts one that the other driver has sent in the meantime.
+      onSuccess: ({ relation }) =>
+        reportSuccess(relation === 'friend' ? 'accept' : 'send'),
+    }),
+    cancel: useApiMutation('cancelFriendRequest', {
+      onSuccess: () => reportSuccess('cancel'),
+    }),
+    accept: useApiMutation('acceptFriendRequest', {
+      onSuccess: () => reportSuccess('accept'),
+    }),
+    decline: useApiMutation('declineFriendRequest', {
+      onSuccess: () => reportSuccess('decline'),
+    }),
+  };
+
+  return {
+    isActionPending: (action: FriendRequestAction) =>
+      mutations[action].isPending,
+    updateRequest: (action: FriendRequestAction) =>
+      mutations[action].mutateAsync({ params: { userId } }),
+  };
+}
+
+export function useFriendRemoval(onSuccess: () => void) {
+  return useApiMutation('removeFriend', { onSuccess });
+}

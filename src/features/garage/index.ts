@@ -1,0 +1,2 @@
+export { CarShowcase } from './components/CarShowcase';
+export { GarageScreen } from './screens/GarageScreen';

@@ -1,0 +1,3 @@
+export { StepIllustration } from './components/StepIllustration';
+export { RouteLine } from './components/shapes/RouteLine';
+export { OnboardingScreen } from './screens/OnboardingScreen';

@@ -1,0 +1,1 @@
+export { ShareCardScreen } from './screens/ShareCardScreen';

@@ -1,9 +1,0 @@
-import { PixelRatio } from 'react-native';
-
-/**
- * Converts pixels of the saved image to layout points. The card is laid out with one device pixel
- * per image pixel, so its capture is sharp on a phone of any density.
- */
-export function convertToPoints(lengthPx: number): number {
-  return lengthPx / PixelRatio.get();
-}

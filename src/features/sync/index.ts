@@ -1,0 +1,2 @@
+export { DriveSyncCard } from './components/DriveSyncCard';
+export { DriveSyncLabel } from './components/DriveSyncLabel';

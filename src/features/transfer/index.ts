@@ -1,0 +1,2 @@
+export { useDriveExport } from './hooks/transferQueries';
+export { TransferScreen } from './screens/TransferScreen';

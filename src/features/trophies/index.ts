@@ -1,0 +1,3 @@
+export { SeasonRecapPrompt } from './components/SeasonRecapPrompt';
+export { TrophyShelf } from './components/TrophyShelf';
+export { SeasonRecapScreen } from './screens/SeasonRecapScreen';

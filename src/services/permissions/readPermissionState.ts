@@ -1,0 +1,37 @@
+import type { PermissionState } from '../../store/permissionStore';
+import type { CoreServices } from '../appServices';
+
+export async function readPermissionState({
+  permissions,
+  driveSensor,
+}: CoreServices): Promise<PermissionState> {
+  const [
+    { isLocationEnabled, isBatterySaverOn, isBackgroundRestricted },
+    locationWhenInUse,
+    preciseLocation,
+    locationAlways,
+    motion,
+    notifications,
+  ] = await Promise.all([
+    driveSensor.getStatus(),
+    permissions.checkPermission('locationWhenInUse'),
+    permissions.checkPermission('preciseLocation'),
+    permissions.checkPermission('locationAlways'),
+    permissions.checkPermission('motion'),
+    permissions.checkPermission('notifications'),
+  ]);
+
+  return {
+    statuses: {
+      locationWhenInUse,
+      preciseLocation,
+      locationAlways,
+      motion,
+      notifications,
+    },
+    isLocationEnabled,
+    isBatterySaverOn,
+    isBackgroundRestricted,
+    hasRefreshError: false,
+  };
+}

@@ -1,0 +1,73 @@
+import { completeDrive } from '../../database/driveCompletion';
+import { listDrivesByStatus } from '../../database/driveQueries';
+import { discardDrive } from '../../database/driveRepository';
+import { getDriveSamples } from '../../database/sampleRepository';
+import { findDiscardReason } from '../../domain/detection/discardRules';
+import { computeDriveResult } from '../../domain/statistics/computeDriveResult';
+import type { Drive, DriveSamples } from '../../shared/types/drive';
+import type { RecorderDependencies } from './recorderDependencies';
+import { notifyIfInterrupted } from './recordingNotifications';
+
+/** The buffer also holds the walking and waiting before and after the drive. */
+function trimSamples(samples: DriveSamples, drive: Drive): DriveSamples {
+  const isInDrive = ({ timestampMs }: { timestampMs: number }) =>
+    timestampMs >= drive.startedAtMs && timestampMs <= drive.endedAtMs;
+  return {
+    trackPoints: samples.trackPoints.filter(isInDrive),
+    motionSamples: samples.motionSamples.filter(isInDrive),
+    activitySamples: samples.activitySamples.filter(isInDrive),
+  };
+}
+
+async function finalizeDrive(
+  {
+    database,
+    notifications,
+    recordingStore,
+    onDrivesChanged,
+  }: RecorderDependencies,
+  drive: Drive,
+): Promise<void> {
+  const samples = trimSamples(await getDriveSamples(database, drive.id), drive);
+  const result = await computeDriveResult(samples, drive.startMode);
+  const discardReason = findDiscardReason(result.summary);
+  if (discardReason) {
+    await discardDrive(database, drive.id);
+  } else {
+    await completeDrive(database, drive.id, result);
+  }
+  if (drive.startMode === 'manual') {
+    recordingStore.setState({ discardReason });
+  }
+  onDrivesChanged();
+  await notifyIfInterrupted(notifications, drive.endReason);
+}
+
+/**
+ * Finalizes the ended drives oldest first, so that the first drive through a cell gets it as new.
+ * A failure adds the drive to `failedDriveIds`. Only its first failure blocks the later drives.
+ */
+export async function finalizeDrives(
+  dependencies: RecorderDependencies,
+  failedDriveIds: Set<string>,
+): Promise<void> {
+  const drives = await listDrivesByStatus(dependencies.database, 'finalizing');
+  if (drives.length > 0) {
+    dependencies.onDrivesChanged();
+  }
+  const repeatedErrors: unknown[] = [];
+  for (const drive of drives) {
+    try {
+      await finalizeDrive(dependencies, drive);
+    } catch (error) {
+      if (!failedDriveIds.has(drive.id)) {
+        failedDriveIds.add(drive.id);
+        throw error;
+      }
+      repeatedErrors.push(error);
+    }
+  }
+  if (repeatedErrors.length > 0) {
+    throw repeatedErrors[0];
+  }
+}

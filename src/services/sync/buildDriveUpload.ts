@@ -1,0 +1,20 @@
+import type { DriveUpload } from '../../../common/api';
+import { MAX_CELLS_PER_UPLOAD } from '../../../common/cells';
+import type { Drive } from '../../shared/types/drive';
+
+/** Returns everything that leaves the phone about `drive`. `routeCellIds` are in route order. */
+export function buildDriveUpload(
+  drive: Drive,
+  routeCellIds: readonly string[],
+): DriveUpload {
+  return {
+    id: drive.id,
+    day: drive.day,
+    claimedAt: new Date(drive.endedAtMs).toISOString(),
+    distanceM: Math.round(drive.distanceM),
+    durationS: Math.round(drive.durationS),
+    cityId: drive.cityId,
+    // Sorting hides the direction of travel.
+    cellIds: routeCellIds.slice(0, MAX_CELLS_PER_UPLOAD).sort(),
+  };
+}

@@ -1,0 +1,108 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import {
+  isConnectionError,
+  isPermanentRejection,
+} from '../../services/api/ApiError';
+import { getApiErrorMessage } from '../../services/api/apiMessages';
+import { useFormatters } from '../hooks/useFormatters';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useServices } from '../hooks/useServices';
+import { MessageState } from './MessageState';
+import { Notice, type NoticeProps } from './Notice';
+
+interface ServerQuery<Data> extends Pick<
+  UseQueryResult<Data>,
+  'data' | 'dataUpdatedAt' | 'error'
+> {
+  refetch(): unknown;
+}
+
+interface StaleDataNoticeProps extends Pick<
+  NoticeProps,
+  'maxFontSizeMultiplier' | 'style'
+> {
+  query: ServerQuery<unknown>;
+}
+
+interface ServerQueryViewProps<Data> {
+  query: ServerQuery<Data>;
+  skeleton: ReactNode;
+  /** For an error state that shares the screen with other content. */
+  isCompact?: boolean;
+  noticeStyle?: StyleProp<ViewStyle>;
+  children(data: Data): ReactNode;
+}
+
+/** States the age of cached data that cannot be refreshed. Renders nothing otherwise. */
+export function StaleDataNotice({
+  query,
+  ...noticeProps
+}: StaleDataNoticeProps) {
+  const { t } = useTranslation(['account', 'common']);
+  const { clock } = useServices();
+  const { formatAge } = useFormatters();
+  const isOnline = useIsOnline();
+
+  if (query.dataUpdatedAt === 0 || (isOnline && !query.error)) {
+    return null;
+  }
+  // TanStack Query reads the system time, which can differ from the injected clock.
+  const age = formatAge(clock.getTimeMs() - (Date.now() - query.dataUpdatedAt));
+  return isOnline ? (
+    <Notice
+      icon="cloud-alert"
+      message={t('query.refreshFailed', { age })}
+      action={{ label: t('common:retry'), onPress: () => query.refetch() }}
+      {...noticeProps}
+    />
+  ) : (
+    <Notice
+      icon="cloud-off-outline"
+      message={t('query.offline', { age })}
+      {...noticeProps}
+    />
+  );
+}
+
+/** Selects the loading, error, stale or content state of a server query. It adds no container. */
+export function ServerQueryView<Data>({
+  query,
+  skeleton,
+  isCompact,
+  noticeStyle,
+  children,
+}: ServerQueryViewProps<Data>) {
+  const { t } = useTranslation(['account', 'common']);
+  const { data, error } = query;
+
+  // A permanent rejection, such as for a deleted club, makes the cached data wrong.
+  if (data !== undefined && !isPermanentRejection(error)) {
+    return (
+      <>
+        <StaleDataNotice query={query} style={noticeStyle} />
+        {children(data)}
+      </>
+    );
+  }
+  if (!error) {
+    return skeleton;
+  }
+  const isOffline = isConnectionError(error);
+  return (
+    <MessageState
+      icon={isOffline ? 'cloud-off-outline' : 'cloud-alert'}
+      color={isOffline ? 'warning' : 'error'}
+      title={t(isOffline ? 'query.offlineTitle' : 'query.errorTitle')}
+      message={getApiErrorMessage(error)}
+      action={{
+        label: t('common:retry'),
+        variant: 'secondary',
+        onPress: () => query.refetch(),
+      }}
+      isCompact={isCompact}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { GeoJsonProperties, Position } from 'geojson';
+import { cellToBoundary } from 'h3-js';
+import { wrapDegrees, type Coordinate } from '../../../../common/geo';
+import type { MapFeature } from '../../types/map';
+
+/** Consecutive longitudes differ by at most 180°, so no edge runs the long way round the world. */
+function convertToContinuousPositions(path: readonly Coordinate[]): Position[] {
+  let longitude = path[0]?.longitude ?? 0;
+  return path.map(coordinate => {
+    longitude += wrapDegrees(coordinate.longitude - longitude);
+    return [longitude, coordinate.latitude];
+  });
+}
+
+export function buildPointFeature(
+  { latitude, longitude }: Coordinate,
+  properties: GeoJsonProperties = {},
+): MapFeature {
+  return {
+    type: 'Feature',
+    properties,
+    geometry: { type: 'Point', coordinates: [longitude, latitude] },
+  };
+}
+
+/** `path` needs at least 2 coordinates. */
+export function buildLineFeature(path: readonly Coordinate[]): MapFeature {
+  return {
+    type: 'Feature',
+    properties: {},
+    geometry: {
+      type: 'LineString',
+      coordinates: convertToContinuousPositions(path),
+    },
+  };
+}
+
+/** `cellId` may have any resolution. */
+export function buildCellFeature(
+  cellId: string,
+  properties: GeoJsonProperties = {},
+): MapFeature {
+  const ring = convertToContinuousPositions(
+    cellToBoundary(cellId).map(vertex => ({
+      latitude: vertex[0],
+      longitude: vertex[1],
+    })),
+  );
+  ring.push(ring[0]!);
+  return {
+    type: 'Feature',
+    properties,
+    geometry: { type: 'Polygon', coordinates: [ring] },
+  };
+}

@@ -1,0 +1,124 @@
+import type { Coordinate } from '../../../../common/geo';
+import {
+  groupCellsByParent,
+  selectRouteCellResolution,
+} from '../../../domain/geometry/routeCells';
+import {
+  selectToleranceM,
+  simplifyPath,
+} from '../../../domain/geometry/simplifyPath';
+import { splitTrack } from '../../../domain/geometry/splitTrack';
+import { colors } from '../../constants/theme';
+import type { DriveRoute, TrackPoint } from '../../types/drive';
+import type { LineLayer, MapSource } from '../../types/map';
+import { buildCellSource } from './cellSource';
+import { buildLineFeature, buildPointFeature } from './mapFeatures';
+
+export const ROUTE_WIDTH = 2.5;
+const STREET_ZOOM = 16;
+const NEW_CELL_STYLE = { fillOpacity: 0.4, outlineOpacity: 0.8 };
+const REPEATED_CELL_STYLE = { fillOpacity: 0.17, outlineOpacity: 0.45 };
+
+/** Returns the halo, casing and core of a route line. */
+export function buildRouteLayers(
+  sourceId: string,
+  wideningZoom: number,
+): LineLayer[] {
+  const line = { type: 'line', color: colors.accent, wideningZoom } as const;
+  return [
+    {
+      ...line,
+      id: `${sourceId}-halo`,
+      width: ROUTE_WIDTH * 3.5,
+      opacity: 0.14,
+    },
+    {
+      ...line,
+      id: `${sourceId}-casing`,
+      width: ROUTE_WIDTH + 2,
+      color: colors.background,
+    },
+    { ...line, id: `${sourceId}-core`, width: ROUTE_WIDTH },
+  ];
+}
+
+/** Builds a ring at the start of `path` and a dot at its end. */
+export function buildEndpointSources(path: readonly Coordinate[]): MapSource[] {
+  return [
+    {
+      id: 'route-start',
+      features: path.slice(0, 1).map(start => buildPointFeature(start)),
+      layers: [
+        {
+          id: 'route-start-ring',
+          type: 'circle',
+          radius: 4,
+          color: colors.background,
+          stroke: { color: colors.textPrimary, width: 2.5 },
+        },
+      ],
+    },
+    {
+      id: 'route-end',
+      features: path.slice(-1).map(end => buildPointFeature(end)),
+      layers: [
+        {
+          id: 'route-end-dot',
+          type: 'circle',
+          radius: 5.5,
+          color: colors.textPrimary,
+          stroke: { color: colors.background, width: 1.5 },
+        },
+      ],
+    },
+  ];
+}
+
+/** Builds the dashed GPS gaps, the simplified route line and its endpoints, in drawing order. */
+export function buildRouteSources(
+  trackPoints: readonly TrackPoint[],
+): MapSource[] {
+  const { segments, gaps } = splitTrack(trackPoints);
+  const toleranceM = selectToleranceM(trackPoints.length);
+  const gapSource: MapSource = {
+    id: 'route-gaps',
+    features: gaps.map(gap => buildLineFeature([gap.from, gap.to])),
+    layers: [
+      {
+        id: 'route-gaps-dashes',
+        type: 'line',
+        color: colors.accent,
+        opacity: 0.8,
+        width: 2,
+        dashPattern: [2, 2],
+      },
+    ],
+  };
+  const lineSource: MapSource = {
+    id: 'route',
+    features: segments
+      .filter(segment => segment.length > 1)
+      .map(segment => buildLineFeature(simplifyPath(segment, toleranceM))),
+    layers: buildRouteLayers('route', STREET_ZOOM),
+  };
+  return [gapSource, lineSource, ...buildEndpointSources(trackPoints)];
+}
+
+/** Builds the cells of a drive. Those that it added to the all-time map are brighter. */
+export function buildRouteCellSource({
+  cellIds,
+  newCellIds,
+}: Pick<DriveRoute, 'cellIds' | 'newCellIds'>): MapSource {
+  const resolution = selectRouteCellResolution(cellIds.length);
+  const newIds = new Set(newCellIds);
+  return buildCellSource(
+    'route-cells',
+    [...groupCellsByParent(cellIds, resolution)].map(([cellId, childIds]) => ({
+      cellId,
+      color: colors.ownCellColor,
+      ...(childIds.some(id => newIds.has(id))
+        ? NEW_CELL_STYLE
+        : REPEATED_CELL_STYLE),
+    })),
+  );
+}

@@ -1,0 +1,9 @@
+export type Units = 'km' | 'mi';
+
+export interface Settings {
+  deviceOnly: boolean;
+  /** Mirrors the server's value; it is written only after the server has confirmed it. */
+  hidePublic: boolean;
+  autoDetect: boolean;
+  units: Units;
+}

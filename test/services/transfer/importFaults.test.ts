@@ -1,0 +1,170 @@
+import { DAY_MS } from '../../../common/units';
+import { MAX_FILE_SIZE_BYTES } from '../../../src/domain/gpx/transferLimits';
+import { importDrives } from '../../../src/services/transfer/importDrives';
+import { createTestRoute, storeTestDrive } from '../../support/createTestDrive';
+import {
+  createTestPlatform,
+  type TestPlatform,
+} from '../../support/createTestPlatform';
+import { failStatement } from '../../support/failStatement';
+import {
+  buildGpxDocument,
+  buildGpxTrack,
+  INVALID_DOCUMENT_BUILDERS,
+  TRACK_START_MS,
+} from '../../support/gpxDocuments';
+import {
+  exportAllDrives,
+  importFile,
+  readStoredData,
+} from '../../support/transferActions';
+
+let platform: TestPlatform;
+let exportedGpx: string;
+
+async function createPlatformWithDrive(): Promise<TestPlatform> {
+  const newPlatform = await createTestPlatform();
+  await storeTestDrive(
+    newPlatform.database,
+    { id: 'recorded-drive' },
+    { trackPoints: [], elevationProfile: [] },
+  );
+  return newPlatform;
+}
+
+beforeAll(async () => {
+  const source = await createTestPlatform();
+  for (const startedAtMs of [TRACK_START_MS, TRACK_START_MS + DAY_MS]) {
+    const { cellIds, trackPoints } = createTestRoute(startedAtMs, {
+      latitude: -34.9,
+      longitude: -56.18,
+    });
+    await storeTestDrive(
+      source.database,
+      { startedAtMs },
+      { cellIds, trackPoints: trackPoints.slice(0, 10), elevationProfile: [] },
+    );
+  }
+  exportedGpx = await exportAllDrives(source);
+});
+
+beforeEach(async () => {
+  platform = await createPlatformWithDrive();
+});
+
+describe('a refused file', () => {
+  async function expectRefusal(
+    code: string,
+    runImport: () => Promise<unknown>,
+  ): Promise<void> {
+    const { writeCount } = platform.database.executor;
+    await expect(runImport()).rejects.toMatchObject({
+      name: 'ImportError',
+      code,
+    });
+    expect(platform.database.executor.writeCount).toBe(writeCount);
+    expect(platform.fileSystem.files.size).toBe(0);
+  }
+
+  it.each(Object.entries(INVALID_DOCUMENT_BUILDERS))(
+    'changes nothing for the code %s',
+    (code, buildDocument) =>
+      expectRefusal(code, () => importFile(platform, buildDocument())),
+  );
+
+  it.each(['latin1', 'utf16le'] as const)(
+    'has the code notUtf8 in %s',
+    encoding =>
+      expectRefusal('notUtf8', () =>
+        importFile(
+          platform,
+          Buffer.from(buildGpxDocument(buildGpxTrack()), encoding),
+        ),
+      ),
+  );
+
+  it.each([
+    ['invalid JSON', '"summary":{', '"summary":'],
+    ['a negative distance', '"distanceM":5000', '"distanceM":-1'],
+    ['an invalid cell', '"cellIds":["8', '"cellIds":["x'],
+    ['text in a column', '"speedMps":[12.5', '"speedMps":["12.5"'],
+  ])(
+    'has the code malformed if its extension has %s',
+    (_, validText, invalidText) =>
+      expectRefusal('malformed', () =>
+        importFile(platform, exportedGpx.replace(validText, invalidText)),
+      ),
+  );
+
+  it('is not copied if its reported size exceeds MAX_FILE_SIZE_BYTES', async () => {
+    const file = { sizeBytes: MAX_FILE_SIZE_BYTES + 1, copyToPath: jest.fn() };
+    await expectRefusal('tooLarge', () => importDrives(platform, file));
+    expect(file.copyToPath).not.toHaveBeenCalled();
+  });
+
+  it('is measured after the copy if it has no reported size', async () => {
+    platform.fileSystem.getSizeBytes = async () => MAX_FILE_SIZE_BYTES + 1;
+    await expectRefusal('tooLarge', () =>
+      importDrives(platform, { sizeBytes: null, copyToPath: jest.fn() }),
+    );
+  });
+
+  it('has the code unreadable if the copy fails', async () => {
+    const copyToPath = () =>
+      Promise.reject(new Error('The provider is offline'));
+    await expectRefusal('unreadable', () =>
+      importDrives(platform, { sizeBytes: 1, copyToPath }),
+    );
+  });
+});
+
+describe('an interrupted import', () => {
+  let expectedData: Awaited<ReturnType<typeof readStoredData>>;
+  let statementCount: number;
+
+  beforeAll(async () => {
+    const referencePlatform = await createPlatformWithDrive();
+    const executeSql = jest.spyOn(referencePlatform.sqlExecutor, 'executeSql');
+    await importFile(referencePlatform, exportedGpx);
+    statementCount = executeSql.mock.calls.length;
+    expectedData = await readStoredData(referencePlatform);
+  });
+
+  async function expectRetryToComplete(): Promise<void> {
+    await importFile(platform, exportedGpx);
+    expect(await readStoredData(platform)).toEqual(expectedData);
+    expect(platform.fileSystem.files.size).toBe(0);
+  }
+
+  it('completes on retry after process death at any SQL statement', async () => {
+    expect(expectedData.totals.driveCount).toBe(3);
+    for (let index = 0; index < statementCount; index++) {
+      platform = await createPlatformWithDrive();
+      failStatement(platform.sqlExecutor, index);
+      await expect(importFile(platform, exportedGpx)).rejects.toThrow();
+      await expectRetryToComplete();
+    }
+  });
+
+  it('completes on retry after a full disk in the reading phase', async () => {
+    platform.fileSystem.writeError = new Error('ENOSPC');
+    await expect(importFile(platform, exportedGpx)).rejects.toThrow('ENOSPC');
+    platform.fileSystem.writeError = null;
+    await expectRetryToComplete();
+  });
+
+  it('completes on retry after a full disk in the storing phase', async () => {
+    const { executor } = platform.database;
+    const importPromise = importFile(platform, exportedGpx, {
+      onProgress({ phase, completedCount }) {
+        if (phase === 'storing' && completedCount === 1) {
+          executor.writeError = new Error('database or disk is full');
+        }
+      },
+    });
+    await expect(importPromise).rejects.toThrow('disk is full');
+    executor.writeError = null;
+    expect((await readStoredData(platform)).totals.driveCount).toBe(2);
+    await expectRetryToComplete();
+  });
+});
