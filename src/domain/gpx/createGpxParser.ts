@@ -14,14 +14,12 @@ import {
   type GpxTrack,
 } from './gpxTrack';
 import { ImportError } from './ImportError';
-import { matchPlainPoints } from './matchPlainPoints';
 import {
   POINT_FIELD_BY_ELEMENT_NAME,
   type PointFields,
 } from './parseTrackPoint';
 
 const TRACK_DEPTH = 2;
-const POINT_END_TAG = '</trkpt>';
 
 function readTrackProperty(
   track: GpxTrack,
@@ -44,13 +42,11 @@ function readTrackProperty(
 }
 
 /** Reads GPX 1.0 and 1.1, and calls `onTrack` at the end of each track that has points. */
-export function createGpxParser(
-  onTrack: (track: GpxTrack) => void,
-): Pick<XmlParser, 'write' | 'close'> {
+export function createGpxParser(onTrack: (track: GpxTrack) => void): XmlParser {
   let track: GpxTrack | null = null;
   let pointFields: PointFields | null = null;
 
-  const xmlParser = createXmlParser({
+  return createXmlParser({
     onOpen({ localName, depth }) {
       if (depth === 1 && localName !== 'gpx') {
         throw new ImportError('notGpx', `The root element is ${localName}`);
@@ -86,29 +82,4 @@ export function createGpxParser(
       }
     },
   });
-
-  /** Returns the index after the consumed points. A track's first point is never among them. */
-  function consumePlainPoints(chunk: string, startIndex: number): number {
-    if (!track?.points.length || !xmlParser.isAfterEndTag()) {
-      return startIndex;
-    }
-    const { points, endIndex } = matchPlainPoints(chunk, startIndex);
-    track.points.push(...points);
-    xmlParser.skipText(chunk.slice(startIndex, endIndex));
-    return endIndex;
-  }
-
-  return {
-    write(chunk) {
-      let index = 0;
-      while (index < chunk.length) {
-        const tagIndex = chunk.indexOf(POINT_END_TAG, index);
-        const endIndex =
-          tagIndex === -1 ? chunk.length : tagIndex + POINT_END_TAG.length;
-        xmlParser.write(chunk.slice(index, endIndex));
-        index = consumePlainPoints(chunk, endIndex);
-      }
-    },
-    close: xmlParser.close,
-  };
 }

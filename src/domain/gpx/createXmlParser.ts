@@ -22,10 +22,6 @@ interface XmlHandlers {
 /** `write` and `close` throw an ImportError for an invalid document. */
 export interface XmlParser {
   write(chunk: string): void;
-  /** True if the last written character completed an end tag, and was not in a comment or CDATA. */
-  isAfterEndTag(): boolean;
-  /** Accounts for a part of the document that the caller does not pass to `write`. */
-  skipText(skippedText: string): void;
   close(): void;
 }
 
@@ -100,14 +96,11 @@ export function createXmlParser({ onOpen, onClose }: XmlHandlers): XmlParser {
     );
   });
 
-  function skipText(skippedText: string): void {
-    parser.line += skippedText.match(/\r\n?|\n/g)?.length ?? 0;
-  }
-
   /** XML forbids whitespace before the declaration, but templates and editors add it. */
   function skipLeadingWhitespace(chunk: string): string {
     const content = chunk.trimStart();
-    skipText(chunk.slice(0, chunk.length - content.length));
+    const whitespace = chunk.slice(0, chunk.length - content.length);
+    parser.line += whitespace.match(/\r\n?|\n/g)?.length ?? 0;
     return content;
   }
 
@@ -128,10 +121,6 @@ export function createXmlParser({ onOpen, onClose }: XmlHandlers): XmlParser {
         );
       }
     },
-
-    isAfterEndTag: () => lastEndTagPosition === writtenLength,
-
-    skipText,
 
     close() {
       if (!tail) {
