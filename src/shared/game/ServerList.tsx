@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useDeferredValue, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isPermanentRejection } from '../../services/api/ApiError';
 import { ListCell } from '../components/ListCell';
@@ -7,7 +7,6 @@ import { RowsSkeleton } from '../components/RowsSkeleton';
 import { ServerQueryView } from '../components/ServerQueryView';
 import { sizes, spacing } from '../constants/theme';
 import { useBottomPadding } from '../hooks/useBottomPadding';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ServerListProps<Item> extends Pick<
@@ -43,20 +42,12 @@ export function ServerList<Item>({
   const refreshControl = useRefreshControl();
   const safeAreaPadding = useBottomPadding();
   const visibleItems = isPermanentRejection(query.error) ? [] : items;
-  const hasRenderedRows = useDebouncedValue(visibleItems.length > 0, 0);
-  // Cached rows would otherwise render in the same task as the screen that the tap opens.
-  const canShowList = useDeferredValue(true, false);
 
-  if (!canShowList) {
-    return null;
-  }
   return (
     <FlashList
       {...listProps}
       data={visibleItems}
       CellRendererComponent={ListCell}
-      // The rows outside the screen render in a later task than the visible ones.
-      drawDistance={hasRenderedRows ? undefined : 0}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

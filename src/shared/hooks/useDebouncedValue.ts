@@ -1,13 +1,15 @@
 import { useEffect, useState } from 'react';
 
-/** Returns `value` once it has been unchanged for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs = 250): Value {
+const DELAY_MS = 250;
+
+/** Returns `value` once it has been unchanged for DELAY_MS. */
+export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timer = setTimeout(() => setDebouncedValue(value), DELAY_MS);
     return () => clearTimeout(timer);
-  }, [delayMs, value]);
+  }, [value]);
 
   return debouncedValue;
 }

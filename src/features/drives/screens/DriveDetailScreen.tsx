@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -40,8 +40,6 @@ export function DriveDetailScreen({
   const paddingBottom = useBottomPadding();
   const isDone = drive?.status === 'done';
   const isFinalizing = drive?.status === 'finalizing';
-  // The statistics are most of the screen's elements. A deferred render yields to the event loop.
-  const canShowStatistics = useDeferredValue(isDone, false);
 
   if (isError || drive === null) {
     return <DriveUnavailable isError={isError} onRetry={retryLoad} />;
@@ -79,7 +77,7 @@ export function DriveDetailScreen({
                 message={t('finalizing.message')}
               />
             )}
-            {isDone && canShowStatistics ? (
+            {isDone ? (
               <>
                 <DriveSummary drive={drive} />
                 <DriveNotices drive={drive} />

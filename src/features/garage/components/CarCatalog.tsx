@@ -24,9 +24,6 @@ interface CarCatalogProps {
 
 type CatalogItem = CarModel | CarMake;
 
-/** Below the default, because each keystroke renders every mounted row again. */
-const DRAW_DISTANCE = 200;
-
 function RowSeparator() {
   return <View style={styles.separator} />;
 }
@@ -88,7 +85,6 @@ export function CarCatalog({ cars, garage, header }: CarCatalogProps) {
       data={items}
       renderItem={renderItem}
       CellRendererComponent={ListCell}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={item => ('id' in item ? String(item.id) : item.make)}
       getItemType={item => ('id' in item ? 'model' : 'make')}
       keyboardShouldPersistTaps="handled"

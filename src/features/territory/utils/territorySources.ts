@@ -34,7 +34,7 @@ const NEW_CELL_STYLE = {
   outlineOpacity: 1,
 };
 
-/** Yields to the event loop before each chunk of `cells`, which all have `cellResolution`. */
+/** Yields to the event loop between chunks of `cells`, which all have `cellResolution`. */
 export async function buildTerritorySource(
   cells: readonly StyledCell[],
   cellResolution: number,
@@ -51,7 +51,6 @@ export async function buildTerritorySource(
       { outlineWidth },
     );
 
-  await yieldToEventLoop();
   const source = buildChunk(0);
   while (source.features.length < cells.length) {
     await yieldToEventLoop();
