@@ -4,7 +4,10 @@ import { CELL_RESOLUTION } from '../../common/cells';
 import type { Database, Queryable } from './createDatabase';
 import { cellRollups, localCells } from './schema';
 
-export type LocalCell = typeof localCells.$inferSelect;
+export type LocalCell = Omit<
+  typeof localCells.$inferSelect,
+  'firstDrivenAtMs' | 'lastDrivenAtMs'
+>;
 
 /** Returns how many of `cellIds` lie under each of their ancestors. */
 function countCellsByAncestor(cellIds: string[]): [string, number][] {
@@ -43,13 +46,17 @@ export async function claimCells(
 
   // SQLite's grammar requires a WHERE clause between SELECT and ON CONFLICT.
   await transaction.run(sql`
-    INSERT INTO ${localCells} (cell_id, first_held_at_ms, last_claimed_at_ms, drive_count)
-    SELECT value ->> 'cellId', value ->> 'firstHeldAtMs', value ->> 'lastClaimedAtMs', value ->> 'driveCount'
+    INSERT INTO ${localCells} (cell_id, first_held_at_ms, last_claimed_at_ms, drive_count, first_driven_at_ms, last_driven_at_ms)
+    SELECT value ->> 'cellId', value ->> 'firstHeldAtMs', value ->> 'lastClaimedAtMs', value ->> 'driveCount',
+      iif(value ->> 'driveCount' > 0, value ->> 'firstHeldAtMs', NULL),
+      iif(value ->> 'driveCount' > 0, value ->> 'lastClaimedAtMs', NULL)
     FROM json_each(${JSON.stringify(cells)}) WHERE true
     ON CONFLICT DO UPDATE SET
       first_held_at_ms = min(first_held_at_ms, excluded.first_held_at_ms),
       last_claimed_at_ms = max(last_claimed_at_ms, excluded.last_claimed_at_ms),
-      drive_count = drive_count + excluded.drive_count`);
+      drive_count = drive_count + excluded.drive_count,
+      first_driven_at_ms = coalesce(min(first_driven_at_ms, excluded.first_driven_at_ms), first_driven_at_ms, excluded.first_driven_at_ms),
+      last_driven_at_ms = coalesce(max(last_driven_at_ms, excluded.last_driven_at_ms), last_driven_at_ms, excluded.last_driven_at_ms)`);
   await transaction.run(sql`
     INSERT INTO ${cellRollups} (cell_id, cell_count)
     SELECT value ->> '$[0]', value ->> '$[1]'

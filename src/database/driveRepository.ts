@@ -63,6 +63,7 @@ export async function resetAccountDriveSync(
       syncAccountId: null,
       syncError: null,
       takenOverCellCount: null,
+      privateCellCount: null,
     })
     .where(eq(drives.syncAccountId, accountId));
 }

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from './createDatabase';
 import { INITIAL_MIGRATION } from './migrations/0001_initial';
+import { PLACES_AND_TRIPS_MIGRATION } from './migrations/0002_placesAndTrips';
 
 /** The migration at index N upgrades `PRAGMA user_version` from N to N + 1. */
-const MIGRATIONS = [INITIAL_MIGRATION];
+const MIGRATIONS = [INITIAL_MIGRATION, PLACES_AND_TRIPS_MIGRATION];
 
 /** Applies all missing migrations in one transaction. Rejects a database from a newer app. */
 export function migrateDatabase(database: Database): Promise<void> {

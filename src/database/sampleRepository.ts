@@ -22,7 +22,7 @@ export async function getRecorderCheckpoint(
 
 export async function saveRecorderCheckpoint(
   transaction: Queryable,
-  checkpoint: RecorderCheckpoint,
+  checkpoint: typeof recorderCheckpoint.$inferInsert,
 ): Promise<void> {
   await transaction.update(recorderCheckpoint).set(checkpoint);
 }

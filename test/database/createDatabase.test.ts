@@ -44,12 +44,14 @@ describe('migrateDatabase', () => {
         sql`SELECT name, lower(type), "notnull" FROM pragma_table_info(${name})`,
       );
 
-      expect(rows).toEqual(
-        columns.map(column => [
-          column.name,
-          column.getSQLType(),
-          Number(column.notNull),
-        ]),
+      expect(rows.sort()).toEqual(
+        columns
+          .map(column => [
+            column.name,
+            column.getSQLType(),
+            Number(column.notNull),
+          ])
+          .sort(),
       );
     },
   );

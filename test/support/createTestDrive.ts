@@ -67,6 +67,16 @@ export function createTestDrive(overrides: Partial<Drive> = {}): Drive {
     syncAccountId: null,
     syncError: null,
     takenOverCellCount: null,
+    privateCellCount: null,
+    estimatedStart: null,
+    claimedAtMs: null,
+    finalizationAttemptCount: 0,
+    gapThresholdMs: 60 * SECOND_MS,
+    startPlaceId: null,
+    endPlaceId: null,
+    searchKey: null,
+    tripId: null,
+    isTripSuggestionDismissed: false,
     ...overrides,
   };
 }

@@ -49,6 +49,14 @@ export interface DriveSync {
   syncError: { code: string; message: string } | null;
   /** Cells taken from other drivers, if `syncState` is `sent`. */
   takenOverCellCount: number | null;
+  /** Cells that the upload left out for privacy, if `syncState` is `sent`. */
+  privateCellCount: number | null;
+}
+
+/** The phone's last known position, and the straight line from it to the first track point. */
+export interface EstimatedStart extends Coordinate {
+  distanceM: number;
+  durationS: number;
 }
 
 /** Statistics, cell counts and `thumbnail` are zero, null or empty until `status` is `done`. */
@@ -71,6 +79,18 @@ export interface Drive extends DriveStatistics, DriveSync {
   cellCount: number;
   newCellCount: number;
   thumbnail: RouteThumbnail;
+  estimatedStart: EstimatedStart | null;
+  /** The time of the drive's claims, if it is not `endedAtMs`. */
+  claimedAtMs: number | null;
+  finalizationAttemptCount: number;
+  /** A longer interval between two track points is a gap. */
+  gapThresholdMs: number;
+  startPlaceId: string | null;
+  endPlaceId: string | null;
+  /** The normalized text that a search matches. Null until the drive's towns are stored. */
+  searchKey: string | null;
+  tripId: string | null;
+  isTripSuggestionDismissed: boolean;
 }
 
 /** The large per-drive data, which lists never load. */

@@ -5,8 +5,8 @@ export interface DriveStatistics {
   distanceM: number;
   durationS: number;
   movingS: number;
-  stoppedS: number;
-  stops: number;
+  stoppedS: number | null;
+  stops: number | null;
   topSpeedMps: number | null;
   avgSpeedMps: number | null;
   elevGainM: number | null;

@@ -134,7 +134,7 @@ describe('analyzeDrive', () => {
         );
         expect(invalidEntries).toEqual([]);
         expect(
-          statistics.movingS + statistics.stoppedS + statistics.gapDurationS,
+          statistics.movingS + statistics.stoppedS! + statistics.gapDurationS,
         ).toBe(statistics.durationS);
       }),
       { seed: 1 },

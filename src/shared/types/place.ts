@@ -1,0 +1,16 @@
+import type { Coordinate } from '../../../common/geo';
+
+export const ZONE_SIZES = ['standard', 'wide', 'off'] as const;
+
+export type ZoneSize = (typeof ZONE_SIZES)[number];
+
+/** A position where drives start or end. Its position and its zones' centres never change. */
+export interface Place extends Coordinate {
+  id: string;
+  name: string | null;
+  townName: string | null;
+  zoneSize: ZoneSize;
+  standardZoneCenter: Coordinate;
+  /** Drawn independently: two centres on one ray would reveal the position. */
+  wideZoneCenter: Coordinate;
+}
