@@ -37,7 +37,7 @@ const LARGE_CLUB: Club = {
 };
 
 export const scenarios: Scenarios = {
-  async member(context) {
+  async captureMember(context) {
     const { openApp, saveScreenshot } = context;
     const page = await openApp('sample');
     await pressControl(page, t('drives:links.Clubs'));
@@ -58,7 +58,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'club-deleted');
   },
 
-  async owner({ openApp, saveScreenshot }) {
+  async captureOwner({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await saveSettings(page, { units: 'mi' });
     await stubResponse(page, 'searchClubs', {
@@ -96,7 +96,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'owner-menu');
   },
 
-  async newDriver(context) {
+  async captureNewDriver(context) {
     const { saveScreenshot } = context;
     const page = await openAppAsDriver(context, {
       displayName: 'free_agent',

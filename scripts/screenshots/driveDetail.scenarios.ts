@@ -40,7 +40,7 @@ function executeSql(page: Page, statement: string): Promise<unknown> {
 }
 
 export const scenarios: Scenarios = {
-  async detail({ openApp, saveScreenshot }) {
+  async captureDetail({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await pressControl(page, /Along the Rambla/);
     await saveScreenshot(page, 'top');
@@ -59,7 +59,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'delete');
   },
 
-  async routeMap({ openApp, saveScreenshot }) {
+  async captureRouteMap({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await pressControl(page, /Along the Rambla/);
     await pressControl(page, new RegExp(t('driveDetail:statistics.stops')));
@@ -71,7 +71,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'map-route');
   },
 
-  async roadTrip(context) {
+  async captureRoadTrip(context) {
     const page = await openSimulatedDrive(
       context,
       buildRoadTrip(1000, { headingDeg: 5, altitudeM: 3400 }),
@@ -88,7 +88,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'road-trip-chart');
   },
 
-  async incomplete(context) {
+  async captureIncomplete(context) {
     const street = driveStraight({ distanceM: 900, speedKmh: 35 });
     const legs = [
       street,
@@ -111,7 +111,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'map-device-only');
   },
 
-  async unconfirmed(context) {
+  async captureUnconfirmed(context) {
     const page = await openSimulatedDrive(
       context,
       buildRoadTrip(5, { headingDeg: 0 }),
@@ -120,7 +120,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'unconfirmed');
   },
 
-  async unavailable({ openApp, saveScreenshot }) {
+  async captureUnavailable({ openApp, saveScreenshot }) {
     const states = [
       [
         'finalizing',

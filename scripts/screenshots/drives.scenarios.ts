@@ -14,7 +14,7 @@ import {
 import type { Scenarios } from './scenario';
 
 export const scenarios: Scenarios = {
-  async home({ openApp, saveScreenshot }) {
+  async captureHome({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await waitForText(page, 'Along the Rambla');
     await saveScreenshot(page, 'home');
@@ -24,7 +24,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'recording');
   },
 
-  async empty({ openApp, saveScreenshot }) {
+  async captureEmpty({ openApp, saveScreenshot }) {
     const page = await openApp('empty');
     await waitForText(page, t('drives:empty.message'));
     await saveScreenshot(page, 'empty');
@@ -36,7 +36,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'discarded');
   },
 
-  async rowStates({ openApp, saveScreenshot }) {
+  async captureRowStates({ openApp, saveScreenshot }) {
     const page = await openApp('empty', async ({ database }) => {
       await storeTestDrive(database, {
         startedAtMs: Date.now() - 3 * HOUR_MS,
@@ -55,7 +55,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'delete-unconfirmed');
   },
 
-  async storageFaults({ openApp, saveScreenshot }) {
+  async captureStorageFaults({ openApp, saveScreenshot }) {
     const page = await openApp('empty');
     await waitForText(page, t('drives:empty.message'));
     await page.evaluate(() =>
@@ -82,7 +82,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'loading', { isLoading: true });
   },
 
-  async startupError({ openApp, saveScreenshot }) {
+  async captureStartupError({ openApp, saveScreenshot }) {
     // The first migration fails, because its tables exist.
     const page = await openApp('empty', async ({ database }) =>
       database.run(sql`PRAGMA user_version = 0`),
@@ -91,7 +91,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'startup-error');
   },
 
-  async largeValues({ openApp, saveScreenshot }) {
+  async captureLargeValues({ openApp, saveScreenshot }) {
     const page = await openApp('empty', async ({ database, keyValueStore }) => {
       await createSettingsStore(keyValueStore, 'US').saveState({ units: 'mi' });
       await insertDrive(

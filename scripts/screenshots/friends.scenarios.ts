@@ -35,7 +35,7 @@ function createStatistics(scale: number): HeadToHeadStatistics {
 }
 
 export const scenarios: Scenarios = {
-  async list(context) {
+  async captureList(context) {
     const { saveScreenshot } = context;
     const page = await openFriends(context);
     await saveScreenshot(page, 'list');
@@ -65,7 +65,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'search-no-results');
   },
 
-  async headToHead(context) {
+  async captureHeadToHead(context) {
     const { saveScreenshot } = context;
     const page = await openFriends(context);
     await pressControl(page, /detour/);

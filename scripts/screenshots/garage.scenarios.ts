@@ -20,7 +20,7 @@ async function openProfileWithoutCar(
 }
 
 export const scenarios: Scenarios = {
-  async chooseCar(context) {
+  async captureChooseCar(context) {
     const { saveScreenshot } = context;
     const page = await openProfileWithoutCar(context, 'test_drive');
     await pressControl(page, t('account:profile.chooseCar'));
@@ -41,7 +41,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'chosen');
   },
 
-  async unavailable(context) {
+  async captureUnavailable(context) {
     const page = await openProfileWithoutCar(context, 'no_signal');
     await setOnline(page, false);
     await pressControl(page, t('account:profile.chooseCar'));

@@ -35,7 +35,7 @@ async function stubLeaderboard(
 }
 
 export const scenarios: Scenarios = {
-  async drivers(context) {
+  async captureDrivers(context) {
     const { openApp, saveScreenshot } = context;
     const page = await openApp('sample');
     await pressControl(page, t('drives:links.Leaderboards'));
@@ -70,7 +70,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'two-friends');
   },
 
-  async cities(context) {
+  async captureCities(context) {
     const { openApp, saveScreenshot } = context;
     const page = await openApp('sample');
     await pressControl(page, t('drives:links.Leaderboards'));
@@ -102,7 +102,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'cities-empty');
   },
 
-  async newDriver(context) {
+  async captureNewDriver(context) {
     const { saveScreenshot } = context;
     const page = await openAppAsDriver(context, {
       displayName: 'learner_plate',

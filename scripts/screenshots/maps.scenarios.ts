@@ -7,7 +7,7 @@ import {
 import type { Scenarios } from './scenario';
 
 export const scenarios: Scenarios = {
-  async flatMap({ openApp, saveScreenshot }) {
+  async captureFlatMap({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await pressControl(page, /Along the Rambla/);
     await setOnline(page, false);

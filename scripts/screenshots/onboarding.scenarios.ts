@@ -10,7 +10,7 @@ import {
 import type { Scenarios } from './scenario';
 
 export const scenarios: Scenarios = {
-  async steps({ openApp, saveScreenshot }) {
+  async captureSteps({ openApp, saveScreenshot }) {
     const page = await openApp('fresh');
     for (const [index, step] of listSteps('android').entries()) {
       await waitForText(page, t(`onboarding:steps.${step}.message`));
@@ -26,7 +26,7 @@ export const scenarios: Scenarios = {
     }
   },
 
-  async declined({ openApp, saveScreenshot }) {
+  async captureDeclined({ openApp, saveScreenshot }) {
     const page = await openApp('fresh');
     for (const button of [
       'continue',

@@ -57,7 +57,7 @@ function applyPhoneState(
 }
 
 export const scenarios: Scenarios = {
-  async banners({ openApp, saveScreenshot }) {
+  async captureBanners({ openApp, saveScreenshot }) {
     const page = await openApp('empty');
     await waitForText(page, t('permissions:detection.on.label'));
     await saveScreenshot(page, 'granted');
@@ -81,7 +81,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'refresh-error');
   },
 
-  async sheets({ openApp, saveScreenshot }) {
+  async captureSheets({ openApp, saveScreenshot }) {
     const page = await openApp('empty');
     await pressControl(page, t('drives:settings'));
     await pressControl(

@@ -15,7 +15,7 @@ import {
 import type { Scenarios } from './scenario';
 
 export const scenarios: Scenarios = {
-  async setup({ backend, openApp, saveScreenshot }) {
+  async captureSetup({ backend, openApp, saveScreenshot }) {
     const session = await backend.createTestSession('no-profile@example.com');
     const page = await openApp('empty', installation =>
       storeSession(installation, session),
@@ -46,7 +46,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'discard');
   },
 
-  async sample({ openApp, saveScreenshot }) {
+  async captureSample({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await openProfile(page);
     await saveScreenshot(page, 'sample');
@@ -55,7 +55,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'edit');
   },
 
-  async newDriver(context) {
+  async captureNewDriver(context) {
     const displayName = 'wanderwagon_mmxxvii_';
     const page = await openAppAsDriver(context, {
       displayName,
@@ -69,7 +69,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'device-only');
   },
 
-  async deletion(context) {
+  async captureDeletion(context) {
     const page = await openAppAsDriver(context, { displayName: 'last_exit' });
     await pressControl(page, t('drives:settings'));
     await pressControl(page, t('settings:deleteAccount'));

@@ -36,7 +36,7 @@ async function scrubTo(page: Page, position: number): Promise<void> {
 }
 
 export const scenarios: Scenarios = {
-  async city({ openApp, saveScreenshot }) {
+  async captureCity({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await pressControl(page, /Along the Rambla/);
     await openReplay(page);
@@ -51,7 +51,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'offline');
   },
 
-  async errand(context) {
+  async captureErrand(context) {
     const { parqueRodo, pocitos } = MONTEVIDEO_ENDPOINTS;
     const route = loadStreetRouter().findRoute(parqueRodo, pocitos);
     const page = await openSimulatedDrive(
@@ -70,7 +70,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'errand');
   },
 
-  async roadTrip(context) {
+  async captureRoadTrip(context) {
     const drive = buildRoadTrip(300, { headingDeg: 5, altitudeM: 900 });
     const page = await openSimulatedDrive(context, drive, {
       overrides: { name: 'The long way north to my grandmother’s farm' },
@@ -87,7 +87,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'road-trip-offline');
   },
 
-  async deviceOnly(context) {
+  async captureDeviceOnly(context) {
     const street = driveStraight({ distanceM: 700, speedKmh: 35 });
     const drive = buildDrive(
       [
@@ -108,7 +108,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'device-only');
   },
 
-  async loadTimeout(context) {
+  async captureLoadTimeout(context) {
     const page = await openSimulatedDrive(
       context,
 

@@ -6,7 +6,7 @@ import {
 import type { Scenarios } from './scenario';
 
 export const scenarios: Scenarios = {
-  async signedIn({ openApp, saveScreenshot }) {
+  async captureSignedIn({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await pressControl(page, t('drives:settings'));
     await saveScreenshot(page, 'signed-in');
@@ -25,7 +25,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'sign-out');
   },
 
-  async hidePublicPending({ openApp, saveScreenshot }) {
+  async captureHidePublicPending({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await pressControl(page, t('drives:settings'));
     await page.route('**/profile', () => {});
@@ -33,7 +33,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'hide-public-pending', { isLoading: true });
   },
 
-  async sessionExpired({ openApp, saveScreenshot }) {
+  async captureSessionExpired({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await pressControl(page, t('drives:settings'));
     await page.evaluate(() =>
@@ -44,7 +44,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'session-expired');
   },
 
-  async signedOut({ openApp, saveScreenshot }) {
+  async captureSignedOut({ openApp, saveScreenshot }) {
     const page = await openApp('empty');
     await pressControl(page, t('drives:settings'));
     await saveScreenshot(page, 'signed-out');

@@ -38,7 +38,7 @@ async function saveCardImages(
 }
 
 export const scenarios: Scenarios = {
-  async screen({ openApp, saveScreenshot }) {
+  async captureScreen({ openApp, saveScreenshot }) {
     const page = await openApp('sample', async ({ permissions }) => {
       permissions.statuses.photoLibraryAdd = 'blocked';
     });
@@ -51,7 +51,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'permission-denied');
   },
 
-  async loop(context) {
+  async captureLoop(context) {
     const { ciudadVieja, lighthouse, malvin, prado } = MONTEVIDEO_ENDPOINTS;
     const drive = simulateDrive({
       route: loadStreetRouter().findRoute(
@@ -70,7 +70,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'saved');
   },
 
-  async shortDrive(context) {
+  async captureShortDrive(context) {
     const street = driveStraight({ distanceM: 286, speedKmh: 16, gradePct: 2 });
     const drive = buildDrive([street, driveCurve({ angleDeg: -90 }), street], {
       headingDeg: 110,
@@ -82,7 +82,7 @@ export const scenarios: Scenarios = {
     );
   },
 
-  async motorway(context) {
+  async captureMotorway(context) {
     const legs = [1, -0.5, 0.8, -1].map(gradePct =>
       driveStraight({ distanceM: 12_000, speedKmh: 110, gradePct }),
     );
@@ -97,7 +97,7 @@ export const scenarios: Scenarios = {
     await saveCardImages(context, page, 'motorway');
   },
 
-  async roadTrip(context) {
+  async captureRoadTrip(context) {
     const page = await openSimulatedDrive(
       context,
       buildRoadTrip(630, { headingDeg: 5, altitudeM: 1200 }),
@@ -110,7 +110,7 @@ export const scenarios: Scenarios = {
     await saveCardImages(context, page, 'road-trip');
   },
 
-  async unmeasured(context) {
+  async captureUnmeasured(context) {
     const street = driveStraight({ distanceM: 900, speedKmh: 35 });
     const legs = [
       street,

@@ -17,7 +17,7 @@ function openUnknownLink(page: Page): Promise<void> {
 }
 
 export const scenarios: Scenarios = {
-  async email({ openApp, saveScreenshot }) {
+  async captureEmail({ openApp, saveScreenshot }) {
     const page = await openApp('empty');
     await page.evaluate(
       () => (window.hexmilePreview.platform.appleSignIn.isSupported = true),
@@ -54,7 +54,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'verifying');
   },
 
-  async otherPhone({ openApp, saveScreenshot }) {
+  async captureOtherPhone({ openApp, saveScreenshot }) {
     const page = await openApp('empty');
     await waitForText(page, t('drives:empty.message'));
     await openUnknownLink(page);
@@ -64,7 +64,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'device-only');
   },
 
-  async expiredSession({ openApp, saveScreenshot }) {
+  async captureExpiredSession({ openApp, saveScreenshot }) {
     const page = await openApp('sample', ({ tokenStore }) =>
       tokenStore.writeToken('revoked'),
     );

@@ -63,7 +63,7 @@ function scrollToText(page: Page, text: string): Promise<void> {
 }
 
 export const scenarios: Scenarios = {
-  async states(context) {
+  async captureStates(context) {
     const { saveScreenshot } = context;
     const page = await openAppWithDrives(context);
     await scrollToText(page, DRIVES.sent.name);

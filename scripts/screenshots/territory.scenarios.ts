@@ -78,7 +78,7 @@ async function storeRoadTrips({ database }: Installation): Promise<void> {
 }
 
 export const scenarios: Scenarios = {
-  async allTime({ openApp, saveScreenshot }) {
+  async captureAllTime({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await openTerritory(page);
     await pressControl(page, t('territory:tabs.allTime'), 'tab');
@@ -91,7 +91,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'all-time-unexplored');
   },
 
-  async readError({ openApp, saveScreenshot }) {
+  async captureReadError({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await openTerritory(page);
     await waitForText(page, t('territory:season.area'));
@@ -106,7 +106,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'all-time-error');
   },
 
-  async continent({ openApp, saveScreenshot }) {
+  async captureContinent({ openApp, saveScreenshot }) {
     const page = await openApp('empty', storeRoadTrips);
     await saveScreenshot(page, 'home-road-trip');
     await openTerritory(page);
@@ -114,7 +114,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'all-time-continent');
   },
 
-  async antimeridian({ openApp, saveScreenshot }) {
+  async captureAntimeridian({ openApp, saveScreenshot }) {
     const page = await openApp('empty', ({ database }) =>
       storeCells(database, createCellDisk(ANTIMERIDIAN, 127)),
     );
@@ -122,7 +122,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'all-time-antimeridian');
   },
 
-  async season({ backend, openApp, saveScreenshot }) {
+  async captureSeason({ backend, openApp, saveScreenshot }) {
     const email = 'hidden-holder@example.com';
     await backend.createTestSession(email, {
       displayName: 'unlisted',
@@ -151,7 +151,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'season-unclaimed');
   },
 
-  async seasonFailures({ openApp, saveScreenshot }) {
+  async captureSeasonFailures({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await page.route(SEASON_REQUEST_PATTERN, route => route.abort());
     await openTerritory(page);
@@ -167,7 +167,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'season-cells-error');
   },
 
-  async seasonLoading({ openApp, saveScreenshot }) {
+  async captureSeasonLoading({ openApp, saveScreenshot }) {
     for (const [name, pattern] of [
       ['season-loading', SEASON_REQUEST_PATTERN],
       ['season-cells-loading', TILE_REQUEST_PATTERN],
@@ -180,7 +180,7 @@ export const scenarios: Scenarios = {
     }
   },
 
-  async empty({ backend, openApp, saveScreenshot }) {
+  async captureEmpty({ backend, openApp, saveScreenshot }) {
     const signedOutPage = await openApp('empty');
     await openTerritory(signedOutPage);
     await saveScreenshot(signedOutPage, 'all-time-empty');
@@ -196,7 +196,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'season-empty');
   },
 
-  async signedOut({ openApp, saveScreenshot }) {
+  async captureSignedOut({ openApp, saveScreenshot }) {
     const page = await openApp('sample', ({ keyValueStore }) =>
       createSessionStore(keyValueStore).saveState({ account: null }),
     );
@@ -204,7 +204,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'signed-out');
   },
 
-  async deviceOnly({ openApp, saveScreenshot }) {
+  async captureDeviceOnly({ openApp, saveScreenshot }) {
     const page = await openApp('sample', ({ keyValueStore }) =>
       createSettingsStore(keyValueStore, 'US').saveState({ deviceOnly: true }),
     );
@@ -216,7 +216,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'device-only-cell');
   },
 
-  async home({ openApp, saveScreenshot }) {
+  async captureHome({ openApp, saveScreenshot }) {
     const page = await openApp('sample');
     await saveScreenshot(page, 'home');
     const route = loadStreetRouter().findRoute(centro, SUBURB);

@@ -86,7 +86,7 @@ function buildUnusableTracks(): string[] {
 }
 
 export const scenarios: Scenarios = {
-  async export(context) {
+  async captureExport(context) {
     const page = await openTransferScreen(context, 'sample');
     await context.saveScreenshot(page, 'idle');
     await suspendTransferAt(page, 60, () =>
@@ -95,7 +95,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'exporting', { isLoading: true });
   },
 
-  async import(context) {
+  async captureImport(context) {
     const page = await openTransferScreen(context, 'empty');
     const chooseAnotherLabel = t('transfer:import.chooseAnother');
     const tracks = buildRoadTripTracks(12);
@@ -125,7 +125,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'reading', { isLoading: true });
   },
 
-  async invalidFiles(context) {
+  async captureInvalidFiles(context) {
     const page = await openTransferScreen(context, 'empty');
     const builders = {
       ...INVALID_DOCUMENT_BUILDERS,
@@ -155,7 +155,7 @@ export const scenarios: Scenarios = {
     }
   },
 
-  async fullDisk(context) {
+  async captureFullDisk(context) {
     const page = await openTransferScreen(context, 'sample');
     await page.evaluate(() => {
       const writeError = new Error('ENOSPC');

@@ -43,7 +43,7 @@ function scrollToShelf(page: Page): Promise<void> {
 }
 
 export const scenarios: Scenarios = {
-  async shelfAndRecap(context) {
+  async captureShelfAndRecap(context) {
     const { openApp, saveScreenshot } = context;
     const page = await openApp('sample');
     await openProfile(page);
