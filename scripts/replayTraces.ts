@@ -6,7 +6,7 @@ import { gunzipSync } from 'node:zlib';
 import { parseTrace } from '../dev/traces/parseTrace';
 import { replayTrace } from '../dev/traces/replayTrace';
 import type { Database } from '../src/database/createDatabase';
-import { getDriveCells } from '../src/database/driveQueries';
+import { getDriveRoute } from '../src/database/driveQueries';
 import type { Drive, StartMode } from '../src/shared/types/drive';
 import type { SensorSample } from '../src/shared/types/sensorSample';
 import { createTestDatabase } from '../test/support/createTestDatabase';
@@ -34,11 +34,13 @@ async function serializeDrive(
   database: Database,
   { startedAtMs, endedAtMs, ...drive }: Drive,
 ) {
+  const route = await getDriveRoute(database, drive.id);
   return {
     ...drive,
     startedAt: new Date(startedAtMs).toISOString(),
     endedAt: new Date(endedAtMs).toISOString(),
-    cellIds: (await getDriveCells(database, drive.id))?.cellIds,
+    cellIds: route?.cellIds,
+    events: route?.events,
   };
 }
 
