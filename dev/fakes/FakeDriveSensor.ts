@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import type { Coordinate } from '../../common/geo';
 import { HOUR_MS, SECOND_MS } from '../../common/units';
 import type { Clock } from '../../src/shared/types/device';
@@ -34,6 +35,7 @@ export interface FakeDriveSensorState {
   isCapturing: boolean;
   geofenceCenter: Coordinate | null;
   device: FakeDeviceState;
+  journalId: string;
   /** The unacknowledged records, with consecutive sequences that end at `lastSequence`. */
   journal: JournalRecord[];
   lastSequence: number;
@@ -53,6 +55,7 @@ function createInitialState(): FakeDriveSensorState {
       hasLocationPermission: true,
       isBackgroundRestricted: false,
     },
+    journalId: createUuid(),
     journal: [],
     lastSequence: 0,
     lastTimestampMs: 0,
@@ -122,6 +125,13 @@ export class FakeDriveSensor implements DriveSensor {
     }
   }
 
+  /** Simulates the loss of the journal's directory. */
+  recreateJournal(): void {
+    this.state.journalId = createUuid();
+    this.state.journal = [];
+    this.state.lastSequence = 0;
+  }
+
   async configureSensor(configuration: SensorConfiguration): Promise<void> {
     this.state.isMonitoringEnabled = configuration.isMonitoringEnabled;
     this.state.geofenceCenter =
@@ -151,6 +161,7 @@ export class FakeDriveSensor implements DriveSensor {
     const { device } = this.state;
     return {
       mode: this.mode,
+      journalId: this.state.journalId,
       timestampMs: this.getTimeMs(),
       isLocationEnabled: device.isLocationEnabled,
       isBatterySaverOn: device.isBatterySaverOn,

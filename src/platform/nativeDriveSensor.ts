@@ -7,6 +7,7 @@ import NativeDriveSensor from './specs/NativeDriveSensor';
 
 const sensorStatusSchema = z.object({
   mode: z.enum(['off', 'monitoring', 'capturing']),
+  journalId: z.string(),
   timestampMs: z.number(),
   isLocationEnabled: z.boolean(),
   isBatterySaverOn: z.boolean(),

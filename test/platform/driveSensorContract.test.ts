@@ -97,6 +97,7 @@ describe.each([
     });
     expect(await sensor.getStatus()).toEqual({
       mode: 'off',
+      journalId: backend.state.journalId,
       timestampMs,
       isBatterySaverOn: true,
       isLocationEnabled: false,
@@ -182,6 +183,21 @@ describe.each([
     await sensor.acknowledgeSamples(lastSequence);
     await sensor.stopCapture('user');
     expect(await sensor.readSamples(lastSequence, 100)).toHaveLength(1);
+  });
+
+  it('keeps journalId after every record is acknowledged', async () => {
+    const { journalId } = await sensor.getStatus();
+    await sensor.acknowledgeSamples((await journalSamples()).length);
+    expect((await sensor.getStatus()).journalId).toBe(journalId);
+  });
+
+  it('changes journalId when the sequence restarts at 1', async () => {
+    await journalSamples();
+    const { journalId } = await sensor.getStatus();
+    backend.recreateJournal();
+    await sensor.stopCapture('user');
+    expect(await sensor.readSamples(0, 100)).toMatchObject([{ sequence: 1 }]);
+    expect((await sensor.getStatus()).journalId).not.toBe(journalId);
   });
 
   it('calls a listener until it unsubscribes', async () => {

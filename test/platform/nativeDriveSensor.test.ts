@@ -44,6 +44,7 @@ it('returns a null sample for a malformed line and keeps the next record', async
 it('rejects a status with an unknown mode', async () => {
   nativeModule.getStatus.mockResolvedValue({
     mode: 'paused',
+    journalId: 'default',
     timestampMs: HEARTBEAT.timestampMs,
     isLocationEnabled: true,
     isBatterySaverOn: false,

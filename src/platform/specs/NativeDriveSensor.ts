@@ -6,6 +6,7 @@ import {
 
 type NativeSensorStatus = {
   mode: string;
+  journalId: string;
   timestampMs: number;
   isLocationEnabled: boolean;
   isBatterySaverOn: boolean;

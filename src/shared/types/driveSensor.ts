@@ -6,6 +6,8 @@ export type SensorMode = 'off' | 'monitoring' | 'capturing';
 
 export interface SensorStatus {
   mode: SensorMode;
+  /** Changes whenever the sequence restarts at 1, which invalidates every earlier cursor. */
+  journalId: string;
   /** The current time on the clock that timestamps samples. */
   timestampMs: number;
   isLocationEnabled: boolean;
@@ -22,7 +24,7 @@ export interface SensorConfiguration {
 }
 
 export interface JournalRecord {
-  /** Starts at 1 and increases across captures and process restarts. */
+  /** Starts at 1 for each `journalId`, and increases across captures and process restarts. */
   sequence: number;
   /** Null if the record is malformed. */
   sample: SensorSample | null;
