@@ -27,7 +27,7 @@ export function holdSpeed(speedKmh: number, durationS: number): Leg {
   return createLeg(durationS, convertKmhToMps(speedKmh));
 }
 
-export function createLabel(
+export function createActivitySample(
   elapsedS: number,
   activity: ActivitySample['activity'],
   confidence: ActivitySample['confidence'] = 'high',
@@ -47,19 +47,21 @@ export function buildFixes(legs: Leg[], startS = 0): LocationSample[] {
   );
 }
 
-export function addLabels(
+export function addActivitySamples(
   fixes: LocationSample[],
-  labels = [createLabel(0, 'in_vehicle')],
+  activitySamples = [createActivitySample(0, 'in_vehicle')],
 ): SensorSample[] {
-  return [...labels, ...fixes].sort((a, b) => a.timestampMs - b.timestampMs);
+  return [...activitySamples, ...fixes].sort(
+    (a, b) => a.timestampMs - b.timestampMs,
+  );
 }
 
-/** Without `labels`, the samples start with an `in_vehicle` label. */
+/** Without `activitySamples`, the samples start with an `in_vehicle` sample. */
 export function buildSamples(
   legs: Leg[],
-  labels?: ActivitySample[],
+  activitySamples?: ActivitySample[],
 ): SensorSample[] {
-  return addLabels(buildFixes(legs), labels);
+  return addActivitySamples(buildFixes(legs), activitySamples);
 }
 
 /** Returns the samples up to and including `elapsedS`, and the rest. */
@@ -81,7 +83,7 @@ export function createMonitoringSensor(
   return sensor;
 }
 
-function getJournalSamples(sensor: FakeDriveSensor): SensorSample[] {
+export function getJournalSamples(sensor: FakeDriveSensor): SensorSample[] {
   return sensor.state.journal.flatMap(record => record.sample ?? []);
 }
 

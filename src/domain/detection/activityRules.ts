@@ -1,6 +1,6 @@
 import type { ActivitySample } from '../../shared/types/sensorSample';
 import type { Detection } from './detectionState';
-import { endMovement, getSampleBuffer } from './driveTransitions';
+import { bufferSample, endMovement } from './driveTransitions';
 import { startDriveIfDetected } from './pointRules';
 import {
   IDLE_CAPTURE_TIMEOUT_MS,
@@ -8,13 +8,13 @@ import {
   WALKING_CONFIRMATION_MS,
 } from './thresholds';
 
-function applyVehicleLabel(detection: Detection, timestampMs: number): void {
+function applyVehicleActivity(detection: Detection, timestampMs: number): void {
   const { movement } = detection;
-  if (!movement.hasVehicleLabel) {
-    movement.hasVehicleLabel = true;
+  if (!movement.hasVehicleActivity) {
+    movement.hasVehicleActivity = true;
     detection.captureDeadlineMs = detection.timeMs + IDLE_CAPTURE_TIMEOUT_MS;
   }
-  // In a tunnel, no speed can contradict a false walking label.
+  // In a tunnel, no speed can contradict a false walking sample.
   const { lastPoint, walkingSinceMs } = movement;
   if (
     walkingSinceMs !== null &&
@@ -26,7 +26,7 @@ function applyVehicleLabel(detection: Detection, timestampMs: number): void {
   startDriveIfDetected(detection);
 }
 
-function applyWalkingLabel(detection: Detection, timestampMs: number): void {
+function applyWalkingActivity(detection: Detection, timestampMs: number): void {
   const { movement } = detection;
   const isVehicleMovement =
     detection.drive !== null ||
@@ -48,7 +48,7 @@ export function applyActivity(
   sample: ActivitySample,
 ): void {
   const activity = sample.confidence === 'high' ? sample.activity : 'unknown';
-  detection.lastLabelAtMs = sample.timestampMs;
+  detection.lastActivityAtMs = sample.timestampMs;
   detection.inVehicleSinceMs =
     activity === 'in_vehicle'
       ? (detection.inVehicleSinceMs ?? sample.timestampMs)
@@ -57,14 +57,14 @@ export function applyActivity(
   const isOutdated =
     sample.timestampMs < (detection.movement.vehicleMovedAtMs ?? 0);
   if (activity === 'in_vehicle') {
-    applyVehicleLabel(detection, sample.timestampMs);
+    applyVehicleActivity(detection, sample.timestampMs);
   } else if (
     (activity === 'walking' || activity === 'running') &&
     !isOutdated
   ) {
-    applyWalkingLabel(detection, sample.timestampMs);
+    applyWalkingActivity(detection, sample.timestampMs);
   }
   if (detection.isCapturing) {
-    getSampleBuffer(detection).activitySamples.push(sample);
+    bufferSample(detection, 'activitySamples', sample);
   }
 }

@@ -1,65 +1,87 @@
+// The detection state is stored as JSON with the journal cursor. Each field's default is its
+// initial value, and also its value in a state that was stored before the field existed.
+import { z } from 'zod';
 import type {
   DriveSamples,
   EndReason,
-  StartMode,
   TrackPoint,
 } from '../../shared/types/drive';
-import type { DeviceStateSample } from '../../shared/types/sensorSample';
+import {
+  deviceStateSampleSchema,
+  locationSampleSchema,
+} from '../../shared/utils/parseSensorSample';
 import { createFixFilter, type FixFilter } from './fixFilter';
 
-/** The unbroken movement since the last walk or parking. A null time has not occurred. */
-export interface Movement {
+const flag = z.boolean().default(false);
+const milliseconds = z.number().default(0);
+/** Null until the event has occurred. */
+const eventTimeMs = z.number().nullable().default(null);
+
+const trackPointSchema: z.ZodType<TrackPoint> = locationSampleSchema
+  .omit({ type: true })
+  .extend({ speedMps: z.number(), isSpeedDerived: z.boolean() });
+
+const fixFilterSchema: z.ZodType<FixFilter> = z.object({
+  history: z.array(trackPointSchema),
+  candidates: z.array(locationSampleSchema),
+});
+
+const movementSchema = z.object({
   /** The time to which an automatic drive is backdated. */
-  startedAtMs: number | null;
-  lastPoint: TrackPoint | null;
+  startedAtMs: eventTimeMs,
+  lastPoint: trackPointSchema.nullable().default(null),
   /** The first point of the current stop. */
-  stopPoint: TrackPoint | null;
-  /** True if the latest label was `in_vehicle` at `stopPoint`. */
-  hasStoppedInVehicle: boolean;
+  stopPoint: trackPointSchema.nullable().default(null),
+  /** True if the latest activity sample was `in_vehicle` at `stopPoint`. */
+  hasStoppedInVehicle: flag,
   /** The start of the current run of points above each speed threshold. */
-  movingSinceMs: number | null;
-  aboveWalkingSpeedSinceMs: number | null;
-  drivingSinceMs: number | null;
+  movingSinceMs: eventTimeMs,
+  aboveWalkingSpeedSinceMs: eventTimeMs,
+  drivingSinceMs: eventTimeMs,
   /** The total time above DRIVING_SPEED_MPS. */
-  drivingDurationMs: number;
+  drivingDurationMs: milliseconds,
   /** The last time at which the speed was reliably above MAX_WALKING_SPEED_MPS. */
-  vehicleMovedAtMs: number | null;
+  vehicleMovedAtMs: eventTimeMs,
   /** The stop that followed `vehicleMovedAtMs`. Slow movement after it may be on foot. */
-  vehicleStoppedAtMs: number | null;
-  /** The time of a walking label that no driving speed has contradicted. */
-  walkingSinceMs: number | null;
-  hasVehicleLabel: boolean;
-  hasSustainedSpeed: boolean;
-}
+  vehicleStoppedAtMs: eventTimeMs,
+  /** The time of a walking sample that no driving speed has contradicted. */
+  walkingSinceMs: eventTimeMs,
+  hasVehicleActivity: flag,
+  hasSustainedSpeed: flag,
+});
 
-export interface OpenDrive {
-  startMode: StartMode;
-  startedAtMs: number;
-}
+const openDriveSchema = z.object({
+  startMode: z.enum(['auto', 'manual']),
+  startedAtMs: z.number(),
+});
 
-/** Stored as JSON with the journal cursor. Changing its shape requires a database migration. */
-export interface DetectionState {
+export const detectionStateSchema = z.object({
   /** The latest timestamp of a heartbeat, a capture event or an accepted fix. */
-  timeMs: number;
-  lastLabelAtMs: number;
+  timeMs: milliseconds,
+  lastActivityAtMs: milliseconds,
   /** How late the last fix was delivered. On Android this can reach several minutes. */
-  fixLatencyMs: number;
-  isAutoDetectEnabled: boolean;
-  isCapturing: boolean;
-  captureStartedAtMs: number;
+  fixLatencyMs: milliseconds,
+  isAutoDetectEnabled: flag,
+  isCapturing: flag,
+  captureStartedAtMs: milliseconds,
   /** Without a drive, the capture is needed until this time. */
-  captureDeadlineMs: number;
-  deviceState: DeviceStateSample | null;
+  captureDeadlineMs: milliseconds,
+  deviceState: deviceStateSampleSchema.nullable().default(null),
   /** Null unless battery saver was switched on during a capture. */
-  batterySaverEnabledAtMs: number | null;
-  /** Null unless the latest activity label is `in_vehicle` with high confidence. */
-  inVehicleSinceMs: number | null;
+  batterySaverEnabledAtMs: eventTimeMs,
+  /** Null unless the latest activity sample is `in_vehicle` with high confidence. */
+  inVehicleSinceMs: eventTimeMs,
   /** True after Stop, until the user has parked or walked. */
-  isStartSuppressed: boolean;
-  fixFilter: FixFilter;
-  movement: Movement;
-  drive: OpenDrive | null;
-}
+  isStartSuppressed: flag,
+  fixFilter: fixFilterSchema.default(createFixFilter),
+  movement: movementSchema.prefault({}),
+  drive: openDriveSchema.nullable().default(null),
+});
+
+/** The unbroken movement since the last walk or parking. */
+export type Movement = z.infer<typeof movementSchema>;
+export type OpenDrive = z.infer<typeof openDriveSchema>;
+export type DetectionState = z.infer<typeof detectionStateSchema>;
 
 /** A database change. The sample buffer holds the samples of the current movement or drive. */
 export type DetectionEvent =
@@ -73,46 +95,17 @@ export interface Detection extends DetectionState {
   readonly events: DetectionEvent[];
 }
 
-export function createMovement(hasVehicleLabel: boolean): Movement {
-  return {
-    startedAtMs: null,
-    lastPoint: null,
-    stopPoint: null,
-    hasStoppedInVehicle: false,
-    movingSinceMs: null,
-    aboveWalkingSpeedSinceMs: null,
-    drivingSinceMs: null,
-    drivingDurationMs: 0,
-    vehicleMovedAtMs: null,
-    vehicleStoppedAtMs: null,
-    walkingSinceMs: null,
-    hasVehicleLabel,
-    hasSustainedSpeed: false,
-  };
+export function createMovement(hasVehicleActivity: boolean): Movement {
+  return movementSchema.parse({ hasVehicleActivity });
 }
 
 export function createDetectionState(): DetectionState {
-  return {
-    timeMs: 0,
-    lastLabelAtMs: 0,
-    fixLatencyMs: 0,
-    isAutoDetectEnabled: false,
-    isCapturing: false,
-    captureStartedAtMs: 0,
-    captureDeadlineMs: 0,
-    deviceState: null,
-    batterySaverEnabledAtMs: null,
-    inVehicleSinceMs: null,
-    isStartSuppressed: false,
-    fixFilter: createFixFilter(),
-    movement: createMovement(false),
-    drive: null,
-  };
+  return detectionStateSchema.parse({});
 }
 
 /** Estimates when the current sample was delivered. */
 export function getDeliveryTimeMs(state: DetectionState): number {
-  return Math.max(state.timeMs, state.lastLabelAtMs);
+  return Math.max(state.timeMs, state.lastActivityAtMs);
 }
 
 export function isCaptureNeeded(state: DetectionState): boolean {

@@ -5,22 +5,31 @@ import {
   type Movement,
   type OpenDrive,
 } from './detectionState';
-import { MAX_UNLABELED_WALK_MS } from './thresholds';
+import { MAX_UNREPORTED_WALK_MS } from './thresholds';
 
-/** Returns the arrays that collect the current movement's samples. After Stop, none are stored. */
-export function getSampleBuffer({
-  events,
-  isStartSuppressed,
-}: Detection): DriveSamples {
-  const lastEvent = events[events.length - 1];
-  if (lastEvent?.type === 'samples_buffered') {
-    return lastEvent.samples;
+type SampleSeries = {
+  [Name in keyof DriveSamples]: DriveSamples[Name][number][];
+};
+
+/** Appends `sample` to the current movement's samples. After Stop, none are stored. */
+export function bufferSample<Name extends keyof DriveSamples>(
+  { events, isStartSuppressed }: Detection,
+  seriesName: Name,
+  sample: DriveSamples[Name][number],
+): void {
+  if (isStartSuppressed) {
+    return;
   }
-  const samples = { trackPoints: [], motionSamples: [], activitySamples: [] };
-  if (!isStartSuppressed) {
-    events.push({ type: 'samples_buffered', samples });
+  let event = events[events.length - 1];
+  if (event?.type !== 'samples_buffered') {
+    event = {
+      type: 'samples_buffered',
+      samples: { trackPoints: [], motionSamples: [], activitySamples: [] },
+    };
+    events.push(event);
   }
-  return samples;
+  const series: SampleSeries = event.samples;
+  series[seriesName].push(sample);
 }
 
 export function startDrive(detection: Detection, drive: OpenDrive): void {
@@ -48,7 +57,7 @@ function findStopTimeMs(
     walkingSinceMs !== null ||
     endReason === 'parked' ||
     endReason === 'signal_lost';
-  return mayHaveWalked && movementEndMs - vehicleEndMs <= MAX_UNLABELED_WALK_MS
+  return mayHaveWalked && movementEndMs - vehicleEndMs <= MAX_UNREPORTED_WALK_MS
     ? vehicleEndMs
     : movementEndMs;
 }

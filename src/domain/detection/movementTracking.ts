@@ -88,7 +88,7 @@ function hasVehicleStopped(
 }
 
 /**
- * Attributes a stop after slow movement to the car. The `in_vehicle` label persists into the walk,
+ * Attributes a stop after slow movement to the car. The `in_vehicle` sample persists into the walk,
  * whose speed dips briefly, so the stop must last long enough to leave the car.
  */
 function confirmVehicleStop(movement: Movement, point: TrackPoint): void {

@@ -1,6 +1,6 @@
 import type { TrackPoint } from '../../shared/types/drive';
 import type { Detection } from './detectionState';
-import { endMovement, getSampleBuffer, startDrive } from './driveTransitions';
+import { bufferSample, endMovement, startDrive } from './driveTransitions';
 import { flushFix } from './fixFilter';
 import { computeImpliedSpeedMps, isWithinParkingRadius } from './fixGeometry';
 import { addPointToMovement } from './movementTracking';
@@ -57,7 +57,7 @@ function shouldStartDrive(detection: Detection): boolean {
     detection.isAutoDetectEnabled &&
     !detection.drive &&
     !detection.isStartSuppressed &&
-    detection.movement.hasVehicleLabel &&
+    detection.movement.hasVehicleActivity &&
     detection.movement.hasSustainedSpeed
   );
 }
@@ -76,11 +76,11 @@ export function applyPoint(detection: Detection, point: TrackPoint): void {
   if (hasParked(detection, point)) {
     endMovement(detection, 'parked');
   }
-  // Fixes can be delivered after a label that follows them in time.
+  // Fixes can be delivered after an activity sample that follows them in time.
   const isInVehicle =
     point.timestampMs >= (detection.inVehicleSinceMs ?? Infinity);
   addPointToMovement(detection.movement, point, isInVehicle);
-  getSampleBuffer(detection).trackPoints.push(point);
+  bufferSample(detection, 'trackPoints', point);
   if (detection.movement.vehicleMovedAtMs === point.timestampMs) {
     detection.captureDeadlineMs = point.timestampMs + IDLE_CAPTURE_TIMEOUT_MS;
   }

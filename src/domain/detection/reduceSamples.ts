@@ -11,7 +11,7 @@ import {
   type DetectionState,
 } from './detectionState';
 import { applyDeviceState } from './deviceStateRules';
-import { getSampleBuffer } from './driveTransitions';
+import { bufferSample } from './driveTransitions';
 import { pushFix } from './fixFilter';
 import { applyPendingFix, applyPoint } from './pointRules';
 import { MAX_TIMESTAMP_SKEW_MS } from './thresholds';
@@ -33,7 +33,7 @@ function applyFix(detection: Detection, fix: LocationSample): void {
 function applySample(detection: Detection, sample: SensorSample): void {
   switch (sample.type) {
     case 'motion':
-      getSampleBuffer(detection).motionSamples.push(sample);
+      bufferSample(detection, 'motionSamples', sample);
       break;
     case 'location':
       applyFix(detection, sample);

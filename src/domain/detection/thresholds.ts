@@ -30,8 +30,8 @@ export const PARKING_RADIUS_M = 150;
 export const MAX_MANEUVER_PAUSE_MS = MINUTE_MS;
 /** Nobody has left the car this soon after it moved, so slow movement is still the car's. */
 export const MIN_EXIT_DELAY_MS = 20 * SECOND_MS;
-/** Slow movement that lasts longer without a walking label is kept as part of the drive. */
-export const MAX_UNLABELED_WALK_MS = 5 * MINUTE_MS;
+/** Slow movement that lasts longer without a walking sample is kept as part of the drive. */
+export const MAX_UNREPORTED_WALK_MS = 5 * MINUTE_MS;
 export const WALKING_CONFIRMATION_MS = MINUTE_MS;
 export const NO_FIX_TIMEOUT_MS = 30 * MINUTE_MS;
 /** Replaces NO_FIX_TIMEOUT_MS if a change of the device state explains the missing fixes. */

@@ -24,7 +24,7 @@ function hasNoFixFor(
 
 function isWalkingConfirmed(state: DetectionState): boolean {
   const { movement } = state;
-  // Fixes that have not been delivered yet can still contradict the label.
+  // Fixes that have not been delivered yet can still contradict the activity sample.
   const timeMs = Math.min(
     state.timeMs,
     getDeliveryTimeMs(state) - state.fixLatencyMs,

@@ -7,17 +7,27 @@ const timestampMs = z.number().positive().max(MAX_TIMESTAMP_MS);
 const measurement = z.number().nullable().default(null);
 const vector = z.tuple([z.number(), z.number(), z.number()]);
 
+export const locationSampleSchema = z.object({
+  type: z.literal('location'),
+  timestampMs,
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+  altitudeM: measurement,
+  speedMps: measurement,
+  headingDeg: measurement,
+  accuracyM: measurement,
+});
+
+export const deviceStateSampleSchema = z.object({
+  type: z.literal('device_state'),
+  timestampMs,
+  isBatterySaverOn: z.boolean(),
+  isLocationEnabled: z.boolean(),
+  hasLocationPermission: z.boolean(),
+});
+
 const sensorSampleSchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('location'),
-    timestampMs,
-    latitude: z.number().min(-90).max(90),
-    longitude: z.number().min(-180).max(180),
-    altitudeM: measurement,
-    speedMps: measurement,
-    headingDeg: measurement,
-    accuracyM: measurement,
-  }),
+  locationSampleSchema,
   z.object({
     type: z.literal('activity'),
     timestampMs,
@@ -32,13 +42,7 @@ const sensorSampleSchema = z.discriminatedUnion('type', [
     rotationRateRadS: vector,
   }),
   z.object({ type: z.literal('heartbeat'), timestampMs }),
-  z.object({
-    type: z.literal('device_state'),
-    timestampMs,
-    isBatterySaverOn: z.boolean(),
-    isLocationEnabled: z.boolean(),
-    hasLocationPermission: z.boolean(),
-  }),
+  deviceStateSampleSchema,
   z.object({
     type: z.literal('capture_started'),
     timestampMs,

@@ -7,10 +7,10 @@ import type {
   SensorSample,
 } from '../../../src/shared/types/sensorSample';
 import {
-  addLabels,
+  addActivitySamples,
   buildFixes,
   buildSamples,
-  createLabel,
+  createActivitySample,
   detectDrives,
   holdSpeed,
 } from '../../support/recordingScenarios';
@@ -19,11 +19,11 @@ import {
 const LEGS_TO_STOP = [holdSpeed(50, 98), createLeg(2, 4, 0)];
 const OPEN_DRIVE = { startMode: 'auto', startS: 0 };
 
-function detectAfterStop(legs: Leg[], labels: ActivitySample[] = []) {
+function detectAfterStop(legs: Leg[], activitySamples: ActivitySample[] = []) {
   return detectDrives(
     buildSamples(
       [...LEGS_TO_STOP, ...legs],
-      [createLabel(0, 'in_vehicle'), ...labels],
+      [createActivitySample(0, 'in_vehicle'), ...activitySamples],
     ),
   );
 }
@@ -77,12 +77,12 @@ describe('parking', () => {
             },
     );
 
-    expect(detectDrives(addLabels(fixes))).toMatchObject([
+    expect(detectDrives(addActivitySamples(fixes))).toMatchObject([
       { endS: 100, endReason: 'parked' },
     ]);
   });
 
-  it('starts a second drive without a new label if in_vehicle is still the latest', () => {
+  it('starts a second drive without a new activity sample if in_vehicle is still the latest', () => {
     expect(
       detectAfterStop([holdSpeed(0, 400), holdSpeed(50, 60)]),
     ).toMatchObject([{ endS: 100 }, { startS: 500 }]);
@@ -93,15 +93,15 @@ describe('walking', () => {
   const WALK_LEGS = [holdSpeed(0, 25), holdSpeed(5, 150)];
 
   it.each(['walking', 'running'] as const)(
-    'ends the drive where the car stopped on a %s label',
+    'ends the drive where the car stopped on a %s sample',
     activity => {
       expect(
-        detectAfterStop(WALK_LEGS, [createLabel(170, activity)]),
+        detectAfterStop(WALK_LEGS, [createActivitySample(170, activity)]),
       ).toMatchObject([{ endS: 100, endReason: 'walking' }]);
     },
   );
 
-  it('excludes a walk that pauses before the walking label arrives', () => {
+  it('excludes a walk that pauses before the walking sample arrives', () => {
     const legs = [
       holdSpeed(0, 25),
       holdSpeed(5, 40),
@@ -109,14 +109,16 @@ describe('walking', () => {
       holdSpeed(5, 100),
     ];
 
-    expect(detectAfterStop(legs, [createLabel(185, 'walking')])).toMatchObject([
-      { endS: 100, endReason: 'walking' },
-    ]);
+    expect(
+      detectAfterStop(legs, [createActivitySample(185, 'walking')]),
+    ).toMatchObject([{ endS: 100, endReason: 'walking' }]);
   });
 
   it('ignores medium confidence', () => {
     expect(
-      detectAfterStop(WALK_LEGS, [createLabel(130, 'walking', 'medium')]),
+      detectAfterStop(WALK_LEGS, [
+        createActivitySample(130, 'walking', 'medium'),
+      ]),
     ).toEqual([OPEN_DRIVE]);
   });
 
@@ -124,11 +126,11 @@ describe('walking', () => {
     [55, undefined],
     [65, 'walking'],
   ])(
-    'with driving speed %i s after the label, sets endReason to %p',
+    'with driving speed %i s after the activity sample, sets endReason to %p',
     (delayS, expectedReason) => {
       const [drive] = detectAfterStop(
         [holdSpeed(0, 10 + delayS), holdSpeed(20, 20)],
-        [createLabel(110, 'walking')],
+        [createActivitySample(110, 'walking')],
       );
 
       expect(drive?.endReason).toBe(expectedReason);
@@ -142,31 +144,36 @@ describe('walking', () => {
       holdSpeed(20, 5),
       holdSpeed(4, 60),
     ]).map((fix, index) => (index > 140 ? { ...fix, accuracyM: 50 } : fix));
-    const labels = [createLabel(0, 'in_vehicle'), createLabel(120, 'walking')];
+    const activitySamples = [
+      createActivitySample(0, 'in_vehicle'),
+      createActivitySample(120, 'walking'),
+    ];
 
-    expect(detectDrives(addLabels(fixes, labels))).toMatchObject([
-      { endS: 100, endReason: 'walking' },
-    ]);
+    expect(
+      detectDrives(addActivitySamples(fixes, activitySamples)),
+    ).toMatchObject([{ endS: 100, endReason: 'walking' }]);
   });
 
-  it('ignores a label that is delivered after the car has driven off', () => {
+  it('ignores an activity sample that is delivered after the car has driven off', () => {
     const samples = buildSamples([holdSpeed(50, 200)]);
 
     expect(
-      detectDrives(samples.toSpliced(150, 0, createLabel(-20, 'walking'))),
+      detectDrives(
+        samples.toSpliced(150, 0, createActivitySample(-20, 'walking')),
+      ),
     ).toEqual([OPEN_DRIVE]);
   });
 
-  it('waits for fixes that are delivered 3 minutes after the labels', () => {
-    const labels = Array.from({ length: 70 }, (_, index) =>
-      createLabel(10 * index, index < 32 ? 'in_vehicle' : 'walking'),
+  it('waits for fixes that are delivered 3 minutes after the activity samples', () => {
+    const activitySamples = Array.from({ length: 70 }, (_, index) =>
+      createActivitySample(10 * index, index < 32 ? 'in_vehicle' : 'walking'),
     );
     const getDeliveryTimeMs = ({ type, timestampMs }: SensorSample) =>
       timestampMs + (type === 'location' ? 3 * MINUTE_MS : 0);
     // FakeDriveSensor advances its clock only when two consecutive samples agree on the time.
     const samples = [
-      ...labels,
-      ...labels,
+      ...activitySamples,
+      ...activitySamples,
       ...buildFixes([holdSpeed(50, 200), ...LEGS_TO_STOP, ...WALK_LEGS]),
     ].sort((a, b) => getDeliveryTimeMs(a) - getDeliveryTimeMs(b));
 
@@ -175,32 +182,35 @@ describe('walking', () => {
     ]);
   });
 
-  it('excludes a short unlabelled walk from a drive that ends by parking', () => {
+  it('excludes a short walk without a walking sample from a drive that ends by parking', () => {
     const drives = detectAfterStop(
       [...WALK_LEGS, holdSpeed(0, 200)],
-      [createLabel(110, 'unknown', 'low')],
+      [createActivitySample(110, 'unknown', 'low')],
     );
 
     expect(drives).toMatchObject([{ endS: 100, endReason: 'parked' }]);
   });
 
-  it('does not apply an in_vehicle label to the walk that is delivered after it', () => {
+  it('does not apply an in_vehicle sample to the walk that is delivered after it', () => {
     const samples = buildSamples(
       [...LEGS_TO_STOP, ...WALK_LEGS, holdSpeed(0, 200)],
-      [createLabel(0, 'in_vehicle'), createLabel(110, 'unknown', 'low')],
+      [
+        createActivitySample(0, 'in_vehicle'),
+        createActivitySample(110, 'unknown', 'low'),
+      ],
     );
 
     const drives = detectDrives(
-      samples.toSpliced(260, 0, createLabel(290, 'in_vehicle')),
+      samples.toSpliced(260, 0, createActivitySample(290, 'in_vehicle')),
     );
 
     expect(drives).toMatchObject([{ endS: 100 }]);
   });
 
-  it('keeps an unlabelled crawl of over 5 minutes', () => {
+  it('keeps over 5 minutes at walking speed without a walking sample', () => {
     const drives = detectAfterStop(
       [holdSpeed(6, 400), holdSpeed(0, 200)],
-      [createLabel(110, 'unknown', 'low')],
+      [createActivitySample(110, 'unknown', 'low')],
     );
 
     expect(drives).toMatchObject([{ endS: 500 }]);
@@ -224,13 +234,13 @@ describe('missing fixes', () => {
     ).toEqual([OPEN_DRIVE]);
   });
 
-  it('continues if an in_vehicle label follows a walking label in a tunnel', () => {
+  it('continues if an in_vehicle sample follows a walking sample in a tunnel', () => {
     const samples = buildSamples(
       [holdSpeed(60, 100), omitFixes(holdSpeed(60, 300)), holdSpeed(60, 20)],
       [
-        createLabel(0, 'in_vehicle'),
-        createLabel(150, 'walking'),
-        createLabel(170, 'in_vehicle'),
+        createActivitySample(0, 'in_vehicle'),
+        createActivitySample(150, 'walking'),
+        createActivitySample(170, 'in_vehicle'),
       ],
     );
 
@@ -249,7 +259,10 @@ describe('missing fixes', () => {
   it('ends at the last point on walking in a garage', () => {
     const samples = buildSamples(
       [holdSpeed(50, 100)],
-      [createLabel(0, 'in_vehicle'), createLabel(200, 'walking')],
+      [
+        createActivitySample(0, 'in_vehicle'),
+        createActivitySample(200, 'walking'),
+      ],
     );
 
     expect(detectDrives(samples, 260)).toMatchObject([

@@ -1,9 +1,9 @@
 import { omitFixes } from '../../../dev/simulation/legs';
 import {
-  addLabels,
+  addActivitySamples,
   buildFixes,
   buildSamples,
-  createLabel,
+  createActivitySample,
   createMonitoringSensor,
   detectDrives,
   detectJournalDrives,
@@ -39,13 +39,13 @@ describe('automatic start', () => {
   });
 
   it.each([
-    ['no label', []],
-    ['medium confidence', [createLabel(0, 'in_vehicle', 'medium')]],
-    ['a cycling label', [createLabel(0, 'cycling')]],
-  ])('does not start with %s', (_, labels) => {
-    expect(detectDrives(buildSamples([holdSpeed(30, 120)], labels))).toEqual(
-      [],
-    );
+    ['no activity sample', []],
+    ['medium confidence', [createActivitySample(0, 'in_vehicle', 'medium')]],
+    ['a cycling sample', [createActivitySample(0, 'cycling')]],
+  ])('does not start with %s', (_, activitySamples) => {
+    expect(
+      detectDrives(buildSamples([holdSpeed(30, 120)], activitySamples)),
+    ).toEqual([]);
   });
 
   it('does not start when auto-detect is disabled', () => {
@@ -55,13 +55,13 @@ describe('automatic start', () => {
     expect(detectJournalDrives(sensor, false)).toEqual([]);
   });
 
-  it('starts when the label and the sustained speed do not coincide', () => {
+  it('starts when the activity sample and the sustained speed do not coincide', () => {
     const samples = buildSamples(
       [holdSpeed(12, 60), holdSpeed(50, 40)],
       [
-        createLabel(10, 'in_vehicle'),
-        createLabel(20, 'unknown', 'low'),
-        createLabel(50, 'cycling'),
+        createActivitySample(10, 'in_vehicle'),
+        createActivitySample(20, 'unknown', 'low'),
+        createActivitySample(50, 'cycling'),
       ],
     );
 
@@ -74,7 +74,9 @@ describe('automatic start', () => {
       speedMps: 0,
     }));
 
-    expect(detectDrives(addLabels(fixes))).toMatchObject([{ startS: 0 }]);
+    expect(detectDrives(addActivitySamples(fixes))).toMatchObject([
+      { startS: 0 },
+    ]);
   });
 
   it('counts a tunnel toward the sustained speed', () => {
@@ -87,10 +89,13 @@ describe('automatic start', () => {
     expect(detectDrives(samples)).toMatchObject([{ startS: 0 }]);
   });
 
-  it('ignores an in_vehicle label from before a walk', () => {
+  it('ignores an in_vehicle sample from before a walk', () => {
     const samples = buildSamples(
       [holdSpeed(5, 60), holdSpeed(25, 120)],
-      [createLabel(0, 'in_vehicle'), createLabel(30, 'walking')],
+      [
+        createActivitySample(0, 'in_vehicle'),
+        createActivitySample(30, 'walking'),
+      ],
     );
 
     expect(detectDrives(samples)).toEqual([]);
@@ -106,7 +111,7 @@ describe('backdating', () => {
         holdSpeed(0, 90),
         holdSpeed(50, 90),
       ],
-      [createLabel(280, 'in_vehicle')],
+      [createActivitySample(280, 'in_vehicle')],
     );
 
     expect(detectDrives(samples)).toMatchObject([{ startS: 100 }]);
@@ -115,7 +120,10 @@ describe('backdating', () => {
   it('excludes the walk to the car', () => {
     const samples = buildSamples(
       [holdSpeed(5, 100), holdSpeed(0, 20), holdSpeed(50, 90)],
-      [createLabel(0, 'walking'), createLabel(170, 'in_vehicle')],
+      [
+        createActivitySample(0, 'walking'),
+        createActivitySample(170, 'in_vehicle'),
+      ],
     );
 
     expect(detectDrives(samples)).toMatchObject([{ startS: 120 }]);
@@ -124,16 +132,22 @@ describe('backdating', () => {
   it('excludes a bicycle ride that ended in a 3-minute stop', () => {
     const samples = buildSamples(
       [holdSpeed(20, 100), holdSpeed(0, 200), holdSpeed(50, 90)],
-      [createLabel(0, 'cycling'), createLabel(350, 'in_vehicle')],
+      [
+        createActivitySample(0, 'cycling'),
+        createActivitySample(350, 'in_vehicle'),
+      ],
     );
 
     expect(detectDrives(samples)).toMatchObject([{ startS: 300 }]);
   });
 
-  it('is not cut by a walking label in the moving car', () => {
+  it('is not cut by a walking sample in the moving car', () => {
     const samples = buildSamples(
       [holdSpeed(50, 120)],
-      [createLabel(15, 'walking'), createLabel(100, 'in_vehicle')],
+      [
+        createActivitySample(15, 'walking'),
+        createActivitySample(100, 'in_vehicle'),
+      ],
     );
 
     expect(detectDrives(samples)).toMatchObject([{ startS: 0 }]);
@@ -146,7 +160,7 @@ describe('backdating', () => {
 
     sensor.emitSamples([
       { ...fixes[0]!, timestampMs: getTimestampMs(-120) },
-      ...addLabels(fixes),
+      ...addActivitySamples(fixes),
     ]);
 
     expect(detectJournalDrives(sensor)).toMatchObject([{ startS: 0 }]);

@@ -4,7 +4,7 @@ import type { CaptureStartedSample } from '../../../src/shared/types/sensorSampl
 import {
   buildFixes,
   buildSamples,
-  createLabel,
+  createActivitySample,
   createMonitoringSensor,
   detectJournalDrives,
   getTimestampMs,
@@ -160,7 +160,7 @@ describe('battery saver that does not stop fixes', () => {
   it('is the end reason if fixes stop at driving speed and the user then walks', async () => {
     const { sensor } = await beginDrive('automatic', LOW_POWER_MODE);
 
-    sensor.emitSamples([createLabel(600, 'walking')]);
+    sensor.emitSamples([createActivitySample(600, 'walking')]);
     sensor.emitHeartbeatsUntil(getTimestampMs(660));
 
     expect(detectJournalDrives(sensor)).toMatchObject([

@@ -5,7 +5,7 @@ import type {
 } from '../../../src/shared/types/sensorSample';
 import {
   buildSamples,
-  createLabel,
+  createActivitySample,
   createMonitoringSensor,
   detectJournalDrives,
   getTimestampMs,
@@ -23,7 +23,7 @@ describe('a manual drive', () => {
     return sensor;
   }
 
-  it('needs no label, and ends at its last point on Stop', async () => {
+  it('needs no activity sample, and ends at its last point on Stop', async () => {
     const sensor = await captureManually(buildSamples([holdSpeed(6, 100)], []));
 
     await sensor.stopCapture('user');
@@ -64,7 +64,7 @@ describe('a manual drive', () => {
     const sensor = await captureManually(
       buildSamples(
         [holdSpeed(50, 100), holdSpeed(5, 200)],
-        [createLabel(110, 'walking')],
+        [createActivitySample(110, 'walking')],
       ),
     );
 
@@ -86,12 +86,12 @@ describe('Stop during an automatic drive', () => {
   /** Stops at 100 s. The next capture starts after `resumeS`. */
   async function detectAfterStop(
     legs: Leg[],
-    labels: ActivitySample[] = [],
+    activitySamples: ActivitySample[] = [],
     resumeS = 100,
   ) {
     const samples = buildSamples(
       [holdSpeed(50, 110), ...legs],
-      [createLabel(0, 'in_vehicle'), ...labels],
+      [createActivitySample(0, 'in_vehicle'), ...activitySamples],
     );
     const sensor = createMonitoringSensor();
     sensor.emitSamples(splitSamples(samples, 100)[0]);
@@ -127,7 +127,10 @@ describe('Stop during an automatic drive', () => {
   it('starts a drive after walking', async () => {
     const drives = await detectAfterStop(
       [holdSpeed(5, 80), holdSpeed(0, 10), holdSpeed(50, 60)],
-      [createLabel(120, 'walking'), createLabel(240, 'in_vehicle')],
+      [
+        createActivitySample(120, 'walking'),
+        createActivitySample(240, 'in_vehicle'),
+      ],
     );
 
     expect(drives).toMatchObject([STOPPED_DRIVE, { startS: 200 }]);
@@ -146,8 +149,8 @@ describe('Stop during an automatic drive', () => {
 
       await sensor.startCapture('automatic');
       sensor.emitSamples([
-        createLabel(walkS, 'walking'),
-        createLabel(vehicleS, 'in_vehicle'),
+        createActivitySample(walkS, 'walking'),
+        createActivitySample(vehicleS, 'in_vehicle'),
         ...splitSamples(samples, 220)[1],
       ]);
 

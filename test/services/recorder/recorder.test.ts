@@ -8,7 +8,7 @@ import { sampleChunks } from '../../../src/database/schema';
 import { initializeI18n } from '../../../src/i18n';
 import {
   buildSamples,
-  createLabel,
+  createActivitySample,
   getTimestampMs,
   holdSpeed,
   splitSamples,
@@ -140,7 +140,10 @@ describe('finalization', () => {
 
   it.each([
     ['a drive', SAMPLES],
-    ['a walk', buildSamples([holdSpeed(5, 200)], [createLabel(0, 'walking')])],
+    [
+      'a walk',
+      buildSamples([holdSpeed(5, 200)], [createActivitySample(0, 'walking')]),
+    ],
   ])('keeps no raw sample or coordinate after %s', async (_, samples) => {
     const harness = await startTestRecorder();
 
@@ -265,7 +268,7 @@ describe('the capture', () => {
     { speedKmh: 5, durationS: 190, expectedMode: 'monitoring' },
     { speedKmh: 50, durationS: 400, expectedMode: 'capturing' },
   ])(
-    'leaves the sensor $expectedMode after $durationS s at $speedKmh km/h without a label',
+    'leaves the sensor $expectedMode after $durationS s at $speedKmh km/h without an activity sample',
     async ({ speedKmh, durationS, expectedMode }) => {
       const harness = await startTestRecorder();
 
