@@ -1,62 +1,33 @@
-import { Mutex } from 'async-mutex';
 import type { Recorder } from '../../shared/types/recorder';
-import { loadActiveDrive, setActiveDrive } from './activeDrive';
-import { createCycleScheduler } from './createCycleScheduler';
+import { CycleScheduler } from './CycleScheduler';
+import {
+  isSensorCapturing,
+  resumeRecording,
+  startManualDrive,
+  stopDrive,
+} from './recorderCommands';
+import { createRecorderContext } from './recorderContext';
 import type { RecorderDependencies } from './recorderDependencies';
+import { runRecordingCycle, tryRunRecordingCycle } from './runRecordingCycle';
 
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
-  const { driveSensor, recordingStore } = dependencies;
-  // Commands and cycles never overlap, so a cycle cannot stop a capture that the user just started.
-  const mutex = new Mutex();
-  const scheduler = createCycleScheduler(dependencies, mutex);
-
-  async function isCapturing(): Promise<boolean> {
-    return (await driveSensor.getStatus()).mode === 'capturing';
-  }
-
-  async function startRecorder(): Promise<void> {
-    scheduler.start();
-    await scheduler.tryRunCycle();
-    if (recordingStore.getState().hasStorageError && (await isCapturing())) {
-      await loadActiveDrive(dependencies);
-    }
-  }
-
-  async function startManualDrive(): Promise<void> {
-    await scheduler.tryRunCycle();
-    if (recordingStore.getState().activeDrive) {
-      return;
-    }
-    await driveSensor.startCapture();
-    await scheduler.tryRunCycle();
-    if (!recordingStore.getState().activeDrive) {
-      // Without an active drive, no Stop button could end the capture.
-      await driveSensor.stopCapture('user');
-      throw new Error('The manual drive could not be written to the database');
-    }
-  }
-
-  async function stopDrive(): Promise<void> {
-    await driveSensor.stopCapture('user');
-    // The stop is journaled, so the screens unlock even if the database is unwritable.
-    await setActiveDrive(dependencies, null);
-    await scheduler.tryRunCycle();
-  }
+  const context = createRecorderContext(dependencies);
+  const scheduler = new CycleScheduler(context);
 
   return {
-    start: () => mutex.runExclusive(startRecorder),
-    startManualDrive: () => mutex.runExclusive(startManualDrive),
-    stopDrive: () => mutex.runExclusive(stopDrive),
-    processPendingSamples: () => mutex.runExclusive(scheduler.runCycle),
+    start() {
+      scheduler.start();
+      return scheduler.runTask(resumeRecording);
+    },
+    startManualDrive: () => scheduler.runTask(startManualDrive),
+    stopDrive: () => scheduler.runTask(stopDrive),
+    processPendingSamples: () => scheduler.runTask(runRecordingCycle),
     async waitUntilIdle() {
-      while ((await isCapturing()) && scheduler.isRunning()) {
-        await scheduler.waitForCycle();
+      while ((await isSensorCapturing(context)) && scheduler.isRunning) {
+        await scheduler.waitForTask();
       }
-      await mutex.runExclusive(scheduler.tryRunCycle);
+      await scheduler.runTask(tryRunRecordingCycle);
     },
-    async dispose() {
-      await mutex.runExclusive(scheduler.stop);
-      await mutex.waitForUnlock();
-    },
+    dispose: () => scheduler.stop(),
   };
 }

@@ -96,6 +96,8 @@ describe('a full disk', () => {
     await expect(harness.recorder.startManualDrive()).rejects.toThrow(
       'could not be written',
     );
+    // The capture's hint has queued a cycle, which fails and logs too.
+    await harness.recorder.waitUntilIdle();
 
     expect(harness.driveSensor.mode).toBe('monitoring');
   });

@@ -1,0 +1,43 @@
+import { loadActiveDrive, setActiveDrive } from './activeDrive';
+import type { RecorderContext } from './recorderContext';
+import { tryRunRecordingCycle } from './runRecordingCycle';
+
+export async function isSensorCapturing({
+  driveSensor,
+}: RecorderContext): Promise<boolean> {
+  return (await driveSensor.getStatus()).mode === 'capturing';
+}
+
+export async function resumeRecording(context: RecorderContext): Promise<void> {
+  await tryRunRecordingCycle(context);
+  if (
+    context.recordingStore.getState().hasStorageError &&
+    (await isSensorCapturing(context))
+  ) {
+    await loadActiveDrive(context);
+  }
+}
+
+export async function startManualDrive(
+  context: RecorderContext,
+): Promise<void> {
+  const { driveSensor, recordingStore } = context;
+  await tryRunRecordingCycle(context);
+  if (recordingStore.getState().activeDrive) {
+    return;
+  }
+  await driveSensor.startCapture();
+  await tryRunRecordingCycle(context);
+  if (!recordingStore.getState().activeDrive) {
+    // Without an active drive, no Stop button could end the capture.
+    await driveSensor.stopCapture('user');
+    throw new Error('The manual drive could not be written to the database');
+  }
+}
+
+export async function stopDrive(context: RecorderContext): Promise<void> {
+  await context.driveSensor.stopCapture('user');
+  // The stop is journaled, so the screens unlock even if the database is unwritable.
+  await setActiveDrive(context, null);
+  await tryRunRecordingCycle(context);
+}
