@@ -1,6 +1,6 @@
 import { APPLE_ORIGIN, AppleClient } from './apple/AppleClient';
 import type { Config } from './config';
-import { connectDatabase } from './database/connection';
+import { closeDatabase, connectDatabase } from './database/connection';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import type { ServiceContext } from './services/serviceContext';
@@ -45,5 +45,5 @@ export async function closeServiceContext(
   context: ServiceContext,
 ): Promise<void> {
   context.mailer.close();
-  await context.database.$client.end();
+  await closeDatabase(context.database);
 }

@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { DatabaseError } from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import type { Config } from './config';
+import { parseEnhancedStatus } from './mail/smtpErrors';
 
 /** The union of the fields that system, pg and nodemailer errors have. */
 interface LoggedError extends Error {
@@ -9,6 +10,7 @@ interface LoggedError extends Error {
   code?: string;
   constraint?: string;
   command?: string;
+  response?: string;
   responseCode?: number;
 }
 
@@ -31,6 +33,7 @@ function serializeError(error: LoggedError): object {
     constraint,
     command,
     responseCode,
+    enhancedStatus: responseCode && parseEnhancedStatus(error.response ?? ''),
     stackFrames: stack?.match(/(?<=^ {4}at ).*/gm),
   };
 }

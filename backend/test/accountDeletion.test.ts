@@ -1,8 +1,14 @@
+import { withConnection } from '../src/database/connection';
+import { runMaintenance } from '../src/services/maintenanceService';
 import { readCounters, recomputeCounters } from './support/counters';
-import { findTablesContaining } from './support/databaseInspection';
+import {
+  findTablesContaining,
+  waitForBlockedQueries,
+} from './support/databaseInspection';
 import {
   createClub,
   createFriendship,
+  getHistoryCellIds,
   getHolderNames,
 } from './support/driverActions';
 import { setUpTestServer, type TestDriver } from './support/setUpTestServer';
@@ -82,5 +88,55 @@ describe('DELETE /account', () => {
     expect(
       await detour.callRoute('getClub', { params: { clubId: ownClub!.id } }),
     ).toMatchObject({ viewerRole: 'owner', memberCount: 1, cellCount: 3 });
+  });
+});
+
+describe('DELETE /account with the history of a purged season', () => {
+  beforeEach(async () => {
+    await hana.uploadDrive({ cellIds: getCellIds(0, 3) });
+    server.currentTime = '2026-11-02T12:00:00Z';
+    await runMaintenance(server.context, new AbortController().signal);
+  });
+
+  /** Runs `operation` while a deletion cannot get past the rows of `tableName`. */
+  function runWithLockedRows<Result>(
+    tableName: string,
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
+    return withConnection(server.temporaryDatabase.url, async client => {
+      await client.query(`BEGIN; SELECT FROM ${tableName} FOR UPDATE`);
+      return operation();
+    });
+  }
+
+  it('leaves no row that refers to the user', async () => {
+    await hana.callRoute('deleteAccount');
+    expect(
+      await findTablesContaining(server.context.database, hana.userId),
+    ).toEqual([]);
+  });
+
+  it('lets another driver upload while that history is being deleted', async () => {
+    const detour = await server.createDriver('detour');
+    const { deletion, result } = await runWithLockedRows(
+      'cell_history',
+      async () => {
+        const pendingDeletion = hana.callRoute('deleteAccount');
+        await waitForBlockedQueries(server.temporaryDatabase.url, 1);
+        return {
+          deletion: pendingDeletion,
+          result: await detour.uploadDrive(),
+        };
+      },
+    );
+    await deletion;
+    expect(result.claimedCellCount).toBe(1);
+  });
+
+  it('keeps that history if the deletion fails', async () => {
+    await runWithLockedRows('profiles', () =>
+      hana.getRouteError('deleteAccount'),
+    );
+    expect(await getHistoryCellIds(hana)).toHaveLength(3);
   });
 });

@@ -41,6 +41,15 @@ describe('a database outage', () => {
     });
   });
 
+  it('makes getHealth return 503 by its own timeout if packets are dropped', async () => {
+    const { client } = await createProxiedClient();
+    proxy.dropPackets();
+    expect(await client.getRouteError('getHealth')).toMatchObject({
+      status: 503,
+      message: 'The database did not answer within 2000 ms',
+    });
+  });
+
   describe('that interrupts a transaction', () => {
     let client: TestClient;
 

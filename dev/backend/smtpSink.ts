@@ -14,18 +14,24 @@ function toReceivedMail(
   return { to, subject, text, html: html || '', link, token };
 }
 
+function createReplyError(reply: string): Error {
+  return Object.assign(new Error(reply.slice(4)), {
+    responseCode: Number(reply.slice(0, 3)),
+  });
+}
+
 /** Starts a local SMTP server that keeps mails in memory. It refuses recipients under `.invalid`. */
 export async function startSmtpSink(port = 0) {
   const mails: ReceivedMail[] = [];
+  const refusalsByRecipient = new Map<string, string>();
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo({ address }, _session, callback) {
-      callback(
-        address.endsWith('.invalid')
-          ? new Error(`No mailbox ${address}`)
-          : null,
-      );
+      const refusal = address.endsWith('.invalid')
+        ? `550 5.1.1 No mailbox ${address}`
+        : refusalsByRecipient.get(address);
+      callback(refusal ? createReplyError(refusal) : null);
     },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(mail => {
@@ -42,6 +48,8 @@ export async function startSmtpSink(port = 0) {
     url: `smtp://127.0.0.1:${boundPort}`,
     /** Oldest first. */
     mails,
+    /** The SMTP replies, such as "550 5.7.1 Relaying denied", with which to refuse other recipients. */
+    refusalsByRecipient,
     close: () => new Promise<void>(resolve => smtpServer.close(resolve)),
   };
 }

@@ -10,6 +10,10 @@ import { DatabaseConnectionError } from './databaseErrors';
 export const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const QUERY_TIMEOUT_MS = 30 * SECOND_MS;
+/** Above PostgreSQL's default `deadlock_timeout`, so that a deadlock is still reported as one. */
+const LOCK_TIMEOUT_MS = 2 * SECOND_MS;
+/** Releases the locks of an instance that froze or became unreachable during a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 10 * SECOND_MS;
 
 export const ADVISORY_LOCK_IDS = {
   migration: 1,
@@ -29,18 +33,18 @@ export function wrapClient<Connection extends Pool | Client | PoolClient>(
 }
 
 /** Connects on demand, so the pool recovers from an outage by itself. */
-export function connectDatabase(
+function createPool(
   databaseUrl: string,
   poolSize: number,
   logger: Logger,
-) {
+): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    // Releases the locks of an instance that became unreachable during a transaction.
-    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     // The planner overestimates viewport scans, and compiling them takes longer than running them.
     options: '-c jit=off',
@@ -53,7 +57,30 @@ export function connectDatabase(
   pool.on('release', (_error, client) =>
     client.off('error', logLostConnection),
   );
-  return wrapClient(pool);
+  return pool;
+}
+
+/**
+ * Divides `connectionCount` between two pools of at least one connection. Transactions have their
+ * own, so that those which wait for locks cannot occupy the connections that reads need.
+ */
+export function connectDatabase(
+  databaseUrl: string,
+  connectionCount: number,
+  logger: Logger,
+) {
+  const transactionPoolSize = Math.ceil(connectionCount / 2);
+  const queryPoolSize = Math.max(1, connectionCount - transactionPoolSize);
+  return Object.assign(
+    wrapClient(createPool(databaseUrl, queryPoolSize, logger)),
+    {
+      transactionPool: createPool(databaseUrl, transactionPoolSize, logger),
+    },
+  );
+}
+
+export async function closeDatabase(database: Database): Promise<void> {
+  await Promise.all([database.$client.end(), database.transactionPool.end()]);
 }
 
 /** Runs `operation` on a dedicated connection that has no query timeout. */

@@ -7,6 +7,7 @@ import { ApiError } from '../ApiError';
  * authorization, missing database, exhausted resources, connections disallowed, and shutdown.
  */
 const OUTAGE_SQLSTATE_PATTERN = /^(08|25006|25P03|28|3D|53|55000|57)/;
+const LOCK_TIMEOUT_SQLSTATE = '55P03';
 
 /** Returns whether a query failed because the database is unavailable, rather than by its own fault. */
 export function isDatabaseOutage(error: unknown): boolean {
@@ -20,15 +21,22 @@ export function isDatabaseOutage(error: unknown): boolean {
   );
 }
 
+function findDatabaseError(error: unknown): DatabaseError | null {
+  return error instanceof DrizzleQueryError &&
+    error.cause instanceof DatabaseError
+    ? error.cause
+    : null;
+}
+
 export function isConstraintViolation(
   error: unknown,
   constraintName: string,
 ): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof DatabaseError &&
-    error.cause.constraint === constraintName
-  );
+  return findDatabaseError(error)?.constraint === constraintName;
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  return findDatabaseError(error)?.code === LOCK_TIMEOUT_SQLSTATE;
 }
 
 export function createOutageError(cause: unknown): ApiError {

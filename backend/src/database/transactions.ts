@@ -22,9 +22,11 @@ export async function runTransaction<Result>(
   database: Database,
   operation: Operation<Result>,
 ): Promise<Result> {
-  const client = await database.$client.connect().catch((error: unknown) => {
-    throw createOutageError(error);
-  });
+  const client = await database.transactionPool
+    .connect()
+    .catch((error: unknown) => {
+      throw createOutageError(error);
+    });
   let shouldDiscardClient = false;
   try {
     return await wrapClient(client).transaction(operation);
@@ -36,15 +38,23 @@ export async function runTransaction<Result>(
   }
 }
 
-/** Runs while no other transaction changes game data, on any server instance. */
+/** Waits for the other writers of game data on every instance, and blocks them until the transaction ends. */
+export async function lockGameExclusively(
+  transaction: Queryable,
+): Promise<void> {
+  await transaction.execute(
+    sql`SELECT pg_advisory_xact_lock(${ADVISORY_LOCK_IDS.game})`,
+  );
+}
+
+/** Holds the exclusive game lock. It has no lock timeout, since another instance may be running the same job. */
 export function runExclusiveTransaction<Result>(
   database: Database,
   operation: Operation<Result>,
 ): Promise<Result> {
   return runTransaction(database, async transaction => {
-    await transaction.execute(
-      sql`SELECT pg_advisory_xact_lock(${ADVISORY_LOCK_IDS.game})`,
-    );
+    await transaction.execute('SET LOCAL lock_timeout = 0');
+    await lockGameExclusively(transaction);
     return operation(transaction);
   });
 }

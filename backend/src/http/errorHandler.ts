@@ -14,6 +14,7 @@ import { ApiError, createFieldError } from '../ApiError';
 import {
   createOutageError,
   isDatabaseOutage,
+  isLockTimeout,
 } from '../database/databaseErrors';
 
 function convertValidationIssue(
@@ -46,6 +47,12 @@ function convertError(
   }
   if (isDatabaseOutage(error)) {
     return createOutageError(error);
+  }
+  if (isLockTimeout(error)) {
+    return new ApiError(
+      'service_unavailable',
+      'The request timed out waiting for a database lock',
+    );
   }
   const { statusCode = 500 } = error;
   if (statusCode === STATUS_BY_ERROR_CODE.body_too_large) {

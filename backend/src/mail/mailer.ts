@@ -1,15 +1,9 @@
 import { createTransport } from 'nodemailer';
-import { z } from 'zod';
 import { SECOND_MS } from '../../../common/units';
-import { ApiError, createFieldError } from '../ApiError';
+import { ApiError } from '../ApiError';
+import { isAddressRefusal } from './smtpErrors';
 
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
-
-/** Matches a permanent rejection of the recipient's mailbox (RFC 5321, section 4.2.2). */
-const recipientRejectionSchema = z.object({
-  command: z.literal('RCPT TO'),
-  responseCode: z.literal([501, 550, 551, 553]),
-});
 
 export interface MailContent {
   subject: string;
@@ -35,11 +29,15 @@ export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
       try {
         await transport.sendMail({ ...content, from: sender, to: recipient });
       } catch (error) {
-        throw recipientRejectionSchema.safeParse(error).success
-          ? createFieldError('email', 'was refused by the mail server')
+        throw isAddressRefusal(error, recipient)
+          ? new ApiError(
+              'email_refused',
+              `email ${recipient} was refused by the mail server`,
+              { field: 'email' },
+            )
           : new ApiError(
               'service_unavailable',
-              'The mail server is unavailable',
+              'The mail server did not accept the mail',
               { cause: error },
             );
       }

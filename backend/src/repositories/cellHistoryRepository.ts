@@ -50,6 +50,17 @@ export function listHistoryCells(
     .limit(maxCount);
 }
 
+/** Deletes the user's history of the past seasons whose claims are purged. No other writer uses those rows. */
+export async function deletePurgedSeasonHistory(
+  transaction: Queryable,
+  userId: string,
+  currentSeasonId: string,
+): Promise<void> {
+  await transaction.execute(sql`
+    DELETE FROM cell_history
+    WHERE user_id = ${userId} AND season_id < least(${currentSeasonId}, (SELECT min(season_id) FROM cell_claims))`);
+}
+
 export async function deleteCellHistory(
   database: Queryable,
   userId: string,

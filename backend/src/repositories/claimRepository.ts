@@ -101,9 +101,9 @@ export async function deleteUserClaims(
   // The user's history lists every cell that can name them as its previous holder.
   await transaction.execute(sql`
     UPDATE cell_claims SET previous_holder_id = NULL, previous_day = NULL
-    WHERE previous_holder_id = ${userId}
-      AND season_id = ANY(ARRAY(SELECT DISTINCT season_id FROM cell_history WHERE user_id = ${userId}))
-      AND cell_id = ANY(ARRAY(SELECT cell_id FROM cell_history WHERE user_id = ${userId}))`);
+    FROM cell_history AS history
+    WHERE history.user_id = ${userId} AND previous_holder_id = ${userId}
+      AND (cell_claims.season_id, cell_claims.cell_id) = (history.season_id, history.cell_id)`);
   return rows.map(row => ({
     seasonId: row.season_id,
     cellIds: row.cell_ids.map(decodeCellId),

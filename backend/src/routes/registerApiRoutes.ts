@@ -6,13 +6,13 @@ import {
   type RouteDefinition,
   type RouteName,
 } from '../../../common/api';
-import { pingDatabase } from '../database/connection';
 import {
   authenticateRequest,
   getSession,
   SESSION_DECORATOR,
 } from '../http/authentication';
 import { createRouteRateLimiter } from '../http/rateLimits';
+import { assertDatabaseAnswers } from '../services/healthService';
 import type { ServiceContext } from '../services/serviceContext';
 import {
   accountHandlers,
@@ -39,7 +39,7 @@ const handlers: RouteHandlers<RouteName> = {
   ...friendHandlers,
   ...clubHandlers,
   async getHealth(context) {
-    await pingDatabase(context.database);
+    await assertDatabaseAnswers(context);
     return { status: 'ok' };
   },
 };

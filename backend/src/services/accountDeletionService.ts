@@ -1,37 +1,50 @@
-import { runExclusiveTransaction } from '../database/transactions';
-import { deleteCellHistory } from '../repositories/cellHistoryRepository';
+import type { Queryable } from '../database/connection';
+import type { UserRow } from '../database/schema';
+import { lockGameExclusively, runTransaction } from '../database/transactions';
+import {
+  deleteCellHistory,
+  deletePurgedSeasonHistory,
+} from '../repositories/cellHistoryRepository';
 import { deleteUserClaims } from '../repositories/claimRepository';
 import { findUserClubId } from '../repositories/clubMemberRepository';
 import { deleteSignInTokens } from '../repositories/signInRepository';
 import { deleteUser } from '../repositories/userRepository';
 import { adjustRollups } from '../repositories/viewportRepository';
 import { endMembership } from './clubService';
-import type { ServiceContext } from './serviceContext';
+import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
+
+async function deleteAccountRows(
+  transaction: Queryable,
+  userId: string,
+  currentSeasonId: string,
+): Promise<UserRow | null> {
+  // These are most of an old account's rows. Deleting them before the lock keeps other writes running.
+  await deletePurgedSeasonHistory(transaction, userId, currentSeasonId);
+  await lockGameExclusively(transaction);
+  const clubId = await findUserClubId(transaction, userId);
+  if (clubId) {
+    await endMembership(transaction, clubId, userId);
+  }
+  for (const { seasonId, cellIds } of await deleteUserClaims(
+    transaction,
+    userId,
+  )) {
+    await adjustRollups(transaction, seasonId, cellIds, -1);
+  }
+  await deleteCellHistory(transaction, userId);
+  const user = await deleteUser(transaction, userId);
+  if (user?.email) {
+    await deleteSignInTokens(transaction, user.email);
+  }
+  return user;
+}
 
 export async function deleteAccount(
   context: ServiceContext,
   userId: string,
 ): Promise<void> {
-  const deletedUser = await runExclusiveTransaction(
-    context.database,
-    async transaction => {
-      const clubId = await findUserClubId(transaction, userId);
-      if (clubId) {
-        await endMembership(transaction, clubId, userId);
-      }
-      for (const { seasonId, cellIds } of await deleteUserClaims(
-        transaction,
-        userId,
-      )) {
-        await adjustRollups(transaction, seasonId, cellIds, -1);
-      }
-      await deleteCellHistory(transaction, userId);
-      const user = await deleteUser(transaction, userId);
-      if (user?.email) {
-        await deleteSignInTokens(transaction, user.email);
-      }
-      return user;
-    },
+  const deletedUser = await runTransaction(context.database, transaction =>
+    deleteAccountRows(transaction, userId, getCurrentSeasonId(context)),
   );
 
   if (deletedUser?.appleRefreshToken) {

@@ -1,6 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
 import { getTableName, isTable } from 'drizzle-orm';
-import type { Database } from '../../src/database/connection';
+import { withConnection, type Database } from '../../src/database/connection';
 import * as schema from '../../src/database/schema';
+
+const POLL_INTERVAL_MS = 10;
 
 // In alphabetical order, `users` comes after every table that refers to it.
 const TABLE_NAMES = Object.values<unknown>(schema)
@@ -28,4 +31,18 @@ export async function findTablesContaining(
     [text],
   );
   return rows.map(row => row.name).sort();
+}
+
+/** Resolves once at least `queryCount` queries on the database are waiting for a lock. */
+export function waitForBlockedQueries(
+  databaseUrl: string,
+  queryCount: number,
+): Promise<void> {
+  const statement =
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+  return withConnection(databaseUrl, async client => {
+    while ((await client.query(statement)).rows.length < queryCount) {
+      await setTimeout(POLL_INTERVAL_MS);
+    }
+  });
 }

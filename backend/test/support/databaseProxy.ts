@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
@@ -8,10 +8,18 @@ const DEFAULT_POSTGRES_PORT = 5432;
 export async function startDatabaseProxy(databaseUrl: string) {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set<Socket>();
+  let isDroppingPackets = false;
+  const createPacketFilter = () =>
+    new Transform({
+      transform: (chunk, _encoding, callback) =>
+        callback(null, isDroppingPackets ? undefined : chunk),
+    });
   const server = createServer(socket => {
     sockets.add(socket);
     const upstream = connect(Number(port) || DEFAULT_POSTGRES_PORT, hostname);
-    pipeline(socket, upstream, socket, () => sockets.delete(socket));
+    pipeline(socket, createPacketFilter(), upstream, socket, () =>
+      sockets.delete(socket),
+    );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const proxyPort = (server.address() as AddressInfo).port;
@@ -20,6 +28,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
 
   return {
     url: url.href,
+    /** Keeps the connections open, but forwards nothing to the database. */
+    dropPackets(): void {
+      isDroppingPackets = true;
+    },
     /** Drops the open connections and refuses new ones. */
     async stop(): Promise<void> {
       sockets.forEach(socket => socket.destroy());
