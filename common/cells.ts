@@ -4,6 +4,9 @@ export const CELL_RESOLUTION = 9;
 const AVERAGE_CELL_AREA_M2 = 105_000;
 export const MAX_CELLS_PER_UPLOAD = 5000;
 
+/** The server accepts the gaps that two privacy zones of up to this radius leave in an upload. */
+export const MAX_PRIVACY_ZONE_RADIUS_M = 1500;
+
 /** A viewport read returns the descendants this many resolutions below each parent cell. */
 export const VIEWPORT_PARENT_DEPTH = 3;
 

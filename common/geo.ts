@@ -39,6 +39,21 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/** Returns the direction from the Earth's centre to a coordinate. */
+export function convertToUnitVector(
+  latitude: number,
+  longitude: number,
+): [x: number, y: number, z: number] {
+  const latitudeRad = latitude * RADIANS_PER_DEGREE;
+  const longitudeRad = longitude * RADIANS_PER_DEGREE;
+  const axisDistance = Math.cos(latitudeRad);
+  return [
+    axisDistance * Math.cos(longitudeRad),
+    axisDistance * Math.sin(longitudeRad),
+    Math.sin(latitudeRad),
+  ];
+}
+
 /** Returns the initial great-circle bearing, clockwise from north, in [0, 360). */
 export function computeBearingDeg(from: Coordinate, to: Coordinate): number {
   const fromLatitudeRad = from.latitude * RADIANS_PER_DEGREE;

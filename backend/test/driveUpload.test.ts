@@ -96,6 +96,20 @@ describe('claiming', () => {
   });
 });
 
+describe('an upload without cells', () => {
+  it('claims nothing', async () => {
+    expect(await hana.uploadDrive({ cellIds: [] })).toMatchObject({
+      claimedCellCount: 0,
+      takenOverCellCount: 0,
+    });
+  });
+
+  it('counts for distance', async () => {
+    await hana.uploadDrive({ cellIds: [], distanceM: 700 });
+    expect((await getLeaderboard(hana)).ownRow.value).toBe(700);
+  });
+});
+
 describe('repeating an upload ID', () => {
   it('returns the first result and changes nothing', async () => {
     const id = randomUUID();
@@ -136,7 +150,6 @@ describe('validation', () => {
 
   it.each([
     ['5,001 cells', 'cellIds', { cellIds: getCellIds(0, 5001) }],
-    ['no cell', 'cellIds', { cellIds: [] }],
     ['a malformed cell', 'cellIds', { cellIds: ['not-a-cell'] }],
     [
       'a resolution 8 cell',

@@ -106,7 +106,7 @@ describe('metrics and periods', () => {
   it('ranks all-time trophies among the drivers who drove in the period', async () => {
     const abroad = await server.createDriver('abroad', { cityId: PRAGUE_ID });
     await hana.uploadDrive({ cellIds: getCellIds(1, 2) });
-    await abroad.uploadDrive();
+    await abroad.uploadDrive({ cityId: PRAGUE_ID });
     server.currentTime = '2026-11-10T12:00:00Z';
     await hana.uploadDrive({ claimedAt: '2026-11-02T12:00:00Z' });
     await abroad.uploadDrive();

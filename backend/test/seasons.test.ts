@@ -13,6 +13,7 @@ import {
   getCellIds,
   MONTEVIDEO_ID,
   PRAGUE_ID,
+  SALTO_ID,
 } from './support/testData';
 
 const LAST_SEASON_TIME = '2026-10-31T23:59:59.999Z';
@@ -32,7 +33,10 @@ async function createHolder(
   { cityId = MONTEVIDEO_ID, hidePublic = false } = {},
 ) {
   const driver = await server.createDriver(displayName, { cityId, hidePublic });
-  await driver.uploadDrive({ cellIds: getCellIds(nextCellIndex, cellCount) });
+  await driver.uploadDrive({
+    cityId,
+    cellIds: getCellIds(nextCellIndex, cellCount),
+  });
   nextCellIndex += cellCount;
   return driver;
 }
@@ -163,6 +167,13 @@ describe('trophies', () => {
     expect(await getTrophyKinds(detour)).toEqual(['city_top_area']);
   });
 
+  it('awards none for drives without cells', async () => {
+    await createHolder('hidden', 1, { hidePublic: true });
+    const hana = await createHolder('hana', 0);
+    server.currentTime = ROLLOVER_TIME;
+    expect(await getTrophyKinds(hana)).toEqual([]);
+  });
+
   it('awards exactly once when several instances close the season at the same time', async () => {
     const hana = await createHolder('hana', 3);
     const { context } = await server.createInstance();
@@ -193,6 +204,46 @@ describe('trophies', () => {
       '2026-10',
       '2026-10',
     ]);
+  });
+});
+
+describe('a driver who moves to a city before the season ends', () => {
+  let hana: TestDriver;
+
+  beforeEach(async () => {
+    hana = await createHolder('hana', 9);
+    await hana.updateProfile({ cityId: SALTO_ID });
+  });
+
+  it('wins no city trophy without a drive that started there', async () => {
+    server.currentTime = ROLLOVER_TIME;
+    expect(await getTrophyKinds(hana)).toEqual(['most_cells_season']);
+  });
+
+  it('wins no city trophy for a drive there in another season', async () => {
+    server.currentTime = ROLLOVER_TIME;
+    await hana.uploadDrive({ cityId: SALTO_ID });
+    expect(await getTrophyKinds(hana)).toEqual(['most_cells_season']);
+  });
+
+  it('wins the city trophy after one drive that started there', async () => {
+    await hana.uploadDrive({ cityId: SALTO_ID });
+    server.currentTime = ROLLOVER_TIME;
+    expect(await getTrophyKinds(hana)).toContain('city_top_area');
+  });
+
+  it('does not displace a driver who drove there', async () => {
+    const local = await createHolder('local', 1, { cityId: SALTO_ID });
+    server.currentTime = ROLLOVER_TIME;
+    expect(await getTrophyKinds(local)).toEqual(['city_top_area']);
+  });
+
+  it('has only a world rank in the recap', async () => {
+    server.currentTime = ROLLOVER_TIME;
+    expect((await hana.callRoute('getSeasonRecap')).recap).toMatchObject({
+      cityRank: null,
+      worldRank: 1,
+    });
   });
 });
 

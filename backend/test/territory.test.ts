@@ -57,18 +57,21 @@ describe('GET /territory', () => {
       const clubmate = await server.createDriver('coastline');
       await createClub(clubmate, [hana]);
       await createClub(detour, [], { name: 'Night Shift' });
+      const otherRoutes = [
+        getCellIds(70, 20),
+        getCellIds(4000, 30),
+        gridDisk(getPentagons(9)[0]!, 2),
+      ];
       const cellIdsByCount = {
         ownCount: getCellIds(0, 30),
         clubCount: getCellIds(30, 40),
-        otherCount: [
-          ...getCellIds(70, 20),
-          ...getCellIds(4000, 30),
-          ...gridDisk(getPentagons(9)[0]!, 2),
-        ],
+        otherCount: otherRoutes.flat(),
       };
       await hana.uploadDrive({ cellIds: cellIdsByCount.ownCount });
       await clubmate.uploadDrive({ cellIds: cellIdsByCount.clubCount });
-      await detour.uploadDrive({ cellIds: cellIdsByCount.otherCount });
+      for (const cellIds of otherRoutes) {
+        await detour.uploadDrive({ cellIds });
+      }
 
       const cells = await getViewportCells(
         hana,

@@ -11,6 +11,8 @@ import {
 import { boardQuerySchema, leaderboardPageSchema } from './leaderboards';
 import type { RouteTable } from './routeDefinition';
 
+export const MAX_CLUB_MEMBERS = 200;
+
 const clubParamsSchema = z.object({ clubId: idSchema });
 
 export const clubInputSchema = z.object({
@@ -33,8 +35,12 @@ const clubMemberSchema = driverSchema.extend({
   joinedAt: timestampSchema,
 });
 
+const joinRefusalSchema = z.enum(['club_full', 'removed_from_club']);
+
 const clubSchema = clubSummarySchema.extend({
   viewerRole: z.enum(['owner', 'member', 'none']),
+  /** Present if the club would refuse the viewer, with this error code. */
+  joinRefusal: joinRefusalSchema.optional(),
   /** In joining order. A hidden member is listed only for that member, friends and the owner. */
   members: z.array(clubMemberSchema),
   createdAt: timestampSchema,
@@ -43,6 +49,7 @@ const clubSchema = clubSummarySchema.extend({
 export type ClubInput = z.infer<typeof clubInputSchema>;
 export type ClubSummary = z.infer<typeof clubSummarySchema>;
 export type ClubMember = z.infer<typeof clubMemberSchema>;
+export type JoinRefusal = z.infer<typeof joinRefusalSchema>;
 export type Club = z.infer<typeof clubSchema>;
 
 export const clubRoutes = {

@@ -4,6 +4,10 @@ import { DAY_MS, SECOND_MS } from '../units';
 import { cityIdSchema, daySchema, idSchema, timestampSchema } from './fields';
 import type { RouteTable } from './routeDefinition';
 
+/** The limits on the sum of one account's uploads with the same `day`. */
+export const MAX_DAILY_DISTANCE_M = 2_500_000;
+export const MAX_DAILY_CELL_COUNT = 12_000;
+
 const MAX_DURATION_S = (7 * DAY_MS) / SECOND_MS;
 const MAX_AVERAGE_SPEED_MPS = 90;
 
@@ -18,8 +22,16 @@ export const cellIdSchema = z
   .refine(isValidCellId, `must be a cell ID of resolution ${CELL_RESOLUTION}`);
 
 /** Checks the length first, so that an oversized list is refused without validating each ID. */
-export function createIdListSchema(itemSchema: z.ZodString, maxCount: number) {
-  return z.array(z.string()).min(1).max(maxCount).pipe(z.array(itemSchema));
+export function createIdListSchema(
+  itemSchema: z.ZodString,
+  maxCount: number,
+  { minCount = 1 } = {},
+) {
+  return z
+    .array(z.string())
+    .min(minCount)
+    .max(maxCount)
+    .pipe(z.array(itemSchema));
 }
 
 /** Strict, so that a client cannot send a coordinate by mistake. */
@@ -33,7 +45,10 @@ const driveUploadSchema = z
     distanceM: z.number().min(0),
     durationS: z.number().min(1).max(MAX_DURATION_S),
     cityId: cityIdSchema.nullable(),
-    cellIds: createIdListSchema(cellIdSchema, MAX_CELLS_PER_UPLOAD),
+    /** Empty if the drive stayed inside its privacy zones. */
+    cellIds: createIdListSchema(cellIdSchema, MAX_CELLS_PER_UPLOAD, {
+      minCount: 0,
+    }),
   })
   .refine(drive => drive.distanceM <= drive.durationS * MAX_AVERAGE_SPEED_MPS, {
     path: ['distanceM'],

@@ -35,7 +35,7 @@ const seasonRecapSchema = z.object({
   distanceM: z.number(),
   driveCount: z.int(),
   city: citySummarySchema.nullable(),
-  /** Null if the driver had no city or held no cell. */
+  /** Null if the driver held no cell, or started no drive in their home city during the season. */
   cityRank: z.int().nullable(),
   /** Null if the driver held no cell. */
   worldRank: z.int().nullable(),

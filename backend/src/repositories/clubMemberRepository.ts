@@ -1,6 +1,8 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { clubMembers, clubs, profiles } from '../database/schema';
+import { clubMembers, clubRemovals, clubs, profiles } from '../database/schema';
+
+type ClubRemoval = typeof clubRemovals.$inferSelect;
 
 function selectClubId(database: Queryable, userId: string) {
   return database
@@ -76,4 +78,32 @@ export async function deleteMember(
     .delete(clubMembers)
     .where(and(eq(clubMembers.clubId, clubId), eq(clubMembers.userId, userId)));
   await updateMemberCount(transaction, clubId);
+}
+
+export async function upsertRemoval(
+  transaction: Queryable,
+  removal: ClubRemoval,
+): Promise<void> {
+  await transaction
+    .insert(clubRemovals)
+    .values(removal)
+    .onConflictDoUpdate({
+      target: [clubRemovals.clubId, clubRemovals.userId],
+      set: { seasonId: removal.seasonId },
+    });
+}
+
+export async function wasRemovedInSeason(
+  database: Queryable,
+  { clubId, userId, seasonId }: ClubRemoval,
+): Promise<boolean> {
+  const removalCount = await database.$count(
+    clubRemovals,
+    and(
+      eq(clubRemovals.clubId, clubId),
+      eq(clubRemovals.userId, userId),
+      eq(clubRemovals.seasonId, seasonId),
+    ),
+  );
+  return removalCount > 0;
 }

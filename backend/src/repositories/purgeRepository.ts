@@ -6,6 +6,7 @@ import {
   areaScores,
   cellClaims,
   cellRollups,
+  clubRemovals,
   scores,
   sessions,
   signInTokens,
@@ -35,13 +36,10 @@ export function selectExpiredScores(now: Date): ObsoleteRows[] {
 }
 
 export function selectClosedSeasonRows(closedSeasonId: string): ObsoleteRows[] {
-  return [
-    { table: cellClaims, condition: lte(cellClaims.seasonId, closedSeasonId) },
-    {
-      table: cellRollups,
-      condition: lte(cellRollups.seasonId, closedSeasonId),
-    },
-  ];
+  return [cellClaims, cellRollups, clubRemovals].map(table => ({
+    table,
+    condition: lte(table.seasonId, closedSeasonId),
+  }));
 }
 
 /** Deletes up to BATCH_SIZE rows without waiting for row locks. Returns whether more may remain. */

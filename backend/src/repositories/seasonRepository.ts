@@ -52,17 +52,25 @@ function selectPublicRank(partition: SQL): SQL {
   )`;
 }
 
+/** Only the drivers who started a drive in their home city during the season are ranked in it. */
 export async function insertSeasonResults(
   transaction: Queryable,
   seasonId: string,
 ): Promise<void> {
   await transaction.execute(sql`
+    WITH holders AS MATERIALIZED (
+      SELECT user_id, city_id, value, hide_public, EXISTS (
+        SELECT FROM drives
+        WHERE (drives.user_id, drives.season_id, drives.city_id) = (score.user_id, score.season_id, score.city_id)
+      ) AS drove_in_city
+      FROM area_scores AS score
+      WHERE ${isOnBoard(getHoldingsBoard(seasonId))} AND value > 0
+    )
     INSERT INTO season_results (user_id, season_id, city_id, cell_count, city_rank, world_rank)
     SELECT user_id, ${seasonId}, city_id, value,
-      CASE WHEN city_id IS NOT NULL THEN ${selectPublicRank(sql`PARTITION BY city_id`)} END,
+      CASE WHEN drove_in_city THEN ${selectPublicRank(sql`PARTITION BY city_id, drove_in_city`)} END,
       ${selectPublicRank(sql.empty())}
-    FROM area_scores
-    WHERE ${isOnBoard(getHoldingsBoard(seasonId))} AND value > 0`);
+    FROM holders`);
 }
 
 /** Requires the season's results. Hidden drivers win nothing, and tied drivers each win. */

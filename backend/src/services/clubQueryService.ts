@@ -11,6 +11,7 @@ import {
   type ClubWithTotals,
 } from '../repositories/clubRepository';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
+import { findJoinRefusal } from './clubAdmission';
 import { getBoardPage, type BoardQuery } from './leaderboardService';
 import { toClubSummary, toDriver } from './responseMappers';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
@@ -88,6 +89,13 @@ export async function getClub(
   return {
     ...(await toClubSummary(row)),
     viewerRole: isViewerOwner ? 'owner' : nonOwnerRole,
+    joinRefusal: isViewerMember
+      ? undefined
+      : await findJoinRefusal(context.database, {
+          club: row.club,
+          userId: viewerId,
+          seasonId: getCurrentSeasonId(context),
+        }),
     members: visibleMembers.map(({ profile, joinedAt }) => ({
       ...toDriver(profile),
       isOwner: profile.userId === ownerId,

@@ -10,6 +10,7 @@ import {
   findUserClubId,
   insertMember,
   listMembers,
+  upsertRemoval,
 } from '../repositories/clubMemberRepository';
 import {
   deleteClubRow,
@@ -18,8 +19,9 @@ import {
   updateClubName,
   updateClubOwner,
 } from '../repositories/clubRepository';
+import { assertClubAdmits } from './clubAdmission';
 import { createClubNotFoundError, getClub } from './clubQueryService';
-import type { ServiceContext } from './serviceContext';
+import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
 function createAlreadyInClubError(clubId: string): ApiError {
   return new ApiError(
@@ -121,9 +123,11 @@ export async function joinClub(
   clubId: string,
 ): Promise<Club> {
   await runUserTransaction(context.database, userId, async transaction => {
-    await lockExistingClub(transaction, clubId);
+    const club = await lockExistingClub(transaction, clubId);
     const currentClubId = await findUserClubId(transaction, userId);
     if (currentClubId === null) {
+      const seasonId = getCurrentSeasonId(context);
+      await assertClubAdmits(transaction, { club, userId, seasonId });
       await insertMember(transaction, {
         clubId,
         userId,
@@ -170,13 +174,21 @@ export function deleteClub(
   );
 }
 
+/** The removed member cannot rejoin before the next season. An owner who removes themselves only leaves. */
 export function removeClubMember(
   context: ServiceContext,
   userId: string,
   clubId: string,
   memberId: string,
 ): Promise<void> {
-  return runOwnerTransaction(context, userId, clubId, transaction =>
-    endMembership(transaction, clubId, memberId),
-  );
+  return runOwnerTransaction(context, userId, clubId, async transaction => {
+    if ((await findUserClubId(transaction, memberId)) !== clubId) {
+      return;
+    }
+    await endMembership(transaction, clubId, memberId);
+    if (memberId !== userId) {
+      const seasonId = getCurrentSeasonId(context);
+      await upsertRemoval(transaction, { clubId, userId: memberId, seasonId });
+    }
+  });
 }

@@ -1,15 +1,26 @@
-import type { DriveUpload, DriveUploadResult } from '../../../common/api';
+import {
+  MAX_DAILY_CELL_COUNT,
+  MAX_DAILY_DISTANCE_M,
+  type DriveUpload,
+  type DriveUploadResult,
+} from '../../../common/api';
 import { getSeasonId } from '../../../common/seasons';
 import { ApiError } from '../ApiError';
 import { findCitySummary, requireCitySummary } from '../catalog/cityCatalog';
 import type { Queryable } from '../database/connection';
 import type { DriveRow, ProfileRow } from '../database/schema';
 import { runUserTransaction } from '../database/transactions';
-import { findDrive, insertDrive } from '../repositories/driveRepository';
+import type { Claim } from '../repositories/claimRepository';
+import {
+  findDrive,
+  getDriveTotals,
+  insertDrive,
+} from '../repositories/driveRepository';
 import { findProfile, upsertProfile } from '../repositories/profileRepository';
 import { findLastClosedSeasonId } from '../repositories/seasonRepository';
 import { applyDrive } from './applyDrive';
 import { createClaim } from './createClaim';
+import { assertCellsFormOneRoute } from './routeShape';
 import type { ServiceContext } from './serviceContext';
 
 async function assertSeasonIsOpen(
@@ -28,6 +39,40 @@ async function assertSeasonIsOpen(
   }
 }
 
+/** Requires the user's row lock, so that simultaneous uploads cannot exceed a limit together. */
+async function assertWithinDailyLimits(
+  transaction: Queryable,
+  { userId, day, seasonId, cellIds }: Claim,
+  distanceM: number,
+): Promise<void> {
+  const totals = await getDriveTotals(transaction, userId, {
+    period: 'today',
+    day,
+    seasonId,
+  });
+  const limits = [
+    {
+      field: 'distanceM',
+      total: totals.distanceM + distanceM,
+      maximum: MAX_DAILY_DISTANCE_M,
+    },
+    {
+      field: 'cellIds',
+      total: totals.claimedCellCount + cellIds.length,
+      maximum: MAX_DAILY_CELL_COUNT,
+    },
+  ];
+  for (const { field, total, maximum } of limits) {
+    if (total > maximum) {
+      throw new ApiError(
+        'daily_limit_reached',
+        `${field} would bring the total of day ${day} to ${total}; the maximum is ${maximum}`,
+        { field },
+      );
+    }
+  }
+}
+
 async function recordDrive(
   transaction: Queryable,
   uploader: ProfileRow,
@@ -40,6 +85,7 @@ async function recordDrive(
   // The app's city table can be of another version, so an unknown cityId does not fail the drive.
   const city = await findCitySummary(upload.cityId);
   const distanceM = Math.round(upload.distanceM);
+  await assertWithinDailyLimits(transaction, claim, distanceM);
   const cellCounts = await applyDrive(
     transaction,
     { uploader, claim, distanceM },
@@ -85,6 +131,7 @@ export async function uploadDrive(
   userId: string,
   upload: DriveUpload,
 ): Promise<DriveUploadResult> {
+  assertCellsFormOneRoute(upload.cellIds);
   const { profile, drive } = await runUserTransaction(
     context.database,
     userId,

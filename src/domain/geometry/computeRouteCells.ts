@@ -1,6 +1,7 @@
 import { cellToBoundary, latLngToCell } from 'h3-js';
 import { CELL_RESOLUTION } from '../../../common/cells';
 import {
+  convertToUnitVector,
   type Coordinate,
   EARTH_RADIUS_M,
   RADIANS_PER_DEGREE,
@@ -24,17 +25,6 @@ interface CellGeometry {
   cellId: string;
   /** The normal of each edge's plane, pointing into the cell. */
   edgeNormals: Vector3[];
-}
-
-function convertToUnitVector(latitude: number, longitude: number): Vector3 {
-  const latitudeRad = latitude * RADIANS_PER_DEGREE;
-  const longitudeRad = longitude * RADIANS_PER_DEGREE;
-  const axisDistance = Math.cos(latitudeRad);
-  return [
-    axisDistance * Math.cos(longitudeRad),
-    axisDistance * Math.sin(longitudeRad),
-    Math.sin(latitudeRad),
-  ];
 }
 
 function findCellId([x, y, z]: Vector3): string {
