@@ -1,48 +1,10 @@
-import { createHash } from 'node:crypto';
-import { decodeJwt, UnsecuredJWT, type JWTPayload } from 'jose';
-import { AppleClient } from '../src/apple/AppleClient';
-import {
-  generateSigningKeys,
-  startFakeAppleServer,
-  type FakeAppleServer,
-} from './support/fakeAppleServer';
+import { decodeJwt, UnsecuredJWT } from 'jose';
+import { generateSigningKeys } from './support/fakeAppleServer';
+import { APPLE_SUBJECT, setUpAppleSignIn } from './support/setUpAppleSignIn';
 import { setUpTestServer } from './support/setUpTestServer';
 
-const SUBJECT = '001234.apple-user';
-
 const server = setUpTestServer();
-let apple: FakeAppleServer;
-
-beforeAll(async () => {
-  apple = await startFakeAppleServer();
-});
-
-beforeEach(() => {
-  Object.assign(apple.state, { isAvailable: true, revokedTokens: [] });
-  server.context.appleClient = new AppleClient(apple.settings);
-});
-
-afterAll(() => apple.close());
-
-async function createCredential(claims: JWTPayload = {}) {
-  const { nonce } = await server.createClient().callRoute('createAppleNonce');
-  const nonceHash = createHash('sha256').update(nonce).digest('hex');
-  return {
-    nonce,
-    identityToken: await apple.signIdentityToken({
-      sub: SUBJECT,
-      nonce: nonceHash,
-      ...claims,
-    }),
-    authorizationCode: apple.issueAuthorizationCode(SUBJECT),
-  };
-}
-
-async function signIn() {
-  return server
-    .createClient()
-    .callRoute('signInWithApple', { body: await createCredential() });
-}
+const { getAppleServer, createCredential, signIn } = setUpAppleSignIn(server);
 
 function getSignInError(body: object) {
   return server.createClient().getRouteError('signInWithApple', { body });
@@ -80,7 +42,7 @@ describe('POST /auth/apple', () => {
 
   it('rejects a signature by another key', async () => {
     const credential = await createCredential();
-    const identityToken = await apple.signIdentityToken(
+    const identityToken = await getAppleServer().signIdentityToken(
       decodeJwt(credential.identityToken),
       generateSigningKeys().privateKey,
     );
@@ -104,7 +66,8 @@ describe('POST /auth/apple', () => {
     await server
       .createClient()
       .callRoute('signInWithApple', { body: credential });
-    const authorizationCode = apple.issueAuthorizationCode(SUBJECT);
+    const authorizationCode =
+      getAppleServer().issueAuthorizationCode(APPLE_SUBJECT);
     expect(
       await getSignInError({ ...credential, authorizationCode }),
     ).toMatchObject(describeRejection('nonce'));
@@ -129,7 +92,7 @@ describe('POST /auth/apple', () => {
   });
 
   it('returns 503 while Apple is unavailable', async () => {
-    apple.state.isAvailable = false;
+    getAppleServer().state.isAvailable = false;
     expect(await getSignInError(await createCredential())).toMatchObject({
       status: 503,
     });
@@ -148,12 +111,14 @@ describe('DELETE /account of an Apple user', () => {
     await server
       .createClient((await signIn()).sessionToken)
       .callRoute('deleteAccount');
-    expect(apple.state.revokedTokens).toEqual([`refresh-${SUBJECT}`]);
+    expect(getAppleServer().state.revokedTokens).toEqual([
+      `refresh-${APPLE_SUBJECT}`,
+    ]);
   });
 
   it('deletes the account while Apple is unavailable', async () => {
     const client = server.createClient((await signIn()).sessionToken);
-    apple.state.isAvailable = false;
+    getAppleServer().state.isAvailable = false;
     await client.callRoute('deleteAccount');
     expect(await client.getRouteError('getAccount')).toMatchObject({
       status: 401,

@@ -10,6 +10,7 @@ import {
 import { z } from 'zod';
 import { SECOND_MS } from '../../../common/units';
 import { ApiError } from '../ApiError';
+import { readVerifiedEmail } from './appleEmail';
 
 export const APPLE_ORIGIN = 'https://appleid.apple.com';
 const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
@@ -59,7 +60,7 @@ export class AppleClient {
   /** Checks the signature, issuer, audience and expiry. The caller checks the nonce. */
   async verifyIdentityToken(
     identityToken: string,
-  ): Promise<{ subject: string; nonce: unknown }> {
+  ): Promise<{ subject: string; email: string | null; nonce: unknown }> {
     // An unknown key ID is the token's fault. Any other failure to get a key is an outage.
     const getKey: JWTVerifyGetKey = async (header, token) => {
       try {
@@ -81,7 +82,11 @@ export class AppleClient {
         audience: this.settings.bundleId,
         requiredClaims: ['sub', 'exp'],
       });
-      return { subject: payload.sub!, nonce: payload.nonce };
+      return {
+        subject: payload.sub!,
+        email: readVerifiedEmail(payload),
+        nonce: payload.nonce,
+      };
     } catch (error) {
       throw error instanceof errors.JOSEError
         ? createCredentialError('identityToken', error.message)

@@ -4,15 +4,23 @@ import { appleNonces, signInTokens } from '../database/schema';
 
 type SignInTokenRow = typeof signInTokens.$inferSelect;
 
-/** Locks `email` until the transaction ends, and returns its unexpired tokens, oldest first. */
+/** Locks `email` until the transaction ends. */
+export async function lockEmail(
+  transaction: Queryable,
+  email: string,
+): Promise<void> {
+  await transaction.execute(
+    sql`SELECT pg_advisory_xact_lock(${ADVISORY_LOCK_IDS.signInEmail}, hashtext(${email}))`,
+  );
+}
+
+/** Locks `email`, and returns its unexpired tokens, oldest first. */
 export async function lockSignInTokens(
   transaction: Queryable,
   email: string,
   now: Date,
 ): Promise<SignInTokenRow[]> {
-  await transaction.execute(
-    sql`SELECT pg_advisory_xact_lock(${ADVISORY_LOCK_IDS.signInEmail}, hashtext(${email}))`,
-  );
+  await lockEmail(transaction, email);
   return transaction
     .select()
     .from(signInTokens)

@@ -72,6 +72,7 @@ export async function signInWithApple(
     createSession(context, transaction, {
       appleSubject: identity.subject,
       appleRefreshToken: grant.refreshToken,
+      email: identity.email,
     }),
   );
 }
