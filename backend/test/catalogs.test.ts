@@ -19,6 +19,8 @@ describe('catalogues', () => {
       regionCode: null,
       countryCode: 'ES',
       countryName: 'España',
+      regionName: null,
+      nearbyCityName: null,
     });
   });
 

@@ -11,6 +11,9 @@ export const citySummarySchema = z.object({
 
 const citySearchResultSchema = citySummarySchema.extend({
   countryName: z.string(),
+  /** With `nearbyCityName`, it distinguishes the cities of one name and country. */
+  regionName: z.string().nullable(),
+  nearbyCityName: z.string().nullable(),
 });
 
 export const carModelSchema = z.object({

@@ -1,11 +1,26 @@
 import { languageSchema } from '../api';
 import { createSearchKey } from '../text';
+import qualifierColumns from './cityQualifiers.generated.json';
 import {
   loadCityTable,
   readCity,
+  TEXT_COLUMN_SEPARATOR,
   type City,
   type CityTable,
 } from './cityTable';
+
+/** Distinguish a city from the others of its name in the same country. */
+export interface CityQualifiers {
+  /** Set if the name repeats in the country, or if the city has a `regionCode`. */
+  regionName: string | null;
+  /** Set only if the name repeats in the region. */
+  nearbyCityName: string | null;
+}
+
+const REGION_NAMES = qualifierColumns.regionNames.split(TEXT_COLUMN_SEPARATOR);
+const NEARBY_CITY_NAMES = qualifierColumns.nearbyCityNames.split(
+  TEXT_COLUMN_SEPARATOR,
+);
 
 /** Returns the words of the search key of `text`, each preceded by one space. */
 function createWordKey(text: string): string {
@@ -32,9 +47,14 @@ function createCityKeys({ names, divisionCodes }: CityTable) {
   const divisionKeys = new Map(
     [...new Set(divisionCodes)].map(code => [code, createDivisionKey(code)]),
   );
+  const regionKeys = new Map(
+    [...new Set(REGION_NAMES)].map(name => [name, createWordKey(name)]),
+  );
   return names.map((name, index) => ({
     nameKey: `${createWordKey(name)} `,
-    divisionKey: divisionKeys.get(divisionCodes[index]!)!,
+    divisionKey:
+      divisionKeys.get(divisionCodes[index]!)! +
+      regionKeys.get(REGION_NAMES[index]!),
   }));
 }
 
@@ -42,13 +62,13 @@ let cachedKeys: ReturnType<typeof createCityKeys> | undefined;
 
 /**
  * Returns up to `maxCount` cities: exact names first, then names with a word that starts with
- * `query`, each by descending population. A region code and a country's code or name may follow an
- * exact name. Text after a comma is ignored if no city matches it.
+ * `query`, each by descending population. The code or name of the region and of the country may
+ * follow an exact name. Text after a comma is ignored if no city matches it.
  */
 export async function searchCities(
   query: string,
   maxCount: number,
-): Promise<City[]> {
+): Promise<(City & CityQualifiers)[]> {
   const queryKey = createWordKey(query);
   if (queryKey === '') {
     return [];
@@ -76,5 +96,9 @@ export async function searchCities(
   if (indexes.length === 0 && query.includes(',')) {
     return searchCities(query.slice(0, query.indexOf(',')), maxCount);
   }
-  return indexes.slice(0, maxCount).map(index => readCity(table, index));
+  return indexes.slice(0, maxCount).map(index => ({
+    ...readCity(table, index),
+    regionName: REGION_NAMES[index] || null,
+    nearbyCityName: NEARBY_CITY_NAMES[index] || null,
+  }));
 }

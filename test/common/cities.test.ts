@@ -3,7 +3,13 @@ import {
   findLargestCitiesInBounds,
   findStartCity,
 } from '../../common/cities';
+import qualifierColumns from '../../common/cities/cityQualifiers.generated.json';
 import { searchCities } from '../../common/cities/citySearch';
+import {
+  loadCityTable,
+  readCity,
+  TEXT_COLUMN_SEPARATOR,
+} from '../../common/cities/cityTable';
 
 describe('findStartCity', () => {
   it.each([
@@ -83,7 +89,37 @@ describe('searchCities', () => {
     },
   );
 
+  it.each(['portland maine', 'Portland, Maine, United States'])(
+    'finds a city by the name of its region in "%s"',
+    async query => {
+      expect(await searchCities(query, 5)).toMatchObject([
+        { name: 'Portland', regionName: 'Maine', nearbyCityName: null },
+      ]);
+    },
+  );
+
+  it('names a nearby city if the name repeats in a region', async () => {
+    expect(await searchCities('newport england', 5)).toMatchObject([
+      { nearbyCityName: 'Southampton' },
+      { nearbyCityName: 'Telford' },
+    ]);
+  });
+
   it.each(['', ' , ', 'zzzzzz'])('returns no city for "%s"', async query => {
     expect(await searchCities(query, 5)).toEqual([]);
   });
+});
+
+it('gives no two cities of a country the same name and qualifiers', async () => {
+  const table = await loadCityTable();
+  const columns = Object.values(qualifierColumns).map(column =>
+    column.split(TEXT_COLUMN_SEPARATOR),
+  );
+
+  const labels = table.ids.map((_, index) => {
+    const { name, countryCode } = readCity(table, index);
+    return [name, countryCode, ...columns.map(column => column[index])].join();
+  });
+
+  expect(new Set(labels).size).toBe(labels.length);
 });

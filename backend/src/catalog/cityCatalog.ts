@@ -45,5 +45,7 @@ export async function searchCityCatalog(
   return cities.map(city => ({
     ...toCitySummary(city),
     countryName: getCountryName(city.countryCode, language),
+    regionName: city.regionName,
+    nearbyCityName: city.nearbyCityName,
   }));
 }

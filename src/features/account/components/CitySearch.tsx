@@ -22,13 +22,18 @@ interface CitySearchProps {
 /** Keeps the sheet from resizing with each keystroke. */
 const RESULTS_HEIGHT = 316;
 
-function formatRegion({ regionCode, countryName }: CitySearchResult): string {
-  return regionCode ? `${regionCode}, ${countryName}` : countryName;
-}
-
 function CityResults({ query, onSelect }: CitySearchProps & { query: string }) {
   const { t } = useTranslation('account');
   const search = useCitySearch(query);
+
+  function formatLocation(city: CitySearchResult): string {
+    const region = [city.regionName, city.countryName]
+      .filter(Boolean)
+      .join(', ');
+    return city.nearbyCityName
+      ? t('city.nearby', { city: city.nearbyCityName, region })
+      : region;
+  }
 
   return (
     <ServerQueryView
@@ -56,7 +61,7 @@ function CityResults({ query, onSelect }: CitySearchProps & { query: string }) {
               key={city.id}
               icon="map-marker-outline"
               title={city.name}
-              subtitle={formatRegion(city)}
+              subtitle={formatLocation(city)}
               trailing={null}
               onPress={() => onSelect(city)}
             />
