@@ -3,6 +3,7 @@ import { migrateDatabase } from '../database/migrateDatabase';
 import { initializeI18n, resolveLocale } from '../i18n';
 import type { AppServices, CoreServices } from '../services/appServices';
 import { createPermissionServices } from '../services/permissions/createPermissionServices';
+import { createPlaceBackfill } from '../services/places/createPlaceBackfill';
 import { createRecorder } from '../services/recorder/createRecorder';
 import type { PlatformServices } from '../shared/types/platformServices';
 import {
@@ -34,6 +35,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
   const core = createCoreServices(platform);
   const accountServices = createAccountServices(core);
   const permissionServices = createPermissionServices(core);
+  const placeBackfill = createPlaceBackfill(core);
   const recorder = createRecorder({
     ...core,
     getAccountId: () => accountServices.session.getAccountId(),
@@ -49,8 +51,9 @@ export function createAppServices(platform: PlatformServices): AppServices {
       core.settingsStore.loadState(),
     ]);
     await Promise.all([accountServices.start(), permissionServices.start()]);
-    // The recorder reads the settings and the account ID, so it starts last.
+    // The recorder reads the settings and the account ID, so it starts after them.
     await recorder.start();
+    await placeBackfill.start();
   }
 
   let startPromise: Promise<void> | null = null;
@@ -71,6 +74,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
       await Promise.all([
         accountServices.dispose(),
         permissionServices.dispose(),
+        placeBackfill.dispose(),
       ]);
       core.queryClient.clear();
     },

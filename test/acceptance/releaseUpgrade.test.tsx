@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { computeDistanceM } from '../../common/geo';
 import { SECOND_MS } from '../../common/units';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
@@ -7,6 +8,8 @@ import {
   listDrivesByStatus,
 } from '../../src/database/driveQueries';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
+import { listDriveIdsWithoutPlaces } from '../../src/database/placeAssignment';
+import { getPlace } from '../../src/database/placeRepository';
 import {
   createReleasedPlatform,
   readReleaseFixture,
@@ -102,6 +105,20 @@ it('continues the drive that was recording', async () => {
   expect(drives.slice(4)).toMatchObject([
     { endReason: 'parked', distanceM: expect.closeTo(5000, -2) },
   ]);
+});
+
+it('gives each drive a place within 150 m of its end', async () => {
+  const { database } = (await launchAndStopRecording()).services;
+
+  await waitFor(async () =>
+    expect(await listDriveIdsWithoutPlaces(database)).toEqual([]),
+  );
+
+  for (const drive of await listDrivesByStatus(database, 'done')) {
+    const { trackPoints } = (await getDriveRoute(database, drive.id))!;
+    const endPlace = (await getPlace(database, drive.endPlaceId!))!;
+    expect(computeDistanceM(endPlace, trackPoints.at(-1)!)).toBeLessThan(150);
+  }
 });
 
 it('lists the drives in the stored units', async () => {

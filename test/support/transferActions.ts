@@ -44,7 +44,11 @@ export async function importFile(
 export async function readStoredData({ database }: TestPlatform) {
   const drives = await listDrivesByStatus(database, 'done');
   return {
-    drives,
+    // A place's ID is random.
+    drives: drives.map(({ startPlaceId, endPlaceId, ...drive }) => ({
+      ...drive,
+      hasPlaces: startPlaceId !== null && endPlaceId !== null,
+    })),
     routes: await Promise.all(
       drives.map(async drive => (await getDriveRoute(database, drive.id))!),
     ),

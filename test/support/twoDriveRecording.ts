@@ -10,6 +10,7 @@ import {
   getDriveRoute,
   listDrivesByStatus,
 } from '../../src/database/driveQueries';
+import { listPlaces } from '../../src/database/placeRepository';
 import { localCells } from '../../src/database/schema';
 import { getLifetimeTotals } from '../../src/database/totalsRepository';
 import { getTimestampMs, holdSpeed, splitSamples } from './recordingScenarios';
@@ -53,10 +54,12 @@ export async function readStoredData({ database }: RecorderHarness) {
   return {
     drives: await Promise.all(
       drives.map(async ({ id, ...drive }) => ({
-        drive,
+        // A place's ID is random.
+        drive: { ...drive, startPlaceId: null, endPlaceId: null },
         route: await getDriveRoute(database, id),
       })),
     ),
+    visitCounts: (await listPlaces(database)).map(place => place.visitCount),
     cells: await database.select().from(localCells),
     totals: await getLifetimeTotals(database),
   };

@@ -12,6 +12,8 @@ export interface PrivacyZone {
   radiusM: number;
 }
 
+export const ZONE_RADII_M = { standard: 500, wide: 1500 };
+
 /** Everything within the hidden distance of an endpoint is inside its zone. */
 const HIDDEN_DISTANCE_M = { min: 200, max: 350 };
 /** No part of a zone is further from its endpoint than this. */

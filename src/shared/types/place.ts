@@ -14,3 +14,11 @@ export interface Place extends Coordinate {
   /** Drawn independently: two centres on one ray would reveal the position. */
   wideZoneCenter: Coordinate;
 }
+
+export interface ListedPlace extends Place {
+  /** The number of arrivals or of departures, whichever is larger. */
+  visitCount: number;
+}
+
+/** Both are the same place if the drive returned to its start. */
+export type DrivePlaces = [start: Place, end: Place];

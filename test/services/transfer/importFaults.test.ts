@@ -27,7 +27,10 @@ async function createPlatformWithDrive(): Promise<TestPlatform> {
   await storeTestDrive(
     newPlatform.database,
     { id: 'recorded-drive' },
-    { trackPoints: [], elevationProfile: [] },
+    {
+      trackPoints: createTestRoute().trackPoints.slice(0, 2),
+      elevationProfile: [],
+    },
   );
   return newPlatform;
 }

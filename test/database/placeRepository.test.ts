@@ -1,0 +1,71 @@
+import { offsetCoordinate } from '../../common/geo';
+import { deleteDrive } from '../../src/database/driveRepository';
+import {
+  getPlace,
+  listPlaces,
+  updatePlace,
+} from '../../src/database/placeRepository';
+import {
+  createTestDatabase,
+  type TestDatabase,
+} from '../support/createTestDatabase';
+import { HOME, storeDriveBetween, WORK } from '../support/testPlaces';
+
+const SHOP = offsetCoordinate(HOME, 0, 2000);
+
+let database: TestDatabase;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+it('lists the most visited place first, and then the newest', async () => {
+  await storeDriveBetween(database, HOME, WORK);
+  await storeDriveBetween(database, HOME, SHOP);
+
+  expect(await listPlaces(database)).toMatchObject([
+    { ...HOME, visitCount: 2 },
+    { ...SHOP, visitCount: 1 },
+    { ...WORK, visitCount: 1 },
+  ]);
+});
+
+it('counts an arrival and a departure as one visit', async () => {
+  const { endPlaceId } = await storeDriveBetween(database, HOME, WORK);
+  await storeDriveBetween(database, WORK, SHOP);
+
+  expect(await getPlace(database, endPlaceId!)).toMatchObject({
+    visitCount: 1,
+  });
+});
+
+it('omits a place from the list once its last drive is deleted', async () => {
+  await storeDriveBetween(database, HOME, WORK);
+  const drive = await storeDriveBetween(database, HOME, SHOP);
+
+  await deleteDrive(database, drive.id);
+
+  expect(await listPlaces(database)).toMatchObject([WORK, HOME]);
+});
+
+it('lists a named place without drives', async () => {
+  const drive = await storeDriveBetween(database, HOME, WORK);
+  await updatePlace(database, drive.startPlaceId!, { name: 'Home' });
+
+  await deleteDrive(database, drive.id);
+
+  expect(await listPlaces(database)).toMatchObject([
+    { name: 'Home', visitCount: 0 },
+  ]);
+});
+
+it('restores the same zone when zoneSize is changed back', async () => {
+  const placeId = (await storeDriveBetween(database, HOME, WORK)).startPlaceId!;
+  const expectedPlace = await getPlace(database, placeId);
+
+  for (const zoneSize of ['wide', 'off', 'standard'] as const) {
+    await updatePlace(database, placeId, { zoneSize });
+  }
+
+  expect(await getPlace(database, placeId)).toEqual(expectedPlace);
+});

@@ -1,0 +1,45 @@
+import {
+  computeDistanceM,
+  interpolateCoordinate,
+  offsetCoordinate,
+  type Coordinate,
+} from '../../common/geo';
+import { SECOND_MS } from '../../common/units';
+import type { Database } from '../../src/database/createDatabase';
+import { drives, places } from '../../src/database/schema';
+import { computeRouteCells } from '../../src/domain/geometry/computeRouteCells';
+import type { Drive } from '../../src/shared/types/drive';
+import { createTestRoute, storeTestDrive } from './createTestDrive';
+
+export const HOME = { latitude: -34.905, longitude: -56.19 };
+export const WORK = offsetCoordinate(HOME, 6000, 0);
+
+const STEP_M = 25;
+
+/** Stores a done drive along the straight line from `start` to `end`. */
+export function storeDriveBetween(
+  database: Database,
+  start: Coordinate,
+  end: Coordinate,
+  overrides: Partial<Drive> = {},
+): Promise<Drive> {
+  const firstPoint = createTestRoute(overrides.startedAtMs).trackPoints[0]!;
+  const stepCount = Math.ceil(computeDistanceM(start, end) / STEP_M);
+  const trackPoints = Array.from({ length: stepCount + 1 }, (_, index) => ({
+    ...firstPoint,
+    ...interpolateCoordinate(start, end, index / stepCount),
+    timestampMs: firstPoint.timestampMs + index * SECOND_MS,
+  }));
+  return storeTestDrive(database, overrides, {
+    trackPoints,
+    cellIds: computeRouteCells(trackPoints),
+    events: [],
+    elevationProfile: [],
+  });
+}
+
+/** Leaves the drives as the migration from a release without places does. */
+export async function removeAllPlaces(database: Database): Promise<void> {
+  await database.update(drives).set({ startPlaceId: null, endPlaceId: null });
+  await database.delete(places);
+}
