@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { Club } from '../../common/api';
+import { MAX_CLUB_MEMBERS, type Club } from '../../common/api';
 import { computeAreaM2 } from '../../common/cells';
 import { MONTEVIDEO_ID } from '../../dev/backend/seed/sampleDrivers';
 import {
@@ -94,6 +94,30 @@ export const scenarios: Scenarios = {
     await pressControl(page, t('close'));
     await pressControl(page, t('moreActions'));
     await saveScreenshot(page, 'owner-menu');
+  },
+
+  async captureJoinRefusals(context) {
+    const page = await openAppAsDriver(context, {
+      displayName: 'late_arrival',
+      cityId: MONTEVIDEO_ID,
+    });
+    await pressControl(page, t('drives:links.Clubs'));
+    const clubResponse = page.waitForResponse(/\/api\/clubs\/[^/]+$/);
+    await pressControl(page, /Prado Classics/);
+    const club: Club = await (await clubResponse).json();
+
+    for (const [joinRefusal, memberCount] of [
+      ['club_full', MAX_CLUB_MEMBERS],
+      ['removed_from_club', club.memberCount],
+    ] as const) {
+      await stubResponse(page, 'getClub', {
+        ...club,
+        joinRefusal,
+        memberCount,
+      });
+      await waitForText(page, t(`clubs:joinRefusals.${joinRefusal}.title`));
+      await context.saveScreenshot(page, joinRefusal.replaceAll('_', '-'));
+    }
   },
 
   async captureNewDriver(context) {

@@ -33,6 +33,11 @@ export const scenarios: Scenarios = {
     await pressControl(page, t('account:signIn.sendLink'));
     await saveScreenshot(page, 'invalid-email');
 
+    await fillField(page, t('account:signIn.email'), 'lucia@example.invalid');
+    await pressControl(page, t('account:signIn.sendLink'));
+    await waitForText(page, t('account:errors.email_refused'));
+    await saveScreenshot(page, 'refused-email');
+
     await fillField(page, t('account:signIn.email'), 'lucia@example.com');
     await pressControl(page, t('account:signIn.sendLink'));
     await waitForText(page, t('account:inbox.title'));

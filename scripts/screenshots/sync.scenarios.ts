@@ -26,6 +26,11 @@ const DRIVES = {
     syncState: 'failed',
     syncError: { code: 'season_ended', message: '' },
   },
+  rejected: {
+    name: 'Cross-country relay',
+    syncState: 'failed',
+    syncError: { code: 'daily_limit_reached', message: '' },
+  },
   skipped: { name: 'Sunday market', syncState: 'skipped' },
 } satisfies Record<string, Partial<Drive>>;
 
@@ -73,6 +78,7 @@ export const scenarios: Scenarios = {
       'pending',
       'sent',
       'seasonEnded',
+      'rejected',
       'skipped',
     ] as const) {
       await pressControl(page, new RegExp(DRIVES[status].name));

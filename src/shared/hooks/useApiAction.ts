@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { logUnexpectedError } from '../../services/api/ApiError';
+import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
+import type { ApiErrorCode } from '../../../common/api';
+import { hasErrorCode, logUnexpectedError } from '../../services/api/ApiError';
 import { getApiErrorMessage } from '../../services/api/apiMessages';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 import { useToast } from './useToast';
@@ -33,4 +35,22 @@ export function useInlineApiAction<Parameters extends unknown[]>(
     error => setErrorMessage(reportActionError(error)),
   );
   return { ...asyncAction, errorMessage };
+}
+
+/** Returns a rejection handler that shows an error with one of `codes` under the form's `field`, and rethrows any other. */
+export function createFieldErrorHandler<Values extends FieldValues>(
+  setError: UseFormSetError<Values>,
+  field: FieldPath<Values>,
+  codes: ApiErrorCode[],
+): (error: unknown) => void {
+  return error => {
+    if (!hasErrorCode(error, ...codes)) {
+      throw error;
+    }
+    setError(
+      field,
+      { message: getApiErrorMessage(error) },
+      { shouldFocus: true },
+    );
+  };
 }

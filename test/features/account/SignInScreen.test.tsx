@@ -96,6 +96,16 @@ describe('requesting a link', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(driver.email);
   });
 
+  it('asks to check an address that the mail server refused, until it is edited', async () => {
+    server.refusal = { code: 'email_refused' };
+    await submitEmail();
+    await screen.findByText(/^Check the address/);
+
+    await typeText('Email', 'ana@example.org');
+
+    expect(screen.queryByText(/^Check the address/)).toBeNull();
+  });
+
   it('resends the link only after a delay', async () => {
     await submitEmail();
     expect(

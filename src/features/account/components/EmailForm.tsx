@@ -9,7 +9,10 @@ import { Button } from '../../../shared/components/Button';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { spacing } from '../../../shared/constants/theme';
-import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
+import {
+  createFieldErrorHandler,
+  useInlineApiAction,
+} from '../../../shared/hooks/useApiAction';
 
 interface EmailFormProps {
   initialEmail: string;
@@ -31,7 +34,11 @@ export function EmailForm({
     defaultValues: { email: initialEmail },
   });
   const submitAction = useInlineApiAction(() =>
-    form.handleSubmit(({ email }) => onSubmit(email))(),
+    form.handleSubmit(({ email }) =>
+      onSubmit(email).catch(
+        createFieldErrorHandler(form.setError, 'email', ['email_refused']),
+      ),
+    )(),
   );
 
   return (

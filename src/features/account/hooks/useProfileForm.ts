@@ -7,9 +7,10 @@ import {
   displayNameSchema,
   type Profile,
 } from '../../../../common/api';
-import { hasErrorCode } from '../../../services/api/ApiError';
-import { getApiErrorMessage } from '../../../services/api/apiMessages';
-import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
+import {
+  createFieldErrorHandler,
+  useInlineApiAction,
+} from '../../../shared/hooks/useApiAction';
 import { useProfileUpdate } from './accountQueries';
 
 const profileFormSchema = z.object({
@@ -28,23 +29,16 @@ export function useProfileForm(initialProfile: Profile | null) {
     },
   });
 
-  async function saveProfile({
+  function saveProfile({
     displayName,
     city,
   }: z.output<typeof profileFormSchema>) {
-    try {
-      await updateProfile({ displayName, cityId: city?.id ?? null });
-      setIsSaved(true);
-    } catch (error) {
-      if (!hasErrorCode(error, 'display_name_taken')) {
-        throw error;
-      }
-      form.setError(
-        'displayName',
-        { message: getApiErrorMessage(error) },
-        { shouldFocus: true },
-      );
-    }
+    return updateProfile({ displayName, cityId: city?.id ?? null }).then(
+      () => setIsSaved(true),
+      createFieldErrorHandler(form.setError, 'displayName', [
+        'display_name_taken',
+      ]),
+    );
   }
 
   return {

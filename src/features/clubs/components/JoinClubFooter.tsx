@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { Club } from '../../../../common/api';
+import { MAX_CLUB_MEMBERS, type Club } from '../../../../common/api';
 import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
 import { useApiAction } from '../../../shared/hooks/useApiAction';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
@@ -10,6 +11,11 @@ import { useClubMutation, useOwnClub } from '../hooks/clubQueries';
 interface JoinClubFooterProps {
   club: Club;
 }
+
+const REFUSAL_ICONS = {
+  club_full: 'account-group',
+  removed_from_club: 'calendar-clock',
+} as const;
 
 export function JoinClubFooter({ club }: JoinClubFooterProps) {
   const { t } = useTranslation('clubs');
@@ -23,6 +29,17 @@ export function JoinClubFooter({ club }: JoinClubFooterProps) {
     mutation.mutateAsync({ params: { clubId: club.id } }),
   );
 
+  if (club.joinRefusal) {
+    return (
+      <Notice
+        icon={REFUSAL_ICONS[club.joinRefusal]}
+        title={t(`joinRefusals.${club.joinRefusal}.title`)}
+        message={t(`joinRefusals.${club.joinRefusal}.message`, {
+          max: MAX_CLUB_MEMBERS,
+        })}
+      />
+    );
+  }
   // The cached `ownClub` is still this club just after its owner has removed the driver.
   if (!ownClub || ownClub.id === club.id) {
     return (

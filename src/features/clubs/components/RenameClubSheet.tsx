@@ -5,9 +5,11 @@ import { apiRoutes, type Club } from '../../../../common/api';
 import { BottomSheet } from '../../../shared/components/BottomSheet';
 import { Button } from '../../../shared/components/Button';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
-import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
+import {
+  createFieldErrorHandler,
+  useInlineApiAction,
+} from '../../../shared/hooks/useApiAction';
 import { useClubMutation } from '../hooks/clubQueries';
-import { reportNameConflict } from '../utils/reportNameConflict';
 import { ClubNameField } from './ClubNameField';
 
 interface RenameClubSheetProps {
@@ -31,7 +33,10 @@ export function RenameClubSheet({
   const submitForm = handleSubmit(body =>
     mutation
       .mutateAsync({ params: { clubId: club.id }, body })
-      .then(onClose, error => reportNameConflict(error, setError)),
+      .then(
+        onClose,
+        createFieldErrorHandler(setError, 'name', ['club_name_taken']),
+      ),
   );
   const renameAction = useInlineApiAction(() => submitForm());
 

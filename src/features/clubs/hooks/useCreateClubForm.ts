@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { citySummarySchema, clubInputSchema } from '../../../../common/api';
-import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
+import {
+  createFieldErrorHandler,
+  useInlineApiAction,
+} from '../../../shared/hooks/useApiAction';
 import { useProfile } from '../../../shared/hooks/useSession';
-import { reportNameConflict } from '../utils/reportNameConflict';
 import { useClubMutation } from './clubQueries';
 
 const formSchema = z.object({
@@ -31,7 +33,9 @@ export function useCreateClubForm() {
   const submitForm = form.handleSubmit(({ name, city: cityId }) =>
     mutation
       .mutateAsync({ body: { name, cityId } })
-      .catch(error => reportNameConflict(error, form.setError)),
+      .catch(
+        createFieldErrorHandler(form.setError, 'name', ['club_name_taken']),
+      ),
   );
 
   return {
