@@ -2,6 +2,7 @@ import { createDatabase } from '../database/createDatabase';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { initializeI18n, resolveLocale } from '../i18n';
 import type { AppServices, CoreServices } from '../services/appServices';
+import { canMonitor } from '../services/permissions/canMonitor';
 import { createPermissionServices } from '../services/permissions/createPermissionServices';
 import { createPlaceBackfill } from '../services/places/createPlaceBackfill';
 import { createRecorder } from '../services/recorder/createRecorder';
@@ -38,6 +39,8 @@ export function createAppServices(platform: PlatformServices): AppServices {
   const placeBackfill = createPlaceBackfill(core);
   const recorder = createRecorder({
     ...core,
+    hasDetectionPermissions: () =>
+      canMonitor(permissionServices.permissionStore.getState()),
     getAccountId: () => accountServices.session.getAccountId(),
     onDrivesChanged() {
       invalidateLocalQueries(core.queryClient);

@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { DiscardReason, StartMode } from '../shared/types/drive';
+import type {
+  DiscardReason,
+  InterruptionReason,
+  StartMode,
+} from '../shared/types/drive';
 
 export interface ActiveDrive {
   id: string;
@@ -9,8 +13,8 @@ export interface ActiveDrive {
 
 export interface RecordingState {
   activeDrive: ActiveDrive | null;
-  /** Why the last manual drive was discarded. The screen that shows the message resets it. */
-  discardReason: DiscardReason | null;
+  /** Why the last manual or interrupted drive was discarded. Showing the message resets it. */
+  discardReason: DiscardReason | InterruptionReason | null;
   /** True while database writes fail. The samples stay in the journal until a retry succeeds. */
   hasStorageError: boolean;
 }

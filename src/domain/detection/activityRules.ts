@@ -10,6 +10,8 @@ import {
 
 function applyVehicleActivity(detection: Detection, timestampMs: number): void {
   const { movement } = detection;
+  detection.lastVehicleActivityAtMs = timestampMs;
+  movement.rideEndedAtMs = null;
   if (!movement.hasVehicleActivity) {
     movement.hasVehicleActivity = true;
     detection.captureDeadlineMs = detection.timeMs + IDLE_CAPTURE_TIMEOUT_MS;
@@ -58,11 +60,11 @@ export function applyActivity(
     sample.timestampMs < (detection.movement.vehicleMovedAtMs ?? 0);
   if (activity === 'in_vehicle') {
     applyVehicleActivity(detection, sample.timestampMs);
-  } else if (
-    (activity === 'walking' || activity === 'running') &&
-    !isOutdated
-  ) {
-    applyWalkingActivity(detection, sample.timestampMs);
+  } else if (activity !== 'unknown' && !isOutdated) {
+    detection.movement.rideEndedAtMs ??= sample.timestampMs;
+    if (activity === 'walking' || activity === 'running') {
+      applyWalkingActivity(detection, sample.timestampMs);
+    }
   }
   if (detection.isCapturing) {
     bufferSample(detection, 'activitySamples', sample);

@@ -1,10 +1,11 @@
 // The detection state is stored as JSON with the journal cursor. Each field's default is its
 // initial value, and also its value in a state that was stored before the field existed.
 import { z } from 'zod';
-import type {
-  DriveSamples,
-  EndReason,
-  TrackPoint,
+import {
+  INTERRUPTION_REASONS,
+  type DriveSamples,
+  type EndReason,
+  type TrackPoint,
 } from '../../shared/types/drive';
 import {
   deviceStateSampleSchema,
@@ -48,6 +49,15 @@ const movementSchema = z.object({
   walkingSinceMs: eventTimeMs,
   hasVehicleActivity: flag,
   hasSustainedSpeed: flag,
+  /** The first activity sample other than `in_vehicle` since the last evidence of a ride. */
+  rideEndedAtMs: eventTimeMs,
+  /** True if the capture has resumed after process death since `lastPoint`. */
+  hasCaptureRecovered: flag,
+  /** The latest part of the ride that has no fixes for a known reason. */
+  lastOutage: z
+    .object({ reason: z.enum(INTERRUPTION_REASONS), endedAtMs: z.number() })
+    .nullable()
+    .default(null),
 });
 
 const openDriveSchema = z.object({
@@ -59,9 +69,11 @@ export const detectionStateSchema = z.object({
   /** The latest timestamp of a heartbeat, a capture event or an accepted fix. */
   timeMs: milliseconds,
   lastActivityAtMs: milliseconds,
+  lastVehicleActivityAtMs: milliseconds,
   /** How late the last fix was delivered. On Android this can reach several minutes. */
   fixLatencyMs: milliseconds,
   isAutoDetectEnabled: flag,
+  hasDetectionPermissions: flag,
   isCapturing: flag,
   captureStartedAtMs: milliseconds,
   /** Without a drive, the capture is needed until this time. */
@@ -88,7 +100,12 @@ export type DetectionEvent =
   | { type: 'samples_buffered'; samples: DriveSamples }
   | { type: 'buffer_cleared' }
   | { type: 'drive_started'; drive: OpenDrive }
-  | { type: 'drive_ended'; endedAtMs: number; endReason: EndReason };
+  | {
+      type: 'drive_ended';
+      endedAtMs: number;
+      endReason: EndReason;
+      detectedAtMs: number;
+    };
 
 /** The working copy of one `reduceSamples` call, which the transition functions modify. */
 export interface Detection extends DetectionState {

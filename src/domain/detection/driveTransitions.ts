@@ -5,6 +5,7 @@ import {
   type Movement,
   type OpenDrive,
 } from './detectionState';
+import { resolveEndReason } from './interruptionRules';
 import { MAX_UNREPORTED_WALK_MS } from './thresholds';
 
 type SampleSeries = {
@@ -70,14 +71,20 @@ export function resetMovement(detection: Detection): void {
 }
 
 /** Ends the open drive, if there is one, and starts a new movement. */
-export function endMovement(detection: Detection, endReason: EndReason): void {
-  const { drive, movement } = detection;
+export function endMovement(detection: Detection, trigger: EndReason): void {
+  const { drive, movement, timeMs } = detection;
   if (drive) {
+    const endReason = resolveEndReason(detection, trigger);
     const endedAtMs = Math.max(
       drive.startedAtMs,
       findStopTimeMs(movement, endReason) ?? 0,
     );
-    detection.events.push({ type: 'drive_ended', endedAtMs, endReason });
+    detection.events.push({
+      type: 'drive_ended',
+      endedAtMs,
+      endReason,
+      detectedAtMs: timeMs,
+    });
     detection.drive = null;
     detection.captureDeadlineMs = 0;
   }

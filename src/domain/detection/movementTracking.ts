@@ -123,6 +123,9 @@ export function addPointToMovement(
   } else if (isVehicleMoving(movement, point, isInVehicle)) {
     movement.vehicleMovedAtMs = point.timestampMs;
     movement.vehicleStoppedAtMs = null;
+    if (point.timestampMs > (movement.rideEndedAtMs ?? Infinity)) {
+      movement.rideEndedAtMs = null;
+    }
   } else if (hasVehicleStopped(movement, point, wasMoving)) {
     movement.vehicleStoppedAtMs = point.timestampMs;
   }

@@ -3,24 +3,10 @@ import type { Detection } from './detectionState';
 import { bufferSample, endMovement, startDrive } from './driveTransitions';
 import { flushFix } from './fixFilter';
 import { computeImpliedSpeedMps, isWithinParkingRadius } from './fixGeometry';
+import { endOutage } from './interruptionRules';
 import { addPointToMovement } from './movementTracking';
-import {
-  AUTO_STATIONARY_TIMEOUT_MS,
-  DRIVING_SPEED_MPS,
-  IDLE_CAPTURE_TIMEOUT_MS,
-  MANUAL_STATIONARY_TIMEOUT_MS,
-} from './thresholds';
-import { advanceTime } from './timeoutRules';
-
-function getStationaryTimeoutMs({
-  drive,
-  isAutoDetectEnabled,
-}: Detection): number {
-  if (drive?.startMode !== 'manual') {
-    return AUTO_STATIONARY_TIMEOUT_MS;
-  }
-  return isAutoDetectEnabled ? MANUAL_STATIONARY_TIMEOUT_MS : Infinity;
-}
+import { DRIVING_SPEED_MPS, IDLE_CAPTURE_TIMEOUT_MS } from './thresholds';
+import { advanceTime, getStationaryTimeoutMs } from './timeoutRules';
 
 /** Returns true if `point` follows a pause in the fixes during which the car stood still. */
 function hasParkedWithoutFixes(
@@ -76,6 +62,7 @@ export function applyPoint(detection: Detection, point: TrackPoint): void {
   if (hasParked(detection, point)) {
     endMovement(detection, 'parked');
   }
+  endOutage(detection, point);
   // Fixes can be delivered after an activity sample that follows them in time.
   const isInVehicle =
     point.timestampMs >= (detection.inVehicleSinceMs ?? Infinity);

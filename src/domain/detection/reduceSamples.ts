@@ -1,4 +1,5 @@
 import type {
+  CaptureStoppedSample,
   LocationSample,
   SensorSample,
 } from '../../shared/types/sensorSample';
@@ -13,6 +14,7 @@ import {
 import { applyDeviceState } from './deviceStateRules';
 import { bufferSample } from './driveTransitions';
 import { pushFix } from './fixFilter';
+import { wasVehicleMoving } from './outages';
 import { applyPendingFix, applyPoint } from './pointRules';
 import { MAX_TIMESTAMP_SKEW_MS } from './thresholds';
 import { advanceTime } from './timeoutRules';
@@ -28,6 +30,18 @@ function applyFix(detection: Detection, fix: LocationSample): void {
     );
     applyPoint(detection, point);
   }
+}
+
+/** Stop suppresses the next automatic start only if the car was moving. */
+function applyUserStop(
+  detection: Detection,
+  sample: CaptureStoppedSample,
+): void {
+  applyPendingFix(detection, sample.timestampMs);
+  detection.timeMs = Math.max(detection.timeMs, sample.timestampMs);
+  const hasRideEnded = detection.movement.rideEndedAtMs !== null;
+  applyCaptureStop(detection, sample);
+  detection.isStartSuppressed &&= wasVehicleMoving(detection) && !hasRideEnded;
 }
 
 function applySample(detection: Detection, sample: SensorSample): void {
@@ -49,10 +63,15 @@ function applySample(detection: Detection, sample: SensorSample): void {
       applyDeviceState(detection, sample);
       break;
     case 'capture_started':
+      detection.movement.hasCaptureRecovered ||= sample.trigger === 'recovery';
       applyCaptureStart(detection, sample);
       break;
     case 'capture_stopped':
-      applyCaptureStop(detection, sample);
+      if (sample.reason === 'user') {
+        applyUserStop(detection, sample);
+      } else {
+        applyCaptureStop(detection, sample);
+      }
       break;
   }
 }
@@ -65,12 +84,14 @@ export function reduceSamples(
   state: DetectionState,
   samples: readonly SensorSample[],
   isAutoDetectEnabled: boolean,
+  hasDetectionPermissions = true,
 ): { state: DetectionState; events: DetectionEvent[] } {
   const detection: Detection = {
     ...state,
     fixFilter: { ...state.fixFilter },
     movement: { ...state.movement },
     isAutoDetectEnabled,
+    hasDetectionPermissions,
     events: [],
   };
   for (const sample of samples) {

@@ -38,6 +38,13 @@ export const NO_FIX_TIMEOUT_MS = 30 * MINUTE_MS;
 export const INTERRUPTION_TIMEOUT_MS = MINUTE_MS;
 /** Battery saver explains missing fixes if it was enabled this close to the last fix. */
 export const BATTERY_SAVER_ONSET_MS = 30 * SECOND_MS;
+/** The activity recogniser can still report `in_vehicle` this long after the car has parked. */
+export const MAX_ACTIVITY_LATENCY_MS = 2 * MINUTE_MS;
+export const MAX_TRAFFIC_STOP_MS = 2 * MINUTE_MS;
+/** A ride that ends this soon after the last fix was not cut short. */
+export const MAX_EXIT_DELAY_MS = 3 * MINUTE_MS;
+/** Replaces MAX_EXIT_DELAY_MS if the device state does not explain the missing fixes. */
+export const MAX_GARAGE_DURATION_MS = 5 * MINUTE_MS;
 
 // Discarding
 export const MIN_DRIVE_DISTANCE_M = 500;

@@ -6,29 +6,35 @@ import {
 } from './detectionState';
 import { findInterruptionReason } from './deviceStateRules';
 import { endMovement } from './driveTransitions';
+import { hasNoFixFor, hasVehicleArrived, wasVehicleMoving } from './outages';
 import { hasElapsed } from './speedRuns';
 import {
+  AUTO_STATIONARY_TIMEOUT_MS,
   INTERRUPTION_TIMEOUT_MS,
+  MANUAL_STATIONARY_TIMEOUT_MS,
   NO_FIX_TIMEOUT_MS,
   SPEED_CONFIRMATION_MS,
   WALKING_CONFIRMATION_MS,
 } from './thresholds';
 
-function hasNoFixFor(
-  { movement, drive, timeMs }: DetectionState,
-  durationMs: number,
-): boolean {
-  const sinceMs = movement.lastPoint?.timestampMs ?? drive?.startedAtMs ?? null;
-  return hasElapsed(sinceMs, timeMs, durationMs);
+/** A manual drive has no timeout unless auto-detect could record what follows it. */
+export function getStationaryTimeoutMs(state: DetectionState): number {
+  if (state.drive?.startMode !== 'manual') {
+    return AUTO_STATIONARY_TIMEOUT_MS;
+  }
+  return state.isAutoDetectEnabled && state.hasDetectionPermissions
+    ? MANUAL_STATIONARY_TIMEOUT_MS
+    : Infinity;
+}
+
+/** Returns the time up to which all fixes have been delivered. */
+function getFixTimeMs(state: DetectionState): number {
+  return Math.min(state.timeMs, getDeliveryTimeMs(state) - state.fixLatencyMs);
 }
 
 function isWalkingConfirmed(state: DetectionState): boolean {
   const { movement } = state;
-  // Fixes that have not been delivered yet can still contradict the activity sample.
-  const timeMs = Math.min(
-    state.timeMs,
-    getDeliveryTimeMs(state) - state.fixLatencyMs,
-  );
+  const timeMs = getFixTimeMs(state);
   const isSpeedPending =
     movement.drivingSinceMs !== null &&
     timeMs - movement.drivingSinceMs <= SPEED_CONFIRMATION_MS;
@@ -38,40 +44,44 @@ function isWalkingConfirmed(state: DetectionState): boolean {
   );
 }
 
-function findAutomaticEndReason(state: DetectionState): EndReason | null {
-  if (state.drive?.startMode === 'manual') {
-    return null;
-  }
-  if (isWalkingConfirmed(state)) {
-    return 'walking';
-  }
-  return hasNoFixFor(state, NO_FIX_TIMEOUT_MS) ? 'signal_lost' : null;
+/** Assumes that a car which did not move at the last fix has not moved since. */
+function hasStationaryTimeoutElapsed(state: DetectionState): boolean {
+  const { lastPoint, rideEndedAtMs, stopPoint } = state.movement;
+  const stoppedAtMs = wasVehicleMoving(state)
+    ? rideEndedAtMs
+    : ((stopPoint ?? lastPoint)?.timestampMs ?? state.captureStartedAtMs);
+  return hasElapsed(
+    stoppedAtMs,
+    getFixTimeMs(state),
+    getStationaryTimeoutMs(state),
+  );
 }
 
-/**
- * If fixes have arrived with battery saver on, their absence may be a tunnel or a garage. Battery
- * saver is the cause only if they stopped at driving speed and never resumed.
- */
-function hasLostFixesToBatterySaver(
-  state: DetectionState,
-  endReason: EndReason | null,
-): boolean {
-  return (
-    state.deviceState?.isBatterySaverOn === true &&
-    state.movement.drivingSinceMs !== null &&
-    (endReason !== null || hasNoFixFor(state, NO_FIX_TIMEOUT_MS))
-  );
+function findOutageEndReason(state: DetectionState): EndReason | null {
+  const interruptionReason = findInterruptionReason(state);
+  if (interruptionReason && !hasVehicleArrived(state)) {
+    return interruptionReason;
+  }
+  const isManual = state.drive?.startMode === 'manual';
+  // Without an interruption, an automatic drive may be in a queue at the entrance of a tunnel.
+  if ((isManual || interruptionReason) && hasStationaryTimeoutElapsed(state)) {
+    return 'parked';
+  }
+  const canTimeOut =
+    !isManual ||
+    (state.deviceState?.isBatterySaverOn && wasVehicleMoving(state));
+  return canTimeOut && hasNoFixFor(state, NO_FIX_TIMEOUT_MS)
+    ? 'signal_lost'
+    : null;
 }
 
 function findTimeoutEndReason(state: DetectionState): EndReason | null {
-  const endReason = findAutomaticEndReason(state);
-  if (!hasNoFixFor(state, INTERRUPTION_TIMEOUT_MS)) {
-    return endReason;
+  if (state.drive?.startMode !== 'manual' && isWalkingConfirmed(state)) {
+    return 'walking';
   }
-  return (
-    findInterruptionReason(state) ??
-    (hasLostFixesToBatterySaver(state, endReason) ? 'battery_saver' : endReason)
-  );
+  return hasNoFixFor(state, INTERRUPTION_TIMEOUT_MS)
+    ? findOutageEndReason(state)
+    : null;
 }
 
 /** Applies the rules that need no fix, only elapsed time. */

@@ -3,10 +3,11 @@ import { listDrivesByStatus } from '../../database/driveQueries';
 import { discardDrive } from '../../database/driveRepository';
 import { getDriveSamples } from '../../database/sampleRepository';
 import { findDiscardReason } from '../../domain/detection/discardRules';
+import { isInterruption } from '../../domain/drives/driveEnd';
 import { computeDriveResult } from '../../domain/statistics/computeDriveResult';
 import type { Drive, DriveSamples } from '../../shared/types/drive';
 import type { RecorderDependencies } from './recorderDependencies';
-import { notifyIfInterrupted } from './recordingNotifications';
+import { notifyInterruption } from './recordingNotifications';
 
 /** The buffer also holds the walking and waiting before and after the drive. */
 function trimSamples(samples: DriveSamples, drive: Drive): DriveSamples {
@@ -36,11 +37,22 @@ async function finalizeDrive(
   } else {
     await completeDrive(database, drive.id, result);
   }
-  if (drive.startMode === 'manual') {
-    recordingStore.setState({ discardReason });
+  const interruptionReason = isInterruption(drive.endReason)
+    ? drive.endReason
+    : null;
+  if (discardReason && (interruptionReason || drive.startMode === 'manual')) {
+    recordingStore.setState({
+      discardReason: interruptionReason ?? discardReason,
+    });
   }
   onDrivesChanged();
-  await notifyIfInterrupted(notifications, drive.endReason);
+  if (interruptionReason) {
+    await notifyInterruption(
+      notifications,
+      interruptionReason,
+      discardReason ? 'discarded' : 'done',
+    );
+  }
 }
 
 /**

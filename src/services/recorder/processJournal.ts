@@ -19,6 +19,7 @@ async function commitSamples(
     previous.state,
     samples,
     context.settingsStore.getState().autoDetect,
+    context.hasDetectionPermissions?.(),
   );
   await context.database.runTransaction(async transaction => {
     for (const event of events) {

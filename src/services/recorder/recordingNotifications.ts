@@ -1,6 +1,6 @@
 // A failed notification is logged and never interrupts recording.
 import i18next from 'i18next';
-import { INTERRUPTION_REASONS, type EndReason } from '../../shared/types/drive';
+import type { InterruptionReason } from '../../shared/types/drive';
 import type { Notifications } from '../../shared/types/notifications';
 import { logError } from '../../shared/utils/logError';
 import type { ActiveDrive } from '../../store/recordingStore';
@@ -27,18 +27,15 @@ export async function updateRecordingNotification(
   }
 }
 
-export async function notifyIfInterrupted(
+export async function notifyInterruption(
   notifications: Notifications,
-  endReason: EndReason | null,
+  reason: InterruptionReason,
+  driveStatus: 'done' | 'discarded',
 ): Promise<void> {
-  const reason = INTERRUPTION_REASONS.find(value => value === endReason);
-  if (!reason) {
-    return;
-  }
   try {
     await notifications.showInterruptionNotification({
       channelName: i18next.t('notifications:interruption.channelName'),
-      title: i18next.t('notifications:interruption.title'),
+      title: i18next.t(`notifications:interruption.title.${driveStatus}`),
       body: i18next.t(`notifications:interruption.${reason}`),
     });
   } catch (error) {

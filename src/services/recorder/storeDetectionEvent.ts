@@ -8,13 +8,17 @@ import {
   clearSampleBuffer,
 } from '../../database/sampleRepository';
 import type { DetectionEvent } from '../../domain/detection/detectionState';
-import type { Drive } from '../../shared/types/drive';
+import { findDeferredClaimTimeMs } from '../../domain/drives/driveEnd';
 import type { RecorderDependencies } from './recorderDependencies';
 
 async function storeDriveEnd(
   { settingsStore, getAccountId }: RecorderDependencies,
   transaction: Queryable,
-  { endedAtMs, endReason }: Pick<Drive, 'endedAtMs' | 'endReason'>,
+  {
+    endedAtMs,
+    endReason,
+    detectedAtMs,
+  }: Extract<DetectionEvent, { type: 'drive_ended' }>,
 ): Promise<void> {
   const syncAccountId = settingsStore.getState().deviceOnly
     ? null
@@ -24,6 +28,7 @@ async function storeDriveEnd(
       status: 'finalizing',
       endedAtMs,
       endReason,
+      claimedAtMs: findDeferredClaimTimeMs(endedAtMs, detectedAtMs),
       syncState: syncAccountId === null ? 'skipped' : 'pending',
       syncAccountId,
     });

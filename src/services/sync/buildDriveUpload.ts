@@ -1,5 +1,6 @@
 import type { DriveUpload } from '../../../common/api';
 import { MAX_CELLS_PER_UPLOAD } from '../../../common/cells';
+import { getClaimTimeMs } from '../../domain/drives/driveEnd';
 import type { Drive } from '../../shared/types/drive';
 
 /** Returns everything that leaves the phone about `drive`. `routeCellIds` are in route order. */
@@ -10,7 +11,7 @@ export function buildDriveUpload(
   return {
     id: drive.id,
     day: drive.day,
-    claimedAt: new Date(drive.endedAtMs).toISOString(),
+    claimedAt: new Date(getClaimTimeMs(drive)).toISOString(),
     distanceM: Math.round(drive.distanceM),
     durationS: Math.round(drive.durationS),
     cityId: drive.cityId,

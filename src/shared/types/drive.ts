@@ -27,12 +27,13 @@ export const INTERRUPTION_REASONS = [
   'permission_revoked',
   'location_disabled',
   'process_death',
+  'signal_lost',
 ] as const;
 
 export type InterruptionReason = (typeof INTERRUPTION_REASONS)[number];
 
 export type EndReason =
-  'parked' | 'walking' | 'user_stopped' | 'signal_lost' | InterruptionReason;
+  'parked' | 'walking' | 'user_stopped' | InterruptionReason;
 
 export type DiscardReason = 'distance_too_short' | 'duration_too_short';
 

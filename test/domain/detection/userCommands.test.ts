@@ -124,6 +124,24 @@ describe('Stop during an automatic drive', () => {
     expect(drives).toMatchObject([STOPPED_DRIVE, { startS: 300 }]);
   });
 
+  it('starts a drive 2.5 minutes later if the car had stopped before Stop', async () => {
+    const samples = buildSamples([
+      holdSpeed(50, 100),
+      holdSpeed(0, 150),
+      holdSpeed(50, 120),
+    ]);
+    const sensor = createMonitoringSensor();
+    sensor.emitSamples(splitSamples(samples, 130)[0]);
+
+    await sensor.stopCapture('user');
+    sensor.emitSamples(splitSamples(samples, 249)[1]);
+
+    expect(detectJournalDrives(sensor)).toMatchObject([
+      STOPPED_DRIVE,
+      { startS: 250 },
+    ]);
+  });
+
   it('starts a drive after walking', async () => {
     const drives = await detectAfterStop(
       [holdSpeed(5, 80), holdSpeed(0, 10), holdSpeed(50, 60)],

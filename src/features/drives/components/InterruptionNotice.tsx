@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { isInterruption } from '../../../domain/drives/driveEnd';
 import { Notice } from '../../../shared/components/Notice';
-import { INTERRUPTION_REASONS, type Drive } from '../../../shared/types/drive';
+import type { Drive } from '../../../shared/types/drive';
 
 interface InterruptionNoticeProps {
   drive: Drive;
@@ -11,12 +12,10 @@ interface InterruptionNoticeProps {
 /** Shows why `drive` was cut short and the remedy. Renders nothing for other drives. */
 export function InterruptionNotice({ drive, style }: InterruptionNoticeProps) {
   const { t } = useTranslation('drives');
-  const reason = INTERRUPTION_REASONS.find(
-    candidate => candidate === drive.endReason,
-  );
+  const reason = drive.endReason;
 
   return (
-    reason && (
+    isInterruption(reason) && (
       <Notice
         icon={reason === 'battery_saver' ? 'battery-alert' : 'alert'}
         title={t(`interruption.${reason}.title`)}

@@ -5,7 +5,7 @@ import { useServices } from '../../../shared/hooks/useServices';
 import { useSettings } from '../../../shared/hooks/useSettings';
 import { useToast } from '../../../shared/hooks/useToast';
 
-/** Explains why a manual drive was discarded. */
+/** Explains why a manual or interrupted drive was discarded. */
 export function useDiscardToast(): void {
   const { t } = useTranslation('recording');
   const { recordingStore } = useServices();
@@ -17,8 +17,8 @@ export function useDiscardToast(): void {
     if (discardReason) {
       showToast(
         discardReason === 'distance_too_short'
-          ? t(`discarded.distance.${units}`)
-          : t('discarded.duration'),
+          ? t(`discarded.distance_too_short.${units}`)
+          : t(`discarded.${discardReason}`),
         'info',
       );
       recordingStore.setState({ discardReason: null });

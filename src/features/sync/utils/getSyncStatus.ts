@@ -1,4 +1,5 @@
 import { getSeasonId } from '../../../../common/seasons';
+import { getClaimTimeMs } from '../../../domain/drives/driveEnd';
 import type { Drive } from '../../../shared/types/drive';
 import {
   getSessionStatus,
@@ -45,7 +46,7 @@ export function getSyncStatus(
       if (drive.isImported) {
         return 'imported';
       }
-      return getSeasonId(drive.endedAtMs) < getSeasonId(timeMs)
+      return getSeasonId(getClaimTimeMs(drive)) < getSeasonId(timeMs)
         ? 'skippedInPastSeason'
         : 'skipped';
   }
