@@ -7,9 +7,6 @@ import {
 } from '../../src/domain/statistics/vector3';
 import type { Vector3 } from '../../src/shared/types/sensorSample';
 
-const MOVE_DURATION_S = 3;
-const MOVE_TILT_DEG = 50;
-const HAND_ACCELERATION_MPS2: Vector3 = [3, -3.5, 2];
 const DIFFERENTIATION_STEP_S = 0.001;
 
 /** Rotations of a phone that lies screen up with its top forward: about its z, x and z axes. */
@@ -30,7 +27,21 @@ export const PHONE_ORIENTATIONS = {
 export interface PhoneMove {
   elapsedS: number;
   orientation: PhoneOrientation;
+  /** If set, the phone is not picked up, but slides into `orientation` over this time. */
+  slideDurationS?: number;
 }
+
+interface MoveProfile {
+  durationS: number;
+  peakTiltDeg: number;
+  peakAccelerationMps2: Vector3;
+}
+
+const HANDLING_PROFILE: MoveProfile = {
+  durationS: 3,
+  peakTiltDeg: 50,
+  peakAccelerationMps2: [3, -3.5, 2],
+};
 
 type DeviceAxes = readonly [x: Vector3, y: Vector3, z: Vector3];
 
@@ -65,18 +76,30 @@ function computeDeviceAxes(orientation: PhoneOrientation): DeviceAxes {
   return [x, y, z];
 }
 
+function getMoveProfile({ slideDurationS }: PhoneMove): MoveProfile {
+  return slideDurationS === undefined
+    ? HANDLING_PROFILE
+    : {
+        durationS: slideDurationS,
+        peakTiltDeg: 0,
+        peakAccelerationMps2: ZERO_VECTOR,
+      };
+}
+
 function computeMovingAxes(
   from: PhoneOrientation,
   to: PhoneOrientation,
+  profile: MoveProfile,
   offsetS: number,
 ): DeviceAxes {
-  const phaseRad = (Math.PI * offsetS) / MOVE_DURATION_S;
+  const phaseRad = (Math.PI * offsetS) / profile.durationS;
   const interpolateAngle = (key: keyof PhoneOrientation) =>
     from[key] + ((to[key] - from[key]) * (1 - Math.cos(phaseRad))) / 2;
   return computeDeviceAxes({
     yawDeg: interpolateAngle('yawDeg'),
     tiltDeg:
-      interpolateAngle('tiltDeg') + MOVE_TILT_DEG * Math.sin(phaseRad) ** 2,
+      interpolateAngle('tiltDeg') +
+      profile.peakTiltDeg * Math.sin(phaseRad) ** 2,
     screenRotationDeg: interpolateAngle('screenRotationDeg'),
   });
 }
@@ -84,19 +107,21 @@ function computeMovingAxes(
 function computeMovingPose(
   from: PhoneOrientation,
   to: PhoneOrientation,
+  profile: MoveProfile,
   offsetS: number,
 ): PhonePose {
-  const axes = computeMovingAxes(from, to, offsetS);
+  const axes = computeMovingAxes(from, to, profile, offsetS);
   const nextAxes = computeMovingAxes(
     from,
     to,
+    profile,
     offsetS + DIFFERENTIATION_STEP_S,
   );
   return {
     axes,
     accelerationMps2: scaleVector(
-      HAND_ACCELERATION_MPS2,
-      Math.sin((2 * Math.PI * offsetS) / MOVE_DURATION_S),
+      profile.peakAccelerationMps2,
+      Math.sin((2 * Math.PI * offsetS) / profile.durationS),
     ),
     // Angular velocity is half the sum of each axis crossed with its derivative.
     rotationRateRadS: axes.reduce(
@@ -121,10 +146,12 @@ export function computePhonePose(
   for (const move of moves.filter(
     candidate => candidate.elapsedS <= elapsedS,
   )) {
-    if (elapsedS < move.elapsedS + MOVE_DURATION_S) {
+    const profile = getMoveProfile(move);
+    if (elapsedS < move.elapsedS + profile.durationS) {
       return computeMovingPose(
         orientation,
         move.orientation,
+        profile,
         elapsedS - move.elapsedS,
       );
     }

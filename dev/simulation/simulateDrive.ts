@@ -91,7 +91,10 @@ export function simulateDrive(
     createDelayedLabel('still', endMs, random),
   ];
   const motionSamples = addVibration(
-    simulateMotion(trajectory, startMs, options),
+    simulateMotion(trajectory, startMs, {
+      hasLaggingGravity: true,
+      ...options,
+    }),
     random,
   );
   return {

@@ -16,6 +16,7 @@ export interface Pose {
 export interface VehicleState extends Pose {
   speedMps: number;
   accelerationMps2: number;
+  gradePct: number;
   /** Positive to the right. */
   headingRateRadS: number;
 }
@@ -59,6 +60,7 @@ export function computeVehicleState(
       start.headingRad + arcRad + meanShiftAngleRad * (1 - Math.cos(phaseRad)),
     speedMps,
     accelerationMps2: speedChangeMps / leg.durationS,
+    gradePct: leg.gradePct,
     headingRateRadS:
       leg.curvatureRadPerM * speedMps +
       (meanShiftAngleRad * 2 * Math.PI * Math.sin(phaseRad)) / leg.durationS,

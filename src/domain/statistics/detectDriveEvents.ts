@@ -2,8 +2,9 @@ import type { TrackPoint } from '../../shared/types/drive';
 import type { MotionSample } from '../../shared/types/sensorSample';
 import type { MeasuredSegment } from '../geometry/measureSegments';
 import { hasEnoughCoverage } from './hasEnoughCoverage';
-import { analyzeMotion, type MotionAnalysis } from './motion/analyzeMotion';
+import type { MotionAnalysis } from './motion/analyzeMotionWindow';
 import { BRAKE_DECELERATION_MPS2 } from './motion/detectMotionBrakes';
+import { MotionAnalyzer } from './motion/MotionAnalyzer';
 import {
   detectSpeedDrops,
   selectReportedSpeedRuns,
@@ -67,7 +68,9 @@ export function detectDriveEvents(
     ).map(getTimeInterval),
   );
 
-  const motion = analyzeMotion(trackPoints, motionSamples);
+  const analyzer = new MotionAnalyzer(trackPoints);
+  analyzer.addSamples(motionSamples);
+  const motion = analyzer.finishAnalysis();
   const hasMotion = coversMovingTime(motion.steadyIntervals);
   const speedRuns = selectReportedSpeedRuns(trackPoints);
   const hasSpeeds = coversMovingTime(speedRuns.map(getTimeInterval));

@@ -1,3 +1,5 @@
+import { splitRuns } from './splitRuns';
+
 export interface TimeInterval {
   startMs: number;
   endMs: number;
@@ -13,6 +15,13 @@ export function getTimeInterval(
   };
 }
 
+/** `intervals` must be in chronological order and not empty. */
+export function getEnclosingInterval(
+  intervals: readonly TimeInterval[],
+): TimeInterval {
+  return { startMs: intervals[0]!.startMs, endMs: intervals.at(-1)!.endMs };
+}
+
 export function getDurationMs(interval: TimeInterval): number {
   return interval.endMs - interval.startMs;
 }
@@ -26,4 +35,27 @@ export function sumDurationsMs(intervals: readonly TimeInterval[]): number {
 
 export function hasOverlap(a: TimeInterval, b: TimeInterval): boolean {
   return a.startMs <= b.endMs && b.startMs <= a.endMs;
+}
+
+/** Returns the parts of `intervals` that lie within `bounds`. */
+export function clipIntervals(
+  intervals: readonly TimeInterval[],
+  bounds: TimeInterval,
+): TimeInterval[] {
+  return intervals
+    .filter(interval => hasOverlap(interval, bounds))
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(startMs, bounds.startMs),
+      endMs: Math.min(endMs, bounds.endMs),
+    }));
+}
+
+/** Joins each interval to the next one if it ends where that starts. */
+export function joinAdjacentIntervals(
+  intervals: readonly TimeInterval[],
+): TimeInterval[] {
+  return splitRuns(
+    intervals,
+    (previous, next) => previous.endMs !== next.startMs,
+  ).map(getEnclosingInterval);
 }

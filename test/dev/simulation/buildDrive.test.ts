@@ -51,6 +51,15 @@ describe('buildDrive', () => {
     });
   });
 
+  it('moves most of a 4 s acceleration into a lagging gravityMps2', () => {
+    const { motionSamples } = buildDrive([createLeg(4, 20, 8)], {
+      phoneOrientation: PHONE_ORIENTATIONS.flat,
+      hasLaggingGravity: true,
+    });
+    expect(motionSamples.at(-1)!.accelerationMps2[1]).toBeCloseTo(-1.1, 1);
+    expect(motionSamples.at(-1)!.gravityMps2[1]).toBeCloseTo(-1.9, 1);
+  });
+
   it('points the screen of a vertical phone at the driver', () => {
     const phoneOrientation = { yawDeg: 0, tiltDeg: 90, screenRotationDeg: 0 };
     expect(

@@ -1,4 +1,5 @@
 import { computeDistanceM } from '../../../common/geo';
+import { analyzeSimulatedDrive } from '../../../dev/simulation/computeSimulatedResult';
 import {
   MONTEVIDEO_ENDPOINTS,
   MONTEVIDEO_ROUTES,
@@ -7,7 +8,6 @@ import { PHONE_ORIENTATIONS } from '../../../dev/simulation/phonePose';
 import { simulateDrive } from '../../../dev/simulation/simulateDrive';
 import { createStreetRouter } from '../../../dev/simulation/streets/createStreetRouter';
 import { loadStreetRouter } from '../../../dev/simulation/streets/loadStreetRouter';
-import { analyzeDrive } from '../../../src/domain/statistics/analyzeDrive';
 import { isProbablyNotCar } from '../../../src/domain/statistics/transport/isProbablyNotCar';
 
 const router = loadStreetRouter();
@@ -101,19 +101,17 @@ describe('simulateDrive', () => {
   ])(
     'yields its ground truth as statistics with the phone $name',
     motionOptions => {
-      const { trackPoints, motionSamples, groundTruth } = simulateDrive({
+      const { groundTruth, ...drive } = simulateDrive({
         ...options,
         ...motionOptions,
         parkingDurationS: 1,
       });
       expect(Math.min(...Object.values(groundTruth))).toBeGreaterThan(0);
-      expect(analyzeDrive(trackPoints, motionSamples).statistics).toMatchObject(
-        {
-          ...groundTruth,
-          distanceM: expect.closeTo(groundTruth.distanceM, -2),
-          topSpeedMps: expect.closeTo(groundTruth.topSpeedMps, 0),
-        },
-      );
+      expect(analyzeSimulatedDrive(drive).statistics).toMatchObject({
+        ...groundTruth,
+        distanceM: expect.closeTo(groundTruth.distanceM, -2),
+        topSpeedMps: expect.closeTo(groundTruth.topSpeedMps, 0),
+      });
     },
   );
 });

@@ -2,8 +2,8 @@ import {
   buildDrive,
   type BuildDriveOptions,
 } from '../../../dev/simulation/buildDrive';
+import { analyzeSimulatedDrive } from '../../../dev/simulation/computeSimulatedResult';
 import type { Leg } from '../../../dev/simulation/legs';
-import { analyzeDrive } from '../../../src/domain/statistics/analyzeDrive';
 import type { TrackPoint } from '../../../src/shared/types/drive';
 
 interface AnalyzeLegsOptions extends BuildDriveOptions {
@@ -17,12 +17,12 @@ export function analyzeLegs(
   options: AnalyzeLegsOptions = {},
 ) {
   const { trackPoints, motionSamples } = buildDrive(legs, options);
-  const { statistics, ...details } = analyzeDrive(
-    trackPoints.map((point, index) => ({
+  const { statistics, ...details } = analyzeSimulatedDrive({
+    trackPoints: trackPoints.map((point, index) => ({
       ...point,
       ...options.overridePoint?.(point, index),
     })),
     motionSamples,
-  );
+  });
   return { ...statistics, ...details };
 }

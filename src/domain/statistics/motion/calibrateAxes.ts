@@ -1,6 +1,6 @@
-// The expected forward acceleration is the change in GPS speed, and the expected leftward one is
-// speed × yaw rate. The least-squares forward direction is the sum of the measured accelerations
-// weighted by the first, plus the same accelerations rotated 90° right and weighted by the second.
+// The least-squares forward direction is the sum of the measured accelerations weighted by the
+// expected longitudinal one, plus the same accelerations rotated 90° right and weighted by the
+// expected lateral one. All three are taken relative to their baseline.
 import { RADIANS_PER_DEGREE } from '../../../../common/geo';
 import type { Vector3 } from '../../../shared/types/sensorSample';
 import {
@@ -9,66 +9,117 @@ import {
   computeDotProduct,
   computeMagnitude,
   normalizeVector,
+  scaleVector,
   ZERO_VECTOR,
 } from '../vector3';
-import type { MotionFrame } from './computeMotionFrames';
+import type { BaselinedFrame } from './addBaselines';
 
-/** Below this correlation, the measured acceleration does not come from the car's movement. */
-const MIN_CORRELATION = 0.2;
-/** The magnitude of `forwardSum` in (m/s²)² that determines a direction: a start to 30 km/h. */
-const MIN_FORWARD_SUM = 10;
+/** In (m/s²)², summed over frames. The gentlest lane change that counts exceeds it. */
+const MIN_EXPLAINED_ENERGY = 1;
+/** The ratio of the explained energy to the residual energy per frame. */
+const MIN_SIGNAL_TO_NOISE_RATIO = 15;
 const MIN_ROTATION_DEG = 25;
+/**
+ * The magnitude of `forwardSum` in (m/s²)² on each side of a rotation: a start to 30 km/h.
+ * Reversing out of a parking space stays below it.
+ */
+const MIN_ROTATION_FORWARD_SUM = 10;
+
+const MAX_ROTATION_COSINE = Math.cos(MIN_ROTATION_DEG * RADIANS_PER_DEGREE);
 
 export interface CalibratedRun {
-  frames: readonly MotionFrame[];
+  frames: readonly BaselinedFrame[];
   /** The car's forward direction in device axes. */
   forwardAxis: Vector3;
 }
 
-function accumulateFrames(frames: readonly MotionFrame[]) {
-  let forwardSum = ZERO_VECTOR;
-  let measuredEnergy = 0;
-  let expectedEnergy = 0;
-  const prefixSums = frames.map(
-    ({ accelerationMps2, up, gpsAccelerationMps2, speedMps, yawRateRadS }) => {
-      const expectedLeftMps2 = speedMps * yawRateRadS;
-      const rotatedRight = computeCrossProduct(accelerationMps2, up);
-      const horizontal = computeCrossProduct(up, rotatedRight);
-      forwardSum = addScaledVector(forwardSum, horizontal, gpsAccelerationMps2);
-      forwardSum = addScaledVector(forwardSum, rotatedRight, expectedLeftMps2);
-      measuredEnergy += computeDotProduct(horizontal, horizontal);
-      expectedEnergy += gpsAccelerationMps2 ** 2 + expectedLeftMps2 ** 2;
-      return forwardSum;
-    },
+/** The sums of a least-squares fit over `frameCount` frames. */
+interface AxisFit {
+  forwardSum: Vector3;
+  measuredEnergy: number;
+  expectedEnergy: number;
+  frameCount: number;
+}
+
+const EMPTY_FIT: AxisFit = {
+  forwardSum: ZERO_VECTOR,
+  measuredEnergy: 0,
+  expectedEnergy: 0,
+  frameCount: 0,
+};
+
+function fitFrame({ frame, baseline }: BaselinedFrame): AxisFit {
+  const longitudinalMps2 =
+    frame.expectedLongitudinalMps2 - baseline.expectedLongitudinalMps2;
+  const lateralMps2 = frame.expectedLateralMps2 - baseline.expectedLateralMps2;
+  const rotatedRight = computeCrossProduct(
+    frame.specificForceMps2,
+    baseline.up,
   );
-  const isCorrelated =
-    computeMagnitude(forwardSum) >
-    MIN_CORRELATION * Math.sqrt(measuredEnergy * expectedEnergy);
-  return { prefixSums, forwardSum, isCorrelated };
+  const horizontal = computeCrossProduct(baseline.up, rotatedRight);
+  return {
+    forwardSum: addScaledVector(
+      scaleVector(horizontal, longitudinalMps2),
+      rotatedRight,
+      lateralMps2,
+    ),
+    measuredEnergy: computeDotProduct(horizontal, horizontal),
+    expectedEnergy: longitudinalMps2 ** 2 + lateralMps2 ** 2,
+    frameCount: 1,
+  };
+}
+
+/** Adds the frames of `other` to `fit` if `sign` is 1, and removes them if it is -1. */
+function combineFits(fit: AxisFit, other: AxisFit, sign: 1 | -1): AxisFit {
+  return {
+    forwardSum: addScaledVector(fit.forwardSum, other.forwardSum, sign),
+    measuredEnergy: fit.measuredEnergy + sign * other.measuredEnergy,
+    expectedEnergy: fit.expectedEnergy + sign * other.expectedEnergy,
+    frameCount: fit.frameCount + sign * other.frameCount,
+  };
+}
+
+/** A few frames must agree closely with the expected acceleration, and many only loosely. */
+function isSignificant(fit: AxisFit): boolean {
+  const explainedEnergy =
+    computeMagnitude(fit.forwardSum) ** 2 / fit.expectedEnergy;
+  const residualEnergy = fit.measuredEnergy - explainedEnergy;
+  return (
+    explainedEnergy > MIN_EXPLAINED_ENERGY &&
+    explainedEnergy * fit.frameCount >
+      MIN_SIGNAL_TO_NOISE_RATIO * residualEnergy
+  );
+}
+
+function isRotation(before: AxisFit, after: AxisFit): boolean {
+  const beforeMagnitude = computeMagnitude(before.forwardSum);
+  const afterMagnitude = computeMagnitude(after.forwardSum);
+  return (
+    computeDotProduct(before.forwardSum, after.forwardSum) <
+      MAX_ROTATION_COSINE * beforeMagnitude * afterMagnitude &&
+    Math.min(beforeMagnitude, afterMagnitude) >= MIN_ROTATION_FORWARD_SUM &&
+    [before, after].every(isSignificant)
+  );
 }
 
 /** Returns the frame index before and after which the forward directions disagree most, if any. */
 function findRotationIndex(
-  prefixSums: readonly Vector3[],
-  forwardSum: Vector3,
+  frameFits: readonly AxisFit[],
+  totalFit: AxisFit,
 ): number | null {
-  const maxCosine = Math.cos(MIN_ROTATION_DEG * RADIANS_PER_DEGREE);
   let bestIndex: number | null = null;
   let bestScore = 0;
-  prefixSums.forEach((before, index) => {
-    const after = addScaledVector(forwardSum, before, -1);
-    const beforeMagnitude = computeMagnitude(before);
-    const afterMagnitude = computeMagnitude(after);
-    if (
-      computeDotProduct(before, after) <
-        maxCosine * beforeMagnitude * afterMagnitude &&
-      Math.min(beforeMagnitude, afterMagnitude) >= MIN_FORWARD_SUM &&
-      beforeMagnitude + afterMagnitude > bestScore
-    ) {
-      bestScore = beforeMagnitude + afterMagnitude;
-      bestIndex = index + 1;
+  let before = EMPTY_FIT;
+  for (const frameFit of frameFits) {
+    before = combineFits(before, frameFit, 1);
+    const after = combineFits(totalFit, before, -1);
+    const score =
+      computeMagnitude(before.forwardSum) + computeMagnitude(after.forwardSum);
+    if (score > bestScore && isRotation(before, after)) {
+      bestScore = score;
+      bestIndex = before.frameCount;
     }
-  });
+  }
   return bestIndex;
 }
 
@@ -76,16 +127,22 @@ function findRotationIndex(
  * Finds the forward direction for a run of steady `frames`. Splits the run where the phone rotated
  * too gently to count as handled, and omits parts that do not determine a direction.
  */
-export function calibrateAxes(frames: readonly MotionFrame[]): CalibratedRun[] {
-  const { prefixSums, forwardSum, isCorrelated } = accumulateFrames(frames);
-  const rotationIndex = findRotationIndex(prefixSums, forwardSum);
+export function calibrateAxes(
+  frames: readonly BaselinedFrame[],
+): CalibratedRun[] {
+  const frameFits = frames.map(fitFrame);
+  const totalFit = frameFits.reduce(
+    (sum, frameFit) => combineFits(sum, frameFit, 1),
+    EMPTY_FIT,
+  );
+  const rotationIndex = findRotationIndex(frameFits, totalFit);
   if (rotationIndex !== null) {
     return [
       frames.slice(0, rotationIndex),
       frames.slice(rotationIndex),
     ].flatMap(calibrateAxes);
   }
-  return isCorrelated
-    ? [{ frames, forwardAxis: normalizeVector(forwardSum) }]
+  return isSignificant(totalFit)
+    ? [{ frames, forwardAxis: normalizeVector(totalFit.forwardSum) }]
     : [];
 }

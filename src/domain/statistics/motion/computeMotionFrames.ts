@@ -1,9 +1,15 @@
 import { SECOND_MS } from '../../../../common/units';
 import type { TrackPoint } from '../../../shared/types/drive';
 import type { MotionSample, Vector3 } from '../../../shared/types/sensorSample';
-import { createSpeedInterpolator } from '../speed/createSpeedInterpolator';
-import type { TimeInterval } from '../timeInterval';
-import { computeDotProduct, normalizeVector } from '../vector3';
+import { interpolateSpeedMps } from '../speed/interpolateSpeed';
+import { splitRuns } from '../splitRuns';
+import { getTimeInterval, type TimeInterval } from '../timeInterval';
+import {
+  addScaledVector,
+  computeDotProduct,
+  normalizeVector,
+  ZERO_VECTOR,
+} from '../vector3';
 
 const FRAME_DURATION_MS = SECOND_MS;
 /** A lower sampling rate cannot resolve a 0.5 s brake press. */
@@ -12,65 +18,73 @@ const MIN_FRAME_SAMPLE_COUNT = 4;
 /** One second of motion samples, with their means in device axes and the simultaneous GPS speed. */
 export interface MotionFrame extends TimeInterval {
   samples: readonly MotionSample[];
-  /** The unit vector that points away from the ground. */
-  up: Vector3;
-  accelerationMps2: Vector3;
-  /** Positive to the left. */
+  specificForceMps2: Vector3;
+  rotationRateRadS: Vector3;
+  /** The rotation rate about `specificForceMps2`, which is nearly vertical. Positive to the left. */
   yawRateRadS: number;
   /** The root mean square of the rotation rate's magnitude. */
   rotationRmsRadS: number;
   speedMps: number;
-  gpsAccelerationMps2: number;
+  /** The change in GPS speed. */
+  expectedLongitudinalMps2: number;
+  /** Speed × yaw rate. Positive to the left. */
+  expectedLateralMps2: number;
 }
 
+/**
+ * Returns the accelerometer's own reading. The system's division of it is unusable in a car:
+ * Android's `gravityMps2` absorbs half of a sustained acceleration within 3 s.
+ */
+export function computeSpecificForceMps2(sample: MotionSample): Vector3 {
+  return addScaledVector(sample.accelerationMps2, sample.gravityMps2, 1);
+}
+
+/** Returns null if `samples` are too few, in a gap or outside the track. */
 function createFrame(
   samples: readonly MotionSample[],
-  startSpeedMps: number,
-  endSpeedMps: number,
-): MotionFrame {
-  // Scalar sums avoid allocating 3 vectors for each of 36,000 samples an hour.
-  let accelerationX = 0;
-  let accelerationY = 0;
-  let accelerationZ = 0;
-  let rotationX = 0;
-  let rotationY = 0;
-  let rotationZ = 0;
-  let squaredRotation = 0;
-  const count = samples.length;
-  for (let index = 0; index < count; index++) {
-    const { accelerationMps2, rotationRateRadS } = samples[index]!;
-    const x = rotationRateRadS[0];
-    const y = rotationRateRadS[1];
-    const z = rotationRateRadS[2];
-    accelerationX += accelerationMps2[0];
-    accelerationY += accelerationMps2[1];
-    accelerationZ += accelerationMps2[2];
-    rotationX += x;
-    rotationY += y;
-    rotationZ += z;
-    squaredRotation += x * x + y * y + z * z;
+  trackPoints: readonly TrackPoint[],
+): MotionFrame | null {
+  const { startMs, endMs } = getTimeInterval(samples);
+  const startSpeedMps = interpolateSpeedMps(trackPoints, startMs);
+  const endSpeedMps = interpolateSpeedMps(trackPoints, endMs);
+  const isSampled = samples.length >= MIN_FRAME_SAMPLE_COUNT && endMs > startMs;
+  if (!isSampled || startSpeedMps === null || endSpeedMps === null) {
+    return null;
   }
-  // The system has already low-pass filtered gravity, so one sample represents the frame.
-  const up = normalizeVector(samples[Math.floor(count / 2)]!.gravityMps2);
-  const startMs = samples[0]!.timestampMs;
-  const endMs = samples[count - 1]!.timestampMs;
+
+  const weight = 1 / samples.length;
+  let specificForceMps2 = ZERO_VECTOR;
+  let rotationRateRadS = ZERO_VECTOR;
+  let meanSquaredRotation = 0;
+  for (const sample of samples) {
+    const force = computeSpecificForceMps2(sample);
+    const rotation = sample.rotationRateRadS;
+    specificForceMps2 = addScaledVector(specificForceMps2, force, weight);
+    rotationRateRadS = addScaledVector(rotationRateRadS, rotation, weight);
+    meanSquaredRotation += computeDotProduct(rotation, rotation) * weight;
+  }
+  const speedMps = (startSpeedMps + endSpeedMps) / 2;
+  const yawRateRadS = computeDotProduct(
+    rotationRateRadS,
+    normalizeVector(specificForceMps2),
+  );
   return {
     startMs,
     endMs,
     samples,
-    up,
-    accelerationMps2: [
-      accelerationX / count,
-      accelerationY / count,
-      accelerationZ / count,
-    ],
-    yawRateRadS:
-      computeDotProduct([rotationX, rotationY, rotationZ], up) / count,
-    rotationRmsRadS: Math.sqrt(squaredRotation / count),
-    speedMps: (startSpeedMps + endSpeedMps) / 2,
-    gpsAccelerationMps2:
+    specificForceMps2,
+    rotationRateRadS,
+    yawRateRadS,
+    rotationRmsRadS: Math.sqrt(meanSquaredRotation),
+    speedMps,
+    expectedLongitudinalMps2:
       ((endSpeedMps - startSpeedMps) * SECOND_MS) / (endMs - startMs),
+    expectedLateralMps2: speedMps * yawRateRadS,
   };
+}
+
+function getFrameIndex(sample: MotionSample): number {
+  return Math.floor(sample.timestampMs / FRAME_DURATION_MS);
 }
 
 /** Groups time-ordered `samples` into frames, omitting those in a gap or outside the track. */
@@ -78,34 +92,12 @@ export function computeMotionFrames(
   samples: readonly MotionSample[],
   trackPoints: readonly TrackPoint[],
 ): MotionFrame[] {
-  const interpolateSpeedMps = createSpeedInterpolator(trackPoints);
-  const frames: MotionFrame[] = [];
-  let endIndex = 0;
-  for (let startIndex = 0; startIndex < samples.length; startIndex = endIndex) {
-    const startMs = samples[startIndex]!.timestampMs;
-    const nextFrameMs = startMs + FRAME_DURATION_MS;
-    while (
-      endIndex < samples.length &&
-      samples[endIndex]!.timestampMs < nextFrameMs
-    ) {
-      endIndex++;
-    }
-    const endMs = samples[endIndex - 1]!.timestampMs;
-    const startSpeedMps = interpolateSpeedMps(startMs);
-    const endSpeedMps = interpolateSpeedMps(endMs);
-    const isSampled =
-      endIndex - startIndex >= MIN_FRAME_SAMPLE_COUNT && endMs > startMs;
-    if (isSampled && startSpeedMps !== null && endSpeedMps !== null) {
-      frames.push(
-        createFrame(
-          samples.slice(startIndex, endIndex),
-          startSpeedMps,
-          endSpeedMps,
-        ),
-      );
-    }
-  }
-  return frames;
+  return splitRuns(
+    samples,
+    (previous, next) => getFrameIndex(previous) !== getFrameIndex(next),
+  )
+    .map(frameSamples => createFrame(frameSamples, trackPoints))
+    .filter(frame => frame !== null);
 }
 
 export function isSamplingInterrupted(

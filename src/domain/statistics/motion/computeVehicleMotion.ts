@@ -5,6 +5,7 @@ import {
   normalizeVector,
 } from '../vector3';
 import type { CalibratedRun } from './calibrateAxes';
+import { computeSpecificForceMps2 } from './computeMotionFrames';
 
 /** Parallel arrays with one entry for each motion sample. Left and forward are positive. */
 export interface VehicleMotion {
@@ -15,7 +16,7 @@ export interface VehicleMotion {
   speedsMps: number[];
 }
 
-/** Converts the samples of `frames` to vehicle axes and removes vibration and impact spikes. */
+/** Converts the samples of `frames` to vehicle axes and removes gravity, vibration and impact spikes. */
 export function computeVehicleMotion({
   frames,
   forwardAxis,
@@ -27,17 +28,21 @@ export function computeVehicleMotion({
     yawRatesRadS: [],
     speedsMps: [],
   };
-  for (const { samples, up, speedMps } of frames) {
+  for (const { frame, baseline } of frames) {
+    const { up } = baseline;
     const left = normalizeVector(computeCrossProduct(up, forwardAxis));
     const forward = computeCrossProduct(left, up);
-    for (const { timestampMs, accelerationMps2, rotationRateRadS } of samples) {
-      motion.timestampsMs.push(timestampMs);
+    for (const sample of frame.samples) {
+      const force = computeSpecificForceMps2(sample);
+      motion.timestampsMs.push(sample.timestampMs);
       motion.longitudinalMps2.push(
-        computeDotProduct(accelerationMps2, forward),
+        computeDotProduct(force, forward) + baseline.expectedLongitudinalMps2,
       );
-      motion.lateralMps2.push(computeDotProduct(accelerationMps2, left));
-      motion.yawRatesRadS.push(computeDotProduct(rotationRateRadS, up));
-      motion.speedsMps.push(speedMps);
+      motion.lateralMps2.push(
+        computeDotProduct(force, left) + baseline.expectedLateralMps2,
+      );
+      motion.yawRatesRadS.push(computeDotProduct(sample.rotationRateRadS, up));
+      motion.speedsMps.push(frame.speedMps);
     }
   }
   return {

@@ -1,7 +1,11 @@
 import { computeDistanceM } from '../../../../common/geo';
 import { convertKmhToMps, SECOND_MS } from '../../../../common/units';
 import type { TrackPoint } from '../../../shared/types/drive';
-import { getDurationMs, type TimeInterval } from '../timeInterval';
+import {
+  getDurationMs,
+  joinAdjacentIntervals,
+  type TimeInterval,
+} from '../timeInterval';
 
 const STOP_SPEED_MPS = convertKmhToMps(2);
 const MIN_STOP_DURATION_MS = 5 * SECOND_MS;
@@ -52,15 +56,10 @@ export function detectStops(points: readonly TrackPoint[]): TimeInterval[] {
     const from = points[index - 1]!;
     const to = points[index]!;
     if (isStationaryStep(points, index) || isStationaryPause(from, to)) {
-      const lastInterval = intervals[intervals.length - 1];
-      if (lastInterval?.endMs === from.timestampMs) {
-        lastInterval.endMs = to.timestampMs;
-      } else {
-        intervals.push({ startMs: from.timestampMs, endMs: to.timestampMs });
-      }
+      intervals.push({ startMs: from.timestampMs, endMs: to.timestampMs });
     }
   }
-  return intervals.filter(
+  return joinAdjacentIntervals(intervals).filter(
     interval => getDurationMs(interval) >= MIN_STOP_DURATION_MS,
   );
 }
