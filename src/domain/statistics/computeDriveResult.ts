@@ -7,12 +7,14 @@ import type {
 import { computeRouteCells } from '../geometry/computeRouteCells';
 import { computeRouteThumbnail } from '../geometry/computeRouteThumbnail';
 import { analyzeDrive } from './analyzeDrive';
+import type { DriveOrigin } from './transport/isProbablyBus';
 import { isProbablyNotCar } from './transport/isProbablyNotCar';
 
 /** Computes everything that a done drive stores. `trackPoints` span exactly the drive. */
 export async function computeDriveResult(
   { trackPoints, motionSamples, activitySamples }: DriveSamples,
   startMode: StartMode,
+  origin?: DriveOrigin,
 ): Promise<DriveResult> {
   const [startPoint] = trackPoints;
   const city = startPoint && (await findStartCity(startPoint));
@@ -23,8 +25,12 @@ export async function computeDriveResult(
   return {
     summary: {
       ...statistics,
-      needsConfirmation:
-        startMode === 'auto' && isProbablyNotCar(trackPoints, activitySamples),
+      needsConfirmation: isProbablyNotCar(
+        trackPoints,
+        activitySamples,
+        startMode,
+        origin,
+      ),
       startPlace: city?.name ?? null,
       cityId: city?.id ?? null,
       thumbnail: computeRouteThumbnail(trackPoints),

@@ -20,6 +20,8 @@ const MIN_CORNER_ANGLE_DEG = 50;
 const SHORT_CHORD_M = 50;
 const LONG_CHORD_M = 100;
 const VERTEX_SPACING_M = 15;
+/** The error of a less accurate fix can bend a chord by MIN_CORNER_ANGLE_DEG. */
+const MAX_VERTEX_ACCURACY_M = 40;
 /** Poor reception in a train produces fewer corners than this, and the heading confirms none. */
 const MIN_UNCONFIRMED_CORNER_COUNT = 3;
 
@@ -74,7 +76,9 @@ function isCorner(
 }
 
 function detectCorners(points: readonly TrackPoint[]): TimeInterval[] {
-  const vertices = selectVertices(points);
+  const vertices = selectVertices(
+    points.filter(point => (point.accuracyM ?? 0) <= MAX_VERTEX_ACCURACY_M),
+  );
   return selectRuns(
     vertices,
     (_, index) =>

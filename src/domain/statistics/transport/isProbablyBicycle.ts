@@ -15,29 +15,29 @@ const BICYCLE_PROFILES = [
   },
 ];
 
-/** Also matches e-bikes and e-scooters. A label applies until the next one or until `endMs`. */
+/** Also matches e-bikes and e-scooters. An activity sample applies until the next one or until `endMs`. */
 export function isProbablyBicycle(
   activitySamples: readonly ActivitySample[],
   endMs: number,
   topSpeedMps: number,
 ): boolean {
-  const labels = activitySamples.filter(
+  const samples = activitySamples.filter(
     ({ activity }) => activity === 'cycling' || activity === 'in_vehicle',
   );
   let cyclingMs = 0;
-  let labelledMs = 0;
-  labels.forEach((label, index) => {
+  let totalMs = 0;
+  samples.forEach((sample, index) => {
     const durationMs = Math.max(
       0,
-      (labels[index + 1]?.timestampMs ?? endMs) - label.timestampMs,
+      (samples[index + 1]?.timestampMs ?? endMs) - sample.timestampMs,
     );
-    cyclingMs += label.activity === 'cycling' ? durationMs : 0;
-    labelledMs += durationMs;
+    cyclingMs += sample.activity === 'cycling' ? durationMs : 0;
+    totalMs += durationMs;
   });
   return BICYCLE_PROFILES.some(
     profile =>
       topSpeedMps <= profile.maxTopSpeedMps &&
       cyclingMs >= profile.minCyclingMs &&
-      cyclingMs >= profile.minCyclingShare * labelledMs,
+      cyclingMs >= profile.minCyclingShare * totalMs,
   );
 }
