@@ -8,13 +8,16 @@ import type {
   SensorConfiguration,
   SensorMode,
   SensorStatus,
+  TriggerCooldown,
 } from '../../src/shared/types/driveSensor';
 import type {
   CaptureStartedSample,
   CaptureStoppedSample,
+  LocationSample,
   SensorSample,
 } from '../../src/shared/types/sensorSample';
 import type { Unsubscribe } from '../../src/shared/types/subscription';
+import { ListenerSet } from './ListenerSet';
 
 const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
 /** Only the end of a longer pause between samples gets heartbeats. */
@@ -27,12 +30,15 @@ export interface FakeDeviceState {
   isLocationEnabled: boolean;
   hasLocationPermission: boolean;
   isBackgroundRestricted: boolean;
+  isBatteryOptimized: boolean;
+  wasCaptureRefused: boolean;
 }
 
 /** What the native side persists. It is JSON-serializable. */
 export interface FakeDriveSensorState {
   isMonitoringEnabled: boolean;
   isCapturing: boolean;
+  isCaptureManual: boolean;
   geofenceCenter: Coordinate | null;
   device: FakeDeviceState;
   journalId: string;
@@ -41,12 +47,16 @@ export interface FakeDriveSensorState {
   lastSequence: number;
   lastTimestampMs: number;
   nextHeartbeatAtMs: number;
+  /** When the idle timeout of the capture was last restarted. */
+  idleSinceMs: number;
+  cooldown: { endsAtMs: number; isVehicleIgnored: boolean } | null;
 }
 
 function createInitialState(): FakeDriveSensorState {
   return {
     isMonitoringEnabled: false,
     isCapturing: false,
+    isCaptureManual: false,
     geofenceCenter: null,
     device: {
       isBatterySaverOn: false,
@@ -54,18 +64,25 @@ function createInitialState(): FakeDriveSensorState {
       isLocationEnabled: true,
       hasLocationPermission: true,
       isBackgroundRestricted: false,
+      isBatteryOptimized: false,
+      wasCaptureRefused: false,
     },
     journalId: createUuid(),
     journal: [],
     lastSequence: 0,
     lastTimestampMs: 0,
     nextHeartbeatAtMs: 0,
+    idleSinceMs: 0,
+    cooldown: null,
   };
 }
 
-/** An in-memory journal. Unlike the native sensor, it has no trigger latency and no idle timeout. */
+/**
+ * An in-memory journal whose captures start at once. Play samples through `FakeTriggers` for a
+ * locked phone's latency, cooldown and idle timeout.
+ */
 export class FakeDriveSensor implements DriveSensor {
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet<void>();
 
   constructor(
     private readonly clock: Clock,
@@ -108,20 +125,25 @@ export class FakeDriveSensor implements DriveSensor {
         this.appendRecord(sample);
       }
     });
-    this.notifyListeners();
+    this.listeners.emit();
+  }
+
+  /** Journals `sample` in any mode, without a hint. */
+  appendRecord(sample: SensorSample | null): void {
+    this.state.journal.push({ sequence: ++this.state.lastSequence, sample });
   }
 
   /** Lets a running capture continue without samples until `timestampMs`. */
   emitHeartbeatsUntil(timestampMs: number): void {
     this.advanceTime(timestampMs);
-    this.notifyListeners();
+    this.listeners.emit();
   }
 
   setDeviceState(changes: Partial<FakeDeviceState>): void {
     Object.assign(this.state.device, changes);
     if (this.state.isCapturing) {
       this.appendDeviceState(this.getTimeMs());
-      this.notifyListeners();
+      this.listeners.emit();
     }
   }
 
@@ -138,14 +160,27 @@ export class FakeDriveSensor implements DriveSensor {
       configuration.geofenceCenter ?? this.state.geofenceCenter;
   }
 
-  async startCapture(
-    trigger: CaptureStartedSample['trigger'] = 'manual',
-  ): Promise<void> {
-    this.appendCaptureStart(trigger, this.getTimeMs());
-    this.notifyListeners();
+  async startCooldown({
+    durationMs,
+    isVehicleIgnored,
+  }: TriggerCooldown): Promise<void> {
+    this.state.cooldown = {
+      endsAtMs: this.getTimeMs() + durationMs,
+      isVehicleIgnored,
+    };
   }
 
-  async extendCapture(): Promise<void> {}
+  async startCapture(
+    trigger: CaptureStartedSample['trigger'] = 'manual',
+    geofenceCenter?: LocationSample,
+  ): Promise<void> {
+    this.appendCaptureStart(trigger, this.getTimeMs(), geofenceCenter);
+    this.listeners.emit();
+  }
+
+  async extendCapture(): Promise<void> {
+    this.state.idleSinceMs = this.getTimeMs();
+  }
 
   async stopCapture(reason: CaptureStoppedSample['reason']): Promise<void> {
     this.state.isCapturing = false;
@@ -154,7 +189,7 @@ export class FakeDriveSensor implements DriveSensor {
       timestampMs: this.getTimeMs(),
       reason,
     });
-    this.notifyListeners();
+    this.listeners.emit();
   }
 
   async getStatus(): Promise<SensorStatus> {
@@ -166,6 +201,8 @@ export class FakeDriveSensor implements DriveSensor {
       isLocationEnabled: device.isLocationEnabled,
       isBatterySaverOn: device.isBatterySaverOn,
       isBackgroundRestricted: device.isBackgroundRestricted,
+      isBatteryOptimized: device.isBatteryOptimized,
+      wasCaptureRefused: device.wasCaptureRefused,
     };
   }
 
@@ -182,10 +219,7 @@ export class FakeDriveSensor implements DriveSensor {
   }
 
   onSamplesAvailable(listener: () => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    return this.listeners.add(listener);
   }
 
   private countRecordsThrough(sequence: number): number {
@@ -202,18 +236,25 @@ export class FakeDriveSensor implements DriveSensor {
     );
   }
 
-  private appendRecord(sample: SensorSample | null): void {
-    this.state.journal.push({ sequence: ++this.state.lastSequence, sample });
-  }
-
   private appendCaptureStart(
     trigger: CaptureStartedSample['trigger'],
     timestampMs: number,
+    geofenceCenter?: LocationSample,
   ): void {
     this.state.isCapturing = true;
+    if (trigger !== 'recovery') {
+      this.state.isCaptureManual = trigger === 'manual';
+    }
+    this.state.cooldown = null;
+    this.state.idleSinceMs = timestampMs;
     this.state.lastTimestampMs = timestampMs;
     this.state.nextHeartbeatAtMs = timestampMs + HEARTBEAT_INTERVAL_MS;
-    this.appendRecord({ type: 'capture_started', timestampMs, trigger });
+    this.appendRecord({
+      type: 'capture_started',
+      timestampMs,
+      trigger,
+      geofenceCenter,
+    });
     this.appendDeviceState(timestampMs);
   }
 
@@ -241,9 +282,5 @@ export class FakeDriveSensor implements DriveSensor {
       });
       this.state.nextHeartbeatAtMs += HEARTBEAT_INTERVAL_MS;
     }
-  }
-
-  private notifyListeners(): void {
-    this.listeners.forEach(listener => listener());
   }
 }

@@ -12,6 +12,8 @@ const sensorStatusSchema = z.object({
   isLocationEnabled: z.boolean(),
   isBatterySaverOn: z.boolean(),
   isBackgroundRestricted: z.boolean(),
+  isBatteryOptimized: z.boolean(),
+  wasCaptureRefused: z.boolean(),
 });
 
 function parseSampleJson(sampleJson: string): SensorSample | null {
@@ -35,6 +37,8 @@ export function createNativeDriveSensor(): DriveSensor {
       }
       await NativeDriveSensor.setMonitoringEnabled(isMonitoringEnabled);
     },
+    startCooldown: ({ durationMs, isVehicleIgnored }) =>
+      NativeDriveSensor.startCooldown(durationMs, isVehicleIgnored),
     startCapture: () => NativeDriveSensor.startCapture(),
     extendCapture: () => NativeDriveSensor.extendCapture(),
     stopCapture: reason => NativeDriveSensor.stopCapture(reason),

@@ -39,6 +39,8 @@ function createAdapter(backend: FakeDriveSensor): DriveSensor {
     async setGeofenceCenter(latitude, longitude) {
       backend.state.geofenceCenter = { latitude, longitude };
     },
+    startCooldown: (durationMs, isVehicleIgnored) =>
+      backend.startCooldown({ durationMs, isVehicleIgnored }),
     startCapture: () => backend.startCapture(),
     extendCapture: () => backend.extendCapture(),
     stopCapture: (reason: 'user' | 'recorder') => backend.stopCapture(reason),
@@ -94,6 +96,7 @@ describe.each([
     backend.setDeviceState({
       isBatterySaverOn: true,
       isLocationEnabled: false,
+      isBatteryOptimized: true,
     });
     expect(await sensor.getStatus()).toEqual({
       mode: 'off',
@@ -102,6 +105,8 @@ describe.each([
       isBatterySaverOn: true,
       isLocationEnabled: false,
       isBackgroundRestricted: false,
+      isBatteryOptimized: true,
+      wasCaptureRefused: false,
     });
   });
 
@@ -112,6 +117,14 @@ describe.each([
     });
     await setMonitoringEnabled(true);
     expect(backend.state.geofenceCenter).toEqual(CENTER);
+  });
+
+  it('starts a cooldown at the time of the sample clock', async () => {
+    await sensor.startCooldown({ durationMs: 5000, isVehicleIgnored: true });
+    expect(backend.state.cooldown).toEqual({
+      endsAtMs: timestampMs + 5000,
+      isVehicleIgnored: true,
+    });
   });
 
   it('returns to monitoring after a capture', async () => {

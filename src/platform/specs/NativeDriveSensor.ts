@@ -11,6 +11,8 @@ type NativeSensorStatus = {
   isLocationEnabled: boolean;
   isBatterySaverOn: boolean;
   isBackgroundRestricted: boolean;
+  isBatteryOptimized: boolean;
+  wasCaptureRefused: boolean;
 };
 
 type NativeJournalRecord = {
@@ -23,6 +25,7 @@ type NativeJournalRecord = {
 export interface Spec extends TurboModule {
   setMonitoringEnabled(isEnabled: boolean): Promise<void>;
   setGeofenceCenter(latitude: number, longitude: number): Promise<void>;
+  startCooldown(durationMs: number, isVehicleIgnored: boolean): Promise<void>;
   startCapture(): Promise<void>;
   extendCapture(): Promise<void>;
   stopCapture(reason: string): Promise<void>;

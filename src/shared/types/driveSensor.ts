@@ -14,6 +14,20 @@ export interface SensorStatus {
   isBatterySaverOn: boolean;
   /** Android's "Restricted" battery usage, or iOS's Background App Refresh switched off. */
   isBackgroundRestricted: boolean;
+  /** True on Android until the user exempts the app from battery optimization. */
+  isBatteryOptimized: boolean;
+  /**
+   * Android refused to start a capture. It stays true until a trigger starts one or
+   * `isBatteryOptimized` changes.
+   */
+  wasCaptureRefused: boolean;
+}
+
+/** A period in which only vehicle activity or a speed above 40 km/h starts an automatic capture. */
+export interface TriggerCooldown {
+  durationMs: number;
+  /** If true, not even those start one until the phone has reported walking. */
+  isVehicleIgnored: boolean;
 }
 
 export interface SensorConfiguration {
@@ -36,6 +50,8 @@ export interface JournalRecord {
  */
 export interface DriveSensor {
   configureSensor(configuration: SensorConfiguration): Promise<void>;
+  /** Replaces the current cooldown. The start of a capture ends it. */
+  startCooldown(cooldown: TriggerCooldown): Promise<void>;
   /**
    * Starts a manual capture, which has no idle timeout, or converts a running capture into one.
    * Resolves once `capture_started` is readable.

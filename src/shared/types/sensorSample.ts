@@ -57,6 +57,8 @@ export interface CaptureStartedSample extends TimestampedSample {
   type: 'capture_started';
   /** `recovery` resumes a capture that process death interrupted. */
   trigger: 'automatic' | 'manual' | 'recovery';
+  /** For an automatic capture, the last fix on which the geofence was centred. */
+  geofenceCenter?: LocationSample;
 }
 
 export interface CaptureStoppedSample extends TimestampedSample {

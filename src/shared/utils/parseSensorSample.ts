@@ -47,6 +47,7 @@ const sensorSampleSchema = z.discriminatedUnion('type', [
     type: z.literal('capture_started'),
     timestampMs,
     trigger: z.enum(['automatic', 'manual', 'recovery']),
+    geofenceCenter: locationSampleSchema.optional(),
   }),
   z.object({
     type: z.literal('capture_stopped'),

@@ -31,6 +31,9 @@
         <intent>
             <action android:name="android.settings.BATTERY_SAVER_SETTINGS" />
         </intent>
+        <intent>
+            <action android:name="android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS" />
+        </intent>
     </queries>
 
     <application
