@@ -7,6 +7,7 @@ import {
   pressControl,
   waitForText,
 } from '../../test/support/browser/pageActions';
+import { switchToIos } from './permissions.scenarios';
 import type { Scenarios } from './scenario';
 
 export const scenarios: Scenarios = {
@@ -24,6 +25,17 @@ export const scenarios: Scenarios = {
         );
       }
     }
+  },
+
+  async captureIosLastStep({ openApp, saveScreenshot }) {
+    const page = await openApp('fresh');
+    await switchToIos(page);
+    for (const step of listSteps('ios').slice(0, -1)) {
+      await waitForText(page, t(`onboarding:steps.${step}.message`));
+      await pressControl(page, t('onboarding:continue'));
+    }
+    await waitForText(page, t('permissions:forceQuitWarning'));
+    await saveScreenshot(page, 'last-step-ios');
   },
 
   async captureDeclined({ openApp, saveScreenshot }) {

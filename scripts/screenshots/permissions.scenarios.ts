@@ -21,6 +21,8 @@ const DEFAULT_DEVICE_STATE = {
   isLocationEnabled: true,
   isBatterySaverOn: false,
   isBackgroundRestricted: false,
+  isBatteryOptimized: false,
+  wasCaptureRefused: false,
 };
 
 const PHONE_STATES = {
@@ -56,6 +58,18 @@ function applyPhoneState(
   );
 }
 
+export function switchToIos(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    window.hexmilePreview.platform.permissions.operatingSystem = 'ios';
+  });
+}
+
+async function openChecklist(page: Page): Promise<void> {
+  await pressControl(page, t('drives:settings'));
+  await pressControl(page, new RegExp(`^${t('permissions:checklist.title')}`));
+  await waitForText(page, t('permissions:requirements.motion.name'));
+}
+
 export const scenarios: Scenarios = {
   async captureBanners({ openApp, saveScreenshot }) {
     const page = await openApp('empty');
@@ -66,10 +80,7 @@ export const scenarios: Scenarios = {
       await saveScreenshot(page, name);
     }
 
-    await page.evaluate(
-      () =>
-        (window.hexmilePreview.platform.permissions.operatingSystem = 'ios'),
-    );
+    await switchToIos(page);
     await applyPhoneState(page, PHONE_STATES['motion-blocked']);
     await saveScreenshot(page, 'motion-blocked-ios');
 
@@ -81,13 +92,30 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'refresh-error');
   },
 
+  async captureBackgroundLimits({ openApp, saveScreenshot }) {
+    const page = await openApp('empty');
+    await applyPhoneState(page, { device: { wasCaptureRefused: true } });
+    await waitForText(
+      page,
+      t('permissions:requirements.backgroundStart.title'),
+    );
+    await saveScreenshot(page, 'start-refused');
+
+    await applyPhoneState(page, { device: { isBatteryOptimized: true } });
+    await openChecklist(page);
+    await saveScreenshot(page, 'checklist-battery-optimized');
+  },
+
+  async captureIosChecklist({ openApp, saveScreenshot }) {
+    const page = await openApp('empty');
+    await switchToIos(page);
+    await openChecklist(page);
+    await saveScreenshot(page, 'checklist-ios');
+  },
+
   async captureSheets({ openApp, saveScreenshot }) {
     const page = await openApp('empty');
-    await pressControl(page, t('drives:settings'));
-    await pressControl(
-      page,
-      new RegExp(`^${t('permissions:checklist.title')}`),
-    );
+    await openChecklist(page);
     await saveScreenshot(page, 'checklist-granted');
 
     await applyPhoneState(page, PHONE_STATES['location-blocked']);

@@ -31,6 +31,8 @@ const SYSTEM_PERMISSIONS = {
 const SETTINGS_ACTIONS = {
   locationServices: 'android.settings.LOCATION_SOURCE_SETTINGS',
   battery: 'android.settings.BATTERY_SAVER_SETTINGS',
+  // The direct exemption prompt needs a permission that Google Play restricts.
+  batteryOptimization: 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
 };
 
 function isPermissionRequired(name: PermissionName, apiLevel: number): boolean {

@@ -12,7 +12,11 @@ export type RecordingPermissionName = Exclude<
 
 export interface PermissionState extends Pick<
   SensorStatus,
-  'isLocationEnabled' | 'isBatterySaverOn' | 'isBackgroundRestricted'
+  | 'isLocationEnabled'
+  | 'isBatterySaverOn'
+  | 'isBackgroundRestricted'
+  | 'isBatteryOptimized'
+  | 'wasCaptureRefused'
 > {
   statuses: Record<RecordingPermissionName, PermissionStatus>;
   /** True if the last refresh failed. The other fields and the sensor's mode may be outdated. */
@@ -34,6 +38,8 @@ export function createPermissionStore(): PermissionStore {
     isLocationEnabled: true,
     isBatterySaverOn: false,
     isBackgroundRestricted: false,
+    isBatteryOptimized: false,
+    wasCaptureRefused: false,
     hasRefreshError: false,
   }));
 }

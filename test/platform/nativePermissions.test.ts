@@ -175,6 +175,10 @@ describe('on Android', () => {
   it.each([
     ['locationServices', 'android.settings.LOCATION_SOURCE_SETTINGS'],
     ['battery', 'android.settings.BATTERY_SAVER_SETTINGS'],
+    [
+      'batteryOptimization',
+      'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
+    ],
   ] as const)('opens the %s page with %s', async (page, action) => {
     await createPermissions().openSystemSettings(page);
     expect(Linking.sendIntent).toHaveBeenCalledWith(action);

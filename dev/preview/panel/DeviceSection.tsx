@@ -15,6 +15,8 @@ const DEVICE_STATE_LABELS: [keyof FakeDeviceState, string][] = [
   ['isLocationEnabled', 'Location services'],
   ['isBatterySaverOn', 'Battery saver'],
   ['isBackgroundRestricted', 'Background restricted'],
+  ['isBatteryOptimized', 'Battery optimization'],
+  ['wasCaptureRefused', 'Last start refused'],
 ];
 
 export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {

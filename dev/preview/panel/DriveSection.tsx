@@ -33,7 +33,7 @@ export function DriveSection({ player, sensorMode }: DriveSectionProps) {
       player.playSamples(samples);
       const hint = samples.some(sample => sample.type === 'activity')
         ? ''
-        : ' It has no activity labels, so only "Start recording" records it.';
+        : ' It has no activity samples, so only "Start recording" records it.';
       setTraceStatus(
         `${file.name}: ${samples.length} samples, ${errors.length} malformed lines.${hint}`,
       );

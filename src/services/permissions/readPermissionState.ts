@@ -6,7 +6,7 @@ export async function readPermissionState({
   driveSensor,
 }: CoreServices): Promise<PermissionState> {
   const [
-    { isLocationEnabled, isBatterySaverOn, isBackgroundRestricted },
+    sensorStatus,
     locationWhenInUse,
     preciseLocation,
     locationAlways,
@@ -29,9 +29,11 @@ export async function readPermissionState({
       motion,
       notifications,
     },
-    isLocationEnabled,
-    isBatterySaverOn,
-    isBackgroundRestricted,
+    isLocationEnabled: sensorStatus.isLocationEnabled,
+    isBatterySaverOn: sensorStatus.isBatterySaverOn,
+    isBackgroundRestricted: sensorStatus.isBackgroundRestricted,
+    isBatteryOptimized: sensorStatus.isBatteryOptimized,
+    wasCaptureRefused: sensorStatus.wasCaptureRefused,
     hasRefreshError: false,
   };
 }

@@ -4,11 +4,17 @@ import type {
   RecordingPermissionName,
 } from '../../store/permissionStore';
 
+type AndroidRequirementName = 'backgroundStart' | 'batteryOptimization';
+
 /** A permission or a system setting that recording depends on. A system setting has no prompt. */
 export type Requirement =
   | { name: RecordingPermissionName; status: PermissionStatus }
   | {
-      name: 'locationServices' | 'backgroundActivity' | 'batterySaver';
+      name:
+        | 'locationServices'
+        | 'backgroundActivity'
+        | 'batterySaver'
+        | AndroidRequirementName;
       status: 'granted' | 'blocked';
     };
 
@@ -30,13 +36,22 @@ export const DETECTION_REQUIREMENTS: readonly RequirementName[] = [
 export const RELIABLE_DETECTION_REQUIREMENTS: readonly RequirementName[] = [
   ...DETECTION_REQUIREMENTS,
   'backgroundActivity',
+  'backgroundStart',
   'batterySaver',
 ];
 
 export const ALL_REQUIREMENTS: readonly RequirementName[] = [
   ...RELIABLE_DETECTION_REQUIREMENTS,
+  // Every Android app starts out optimized, and most phones still detect drives.
+  'batteryOptimization',
   'notifications',
 ];
+
+export function isAndroidRequirement(
+  name: RequirementName,
+): name is AndroidRequirementName {
+  return name === 'backgroundStart' || name === 'batteryOptimization';
+}
 
 export function getRequirement(
   state: PermissionState,
@@ -52,6 +67,10 @@ export function getRequirement(
       };
     case 'batterySaver':
       return { name, status: state.isBatterySaverOn ? 'blocked' : 'granted' };
+    case 'backgroundStart':
+      return { name, status: state.wasCaptureRefused ? 'blocked' : 'granted' };
+    case 'batteryOptimization':
+      return { name, status: state.isBatteryOptimized ? 'blocked' : 'granted' };
     default:
       return { name, status: state.statuses[name] };
   }

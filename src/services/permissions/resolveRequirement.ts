@@ -5,6 +5,7 @@ import type { Requirement, RequirementName } from './requirements';
 const SETTINGS_PAGES: Partial<Record<RequirementName, SystemSettingsPage>> = {
   locationServices: 'locationServices',
   batterySaver: 'battery',
+  batteryOptimization: 'batteryOptimization',
 };
 
 /**

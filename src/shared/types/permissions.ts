@@ -9,7 +9,8 @@ export type PermissionName =
 /** `denied` can still be requested; `blocked` can only be changed in the system settings. */
 export type PermissionStatus = 'granted' | 'denied' | 'blocked' | 'unavailable';
 
-export type SystemSettingsPage = 'app' | 'locationServices' | 'battery';
+export type SystemSettingsPage =
+  'app' | 'locationServices' | 'battery' | 'batteryOptimization';
 
 export interface Permissions {
   /** Selects the wording of prompts and of paths in the system settings. */

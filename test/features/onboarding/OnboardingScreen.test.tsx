@@ -119,6 +119,15 @@ describe('permissions', () => {
     expectHeading(/Ready to roll/);
   });
 
+  it('warns against a force quit once auto-detect is ready on iOS', async () => {
+    platform.permissions.operatingSystem = 'ios';
+    await openFirstPermissionStep();
+
+    await pressButtons('Continue', 'Continue', 'Continue');
+
+    expect(screen.getByText(/^Don’t swipe Hexmile away/)).toBeOnTheScreen();
+  });
+
   it('ends in manual mode with a banner that survives a restart when location is declined', async () => {
     platform.permissions.answers.locationWhenInUse = 'blocked';
     await openFirstPermissionStep();

@@ -78,6 +78,12 @@ describe('the home banner', () => {
       'May miss drives',
     ],
     [
+      { wasCaptureRefused: true },
+      'app',
+      'Your phone blocked a recording',
+      'May miss drives',
+    ],
+    [
       { isBatterySaverOn: true },
       'battery',
       'Battery saver is on',

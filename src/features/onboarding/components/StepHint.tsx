@@ -46,11 +46,21 @@ export function StepHint({ step }: StepHintProps) {
       );
     case 'account':
       return (
-        <Hint
-          icon={detectionStatus === 'on' ? 'check-circle' : 'alert'}
-          color={detectionStatus === 'on' ? 'success' : 'warning'}
-          message={t(`permissions:detection.${detectionStatus}.description`)}
-        />
+        <>
+          <Hint
+            icon={detectionStatus === 'on' ? 'check-circle' : 'alert'}
+            color={detectionStatus === 'on' ? 'success' : 'warning'}
+            message={t(`permissions:detection.${detectionStatus}.description`)}
+          />
+          {operatingSystem === 'ios' &&
+            (detectionStatus === 'on' || detectionStatus === 'limited') && (
+              <Hint
+                icon="gesture-swipe-up"
+                color="accent"
+                message={t('permissions:forceQuitWarning')}
+              />
+            )}
+        </>
       );
     default:
       return null;

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import {
   ALL_REQUIREMENTS,
   getRequirement,
+  isAndroidRequirement,
   type RequirementName,
 } from '../../../services/permissions/requirements';
 import {
@@ -11,6 +12,7 @@ import {
   type BottomSheetProps,
 } from '../../../shared/components/BottomSheet';
 import { Icon } from '../../../shared/components/Icon';
+import { Notice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -51,13 +53,24 @@ export function PermissionChecklistSheet(
 ) {
   const { t } = useTranslation('permissions');
   const requirement = useUnmetRequirement(ALL_REQUIREMENTS);
+  const { operatingSystem } = useServices().permissions;
+  const names = ALL_REQUIREMENTS.filter(
+    name => operatingSystem === 'android' || !isAndroidRequirement(name),
+  );
 
   return (
     <BottomSheet {...sheetProps} title={t('checklist.title')}>
       {requirement && <RequirementNotice requirement={requirement} />}
-      {ALL_REQUIREMENTS.map(name => (
+      {names.map(name => (
         <ChecklistRow key={name} name={name} />
       ))}
+      {operatingSystem === 'ios' && (
+        <Notice
+          icon="gesture-swipe-up"
+          color="accent"
+          message={t('forceQuitWarning')}
+        />
+      )}
     </BottomSheet>
   );
 }

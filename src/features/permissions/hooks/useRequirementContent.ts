@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type {
-  Requirement,
-  RequirementName,
+import {
+  isAndroidRequirement,
+  type Requirement,
+  type RequirementName,
 } from '../../../services/permissions/requirements';
 import type { IconName } from '../../../shared/components/Icon';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -20,6 +21,8 @@ const ICONS: Record<RequirementName, IconName> = {
   locationAlways: 'map-marker-alert',
   motion: 'motion-sensor-off',
   backgroundActivity: 'battery-lock',
+  backgroundStart: 'car-off',
+  batteryOptimization: 'sleep',
   batterySaver: 'battery-alert',
   notifications: 'bell-off',
 };
@@ -34,6 +37,9 @@ export function useRequirementContent(
   const icon = ICONS[name];
   const title = t(`requirements.${name}.title`);
   const message = t(`requirements.${name}.message`);
+  const instructions = isAndroidRequirement(name)
+    ? t(`requirements.${name}.instructions`)
+    : t(`requirements.${name}.instructions.${operatingSystem}`);
 
   switch (requirement.status) {
     case 'denied':
@@ -54,7 +60,7 @@ export function useRequirementContent(
       return {
         icon,
         title,
-        message: `${message} ${t(`requirements.${name}.instructions.${operatingSystem}`)}`,
+        message: `${message} ${instructions}`,
         actionLabel: t('common:openSettings'),
       };
   }
