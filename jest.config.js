@@ -9,8 +9,11 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@exodus/bytes',
   '@shopify/flash-list',
+  'cookie',
   'intl-pluralrules',
+  'jose',
   'uuid',
+  'yaml',
 ];
 
 // More workers would exhaust PostgreSQL's default limit of 100 connections.

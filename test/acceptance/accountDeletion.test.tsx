@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getDrive } from '../../src/database/driveQueries';
 import { createSettingsStore } from '../../src/store/settingsStore';
 import {
@@ -6,10 +6,13 @@ import {
   createTestDriver,
   MONTEVIDEO_CITY_ID,
 } from '../support/apiTestDrivers';
-import { createSignedInPlatform } from '../support/createSignedInPlatform';
+import { signInOnPlatform } from '../support/createSignedInPlatform';
 import { storeTestDrive } from '../support/createTestDrive';
 import { pressControl, renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 import { typeText } from '../support/typeText';
+
+const getServer = setUpBackend();
 
 async function openDeletionScreen() {
   await pressControl('Settings');
@@ -22,7 +25,7 @@ async function submitConfirmation(text: string) {
 }
 
 it('deletes the profile, claims and club membership, and keeps the local drives', async () => {
-  const { server, driver, platform } = await createSignedInPlatform();
+  const { server, driver, platform } = await signInOnPlatform(getServer());
   const clubOwner = await createTestDriver(server, 'Bruno');
   const club = await clubOwner.sendRequest('createClub', {
     body: { name: 'Rambla Riders', cityId: MONTEVIDEO_CITY_ID },
@@ -53,11 +56,13 @@ it('deletes the profile, claims and club membership, and keeps the local drives'
 
   await renderApp(platform);
   await openDeletionScreen();
-  expect(await countServerRecords()).toEqual({
-    profileCount: 1,
-    claimCount: 5,
-    memberCount: 2,
-  });
+  await waitFor(async () =>
+    expect(await countServerRecords()).toEqual({
+      profileCount: 1,
+      claimCount: 5,
+      memberCount: 2,
+    }),
+  );
 
   await submitConfirmation('DELETE');
 
@@ -79,7 +84,7 @@ it('deletes the profile, claims and club membership, and keeps the local drives'
 });
 
 it('sends no request unless DELETE was typed', async () => {
-  const { server, platform } = await createSignedInPlatform();
+  const { server, platform } = await signInOnPlatform(getServer());
   await renderApp(platform);
   await openDeletionScreen();
   await submitConfirmation('DELET');
@@ -88,7 +93,7 @@ it('sends no request unless DELETE was typed', async () => {
 });
 
 it('stays signed in and says why if the server is unreachable', async () => {
-  const { server, driver, platform } = await createSignedInPlatform();
+  const { server, driver, platform } = await signInOnPlatform(getServer());
   server.isUnreachable = true;
   const { session } = await renderApp(platform);
   await openDeletionScreen();
@@ -99,7 +104,7 @@ it('stays signed in and says why if the server is unreachable', async () => {
 });
 
 it('asks to turn off device-only mode first', async () => {
-  const { platform } = await createSignedInPlatform();
+  const { platform } = await signInOnPlatform(getServer());
   await createSettingsStore(platform.keyValueStore, 'IE').saveState({
     deviceOnly: true,
   });

@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { colors } from '../../src/shared/constants/theme';
 import { createTestDriver } from '../support/apiTestDrivers';
-import { createSignedInPlatform } from '../support/createSignedInPlatform';
+import { signInOnPlatform } from '../support/createSignedInPlatform';
 import { recordTestDrive } from '../support/recordTestDrive';
 import { pressControl, renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 import {
   getDrawnCellColor,
   listDrawnCellIds,
@@ -11,16 +12,18 @@ import {
   pressCell,
 } from '../support/territoryMap';
 
+const getServer = setUpBackend();
+
 function waitForCellColor(cellId: string, color: string): Promise<void> {
   return waitFor(() => expect(getDrawnCellColor(cellId)).toBe(color));
 }
 
 it("gives a cell to the latest driver, and keeps it on the previous holder's all-time map", async () => {
-  const { server, platform: anaPlatform } = await createSignedInPlatform();
-  const { platform: brunoPlatform } = await createSignedInPlatform({
+  const { server, platform: anaPlatform } = await signInOnPlatform(getServer());
+  const { platform: brunoPlatform } = await signInOnPlatform(
     server,
-    driver: await createTestDriver(server, 'Bruno'),
-  });
+    await createTestDriver(server, 'Bruno'),
+  );
 
   await renderApp(anaPlatform);
   await recordTestDrive(anaPlatform);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFriendship } from '../support/apiTestDrivers';
-import { createSignedInPlatform } from '../support/createSignedInPlatform';
+import { signInOnPlatform } from '../support/createSignedInPlatform';
 import type { TestPlatform } from '../support/createTestPlatform';
 import {
   createDriverWithDrive,
@@ -8,6 +8,9 @@ import {
   openHomeLink,
 } from '../support/gameScreens';
 import { pressControl, renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
+
+const getServer = setUpBackend();
 
 /** Ana has the most distance in the city, and hides herself in Settings. */
 async function setUpHiddenLeader() {
@@ -15,7 +18,7 @@ async function setUpHiddenLeader() {
     server,
     driver: ana,
     platform: anaPlatform,
-  } = await createSignedInPlatform();
+  } = await signInOnPlatform(getServer());
   await ana.uploadDrive({ distanceM: 90_000 });
   const bruno = await createDriverWithDrive(server, 'Bruno', {
     distanceM: 20_000,
@@ -30,10 +33,7 @@ async function setUpHiddenLeader() {
     checked: true,
   });
 
-  const { platform: brunoPlatform } = await createSignedInPlatform({
-    server,
-    driver: bruno,
-  });
+  const { platform: brunoPlatform } = await signInOnPlatform(server, bruno);
   return { ana, anaPlatform, bruno, brunoPlatform };
 }
 

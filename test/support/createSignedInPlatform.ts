@@ -1,21 +1,30 @@
 import { storeSession } from '../../dev/fakes/storeSession';
-import { createTestDriver, type TestDriver } from './apiTestDrivers';
+import {
+  createTestDriver,
+  type TestApiServer,
+  type TestDriver,
+} from './apiTestDrivers';
 import { createTestPlatform } from './createTestPlatform';
 import { InMemoryApiServer } from './InMemoryApiServer';
 
-interface SignedInPlatformOptions {
-  server?: InMemoryApiServer;
-  /** Defaults to a new driver named Ana. */
-  driver?: TestDriver;
-}
-
-/** Returns an onboarded phone on which `driver` is signed in. It shares the server's clock. */
-export async function createSignedInPlatform(
-  options: SignedInPlatformOptions = {},
+/**
+ * Returns an onboarded phone that shares the clock of `server`, and on which `existingDriver` or a
+ * new driver named Ana is signed in.
+ */
+export async function signInOnPlatform<Server extends TestApiServer>(
+  server: Server,
+  existingDriver?: TestDriver,
 ) {
-  const server = options.server ?? new InMemoryApiServer();
-  const driver = options.driver ?? (await createTestDriver(server, 'Ana'));
+  const driver = existingDriver ?? (await createTestDriver(server, 'Ana'));
   const platform = await createTestPlatform(server);
   await storeSession(platform, driver);
   return { server, driver, platform };
+}
+
+/** Like `signInOnPlatform`, on an InMemoryApiServer. */
+export function createSignedInPlatform({
+  server = new InMemoryApiServer(),
+  driver,
+}: { server?: InMemoryApiServer; driver?: TestDriver } = {}) {
+  return signInOnPlatform(server, driver);
 }

@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 import type { DriveUpload, ProfileInput } from '../../common/api';
 import {
   createTestDriver,
+  MONTEVIDEO_CITY_ID,
   type TestApiServer,
   type TestDriver,
 } from './apiTestDrivers';
@@ -72,4 +73,21 @@ export async function doubleTapButton(name: string): Promise<void> {
     fireEvent.press(button);
     fireEvent.press(button);
   });
+}
+
+export async function selectMenuItem(name: string): Promise<void> {
+  await pressControl('More actions');
+  await pressControl(name);
+}
+
+/** Returns the `params` that address the new club. */
+export async function createClub(
+  owner: TestDriver,
+  name: string,
+  cityId = MONTEVIDEO_CITY_ID,
+) {
+  const club = await owner.sendRequest('createClub', {
+    body: { name, cityId },
+  });
+  return { clubId: club.id };
 }

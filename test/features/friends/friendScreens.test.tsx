@@ -5,19 +5,23 @@ import {
   createFriendship,
   createTestDriver,
 } from '../../support/apiTestDrivers';
-import { createSignedInPlatform } from '../../support/createSignedInPlatform';
+import { signInOnPlatform } from '../../support/createSignedInPlatform';
 import {
   doubleTapButton,
   getLabel,
   openHomeLink,
   pullToRefresh,
+  selectMenuItem,
 } from '../../support/gameScreens';
 import { pressControl, renderApp } from '../../support/renderApp';
+import { setUpBackend } from '../../support/setUpBackend';
 import { typeText } from '../../support/typeText';
+
+const getServer = setUpBackend();
 
 /** Ana is signed in, and has no relation to Bruno. */
 async function setUpDrivers() {
-  const { server, driver: ana, platform } = await createSignedInPlatform();
+  const { server, driver: ana, platform } = await signInOnPlatform(getServer());
   return {
     server,
     platform,
@@ -35,11 +39,20 @@ async function setUpIncomingRequest() {
 }
 
 describe('outgoing requests', () => {
-  it('finds a driver by part of the name, and sends one request on a double tap', async () => {
-    const { server, platform } = await setUpDrivers();
+  it('finds a driver by part of the name', async () => {
+    const { platform } = await setUpDrivers();
     await openHomeLink(platform, 'Friends');
 
     await typeText('Search drivers by name', '  BRU ');
+
+    expect(await screen.findByText('Bruno')).toBeOnTheScreen();
+  });
+
+  it('sends one request on a double tap', async () => {
+    const { server, platform } = await setUpDrivers();
+    await openHomeLink(platform, 'Friends');
+    await typeText('Search drivers by name', 'Bruno');
+
     await doubleTapButton('Add Bruno');
 
     await screen.findByText('Requested');
@@ -169,24 +182,37 @@ describe('head-to-head', () => {
     ]);
   });
 
-  it('compares the selected period in the selected units', async () => {
-    const { services } = await openHeadToHead();
-    await act(() => services.settingsStore.saveState({ units: 'mi' }));
+  it('compares the selected period', async () => {
+    await openHeadToHead();
 
     await pressControl('Today', 'tab');
 
-    await screen.findByLabelText('You lead, 6 to 0');
+    expect(await screen.findByLabelText('You lead, 6 to 0')).toBeOnTheScreen();
+  });
+
+  it('shows distances in the selected units', async () => {
+    const { services } = await openHeadToHead();
+
+    await act(() => services.settingsStore.saveState({ units: 'mi' }));
+
     expect(
-      screen.getByLabelText('Distance, You 9.3 mi, Bruno 0 mi'),
+      screen.getByLabelText('Distance, You 28.0 mi, Bruno 24.9 mi'),
     ).toBeOnTheScreen();
   });
 
-  it('removes the friend only after confirmation, and returns to the list', async () => {
+  it('asks before it removes the friend', async () => {
     const { server } = await openHeadToHead();
 
-    await pressControl('More actions');
-    await pressControl('Remove friend');
-    expect(server.listRequests('removeFriend')).toHaveLength(0);
+    await selectMenuItem('Remove friend');
+
+    expect(screen.getByRole('button', { name: 'Remove' })).toBeOnTheScreen();
+    expect(server.listRequests('removeFriend')).toEqual([]);
+  });
+
+  it('removes the friend once on a double tap', async () => {
+    const { server } = await openHeadToHead();
+
+    await selectMenuItem('Remove friend');
     await doubleTapButton('Remove');
 
     await screen.findByText('No friends yet');

@@ -7,7 +7,6 @@ import { colors } from '../../../src/shared/constants/theme';
 import {
   createCellIds,
   createTestDriver,
-  MONTEVIDEO_CITY_ID,
   type TestDriver,
 } from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
@@ -51,15 +50,17 @@ beforeEach(async () => {
 
 describe('the season map', () => {
   it("colours the driver's, the club's and other cells", async () => {
-    const club = await driver.sendRequest('createClub', {
-      body: { name: 'Rambla', cityId: MONTEVIDEO_CITY_ID },
-    });
-    const clubmate = await createTestDriver(server, 'Bruno');
-    await clubmate.sendRequest('joinClub', { params: { clubId: club.id } });
-    const holders = [driver, clubmate, await createTestDriver(server, 'Carla')];
-    for (const [index, holder] of holders.entries()) {
-      await holder.uploadDrive({ cellIds: [CELL_IDS[index]!] });
-    }
+    const countNames = ['ownCount', 'clubCount', 'otherCount'];
+    server.fixtures.getTerritory = {
+      seasonId: '2027-01',
+      cells: CELL_IDS.map((cellId, index) => ({
+        cellId,
+        ownCount: 0,
+        clubCount: 0,
+        otherCount: 0,
+        [countNames[index]!]: 1,
+      })),
+    };
 
     await openSeasonMap();
 
@@ -194,10 +195,17 @@ describe('a tap on the season map', () => {
   });
 
   it('does not name a hidden holder', async () => {
-    const holder = await createTestDriver(server, 'Bruno', {
-      hidePublic: true,
-    });
-    await holder.uploadDrive({ cellIds: CELL_IDS });
+    server.fixtures.getCellHolders = {
+      cells: [
+        {
+          cellId: CELL_ID,
+          holder: { userId: null, displayName: '', car: null, isHidden: true },
+          ownership: 'other',
+          claimedAt: '2027-01-08T12:00:00.000Z',
+          seasonId: '2027-01',
+        },
+      ],
+    };
     await openSeasonMap();
 
     await pressCell(CELL_ID);

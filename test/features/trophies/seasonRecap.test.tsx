@@ -1,13 +1,19 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import type { Trophy } from '../../../common/api';
+import { computeAreaM2 } from '../../../common/cells';
 import { getSeasonBounds, getSeasonId } from '../../../common/seasons';
 import { storeSession } from '../../../dev/fakes/storeSession';
 import { invalidateServerQueries } from '../../../src/services/api/serverQueries';
 import type { AppServices } from '../../../src/services/appServices';
-import { createCellIds } from '../../support/apiTestDrivers';
+import {
+  createTestDriver,
+  type TestDriver,
+} from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import type { TestPlatform } from '../../support/createTestPlatform';
-import { createDriverWithDrive } from '../../support/gameScreens';
+import { getLabel } from '../../support/gameScreens';
+import type { InMemoryApiServer } from '../../support/InMemoryApiServer';
 import {
   closeApp,
   flushUpdates,
@@ -15,18 +21,42 @@ import {
   renderApp,
 } from '../../support/renderApp';
 
-function advanceToNextSeason({ clock }: TestPlatform): void {
-  clock.advanceTo(getSeasonBounds(getSeasonId(clock.getTimeMs())).endsAtMs);
-}
+let server: InMemoryApiServer;
+let driver: TestDriver;
+let platform: TestPlatform;
 
-/** In January, Ana, who is signed in, holds 8 cells. Bruno holds 20. */
-async function setUpSeason() {
-  const { server, driver: ana, platform } = await createSignedInPlatform();
-  await ana.uploadDrive({ cellIds: createCellIds(8) });
-  const bruno = await createDriverWithDrive(server, 'Bruno', {
-    cellIds: createCellIds(20, 8),
-  });
-  return { server, platform, ana, bruno };
+beforeEach(async () => {
+  ({ server, driver, platform } = await createSignedInPlatform());
+});
+
+/** Starts the next season. The driver ended the current one with 8 cells, at `rank`. */
+function advanceToNextSeason(rank = 2): void {
+  const seasonId = getSeasonId(server.clock.getTimeMs());
+  server.clock.advanceTo(getSeasonBounds(seasonId).endsAtMs);
+  const { city } = driver.account.profile!;
+  const trophies: Trophy[] = [
+    {
+      id: seasonId,
+      kind: rank === 1 ? 'city_top_area' : 'city_top3_area',
+      seasonId,
+      city,
+      awardedAt: new Date(server.clock.getTimeMs()).toISOString(),
+    },
+  ];
+  server.fixtures.listTrophies = { trophies };
+  server.fixtures.getSeasonRecap = {
+    recap: {
+      seasonId,
+      cellCount: 8,
+      areaM2: computeAreaM2(8),
+      distanceM: 5000,
+      driveCount: 1,
+      city,
+      cityRank: rank,
+      worldRank: rank,
+      trophies,
+    },
+  };
 }
 
 /** Refetches the recap, as a return to the foreground does once it is stale, and applies the result. */
@@ -38,7 +68,7 @@ async function refetchRecap({ queryClient }: AppServices): Promise<void> {
   await flushUpdates();
 }
 
-async function launchApp(platform: TestPlatform): Promise<AppServices> {
+async function launchApp(): Promise<AppServices> {
   const services = await renderApp(platform);
   await refetchRecap(services);
   return services;
@@ -48,18 +78,15 @@ function isRecapOpen(): boolean {
   return screen.queryByRole('heading', { name: 'Season recap' }) !== null;
 }
 
-async function setUpSeenRecap() {
-  const context = await setUpSeason();
-  advanceToNextSeason(context.platform);
-  await launchApp(context.platform);
+async function setUpSeenRecap(): Promise<void> {
+  advanceToNextSeason();
+  await launchApp();
   await pressControl('Continue');
-  return context;
 }
 
 describe('season recap', () => {
   it('shows the final rank, area and trophies on the first launch of a season', async () => {
-    const { platform } = await setUpSeason();
-    advanceToNextSeason(platform);
+    advanceToNextSeason();
 
     await renderApp(platform);
 
@@ -70,39 +97,46 @@ describe('season recap', () => {
     expect(screen.getByText('City podium')).toBeOnTheScreen();
   });
 
-  it('does not open again after a restart', async () => {
-    const { platform } = await setUpSeenRecap();
+  it('congratulates the winner', async () => {
+    advanceToNextSeason(1);
 
-    await launchApp(platform);
+    await renderApp(platform);
+
+    expect(await screen.findByText('You came out on top')).toBeOnTheScreen();
+  });
+
+  it('does not open again after a restart', async () => {
+    await setUpSeenRecap();
+
+    await launchApp();
 
     expect(isRecapOpen()).toBe(false);
   });
 
   it('opens again for the next season', async () => {
-    const { platform, ana } = await setUpSeenRecap();
-    await ana.uploadDrive();
-    advanceToNextSeason(platform);
+    await setUpSeenRecap();
+    advanceToNextSeason();
 
-    await launchApp(platform);
+    await launchApp();
 
     expect(isRecapOpen()).toBe(true);
   });
 
   it('opens for another account on the same phone', async () => {
-    const { platform, bruno } = await setUpSeenRecap();
+    await setUpSeenRecap();
     await closeApp();
-    await storeSession(platform, bruno);
+    await storeSession(platform, await createTestDriver(server, 'Bruno'));
 
-    await launchApp(platform);
+    await launchApp();
 
-    expect(screen.getByText('You came out on top')).toBeOnTheScreen();
+    expect(isRecapOpen()).toBe(true);
   });
 
   it('does not open for a driver without a drive in the season', async () => {
-    const { platform } = await createSignedInPlatform();
-    advanceToNextSeason(platform);
+    advanceToNextSeason();
+    server.fixtures.getSeasonRecap = { recap: null };
 
-    await launchApp(platform);
+    await launchApp();
 
     expect(isRecapOpen()).toBe(false);
   });
@@ -119,11 +153,10 @@ describe('season recap', () => {
       exitButton: 'Stop',
     },
   ])('waits until $condition', async ({ enterButton, exitButton }) => {
-    const { platform } = await setUpSeason();
-    const services = await launchApp(platform);
+    const services = await launchApp();
     await pressControl(enterButton);
     await screen.findByRole('button', { name: exitButton });
-    advanceToNextSeason(platform);
+    advanceToNextSeason();
 
     await refetchRecap(services);
     expect(
@@ -135,27 +168,25 @@ describe('season recap', () => {
   });
 
   it('ignores the cached recap of an earlier season', async () => {
-    const { server, platform } = await setUpSeason();
-    const services = await launchApp(platform);
+    const services = await launchApp();
     await pressControl('Settings');
-    advanceToNextSeason(platform);
+    advanceToNextSeason();
     await refetchRecap(services);
-    advanceToNextSeason(platform);
+    advanceToNextSeason();
     server.isUnreachable = true;
 
-    await launchApp(platform);
+    await launchApp();
 
     expect(isRecapOpen()).toBe(false);
   });
 
   it('can be closed if storing it as seen fails', async () => {
-    const { platform } = await setUpSeason();
-    const services = await launchApp(platform);
+    const services = await launchApp();
     const consoleError = jest.spyOn(console, 'error').mockImplementation();
     jest
       .spyOn(platform.keyValueStore, 'setItem')
       .mockRejectedValue(new Error('ENOSPC'));
-    advanceToNextSeason(platform);
+    advanceToNextSeason();
     await refetchRecap(services);
 
     await pressControl('Continue');
@@ -177,11 +208,19 @@ describe('trophy shelf', () => {
     await pressControl(/^Ana, /);
   }
 
-  it('lists every trophy kind, and the seasons of one that was won', async () => {
+  it('lists the kinds that were not won', async () => {
     await openProfile();
 
-    await screen.findByLabelText('City champion, Not won yet');
-    await screen.findByLabelText('World explorer, Not won yet');
+    const kinds = await screen.findAllByLabelText(/, Not won yet$/);
+    expect(kinds.map(getLabel)).toEqual([
+      'City champion, Not won yet',
+      'World explorer, Not won yet',
+    ]);
+  });
+
+  it('lists the seasons of a kind that was won', async () => {
+    await openProfile();
+
     await pressControl('City podium, Won once');
 
     expect(

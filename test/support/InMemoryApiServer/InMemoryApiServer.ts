@@ -1,67 +1,36 @@
-import { AxiosError, type AxiosAdapter } from 'axios';
+import { z } from 'zod';
+import { apiRoutes, type RouteDefinition } from '../../../common/api';
 import {
-  apiRoutes,
-  STATUS_BY_ERROR_CODE,
-  type ApiErrorCode,
-  type RouteName,
-} from '../../../common/api';
-import { FakeClock } from '../../../dev/fakes/FakeClock';
-import type { TestApiServer } from '../apiTestDrivers';
-import { dispatchRequest, parseRequest, type ReceivedRequest } from './router';
-import { RouteError, ServerState } from './serverState';
+  InstrumentedApiServer,
+  RouteError,
+  type ReceivedRequest,
+} from '../InstrumentedApiServer';
+import { accountHandlers } from './accountHandlers';
+import { DEFAULT_FIXTURES, type Fixtures } from './fixtures';
+import { assertOrReject, ServerState } from './serverState';
+import { territoryHandlers } from './territoryHandlers';
 
-/** Implements every route of `apiRoutes`. The API contract suite keeps it equal to the backend. */
-export class InMemoryApiServer implements TestApiServer {
-  readonly baseUrl = '/api';
-  readonly clock = new FakeClock();
-  /** Every request that a client sent, including those that failed. */
-  readonly requests: ReceivedRequest[] = [];
-  /** Fails each request with a network error before it is handled. */
-  isUnreachable = false;
-  /** Handles each request, and then fails it with a timeout. */
-  isDroppingResponses = false;
-  /** Answers with this error. Without `routeName`, it applies to every route. */
-  refusal: { code: ApiErrorCode; routeName?: RouteName } | null = null;
+type Handler = (state: ServerState, request: object) => unknown;
+
+const HANDLERS = { ...accountHandlers, ...territoryHandlers };
+
+function validatePart(schema: z.ZodType | undefined, value: unknown): unknown {
+  const result = schema?.safeParse(value);
+  if (result?.error) {
+    throw new RouteError('invalid_request', z.prettifyError(result.error));
+  }
+  return result?.data;
+}
+
+/**
+ * Validates every route of `apiRoutes`, stores accounts and uploads, and answers the other routes
+ * from `fixtures`. A test of a game rule uses `setUpBackend` instead.
+ */
+export class InMemoryApiServer extends InstrumentedApiServer {
+  /** Fixed responses, which take precedence over the stored state. */
+  readonly fixtures: Fixtures = { ...DEFAULT_FIXTURES };
 
   private readonly state = new ServerState(this.clock);
-  private resumption = Promise.resolve();
-
-  readonly httpAdapter: AxiosAdapter = async config => {
-    const request = parseRequest(config);
-    this.requests.push(request);
-    await this.resumption;
-    if (this.isUnreachable) {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    }
-    const { status, body } = await this.handleRequest(request);
-    if (this.isDroppingResponses) {
-      throw new AxiosError(
-        `timeout of ${config.timeout}ms exceeded`,
-        AxiosError.ETIMEDOUT,
-        config,
-      );
-    }
-    return {
-      config,
-      status,
-      statusText: '',
-      headers: {},
-      data: JSON.stringify(body) ?? '',
-    };
-  };
-
-  /** Makes the server slow: requests wait until the returned function is called. */
-  pauseRequests(): () => void {
-    let resumeRequests!: () => void;
-    this.resumption = new Promise(resolve => {
-      resumeRequests = resolve;
-    });
-    return resumeRequests;
-  }
-
-  listRequests(name: RouteName): ReceivedRequest[] {
-    return this.requests.filter(request => request.name === name);
-  }
 
   getSignInToken(email: string): string {
     const link = this.state.signInLinks.findLast(
@@ -73,26 +42,39 @@ export class InMemoryApiServer implements TestApiServer {
     return link.token;
   }
 
-  private async handleRequest(request: ReceivedRequest) {
-    try {
-      if (
-        this.refusal &&
-        (this.refusal.routeName ?? request.name) === request.name
-      ) {
-        throw new RouteError(this.refusal.code);
-      }
-      return {
-        status: apiRoutes[request.name].status,
-        body: await dispatchRequest(this.state, request),
-      };
-    } catch (error) {
-      if (!(error instanceof RouteError)) {
-        throw error;
-      }
-      return {
-        status: STATUS_BY_ERROR_CODE[error.code],
-        body: { code: error.code, message: error.message },
-      };
+  protected async handleRequest({
+    name,
+    headers,
+    params,
+    query,
+    body,
+  }: ReceivedRequest) {
+    const route: RouteDefinition = apiRoutes[name];
+    const request = {
+      ...this.authenticateRequest(route, String(headers.Authorization)),
+      params: validatePart(route.params, params),
+      query: validatePart(route.query, query),
+      body: validatePart(route.body, body),
+    };
+    const handler = HANDLERS[name] as Handler | undefined;
+    const response =
+      this.fixtures[name] ?? (await handler?.(this.state, request));
+    if (route.response && response === undefined) {
+      throw new Error(`Route ${name} has no handler; set fixtures.${name}`);
     }
+    // As on the real server, the schema removes every field that the route does not declare.
+    return { status: route.status, body: route.response?.parse(response) };
+  }
+
+  private authenticateRequest(
+    { auth }: RouteDefinition,
+    authorization: string,
+  ) {
+    const sessionToken = authorization.replace('Bearer ', '');
+    const viewerId = this.state.accountIdsBySessionToken.get(sessionToken);
+    const viewer = this.state.accounts.find(({ id }) => id === viewerId);
+    assertOrReject(auth === 'none' || viewer, 'unauthorized');
+    assertOrReject(auth !== 'profile' || viewer?.profile, 'profile_required');
+    return { sessionToken, viewer };
   }
 }

@@ -1,22 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import {
   SIGN_IN_LINK_LIFETIME_MINUTES,
-  type accountRoutes,
   type Account,
-  type authRoutes,
 } from '../../../common/api';
+import { findCityById } from '../../../common/cities';
+import { searchCities } from '../../../common/cities/citySearch';
+import { createNameKey } from '../../../common/text';
 import { MINUTE_MS } from '../../../common/units';
-import { getCarModel, getCitySummary } from './catalogHandlers';
-import { removeMember } from './clubHandlers';
+import { CAR_MODELS } from './fixtures';
 import {
   assertOrReject,
   type RouteHandlers,
   type ServerState,
 } from './serverState';
 
+const MAX_CITY_RESULTS = 10;
+
 function createAccount(state: ServerState, email: string | null): Account {
   const account = { id: randomUUID(), email, profile: null };
-  state.accounts.set(account.id, account);
+  state.accounts.push(account);
   return account;
 }
 
@@ -26,7 +28,7 @@ function createSession(state: ServerState, account: Account) {
   return { sessionToken, account };
 }
 
-export const authHandlers: RouteHandlers<keyof typeof authRoutes> = {
+export const accountHandlers: RouteHandlers = {
   requestSignInLink(state, { body }) {
     state.signInLinks.push({
       email: body.email,
@@ -45,9 +47,7 @@ export const authHandlers: RouteHandlers<keyof typeof authRoutes> = {
       'invalid_sign_in_link',
     );
     link.expiresAtMs = 0;
-    const account = [...state.accounts.values()].find(
-      other => other.email === email,
-    );
+    const account = state.accounts.find(other => other.email === email);
     return createSession(state, account ?? createAccount(state, email));
   },
 
@@ -59,46 +59,54 @@ export const authHandlers: RouteHandlers<keyof typeof authRoutes> = {
   signOut(state, { sessionToken }) {
     state.accountIdsBySessionToken.delete(sessionToken);
   },
-};
 
-export const accountHandlers: RouteHandlers<keyof typeof accountRoutes> = {
-  getAccount: (state, { viewerId }) => state.accounts.get(viewerId)!,
+  getAccount: (_state, { viewer }) => viewer,
 
-  async saveProfile(state, { body, viewerId }) {
-    const isNameTaken = state
-      .listProfiles()
-      .some(
-        other =>
-          other.userId !== viewerId &&
-          other.displayName.toLowerCase() === body.displayName.toLowerCase(),
-      );
-    assertOrReject(!isNameTaken, 'display_name_taken');
-    const account = state.accounts.get(viewerId)!;
-    const cityId =
-      body.cityId ??
-      state.drives.find(drive => drive.userId === viewerId && drive.cityId)
-        ?.cityId ??
-      null;
-    const city = cityId === null ? null : await getCitySummary(cityId);
-    account.profile = {
-      ...body,
-      userId: viewerId,
-      cityId,
-      city,
-      countryCode: city?.countryCode ?? null,
-      car: body.carModelId === null ? null : getCarModel(body.carModelId),
-      createdAt: account.profile?.createdAt ?? state.getTimestamp(),
-    };
-    return account.profile;
-  },
-
-  deleteAccount(state, { viewerId }) {
-    removeMember(state, viewerId);
-    state.drives = state.drives.filter(drive => drive.userId !== viewerId);
-    state.friendships = state.friendships.filter(
-      ({ requesterId, recipientId }) =>
-        ![requesterId, recipientId].includes(viewerId),
+  async saveProfile(state, { body, viewer }) {
+    const isNameTaken = state.accounts.some(
+      ({ id, profile }) =>
+        id !== viewer.id &&
+        profile &&
+        createNameKey(profile.displayName) === createNameKey(body.displayName),
     );
-    state.accounts.delete(viewerId);
+    assertOrReject(!isNameTaken, 'display_name_taken');
+    viewer.profile = {
+      ...body,
+      ...(await resolveHomeCity(state, viewer, body.cityId)),
+      userId: viewer.id,
+      car: CAR_MODELS.find(({ id }) => id === body.carModelId) ?? null,
+      createdAt:
+        viewer.profile?.createdAt ??
+        new Date(state.clock.getTimeMs()).toISOString(),
+    };
+    return viewer.profile;
+  },
+
+  deleteAccount(state, { viewer }) {
+    state.drives = state.drives.filter(drive => drive.uploader !== viewer);
+    state.accounts = state.accounts.filter(account => account !== viewer);
+  },
+
+  async searchCities(_state, { query: { query, language } }) {
+    const countryNames = new Intl.DisplayNames(language, { type: 'region' });
+    const cities = await searchCities(query, MAX_CITY_RESULTS);
+    return {
+      cities: cities.map(city => ({
+        ...city,
+        countryName: countryNames.of(city.countryCode)!,
+      })),
+    };
   },
 };
+
+/** Falls back to the city of the account's first drive if `chosenCityId` is null. */
+export async function resolveHomeCity(
+  state: ServerState,
+  account: Account,
+  chosenCityId: string | null,
+) {
+  const firstDrive = state.listDrives(account).find(drive => drive.cityId);
+  const cityId = chosenCityId ?? firstDrive?.cityId ?? null;
+  const city = cityId === null ? null : await findCityById(cityId);
+  return { cityId, city, countryCode: city?.countryCode ?? null };
+}

@@ -1,49 +1,26 @@
 import { cellToParent, getResolution } from 'h3-js';
 import {
   CELL_HISTORY_PAGE_SIZE,
-  HIDDEN_DRIVER_NAME,
-  type driveRoutes,
   type HistoryCell,
   type TerritoryCell,
-  type territoryRoutes,
 } from '../../../common/api';
-import { VIEWPORT_PARENT_DEPTH } from '../../../common/cells';
-import { getSeasonId } from '../../../common/seasons';
-import { HOUR_MS } from '../../../common/units';
-import { accountHandlers } from './accountHandlers';
-import {
-  assertOrReject,
-  type RouteHandlers,
-  type ServerState,
-} from './serverState';
+import { computeAreaM2, VIEWPORT_PARENT_DEPTH } from '../../../common/cells';
+import { getSeasonBounds, getSeasonId } from '../../../common/seasons';
+import { resolveHomeCity } from './accountHandlers';
+import { assertOrReject, type RouteHandlers } from './serverState';
 
-const HIDDEN_HOLDER = {
-  userId: null,
-  displayName: HIDDEN_DRIVER_NAME,
-  car: null,
-  isHidden: true,
-};
-
-function getOwnership(state: ServerState, holderId: string, viewerId: string) {
-  if (holderId === viewerId) {
-    return 'own';
-  }
-  const club = state.findClubOf(viewerId);
-  return club && club === state.findClubOf(holderId) ? 'club' : 'other';
-}
+const NO_CLAIMS = { ownCount: 0, clubCount: 0, otherCount: 0 };
 
 function floorToHour(timestamp: string): string {
-  return new Date(
-    Math.floor(Date.parse(timestamp) / HOUR_MS) * HOUR_MS,
-  ).toISOString();
+  return new Date(new Date(timestamp).setUTCMinutes(0, 0, 0)).toISOString();
 }
 
-export const driveHandlers: RouteHandlers<keyof typeof driveRoutes> = {
-  async uploadDrive(state, { body, ...credentials }) {
-    const userId = credentials.viewerId;
-    const firstUpload = state.drives.find(
-      drive => drive.id === body.id && drive.userId === userId,
-    );
+/** No driver is hidden, ranked or in a club. */
+export const territoryHandlers: RouteHandlers = {
+  async uploadDrive(state, { body, viewer }) {
+    const firstUpload = state
+      .listDrives(viewer)
+      .find(({ id }) => id === body.id);
     if (firstUpload) {
       return firstUpload.result;
     }
@@ -51,44 +28,37 @@ export const driveHandlers: RouteHandlers<keyof typeof driveRoutes> = {
       Date.parse(body.claimedAt),
       state.clock.getTimeMs(),
     );
-    assertOrReject(
-      getSeasonId(claimedAtMs) === state.getSeasonId(),
-      'season_ended',
-    );
+    const seasonId = getSeasonId(claimedAtMs);
+    assertOrReject(seasonId === state.getSeasonId(), 'season_ended');
 
     const claimedAt = new Date(claimedAtMs).toISOString();
     const cellIds = new Set(body.cellIds);
-    const holdingDrives = state
+    const claims = state
       .listClaims()
-      .filter(claim => cellIds.has(claim.cellId))
-      .map(claim => claim.drive);
+      .filter(({ cellId }) => cellIds.has(cellId));
+    const olderClaims = claims.filter(
+      ({ drive }) => drive.claimedAt <= claimedAt,
+    );
     const result = {
-      seasonId: state.getSeasonId(),
-      claimedCellCount:
-        cellIds.size -
-        holdingDrives.filter(drive => drive.claimedAt > claimedAt).length,
-      takenOverCellCount: holdingDrives.filter(
-        drive => drive.claimedAt <= claimedAt && drive.userId !== userId,
+      seasonId,
+      claimedCellCount: cellIds.size - claims.length + olderClaims.length,
+      takenOverCellCount: olderClaims.filter(
+        ({ drive }) => drive.uploader !== viewer,
       ).length,
     };
-    state.drives.push({
-      ...body,
-      cellIds: [...cellIds],
-      claimedAt,
-      userId,
-      result,
-    });
-    // Saving the profile again derives a missing city from this drive.
-    await accountHandlers.saveProfile(state, {
-      ...credentials,
-      body: state.getProfile(userId),
-    });
+    state.drives.push({ ...body, claimedAt, uploader: viewer, result });
+    state.drives.sort((first, second) =>
+      first.claimedAt.localeCompare(second.claimedAt),
+    );
+    const profile = viewer.profile!;
+    Object.assign(
+      profile,
+      await resolveHomeCity(state, viewer, profile.cityId),
+    );
     return result;
   },
-};
 
-export const territoryHandlers: RouteHandlers<keyof typeof territoryRoutes> = {
-  getTerritory(state, { query: { parentIds }, viewerId }) {
+  getTerritory(state, { query: { parentIds }, viewer }) {
     const resolution = getResolution(parentIds[0]!);
     const cells = new Map<string, TerritoryCell>();
     for (const claim of state.listClaims()) {
@@ -97,45 +67,33 @@ export const territoryHandlers: RouteHandlers<keyof typeof territoryRoutes> = {
           claim.cellId,
           resolution + VIEWPORT_PARENT_DEPTH,
         );
-        const cell = cells.get(cellId) ?? {
-          cellId,
-          ownCount: 0,
-          clubCount: 0,
-          otherCount: 0,
-        };
-        cell[`${getOwnership(state, claim.drive.userId, viewerId)}Count`]++;
+        const cell = cells.get(cellId) ?? { cellId, ...NO_CLAIMS };
+        cell[claim.drive.uploader === viewer ? 'ownCount' : 'otherCount']++;
         cells.set(cellId, cell);
       }
     }
     return { seasonId: state.getSeasonId(), cells: [...cells.values()] };
   },
 
-  getCellHolders: (state, { query, viewerId }) => ({
+  getCellHolders: (state, { query, viewer }) => ({
     cells: state
       .listClaims()
       .filter(claim => query.ids.includes(claim.cellId))
-      .map(({ cellId, drive: { userId, claimedAt } }) => ({
+      .map(({ cellId, drive: { uploader, claimedAt } }) => ({
         cellId,
-        holder: state.isVisibleTo(userId, viewerId)
-          ? { ...state.getDriver(userId), isHidden: false }
-          : HIDDEN_HOLDER,
-        ownership: getOwnership(state, userId, viewerId),
-        claimedAt: userId === viewerId ? claimedAt : floorToHour(claimedAt),
+        holder: { ...uploader.profile!, isHidden: false },
+        ownership: uploader === viewer ? 'own' : 'other',
+        claimedAt: uploader === viewer ? claimedAt : floorToHour(claimedAt),
         seasonId: state.getSeasonId(),
       })),
   }),
 
-  listCellHistory(state, { query: { cursor = '' }, viewerId }) {
+  listCellHistory(state, { query: { cursor = '' }, viewer }) {
     const history = new Map<string, HistoryCell>();
-    for (const { cellIds, claimedAt } of state
-      .listDrivesByTime()
-      .filter(drive => drive.userId === viewerId)) {
+    for (const { cellIds, claimedAt } of state.listDrives(viewer)) {
       for (const cellId of cellIds.filter(id => id > cursor)) {
-        history.set(cellId, {
-          cellId,
-          firstHeldAt: history.get(cellId)?.firstHeldAt ?? claimedAt,
-          lastClaimedAt: claimedAt,
-        });
+        const firstHeldAt = history.get(cellId)?.firstHeldAt ?? claimedAt;
+        history.set(cellId, { cellId, firstHeldAt, lastClaimedAt: claimedAt });
       }
     }
     const pageIds = [...history.keys()].sort().slice(0, CELL_HISTORY_PAGE_SIZE);
@@ -143,5 +101,27 @@ export const territoryHandlers: RouteHandlers<keyof typeof territoryRoutes> = {
       cells: pageIds.map(cellId => history.get(cellId)!),
       nextCursor: history.size > pageIds.length ? pageIds.at(-1)! : null,
     };
+  },
+
+  getSeason(state, { viewer }) {
+    const { startsAtMs, endsAtMs } = getSeasonBounds(state.getSeasonId());
+    const cellCount = state
+      .listClaims()
+      .filter(({ drive }) => drive.uploader === viewer).length;
+    return {
+      seasonId: state.getSeasonId(),
+      startsAt: new Date(startsAtMs).toISOString(),
+      endsAt: new Date(endsAtMs).toISOString(),
+      cellCount,
+      areaM2: computeAreaM2(cellCount),
+    };
+  },
+
+  /** Returns an empty board. On a `distance` board, the own row holds the uploaded total. */
+  getLeaderboard(state, { query, viewer }) {
+    const drives = query.metric === 'distance' ? state.listDrives(viewer) : [];
+    const value = drives.reduce((sum, drive) => sum + drive.distanceM, 0);
+    const ownRow = { ...viewer.profile!, rank: null, value };
+    return { rows: [], ownRow, nextOffset: null, scopeName: null };
   },
 };

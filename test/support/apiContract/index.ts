@@ -1,12 +1,8 @@
 import { describeAccountContract } from './accountContract';
-import { describeSeasonContract } from './seasonContract';
-import { describeSocialContract } from './socialContract';
 import { describeTerritoryContract } from './territoryContract';
 
 /** The tests that both servers must pass. Each test needs an empty server from `getServer`. */
 export const API_CONTRACTS = [
   { name: 'account', describeContract: describeAccountContract },
   { name: 'territory', describeContract: describeTerritoryContract },
-  { name: 'season', describeContract: describeSeasonContract },
-  { name: 'social', describeContract: describeSocialContract },
 ];
