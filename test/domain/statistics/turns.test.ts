@@ -1,4 +1,5 @@
 import {
+  createLeg,
   driveCurve,
   driveStraight,
   omitFixes,
@@ -81,6 +82,36 @@ describe('turns', () => {
     expect(analyzeLegs(legs)).toMatchObject({ leftTurns: 1, rightTurns: 1 });
   });
 
+  it('counts both halves of a brief S-bend', () => {
+    const legs = [
+      STRAIGHT,
+      driveCurve({ angleDeg: 65, durationS: 3 }),
+      driveCurve({ angleDeg: -65, durationS: 3 }),
+      STRAIGHT,
+    ];
+    expect(analyzeLegs(legs)).toMatchObject({ leftTurns: 1, rightTurns: 1 });
+  });
+
+  it('counts a turn that starts the drive', () => {
+    const legs = [driveCurve({ angleDeg: 70, durationS: 3 }), STRAIGHT];
+    expect(analyzeLegs(legs).rightTurns).toBe(1);
+  });
+
+  it('counts the turn into a parking space', () => {
+    const legs = [
+      STRAIGHT,
+      driveCurve({ angleDeg: 90, speedKmh: 10, durationS: 3 }),
+      createLeg(1, 2),
+      standStill({ durationS: 20 }),
+    ];
+    expect(analyzeLegs(legs).rightTurns).toBe(1);
+  });
+
+  it('counts a turn that ends the drive', () => {
+    const legs = [STRAIGHT, driveCurve({ angleDeg: 70, durationS: 2 })];
+    expect(analyzeLegs(legs).rightTurns).toBe(1);
+  });
+
   it.each([null, 0])(
     'does not treat intermittent headings of %s as north',
     headingDeg => {
@@ -99,9 +130,10 @@ describe('turns', () => {
     ).toMatchObject(SIX_TURN_COUNTS);
   });
 
-  it('ignores a heading spike', () => {
+  it.each([1, 2])('ignores a heading spike of %d fixes', fixCount => {
     const result = analyzeLegs([STRAIGHT], {
-      overridePoint: (_, index) => (index === 10 ? { headingDeg: 200 } : {}),
+      overridePoint: (_, index) =>
+        index >= 10 && index < 10 + fixCount ? { headingDeg: 200 } : {},
     });
     expect(result).toMatchObject({ leftTurns: 0, rightTurns: 0 });
   });

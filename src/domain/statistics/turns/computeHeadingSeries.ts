@@ -7,6 +7,8 @@ const MIN_TURN_SPEED_MPS = convertKmhToMps(5);
 /** Position noise dominates a bearing over a shorter distance. */
 const MIN_BEARING_BASELINE_M = 20;
 const MAX_BEARING_INDEX_OFFSET = 8;
+/** The apex of an S-bend also deviates from the median, but by less than this. */
+const MIN_SPIKE_DEG = 25;
 
 /** Parallel arrays with one entry for each fix that is faster than 5 km/h and has a heading. */
 export interface HeadingSeries {
@@ -32,6 +34,19 @@ function deriveHeadingDeg(
     }
   }
   return null;
+}
+
+/** Replaces only the spikes with the median, which would otherwise shorten a brief turn. */
+function removeSpikes(rotationsDeg: readonly number[]): number[] {
+  // Repeating the end values preserves a turn that starts or ends the drive.
+  const lastDeg = rotationsDeg.at(-1) ?? 0;
+  const paddedDeg = [0, 0, ...rotationsDeg, lastDeg, lastDeg];
+  const mediansDeg = applyMedianFilter(paddedDeg).slice(2);
+  return rotationsDeg.map((rotationDeg, index) => {
+    const medianDeg = mediansDeg[index]!;
+    const isSpike = Math.abs(rotationDeg - medianDeg) >= MIN_SPIKE_DEG;
+    return isSpike ? medianDeg : rotationDeg;
+  });
 }
 
 export function computeHeadingSeries(segment: MeasuredSegment): HeadingSeries {
@@ -64,6 +79,6 @@ export function computeHeadingSeries(segment: MeasuredSegment): HeadingSeries {
   return {
     timestampsMs,
     distancesM,
-    rotationsDeg: applyMedianFilter(rotationsDeg),
+    rotationsDeg: removeSpikes(rotationsDeg),
   };
 }
