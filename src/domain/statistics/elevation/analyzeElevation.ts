@@ -11,6 +11,7 @@ import { computeElevationProfile } from './computeElevationProfile';
 import { computeGainAndLoss } from './computeGainAndLoss';
 import { computeGrades } from './computeGrades';
 import { filterAltitudes } from './filterAltitudes';
+import { measureAltitudeNoiseM } from './measureAltitudeNoise';
 import { removeAltitudeSpikes } from './removeAltitudeSpikes';
 import { resampleAltitudes } from './resampleAltitudes';
 
@@ -45,7 +46,7 @@ export function analyzeElevation(
   );
   return {
     statistics: {
-      ...computeGainAndLoss(resampledRuns),
+      ...computeGainAndLoss(resampledRuns, measureAltitudeNoiseM(runs)),
       ...computeGrades(resampledRuns),
       maxAltM: highestPoint.altitudeM,
     },
