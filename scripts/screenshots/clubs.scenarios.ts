@@ -102,9 +102,16 @@ export const scenarios: Scenarios = {
       cityId: MONTEVIDEO_ID,
     });
     await pressControl(page, t('drives:links.Clubs'));
-    const clubResponse = page.waitForResponse(/\/api\/clubs\/[^/]+$/);
     await pressControl(page, /Prado Classics/);
-    const club: Club = await (await clubResponse).json();
+    const club = await page.evaluate(async query => {
+      const { apiClient } = window.hexmilePreview.services;
+      const { clubs } = await apiClient.sendRequest('searchClubs', {
+        query: { query },
+      });
+      return apiClient.sendRequest('getClub', {
+        params: { clubId: clubs[0]!.id },
+      });
+    }, 'Prado Classics');
 
     for (const [joinRefusal, memberCount] of [
       ['club_full', MAX_CLUB_MEMBERS],
