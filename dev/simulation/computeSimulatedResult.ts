@@ -1,6 +1,5 @@
 import { analyzeDrive } from '../../src/domain/statistics/analyzeDrive';
 import { computeDriveResult } from '../../src/domain/statistics/computeDriveResult';
-import type { DriveResult } from '../../src/shared/types/drive';
 import type { SimulatedDrive } from './simulatedDrive';
 
 type SimulatedSensors = Pick<SimulatedDrive, 'trackPoints' | 'motionSamples'>;
@@ -11,12 +10,13 @@ export function analyzeSimulatedDrive(drive: SimulatedSensors) {
 }
 
 /** Returns the summary and the route that the app would store for a simulated drive. */
-export function computeSimulatedResult({
+export async function computeSimulatedResult({
   trackPoints,
   motionSamples,
-}: SimulatedDrive): Promise<DriveResult> {
-  return computeDriveResult(
+}: SimulatedDrive) {
+  const { summary, route } = await computeDriveResult(
     { trackPoints, motionSamples, activitySamples: [] },
     'manual',
   );
+  return { summary, route: { ...route, estimatedStart: null } };
 }

@@ -5,6 +5,7 @@ import type { AppServices, CoreServices } from '../services/appServices';
 import { canMonitor } from '../services/permissions/canMonitor';
 import { createPermissionServices } from '../services/permissions/createPermissionServices';
 import { createPlaceBackfill } from '../services/places/createPlaceBackfill';
+import { createPositionTracker } from '../services/recorder/createPositionTracker';
 import { createRecorder } from '../services/recorder/createRecorder';
 import type { PlatformServices } from '../shared/types/platformServices';
 import {
@@ -47,6 +48,11 @@ export function createAppServices(platform: PlatformServices): AppServices {
       accountServices.syncQueue.uploadPendingDrives();
     },
   });
+  const positionTracker = createPositionTracker(
+    core,
+    permissionServices.permissionStore,
+    recorder,
+  );
 
   async function startServices() {
     await Promise.all([
@@ -56,6 +62,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
     await Promise.all([accountServices.start(), permissionServices.start()]);
     // The recorder reads the settings and the account ID, so it starts after them.
     await recorder.start();
+    await positionTracker.start();
     await placeBackfill.start();
   }
 
@@ -73,6 +80,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
       return startPromise;
     },
     async dispose() {
+      await positionTracker.dispose();
       await recorder.dispose();
       await Promise.all([
         accountServices.dispose(),

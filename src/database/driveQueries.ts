@@ -1,5 +1,10 @@
-import { and, asc, desc, eq, sql } from 'drizzle-orm';
-import type { Drive, DriveRoute, DriveStatus } from '../shared/types/drive';
+import { and, asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import type {
+  Drive,
+  DriveRoute,
+  DriveStatus,
+  TrackPoint,
+} from '../shared/types/drive';
 import type { Queryable } from './createDatabase';
 import { driveRoutes, drives } from './schema';
 import { decodeElevationProfile, decodeTrackPoints } from './seriesCodec';
@@ -100,11 +105,16 @@ export async function getDriveRoute(
   driveId: string,
 ): Promise<DriveRoute | null> {
   const [row] = await database
-    .select()
+    .select({
+      ...getTableColumns(driveRoutes),
+      estimatedStart: drives.estimatedStart,
+    })
     .from(driveRoutes)
+    .innerJoin(drives, eq(drives.id, driveRoutes.driveId))
     .where(eq(driveRoutes.driveId, driveId));
   return row
     ? {
+        estimatedStart: row.estimatedStart,
         trackPoints: decodeTrackPoints(row.trackPoints),
         cellIds: row.cellIds,
         newCellIds: row.newCellIds,
@@ -112,6 +122,20 @@ export async function getDriveRoute(
         elevationProfile: decodeElevationProfile(row.elevationProfile),
       }
     : null;
+}
+
+/** Returns the end of the latest done drive that this phone recorded, or null if there is none. */
+export async function getLastRecordedPoint(
+  database: Queryable,
+): Promise<TrackPoint | null> {
+  const [drive] = await database
+    .select({ id: drives.id })
+    .from(drives)
+    .where(and(eq(drives.status, 'done'), eq(drives.isImported, false)))
+    .orderBy(desc(drives.endedAtMs))
+    .limit(1);
+  const route = drive && (await getDriveRoute(database, drive.id));
+  return route?.trackPoints.at(-1) ?? null;
 }
 
 /** Reads no track points. Returns null unless the drive's status is `done`. */

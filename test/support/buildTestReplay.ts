@@ -10,7 +10,11 @@ const DRIFT_RADIUS_M = 5;
 
 export function buildTestReplay({ trackPoints }: SimulatedDrive): Replay {
   const { elevationProfile } = analyzeDrive(trackPoints, []);
-  const path = buildReplayPath({ trackPoints, elevationProfile });
+  const path = buildReplayPath({
+    estimatedStart: null,
+    trackPoints,
+    elevationProfile,
+  });
   return {
     ...path,
     sources: buildReplaySources(path, computeRouteCells(trackPoints)),

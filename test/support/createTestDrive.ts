@@ -114,6 +114,7 @@ export function createTestRoute(
     ),
   ];
   return {
+    estimatedStart: null,
     trackPoints,
     cellIds,
     newCellIds: cellIds,

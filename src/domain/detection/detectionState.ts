@@ -5,6 +5,7 @@ import {
   INTERRUPTION_REASONS,
   type DriveSamples,
   type EndReason,
+  type EstimatedStart,
   type TrackPoint,
 } from '../../shared/types/drive';
 import {
@@ -22,6 +23,12 @@ const trackPointSchema: z.ZodType<TrackPoint> = locationSampleSchema
   .omit({ type: true })
   .extend({ speedMps: z.number(), isSpeedDerived: z.boolean() });
 
+const positionSchema = locationSampleSchema.pick({
+  latitude: true,
+  longitude: true,
+  timestampMs: true,
+});
+
 const fixFilterSchema: z.ZodType<FixFilter> = z.object({
   history: z.array(trackPointSchema),
   candidates: z.array(locationSampleSchema),
@@ -30,6 +37,12 @@ const fixFilterSchema: z.ZodType<FixFilter> = z.object({
 const movementSchema = z.object({
   /** The time to which an automatic drive is backdated. */
   startedAtMs: eventTimeMs,
+  startPoint: trackPointSchema.nullable().default(null),
+  /** The positions before and after the pause in the fixes with which the movement began. */
+  departure: z
+    .object({ origin: positionSchema, firstPosition: positionSchema })
+    .nullable()
+    .default(null),
   lastPoint: trackPointSchema.nullable().default(null),
   /** The first point of the current stop. */
   stopPoint: trackPointSchema.nullable().default(null),
@@ -85,6 +98,8 @@ export const detectionStateSchema = z.object({
   inVehicleSinceMs: eventTimeMs,
   /** True after Stop, until the user has parked or walked. */
   isStartSuppressed: flag,
+  /** The phone's last known position, which outlasts captures. */
+  lastPosition: positionSchema.nullable().default(null),
   fixFilter: fixFilterSchema.default(createFixFilter),
   movement: movementSchema.prefault({}),
   drive: openDriveSchema.nullable().default(null),
@@ -92,6 +107,7 @@ export const detectionStateSchema = z.object({
 
 /** The unbroken movement since the last walk or parking. */
 export type Movement = z.infer<typeof movementSchema>;
+export type Position = z.infer<typeof positionSchema>;
 export type OpenDrive = z.infer<typeof openDriveSchema>;
 export type DetectionState = z.infer<typeof detectionStateSchema>;
 
@@ -99,7 +115,11 @@ export type DetectionState = z.infer<typeof detectionStateSchema>;
 export type DetectionEvent =
   | { type: 'samples_buffered'; samples: DriveSamples }
   | { type: 'buffer_cleared' }
-  | { type: 'drive_started'; drive: OpenDrive }
+  | {
+      type: 'drive_started';
+      drive: OpenDrive;
+      estimatedStart: EstimatedStart | null;
+    }
   | {
       type: 'drive_ended';
       endedAtMs: number;

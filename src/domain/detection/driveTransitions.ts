@@ -1,4 +1,8 @@
-import type { DriveSamples, EndReason } from '../../shared/types/drive';
+import type {
+  DriveSamples,
+  EndReason,
+  EstimatedStart,
+} from '../../shared/types/drive';
 import {
   createMovement,
   type Detection,
@@ -33,9 +37,13 @@ export function bufferSample<Name extends keyof DriveSamples>(
   series[seriesName].push(sample);
 }
 
-export function startDrive(detection: Detection, drive: OpenDrive): void {
+export function startDrive(
+  detection: Detection,
+  drive: OpenDrive,
+  estimatedStart: EstimatedStart | null = null,
+): void {
   detection.drive = drive;
-  detection.events.push({ type: 'drive_started', drive });
+  detection.events.push({ type: 'drive_started', drive, estimatedStart });
 }
 
 /** Returns when the car stopped, without the waiting and walking that followed. */

@@ -46,6 +46,7 @@ function updateStartTime(movement: Movement, point: TrackPoint): void {
     !(lastPoint && exceedsPositionError(lastPoint, point));
   if (movement.startedAtMs === null || isInitialStandstill) {
     movement.startedAtMs = point.timestampMs;
+    movement.startPoint = point;
   }
 }
 

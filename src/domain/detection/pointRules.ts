@@ -1,6 +1,8 @@
+import { SECOND_MS } from '../../../common/units';
 import type { TrackPoint } from '../../shared/types/drive';
 import type { Detection } from './detectionState';
 import { bufferSample, endMovement, startDrive } from './driveTransitions';
+import { estimateStart, trackPosition } from './estimatedStartRules';
 import { flushFix } from './fixFilter';
 import { computeImpliedSpeedMps, isWithinParkingRadius } from './fixGeometry';
 import { endOutage } from './interruptionRules';
@@ -50,10 +52,11 @@ function shouldStartDrive(detection: Detection): boolean {
 
 export function startDriveIfDetected(detection: Detection): void {
   if (shouldStartDrive(detection)) {
-    startDrive(detection, {
-      startMode: 'auto',
-      startedAtMs: detection.movement.startedAtMs!,
-    });
+    const estimatedStart = estimateStart(detection.movement);
+    const startedAtMs =
+      detection.movement.startedAtMs! -
+      (estimatedStart?.durationS ?? 0) * SECOND_MS;
+    startDrive(detection, { startMode: 'auto', startedAtMs }, estimatedStart);
   }
 }
 
@@ -63,6 +66,7 @@ export function applyPoint(detection: Detection, point: TrackPoint): void {
     endMovement(detection, 'parked');
   }
   endOutage(detection, point);
+  trackPosition(detection, point);
   // Fixes can be delivered after an activity sample that follows them in time.
   const isInVehicle =
     point.timestampMs >= (detection.inVehicleSinceMs ?? Infinity);

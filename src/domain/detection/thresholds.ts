@@ -21,6 +21,14 @@ export const START_SPEED_DURATION_MS = 30 * SECOND_MS;
 /** An automatic capture without a drive stops after this long without evidence of a vehicle. */
 export const IDLE_CAPTURE_TIMEOUT_MS = 3 * MINUTE_MS;
 
+// Estimated start
+export const MIN_PAUSE_MS = MINUTE_MS;
+export const MAX_ESTIMATED_START_DISTANCE_M = 5000;
+/** A typical straight-line speed of town driving, which gives the line its duration. */
+export const ESTIMATED_START_SPEED_MPS = convertKmhToMps(30);
+/** If the pause allows only a faster line, one of its ends is wrong. */
+export const MAX_ESTIMATED_START_SPEED_MPS = convertKmhToMps(130);
+
 // End
 export const AUTO_STATIONARY_TIMEOUT_MS = 3 * MINUTE_MS;
 export const MANUAL_STATIONARY_TIMEOUT_MS = 10 * MINUTE_MS;

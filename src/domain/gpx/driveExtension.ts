@@ -29,13 +29,13 @@ function computeChecksum(
 /** Returns what GPX has no element for. Parsing drops the other fields, such as the account. */
 export function buildDriveExtension(
   drive: Drive,
-  { trackPoints, newCellIds, ...route }: DriveRoute,
+  { trackPoints, newCellIds, cellIds, events, elevationProfile }: DriveRoute,
 ): DriveExtension {
   const { shape } = driveExtensionSchema;
   return {
     drive: shape.drive.decode(drive),
     summary: shape.summary.decode(drive),
-    route,
+    route: { cellIds, events, elevationProfile },
     newCellIds,
     points: {
       checksum: computeChecksum(trackPoints),

@@ -41,10 +41,12 @@ export class CycleScheduler {
   }
 
   /** Tasks never overlap, so a cycle cannot stop a capture that the user just started. */
-  runTask(task: (context: RecorderContext) => Promise<void>): Promise<void> {
+  runTask<Result>(
+    task: (context: RecorderContext) => Promise<Result>,
+  ): Promise<Result> {
     return this.mutex.runExclusive(async () => {
       try {
-        await task(this.context);
+        return await task(this.context);
       } finally {
         this.taskListeners.splice(0).forEach(listener => listener());
         this.restartPollTimer();

@@ -1,6 +1,11 @@
 import type { Recorder } from '../../shared/types/recorder';
 import { CycleScheduler } from './CycleScheduler';
 import {
+  clearLastPosition,
+  hasLastPosition,
+  setInitialPosition,
+} from './lastPosition';
+import {
   isSensorCapturing,
   resumeRecording,
   startManualDrive,
@@ -22,6 +27,10 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     startManualDrive: () => scheduler.runTask(startManualDrive),
     stopDrive: () => scheduler.runTask(stopDrive),
     processPendingSamples: () => scheduler.runTask(runRecordingCycle),
+    hasLastPosition: () => scheduler.runTask(hasLastPosition),
+    setInitialPosition: coordinate =>
+      scheduler.runTask(() => setInitialPosition(context, coordinate)),
+    clearLastPosition: () => scheduler.runTask(clearLastPosition),
     async waitUntilIdle() {
       while ((await isSensorCapturing(context)) && scheduler.isRunning) {
         await scheduler.waitForTask();

@@ -1,8 +1,10 @@
+import { SECOND_MS } from '../../../common/units';
 import { completeDrive } from '../../database/driveCompletion';
 import { listDrivesByStatus } from '../../database/driveQueries';
 import { discardDrive } from '../../database/driveRepository';
 import { getDriveSamples } from '../../database/sampleRepository';
 import { findDiscardReason } from '../../domain/detection/discardRules';
+import { addEstimatedStart } from '../../domain/drives/addEstimatedStart';
 import { isInterruption } from '../../domain/drives/driveEnd';
 import { computeDriveResult } from '../../domain/statistics/computeDriveResult';
 import type { Drive, DriveSamples } from '../../shared/types/drive';
@@ -11,8 +13,10 @@ import { notifyInterruption } from './recordingNotifications';
 
 /** The buffer also holds the walking and waiting before and after the drive. */
 function trimSamples(samples: DriveSamples, drive: Drive): DriveSamples {
+  const trackStartMs =
+    drive.startedAtMs + (drive.estimatedStart?.durationS ?? 0) * SECOND_MS;
   const isInDrive = ({ timestampMs }: { timestampMs: number }) =>
-    timestampMs >= drive.startedAtMs && timestampMs <= drive.endedAtMs;
+    timestampMs >= trackStartMs && timestampMs <= drive.endedAtMs;
   return {
     trackPoints: samples.trackPoints.filter(isInDrive),
     motionSamples: samples.motionSamples.filter(isInDrive),
@@ -30,7 +34,10 @@ async function finalizeDrive(
   drive: Drive,
 ): Promise<void> {
   const samples = trimSamples(await getDriveSamples(database, drive.id), drive);
-  const result = await computeDriveResult(samples, drive.startMode);
+  const result = await addEstimatedStart(
+    await computeDriveResult(samples, drive.startMode),
+    drive,
+  );
   const discardReason = findDiscardReason(result.summary);
   if (discardReason) {
     await discardDrive(database, drive.id);

@@ -1,9 +1,9 @@
-import { saveRecorderCheckpoint } from '../../database/sampleRepository';
 import type { DetectionState } from '../../domain/detection/detectionState';
 import { reduceSamples } from '../../domain/detection/reduceSamples';
 import type { SensorSample } from '../../shared/types/sensorSample';
-import { loadCheckpoint } from './loadCheckpoint';
-import type { Checkpoint, RecorderContext } from './recorderContext';
+import { commitCheckpoint, getCheckpoint } from './checkpoint';
+import { resolveCursor } from './journalCursor';
+import type { JournalCursor, RecorderContext } from './recorderContext';
 import { storeDetectionEvent } from './storeDetectionEvent';
 
 /** Bounds the time for which a backlog blocks the JavaScript thread. */
@@ -11,59 +11,52 @@ const MAX_BATCH_RECORD_COUNT = 1000;
 
 async function commitSamples(
   context: RecorderContext,
-  previous: Checkpoint,
   samples: SensorSample[],
-  sequence: number,
-): Promise<Checkpoint> {
+  cursor: JournalCursor,
+): Promise<DetectionState> {
   const { state, events } = reduceSamples(
-    previous.state,
+    (await getCheckpoint(context)).state,
     samples,
     context.settingsStore.getState().autoDetect,
     context.hasDetectionPermissions?.(),
   );
-  await context.database.runTransaction(async transaction => {
+  await commitCheckpoint(context, { ...cursor, state }, async transaction => {
     for (const event of events) {
       await storeDetectionEvent(context, transaction, event);
     }
-    await saveRecorderCheckpoint(transaction, {
-      sequence,
-      detectionState: JSON.stringify(state),
-    });
   });
   context.hasDriveStatusChanged ||= events.some(
     ({ type }) => type === 'drive_started' || type === 'drive_ended',
   );
-  return { sequence, state };
+  return state;
 }
 
+/** Commits and acknowledges the records after `afterSequence`. Returns the last sequence. */
 async function commitJournal(
   context: RecorderContext,
-  start: Checkpoint,
-): Promise<Checkpoint> {
+  journalId: string,
+  afterSequence: number,
+): Promise<number> {
   const { driveSensor } = context;
-  let checkpoint = start;
+  let sequence = afterSequence;
   let hasMoreRecords = true;
   while (hasMoreRecords) {
     const records = await driveSensor.readSamples(
-      checkpoint.sequence,
+      sequence,
       MAX_BATCH_RECORD_COUNT,
     );
     const lastRecord = records.at(-1);
     if (lastRecord) {
+      sequence = lastRecord.sequence;
       const samples = records
         .map(record => record.sample)
         .filter(sample => sample !== null);
-      checkpoint = await commitSamples(
-        context,
-        checkpoint,
-        samples,
-        lastRecord.sequence,
-      );
-      await driveSensor.acknowledgeSamples(lastRecord.sequence);
+      await commitSamples(context, samples, { journalId, sequence });
+      await driveSensor.acknowledgeSamples(sequence);
     }
     hasMoreRecords = records.length === MAX_BATCH_RECORD_COUNT;
   }
-  return checkpoint;
+  return sequence;
 }
 
 /**
@@ -73,25 +66,23 @@ async function commitJournal(
 export async function processJournal(
   context: RecorderContext,
 ): Promise<DetectionState> {
-  const start = context.cachedCheckpoint ?? (await loadCheckpoint(context));
-  context.cachedCheckpoint = null;
+  const { driveSensor } = context;
   // The status is read first, so every record that precedes its timestamp is processed before it.
-  const status = await context.driveSensor.getStatus();
-  let checkpoint = await commitJournal(context, start);
+  const { journalId, mode, timestampMs } = await driveSensor.getStatus();
+  const cursor = await resolveCursor(
+    driveSensor,
+    await getCheckpoint(context),
+    journalId,
+  );
+  const lastSequence = await commitJournal(context, journalId, cursor.sequence);
 
-  const { sequence, state } = checkpoint;
-  if (
-    state.drive &&
-    status.mode !== 'capturing' &&
-    sequence === start.sequence
-  ) {
+  const { state } = await getCheckpoint(context);
+  if (state.drive && mode !== 'capturing' && lastSequence === cursor.sequence) {
     // No capture journals heartbeats, so the open drive would never reach a timeout.
-    const { timestampMs } = status;
     const sample: SensorSample = state.isCapturing
       ? { type: 'capture_stopped', timestampMs, reason: 'interrupted' }
       : { type: 'heartbeat', timestampMs };
-    checkpoint = await commitSamples(context, checkpoint, [sample], sequence);
+    return commitSamples(context, [sample], cursor);
   }
-  context.cachedCheckpoint = checkpoint;
-  return checkpoint.state;
+  return state;
 }

@@ -1,15 +1,20 @@
 import type { DetectionState } from '../../domain/detection/detectionState';
 import type { RecorderDependencies } from './recorderDependencies';
 
-/** The last processed journal sequence, and the detection state after it. */
-export interface Checkpoint {
+export interface JournalCursor {
+  /** Null until this release has processed a record. */
+  journalId: string | null;
+  /** The last processed record. */
   sequence: number;
+}
+
+export interface Checkpoint extends JournalCursor {
   state: DetectionState;
 }
 
 /** The recorder's dependencies, and the state that it keeps in memory between cycles. */
 export interface RecorderContext extends RecorderDependencies {
-  /** Null before the first cycle and after a failed one. */
+  /** Null before the first cycle and after a failed commit. */
   cachedCheckpoint: Checkpoint | null;
   /** True from a drive's start or end until the store is updated and the drive is finalized. */
   hasDriveStatusChanged: boolean;

@@ -51,6 +51,7 @@ export function storeDetectionEvent(
         ...event.drive,
         id: createUuid(),
         status: 'recording',
+        estimatedStart: event.estimatedStart,
         endedAtMs: event.drive.startedAtMs,
         utcOffsetMinutes: dependencies.clock.getUtcOffsetMinutes(
           event.drive.startedAtMs,

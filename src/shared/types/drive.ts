@@ -95,7 +95,7 @@ export interface Drive extends DriveStatistics, DriveSync {
 }
 
 /** The large per-drive data, which lists never load. */
-export interface DriveRoute {
+export interface DriveRoute extends Pick<Drive, 'estimatedStart'> {
   trackPoints: TrackPoint[];
   /** Distinct cells in the order of first entry. */
   cellIds: string[];
@@ -115,8 +115,9 @@ export interface DriveSamples {
 /** Everything that finalization computes from a drive's samples. */
 export interface DriveResult {
   summary: DriveStatistics &
-    Pick<Drive, 'needsConfirmation' | 'startPlace' | 'cityId' | 'thumbnail'>;
-  route: Omit<DriveRoute, 'newCellIds'>;
+    Pick<Drive, 'needsConfirmation' | 'startPlace' | 'cityId' | 'thumbnail'> &
+    Partial<Pick<Drive, 'estimatedStart'>>;
+  route: Omit<DriveRoute, 'estimatedStart' | 'newCellIds'>;
   /**
    * The cells that were new on the phone that recorded an imported drive. This phone's map may
    * already hold them from the server's history.

@@ -1,3 +1,5 @@
+import type { Coordinate } from '../../../common/geo';
+
 /** Turns journaled samples into drives. It runs without any mounted component. */
 export interface Recorder {
   /** Resumes from the stored cursor and subscribes to the sensor. */
@@ -6,6 +8,11 @@ export interface Recorder {
   dispose(): Promise<void>;
   startManualDrive(): Promise<void>;
   stopDrive(): Promise<void>;
+  /** The last known position is where an estimated start begins. Each accepted fix updates it. */
+  hasLastPosition(): Promise<boolean>;
+  /** Does nothing if there is a last known position. */
+  setInitialPosition(coordinate: Coordinate): Promise<void>;
+  clearLastPosition(): Promise<void>;
   /** Resolves once every journaled sample is processed and every ended drive is finalized. */
   processPendingSamples(): Promise<void>;
   /** Resolves once no capture is running and `processPendingSamples` has no work left. */

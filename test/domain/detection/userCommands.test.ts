@@ -176,13 +176,13 @@ describe('Stop during an automatic drive', () => {
     },
   );
 
-  it('starts a drive after parking that no capture observed', async () => {
+  it('starts a drive, with an estimated start, after parking that no capture observed', async () => {
     const drives = await detectAfterStop(
       [holdSpeed(0, 590), holdSpeed(50, 90)],
       [],
       729,
     );
 
-    expect(drives).toMatchObject([STOPPED_DRIVE, { startS: 730 }]);
+    expect(drives).toMatchObject([STOPPED_DRIVE, { startS: 664 }]);
   });
 });

@@ -144,17 +144,22 @@ describe('finalization', () => {
       'a walk',
       buildSamples([holdSpeed(5, 200)], [createActivitySample(0, 'walking')]),
     ],
-  ])('keeps no raw sample or coordinate after %s', async (_, samples) => {
-    const harness = await startTestRecorder();
+  ])(
+    'keeps no raw sample and only the last position after %s',
+    async (_, samples) => {
+      const harness = await startTestRecorder();
 
-    await processSamples(harness, samples);
+      await processSamples(harness, samples);
 
-    expect(await harness.database.select().from(sampleChunks)).toEqual([]);
-    expect(
-      (await getRecorderCheckpoint(harness.database)).detectionState,
-    ).not.toContain('latitude');
-    expect(harness.driveSensor.state.journal).toEqual([]);
-  });
+      expect(await harness.database.select().from(sampleChunks)).toEqual([]);
+      expect(
+        (await getRecorderCheckpoint(harness.database)).detectionState?.match(
+          /latitude/g,
+        ),
+      ).toHaveLength(1);
+      expect(harness.driveSensor.state.journal).toEqual([]);
+    },
+  );
 });
 
 describe('the sync state', () => {

@@ -22,6 +22,16 @@ export function DriveNotices({ drive }: DriveNoticesProps) {
         <DriveConfirmationPrompt drive={drive} onDeleted={navigation.goBack} />
       )}
       <InterruptionNotice drive={drive} />
+      {drive.estimatedStart && (
+        <Notice
+          icon="map-marker-path"
+          color="textSecondary"
+          title={t('estimatedStart.title', {
+            distance: formatDistance(drive.estimatedStart.distanceM).text,
+          })}
+          message={t('estimatedStart.message')}
+        />
+      )}
       {drive.gapDurationS > 0 && (
         <Notice
           icon="crosshairs-off"

@@ -1,4 +1,5 @@
 import { computeBounds } from '../../../../common/geo';
+import { getRoutePath } from '../../../domain/geometry/routePath';
 import {
   buildRouteCellSource,
   buildRouteSources,
@@ -21,15 +22,15 @@ const BOTTOM_MARGIN_FRACTION = 0.2;
 
 /** Runs each step in its own task, so that a long route does not delay touches. */
 export async function buildRouteMap(route: DriveRoute): Promise<RouteMap> {
-  const { trackPoints, events, elevationProfile } = route;
+  const { trackPoints, estimatedStart, events, elevationProfile } = route;
   await yieldToEventLoop();
-  const bounds = computeBounds(trackPoints);
+  const bounds = computeBounds(getRoutePath(route));
   if (!bounds) {
     throw new Error('route.trackPoints is empty');
   }
   const south =
     bounds.south - BOTTOM_MARGIN_FRACTION * (bounds.north - bounds.south);
-  const lineSources = buildRouteSources(trackPoints);
+  const lineSources = buildRouteSources(trackPoints, estimatedStart);
   await yieldToEventLoop();
   return {
     sources: [buildRouteCellSource(route), ...lineSources],

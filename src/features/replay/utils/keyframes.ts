@@ -1,5 +1,6 @@
 import { interpolateCoordinate, type Coordinate } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
+import type { RouteLine } from '../../../domain/geometry/routePath';
 import type { TrackPoint } from '../../../shared/types/drive';
 import { interpolateNumber } from '../../../shared/utils/numbers';
 import { LAST_KEYFRAME_INDEX } from './replayTiming';
@@ -50,11 +51,11 @@ function sampleStep(
  * Samples a track of at least 2 points at equal intervals of replay time. Every drive gets the same
  * number of keyframes, so the cost of playing one does not depend on its length.
  */
-export function buildKeyframes(trackPoints: readonly TrackPoint[]): Keyframe[] {
-  const steps = buildTimelineSteps(trackPoints);
+export function buildKeyframes(route: RouteLine): Keyframe[] {
+  const steps = buildTimelineSteps(route);
   const weights = computeStepWeights(steps);
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
-  const startMs = trackPoints[0]!.timestampMs;
+  const startMs = steps[0]!.from.timestampMs;
   const keyframes = [sampleStep(steps[0]!, 0, startMs)];
   let stepIndex = 0;
   let precedingWeight = 0;

@@ -18,10 +18,14 @@ export interface ReplayPath {
 
 /** `trackPoints` needs at least 2 entries. */
 export function buildReplayPath({
+  estimatedStart,
   trackPoints,
   elevationProfile,
-}: Pick<DriveRoute, 'trackPoints' | 'elevationProfile'>): ReplayPath {
-  const keyframes = buildKeyframes(trackPoints);
+}: Pick<
+  DriveRoute,
+  'estimatedStart' | 'trackPoints' | 'elevationProfile'
+>): ReplayPath {
+  const keyframes = buildKeyframes({ estimatedStart, trackPoints });
   const coordinates = keyframes.map(keyframe => keyframe.coordinate);
   const worldPath = projectPathToWorld(coordinates);
   const totalLength = worldPath.lengths.at(-1)!;

@@ -1,8 +1,9 @@
 import { computeDistanceM } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
 import { measureSegments } from '../../../domain/geometry/measureSegments';
+import type { RouteLine } from '../../../domain/geometry/routePath';
 import { splitTrack } from '../../../domain/geometry/splitTrack';
-import type { TrackPoint } from '../../../shared/types/drive';
+import type { EstimatedStart, TrackPoint } from '../../../shared/types/drive';
 
 /** Slower movement is paced like this speed, so that a traffic jam does not fill the replay. */
 const MIN_PACING_SPEED_MPS = 4;
@@ -11,26 +12,39 @@ const STOP_TIME_RATIO = 0.1;
 /** All stops together get at most this fraction of the replay time of the movement. */
 const MAX_TOTAL_STOP_RATIO = 0.04;
 
-/** The movement between two track points, a whole stop, or a GPS gap. */
+/** The movement between two track points, a whole stop, or a gap: a line without fixes. */
 export interface TimelineStep {
   type: 'movement' | 'stop' | 'gap';
   from: TrackPoint;
   to: TrackPoint;
-  /** Distances from the start of the drive, which exclude gaps and drift. */
+  /** Distances from the start of the drive, which exclude GPS gaps and drift. */
   fromDistanceM: number;
   toDistanceM: number;
 }
 
-export function buildTimelineSteps(
-  trackPoints: readonly TrackPoint[],
-): TimelineStep[] {
+function buildEstimatedStep(
+  { latitude, longitude, distanceM, durationS }: EstimatedStart,
+  to: TrackPoint,
+): TimelineStep {
+  const timestampMs = to.timestampMs - durationS * SECOND_MS;
+  const from = { ...to, latitude, longitude, timestampMs };
+  return { type: 'gap', from, to, fromDistanceM: 0, toDistanceM: distanceM };
+}
+
+export function buildTimelineSteps({
+  estimatedStart,
+  trackPoints,
+}: RouteLine): TimelineStep[] {
   const { segments, gaps } = splitTrack(trackPoints);
-  const steps: TimelineStep[] = [];
+  const steps = estimatedStart
+    ? [buildEstimatedStep(estimatedStart, trackPoints[0]!)]
+    : [];
+  const offsetM = estimatedStart?.distanceM ?? 0;
   measureSegments(segments).forEach(({ points, distancesM }, segmentIndex) => {
     for (let index = 1; index < points.length; index++) {
       const to = points[index]!;
-      const fromDistanceM = distancesM[index - 1]!;
-      const toDistanceM = distancesM[index]!;
+      const fromDistanceM = offsetM + distancesM[index - 1]!;
+      const toDistanceM = offsetM + distancesM[index]!;
       const type = toDistanceM > fromDistanceM ? 'movement' : 'stop';
       const lastStep = steps[steps.length - 1];
       if (type === 'stop' && lastStep?.type === 'stop') {
@@ -47,7 +61,7 @@ export function buildTimelineSteps(
     }
     const gap = gaps[segmentIndex];
     if (gap) {
-      const distanceM = distancesM[distancesM.length - 1]!;
+      const distanceM = offsetM + distancesM[distancesM.length - 1]!;
       steps.push({
         type: 'gap',
         ...gap,

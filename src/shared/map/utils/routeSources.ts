@@ -4,12 +4,16 @@ import {
   selectRouteCellResolution,
 } from '../../../domain/geometry/routeCells';
 import {
+  getRoutePath,
+  listEstimatedLines,
+} from '../../../domain/geometry/routePath';
+import {
   selectToleranceM,
   simplifyPath,
 } from '../../../domain/geometry/simplifyPath';
 import { splitTrack } from '../../../domain/geometry/splitTrack';
 import { colors } from '../../constants/theme';
-import type { DriveRoute, TrackPoint } from '../../types/drive';
+import type { DriveRoute, EstimatedStart, TrackPoint } from '../../types/drive';
 import type { LineLayer, MapSource } from '../../types/map';
 import { buildCellSource } from './cellSource';
 import { buildLineFeature, buildPointFeature } from './mapFeatures';
@@ -74,15 +78,20 @@ export function buildEndpointSources(path: readonly Coordinate[]): MapSource[] {
   ];
 }
 
-/** Builds the dashed GPS gaps, the simplified route line and its endpoints, in drawing order. */
+/** Builds the dashed estimated start and GPS gaps, the route line and its endpoints, in that order. */
 export function buildRouteSources(
-  trackPoints: readonly TrackPoint[],
+  trackPoints: TrackPoint[],
+  estimatedStart: EstimatedStart | null = null,
 ): MapSource[] {
+  const route = { trackPoints, estimatedStart };
   const { segments, gaps } = splitTrack(trackPoints);
   const toleranceM = selectToleranceM(trackPoints.length);
   const gapSource: MapSource = {
     id: 'route-gaps',
-    features: gaps.map(gap => buildLineFeature([gap.from, gap.to])),
+    features: [
+      ...listEstimatedLines(route),
+      ...gaps.map(gap => [gap.from, gap.to]),
+    ].map(buildLineFeature),
     layers: [
       {
         id: 'route-gaps-dashes',
@@ -101,7 +110,7 @@ export function buildRouteSources(
       .map(segment => buildLineFeature(simplifyPath(segment, toleranceM))),
     layers: buildRouteLayers('route', STREET_ZOOM),
   };
-  return [gapSource, lineSource, ...buildEndpointSources(trackPoints)];
+  return [gapSource, lineSource, ...buildEndpointSources(getRoutePath(route))];
 }
 
 /** Builds the cells of a drive. Those that it added to the all-time map are brighter. */
