@@ -7,6 +7,7 @@ import { parseTrace } from '../dev/traces/parseTrace';
 import { replayTrace } from '../dev/traces/replayTrace';
 import type { Database } from '../src/database/createDatabase';
 import { getDriveRoute } from '../src/database/driveQueries';
+import { prepareDriveUpload } from '../src/services/sync/prepareDriveUpload';
 import type { Drive, StartMode } from '../src/shared/types/drive';
 import type { SensorSample } from '../src/shared/types/sensorSample';
 import { createTestDatabase } from '../test/support/createTestDatabase';
@@ -30,16 +31,18 @@ function readSamples(file: string): SensorSample[] {
   return samples;
 }
 
-async function serializeDrive(
-  database: Database,
-  { startedAtMs, endedAtMs, ...drive }: Drive,
-) {
+async function serializeDrive(database: Database, drive: Drive) {
+  const { startedAtMs, endedAtMs, ...fields } = drive;
   const route = await getDriveRoute(database, drive.id);
+  const upload = await prepareDriveUpload(database, drive, {
+    hideParking: true,
+  });
   return {
-    ...drive,
+    ...fields,
     startedAt: new Date(startedAtMs).toISOString(),
     endedAt: new Date(endedAtMs).toISOString(),
     cellIds: route?.cellIds,
+    uploadCellIds: upload?.body.cellIds,
     events: route?.events,
   };
 }

@@ -1,12 +1,9 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { getPreviousSeasonId, getSeasonId } from '../../common/seasons';
-import {
-  getDriveCells,
-  listDrivesByStatus,
-} from '../../src/database/driveQueries';
+import { listDrivesByStatus } from '../../src/database/driveQueries';
 import { updateDriveSync } from '../../src/database/driveRepository';
 import { markRecapSeen } from '../../src/services/session/seenRecaps';
-import { buildDriveUpload } from '../../src/services/sync/buildDriveUpload';
+import { prepareDriveUpload } from '../../src/services/sync/prepareDriveUpload';
 import type { DevelopmentBackend } from '../backend/startDevelopmentBackend';
 import { SAMPLE_DRIVER_EMAIL } from '../backend/testLogins';
 import { storeSession } from '../fakes/storeSession';
@@ -20,19 +17,19 @@ export async function signInSampleDriver(
   const { database } = installation;
   const drives = await listDrivesByStatus(database, 'done');
   const uploads = await Promise.all(
-    drives.map(async drive => ({
-      ...buildDriveUpload(
-        drive,
-        (await getDriveCells(database, drive.id))!.cellIds,
-      ),
-      // Each start of the server records the drives anew. A stable ID keeps them from counting twice.
-      id: createNameBasedUuid(
-        `${drive.day} ${drive.name ?? drive.startedAtMs}`,
-        createNameBasedUuid.URL,
-      ),
-    })),
+    drives.map(drive =>
+      prepareDriveUpload(database, drive, { hideParking: true }),
+    ),
   );
-  const results = await backend.seedDriveUploads(SAMPLE_DRIVER_EMAIL, uploads);
+  const bodies = drives.map((drive, index) => ({
+    ...uploads[index]!.body,
+    // Each start of the server records the drives anew. A stable ID keeps them from counting twice.
+    id: createNameBasedUuid(
+      `${drive.day} ${drive.name ?? drive.startedAtMs}`,
+      createNameBasedUuid.URL,
+    ),
+  }));
+  const results = await backend.seedDriveUploads(SAMPLE_DRIVER_EMAIL, bodies);
   const session = await backend.createTestSession(SAMPLE_DRIVER_EMAIL);
 
   for (const [index, drive] of drives.entries()) {
@@ -40,6 +37,7 @@ export async function signInSampleDriver(
       syncState: 'sent',
       syncAccountId: session.account.id,
       takenOverCellCount: results[index]?.takenOverCellCount ?? 0,
+      privateCellCount: uploads[index]!.privateCellCount,
     });
   }
   await storeSession(installation, session);

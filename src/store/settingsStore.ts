@@ -21,6 +21,7 @@ export function createSettingsStore(
     initialState: {
       deviceOnly: false,
       hidePublic: false,
+      hideParking: true,
       autoDetect: true,
       units,
     },
@@ -28,6 +29,7 @@ export function createSettingsStore(
       // A corrupt value must not enable uploads that the user may have disabled.
       deviceOnly: z.boolean().catch(true),
       hidePublic: z.boolean().catch(false),
+      hideParking: z.boolean().catch(true),
       autoDetect: z.boolean().catch(true),
       units: z.enum(['km', 'mi']).catch(units),
     }),

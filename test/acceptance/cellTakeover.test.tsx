@@ -1,9 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { offsetCoordinate } from '../../common/geo';
+import { buildDrive } from '../../dev/simulation/buildDrive';
+import { driveStraight, standStill } from '../../dev/simulation/legs';
 import { colors } from '../../src/shared/constants/theme';
 import { createTestDriver } from '../support/apiTestDrivers';
 import { signInOnPlatform } from '../support/createSignedInPlatform';
-import { recordTestDrive } from '../support/recordTestDrive';
-import { pressControl, renderApp } from '../support/renderApp';
+import type { TestPlatform } from '../support/createTestPlatform';
+import { pressControl, recordSamples, renderApp } from '../support/renderApp';
 import { setUpBackend } from '../support/setUpBackend';
 import {
   getDrawnCellColor,
@@ -12,7 +15,18 @@ import {
   pressCell,
 } from '../support/territoryMap';
 
+const ROAD_CENTER = { latitude: -34.89, longitude: -56.18 };
+
 const getServer = setUpBackend();
+
+/** Records a drive to the east whose middle is ROAD_CENTER. */
+function recordCenteredDrive({ clock }: TestPlatform, distanceM: number): Promise<void> {
+  const { samples } = buildDrive(
+    [driveStraight({ distanceM, speedKmh: 50 }), standStill({ durationS: 240 })],
+    { startMs: clock.timeMs, origin: offsetCoordinate(ROAD_CENTER, -distanceM / 2, 0), headingDeg: 90 },
+  );
+  return recordSamples(samples);
+}
 
 function waitForCellColor(cellId: string, color: string): Promise<void> {
   return waitFor(() => expect(getDrawnCellColor(cellId)).toBe(color));
@@ -26,14 +40,15 @@ it("gives a cell to the latest driver, and keeps it on the previous holder's all
   );
 
   await renderApp(anaPlatform);
-  await recordTestDrive(anaPlatform);
+  await recordCenteredDrive(anaPlatform, 3000);
   await openTerritory();
   await waitFor(() => expect(listDrawnCellIds()).not.toEqual([]));
   const cellId = listDrawnCellIds()[0]!;
   expect(getDrawnCellColor(cellId)).toBe(colors.ownCellColor);
 
   await renderApp(brunoPlatform);
-  await recordTestDrive(brunoPlatform);
+  // His privacy zones lie beyond both ends of her drive.
+  await recordCenteredDrive(brunoPlatform, 5000);
   await openTerritory();
   await waitForCellColor(cellId, colors.ownCellColor);
   await pressCell(cellId);

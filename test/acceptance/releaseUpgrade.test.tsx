@@ -1,21 +1,28 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import type { DriveUpload } from '../../common/api';
 import { computeDistanceM } from '../../common/geo';
 import { SECOND_MS } from '../../common/units';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
+import { createAppServices } from '../../src/app/createAppServices';
 import {
   getDriveRoute,
   listDrivesByStatus,
 } from '../../src/database/driveQueries';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
-import { listDriveIdsWithoutPlaces } from '../../src/database/placeAssignment';
+import {
+  listDriveIdsWithoutPlaces,
+  resolveDrivePlaces,
+} from '../../src/database/placeAssignment';
 import { getPlace } from '../../src/database/placeRepository';
 import {
   createReleasedPlatform,
   readReleaseFixture,
 } from '../support/createReleasedPlatform';
 import { createTestPlatform } from '../support/createTestPlatform';
+import { InMemoryApiServer } from '../support/InMemoryApiServer';
 import { pressControl, recordSamples, renderApp } from '../support/renderApp';
+import { getCellCenter } from '../support/testCells';
 import { importFile } from '../support/transferActions';
 
 const LAST_RECORDED_POSITION = { latitude: -34.869385, longitude: -56.172309 };
@@ -119,6 +126,33 @@ it('gives each drive a place within 150 m of its end', async () => {
     const endPlace = (await getPlace(database, drive.endPlaceId!))!;
     expect(computeDistanceM(endPlace, trackPoints.at(-1)!)).toBeLessThan(150);
   }
+});
+
+it("leaves the zones out of the pending drive's first upload", async () => {
+  const server = new InMemoryApiServer();
+  // The server would otherwise reject the release's session token.
+  server.refusal = { code: 'service_unavailable' };
+  const platform = await createReleasedPlatform();
+  platform.networkStatus.setOnline(true);
+  const services = createAppServices({
+    ...platform,
+    httpAdapter: server.httpAdapter,
+  });
+
+  await services.start();
+  await services.syncQueue.retryPendingDrives();
+  await services.dispose();
+
+  const { id, cellIds } = server.listRequests('uploadDrive')[0]!
+    .body as DriveUpload;
+  const places = (await resolveDrivePlaces(platform.database, id))!;
+  const distancesM = places.flatMap(place =>
+    cellIds.map(cellId =>
+      computeDistanceM(getCellCenter(cellId), place.standardZoneCenter),
+    ),
+  );
+  expect(cellIds).not.toHaveLength(0);
+  expect(Math.min(...distancesM)).toBeGreaterThan(500);
 });
 
 it('lists the drives in the stored units', async () => {

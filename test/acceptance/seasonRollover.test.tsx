@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getSeasonBounds } from '../../common/seasons';
 import { MINUTE_MS } from '../../common/units';
+import { localCells } from '../../src/database/schema';
 import { signInOnPlatform } from '../support/createSignedInPlatform';
 import { recordTestDrive } from '../support/recordTestDrive';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -22,8 +23,9 @@ it('empties the current holdings at 00:00 UTC on the 1st, and keeps the all-time
   await recordTestDrive(platform);
   await openTerritory();
   await waitFor(() => expect(listDrawnCellIds()).not.toEqual([]));
-  const cellIds = listDrawnCellIds();
-  await screen.findByLabelText(`Your cells · January, ${cellIds.length}`);
+  await screen.findByLabelText(`Your cells · January, ${listDrawnCellIds().length}`);
+  const cells = await platform.database.select().from(localCells);
+  const cellIds = cells.map(cell => cell.cellId);
 
   act(() => platform.appLifecycle.setForeground(false));
   platform.clock.advanceTo(ROLLOVER_MS);

@@ -1,6 +1,7 @@
 import { latLngToCell } from 'h3-js';
 import type { Page } from 'playwright-core';
 import { CELL_RESOLUTION } from '../../common/cells';
+import { offsetCoordinate } from '../../common/geo';
 import { MONTEVIDEO_ID } from '../../dev/backend/seed/sampleDrivers';
 import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
 import { storeSession } from '../../dev/fakes/storeSession';
@@ -17,10 +18,10 @@ import { setUpBrowserEnvironment } from '../support/browser/setUpBrowserEnvironm
 
 const getEnvironment = setUpBrowserEnvironment();
 
-const ORIGIN = { latitude: -34.89, longitude: -56.18 };
-const ORIGIN_CELL_ID = latLngToCell(
-  ORIGIN.latitude,
-  ORIGIN.longitude,
+const CROSSING = { latitude: -34.89, longitude: -56.18 };
+const CROSSING_CELL_ID = latLngToCell(
+  CROSSING.latitude,
+  CROSSING.longitude,
   CELL_RESOLUTION,
 );
 const CLUB_NAME = 'Night Shift';
@@ -53,17 +54,17 @@ async function goBack(page: Page, screenCount = 1): Promise<void> {
   }
 }
 
-async function driveFromOrigin(
+/** CROSSING is the middle of the drive, outside the privacy zones of its ends. */
+async function driveThroughCrossing(
   page: Page,
   distanceM: number,
-  headingDeg: number,
 ): Promise<void> {
   const { samples } = buildDrive(
     [
       driveStraight({ distanceM, speedKmh: 50 }),
       standStill({ durationS: 240 }),
     ],
-    { origin: ORIGIN, headingDeg },
+    { origin: offsetCoordinate(CROSSING, -distanceM / 2, 0), headingDeg: 90 },
   );
   const [uploadResponse] = await Promise.all([
     page.waitForResponse(/\/drives$/),
@@ -106,10 +107,10 @@ async function createSharedClub(ana: Page, bruno: Page): Promise<void> {
   await Promise.all([goBack(ana, 2), goBack(bruno, 2)]);
 }
 
-async function readOriginCellPanel(page: Page): Promise<string | null> {
+async function readCrossingCellPanel(page: Page): Promise<string | null> {
   await pressControl(page, 'Territory');
   await waitForText(page, 'Tap a cell to see who holds it.');
-  await pressTerritoryCell(page, ORIGIN_CELL_ID);
+  await pressTerritoryCell(page, CROSSING_CELL_ID);
   await waitForText(page, /^Held by/);
   const panelText = await page.getByTestId('territory-panel').textContent();
   await goBack(page);
@@ -134,11 +135,11 @@ it('shows a friendship, a club and a cell takeover on the phones of both drivers
   await createFriendship(ana, bruno);
   await createSharedClub(ana, bruno);
 
-  await driveFromOrigin(ana, 2000, 270);
-  await driveFromOrigin(bruno, 4000, 90);
+  await driveThroughCrossing(ana, 2000);
+  await driveThroughCrossing(bruno, 4000);
 
   const [anaPanel, brunoPanel] = await Promise.all(
-    [ana, bruno].map(readOriginCellPanel),
+    [ana, bruno].map(readCrossingCellPanel),
   );
   expect(anaPanel).toMatch(/Held by a clubmate.*bruno/);
   expect(brunoPanel).toMatch(/Held by you/);

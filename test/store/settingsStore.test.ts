@@ -37,6 +37,7 @@ it('loads the saved settings in a new store', async () => {
   expect(store.getState()).toEqual({
     deviceOnly: false,
     hidePublic: false,
+    hideParking: true,
     autoDetect: false,
     units: 'mi',
   });
@@ -62,6 +63,13 @@ it('enables deviceOnly when the stored JSON is truncated', async () => {
     autoDetect: true,
   });
 });
+
+it.each(['{}', '{"hideParking":0}', '{"hideParking":null}'])(
+  'enables hideParking when the stored JSON is %s',
+  async storedJson => {
+    expect((await loadSettings(storedJson)).hideParking).toBe(true);
+  },
+);
 
 it('leaves the state unchanged when the write fails', async () => {
   const keyValueStore = new InMemoryKeyValueStore();

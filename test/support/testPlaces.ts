@@ -8,13 +8,28 @@ import { SECOND_MS } from '../../common/units';
 import type { Database } from '../../src/database/createDatabase';
 import { drives, places } from '../../src/database/schema';
 import { computeRouteCells } from '../../src/domain/geometry/computeRouteCells';
+import { createPlace } from '../../src/domain/places/createPlace';
 import type { Drive } from '../../src/shared/types/drive';
+import type { Place, ZoneSize } from '../../src/shared/types/place';
 import { createTestRoute, storeTestDrive } from './createTestDrive';
 
 export const HOME = { latitude: -34.905, longitude: -56.19 };
 export const WORK = offsetCoordinate(HOME, 6000, 0);
 
 const STEP_M = 25;
+
+/** Returns a place whose standard zone is centred 100 m north of `position`, and its wide zone 300 m east. */
+export function createTestPlace(
+  position: Coordinate,
+  zoneSize: ZoneSize = 'standard',
+): Place {
+  return {
+    ...createPlace(position, 'Montevideo'),
+    zoneSize,
+    standardZoneCenter: offsetCoordinate(position, 0, 100),
+    wideZoneCenter: offsetCoordinate(position, 300, 0),
+  };
+}
 
 /** Stores a done drive along the straight line from `start` to `end`. */
 export function storeDriveBetween(

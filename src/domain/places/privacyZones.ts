@@ -1,84 +1,36 @@
-import { v5 as createNameBasedUuid } from 'uuid';
-import {
-  computeDistanceM,
-  interpolateCoordinate,
-  offsetCoordinate,
-  type Coordinate,
-} from '../../../common/geo';
+import { cellToLatLng } from 'h3-js';
+import { MAX_PRIVACY_ZONE_RADIUS_M } from '../../../common/cells';
+import { computeDistanceM, type Coordinate } from '../../../common/geo';
+import type { Place } from '../../shared/types/place';
+import type { Settings } from '../../shared/types/settings';
 
-/** A circle in which a card shows nothing of the drive. */
+/** A circle that uploads and cards leave out. */
 export interface PrivacyZone {
   center: Coordinate;
   radiusM: number;
 }
 
-export const ZONE_RADII_M = { standard: 500, wide: 1500 };
+export type ZoneSettings = Pick<Settings, 'hideParking'>;
 
-/** Everything within the hidden distance of an endpoint is inside its zone. */
-const HIDDEN_DISTANCE_M = { min: 200, max: 350 };
-/** No part of a zone is further from its endpoint than this. */
-const MAX_EXTENT_M = 500;
-/** On a short drive, zones extend this fraction of the way to the most distant part of the route. */
-const MAX_EXTENT_FRACTION = 2 / 3;
+export const ZONE_RADII_M = { standard: 500, wide: MAX_PRIVACY_ZONE_RADIUS_M };
 
-/** Returns numbers in [0, 1) that depend only on `seed`. */
-function hashToFractions(seed: string): number[] {
-  const bytes = createNameBasedUuid(
-    seed,
-    createNameBasedUuid.URL,
-    new Uint8Array(16),
-  );
-  return Array.from(bytes, byte => byte / 256);
-}
-
-/** Returns MAX_EXTENT_M, or less if zones of that extent would hide most of `path`. */
-function computeMaxExtentM(
-  path: readonly Coordinate[],
-  endpoints: readonly Coordinate[],
-): number {
-  let extentM = 0;
-  for (let index = 1; index < path.length && extentM < MAX_EXTENT_M; index++) {
-    const midpoint = interpolateCoordinate(path[index - 1]!, path[index]!, 0.5);
-    const distancesM = endpoints.map(endpoint =>
-      computeDistanceM(midpoint, endpoint),
-    );
-    extentM = Math.max(extentM, MAX_EXTENT_FRACTION * Math.min(...distancesM));
-  }
-  return Math.min(extentM, MAX_EXTENT_M);
+function getZone(place: Place): PrivacyZone {
+  return place.zoneSize === 'standard'
+    ? { center: place.standardZoneCenter, radiusM: ZONE_RADII_M.standard }
+    : { center: place.wideZoneCenter, radiusM: ZONE_RADII_M.wide };
 }
 
 /**
- * Returns a zone around each end of `path`. The zones are the same for each card of a drive, so
- * that several cards reveal no more than one. They are off-centre, because the points where a route
- * enters and leaves a circle would otherwise locate the endpoint.
+ * Returns the zones in effect around `places`. Everything that leaves the phone takes its zones from
+ * here: different zones around one position would add up to its location.
  */
-export function computePrivacyZones(
-  path: readonly Coordinate[],
-  driveId: string,
+export function listPrivacyZones(
+  places: readonly Place[],
+  { hideParking }: ZoneSettings,
 ): PrivacyZone[] {
-  const endpoints = [...path.slice(0, 1), ...path.slice(-1)];
-  const maxExtentM = computeMaxExtentM(path, endpoints);
-  const [distanceFraction, offsetFraction, ...bearingFractions] =
-    hashToFractions(driveId);
-  const { min, max } = HIDDEN_DISTANCE_M;
-  const hiddenDistanceM = Math.min(
-    maxExtentM,
-    min + distanceFraction! * (max - min),
-  );
-  const offsetM =
-    (Math.sqrt(offsetFraction!) * (maxExtentM - hiddenDistanceM)) / 2;
-
-  return endpoints.map((endpoint, index) => {
-    const bearingRad = 2 * Math.PI * bearingFractions[index]!;
-    return {
-      center: offsetCoordinate(
-        endpoint,
-        offsetM * Math.sin(bearingRad),
-        offsetM * Math.cos(bearingRad),
-      ),
-      radiusM: hiddenDistanceM + offsetM,
-    };
-  });
+  return hideParking
+    ? places.filter(place => place.zoneSize !== 'off').map(getZone)
+    : [];
 }
 
 /** Returns true if no zone reaches within `marginM` of `coordinate`. */
@@ -90,4 +42,14 @@ export function isOutsideZones(
   return zones.every(
     zone => computeDistanceM(coordinate, zone.center) > zone.radiusM + marginM,
   );
+}
+
+/** Returns true if no zone reaches within `marginM` of the cell's centre. */
+export function isCellOutsideZones(
+  cellId: string,
+  zones: readonly PrivacyZone[],
+  marginM = 0,
+): boolean {
+  const [latitude, longitude] = cellToLatLng(cellId);
+  return isOutsideZones({ latitude, longitude }, zones, marginM);
 }

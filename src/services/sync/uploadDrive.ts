@@ -1,11 +1,10 @@
-import { getDriveCells } from '../../database/driveQueries';
 import { updateDriveSync } from '../../database/driveRepository';
 import type { RequestOptions } from '../../shared/types/accountServices';
 import type { Drive, DriveSync } from '../../shared/types/drive';
 import { invalidateLocalQueries } from '../../shared/utils/queryClient';
 import { ApiError, isPermanentRejection } from '../api/ApiError';
 import type { AccountDependencies, AccountServices } from '../appServices';
-import { buildDriveUpload } from './buildDriveUpload';
+import { prepareDriveUpload } from './prepareDriveUpload';
 
 export type SyncDependencies = AccountDependencies &
   Omit<AccountServices, 'syncQueue'>;
@@ -28,22 +27,27 @@ export async function uploadDrive(
   drive: Drive,
   options?: RequestOptions,
 ): Promise<void> {
-  const { apiClient, database, session } = dependencies;
+  const { apiClient, database, session, settingsStore } = dependencies;
   const syncAccountId = session.getAccountId();
-  const cells = await getDriveCells(database, drive.id);
-  if (!cells) {
+  const upload = await prepareDriveUpload(
+    database,
+    drive,
+    settingsStore.getState(),
+  );
+  if (!upload) {
     return;
   }
   try {
     const { takenOverCellCount } = await apiClient.sendRequest(
       'uploadDrive',
-      { body: buildDriveUpload(drive, cells.cellIds) },
+      { body: upload.body },
       options,
     );
     await storeDriveSync(dependencies, drive.id, {
       syncState: 'sent',
       syncAccountId,
       takenOverCellCount,
+      privateCellCount: upload.privateCellCount,
     });
   } catch (error) {
     if (!(error instanceof ApiError && isPermanentRejection(error))) {

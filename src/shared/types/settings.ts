@@ -4,6 +4,8 @@ export interface Settings {
   deviceOnly: boolean;
   /** Mirrors the server's value; it is written only after the server has confirmed it. */
   hidePublic: boolean;
+  /** If false, no place has a privacy zone and an upload includes every cell. */
+  hideParking: boolean;
   autoDetect: boolean;
   units: Units;
 }

@@ -1,34 +1,36 @@
-import { computeDistanceM } from '../../../common/geo';
-import { computePrivacyZones } from '../../../src/domain/places/privacyZones';
-import { createTestRoute } from '../../support/createTestDrive';
+import { createPlace } from '../../../src/domain/places/createPlace';
+import { listPrivacyZones } from '../../../src/domain/places/privacyZones';
+import type { ZoneSize } from '../../../src/shared/types/place';
+import { HOME, WORK } from '../../support/testPlaces';
 
-const { trackPoints } = createTestRoute();
+const home = createPlace(HOME, null);
+const work = createPlace(WORK, null);
 
-const startZones = Array.from({ length: 200 }, (_, index) => {
-  const { center, radiusM } = computePrivacyZones(
-    trackPoints,
-    `drive-${index}`,
-  )[0]!;
-  return { radiusM, offsetM: computeDistanceM(center, trackPoints[0]!) };
+function listHomeZones(zoneSize: ZoneSize) {
+  return listPrivacyZones([{ ...home, zoneSize }], { hideParking: true });
+}
+
+it('returns a zone of 500 m for each standard place', () => {
+  expect(listPrivacyZones([home, work], { hideParking: true })).toEqual([
+    { center: home.standardZoneCenter, radiusM: 500 },
+    { center: work.standardZoneCenter, radiusM: 500 },
+  ]);
 });
 
-it('returns the same zones only for the same drive', () => {
-  const zones = computePrivacyZones(trackPoints, 'drive-1');
-  expect(computePrivacyZones(trackPoints, 'drive-1')).toEqual(zones);
-  expect(computePrivacyZones(trackPoints, 'drive-2')).not.toEqual(zones);
+it('returns a zone of 1500 m around wideZoneCenter for a wide place', () => {
+  expect(listHomeZones('wide')).toEqual([
+    { center: home.wideZoneCenter, radiusM: 1500 },
+  ]);
 });
 
-it('keeps the edge of a zone between 200 and 500 m from its endpoint', () => {
-  expect(
-    Math.min(...startZones.map(zone => zone.radiusM - zone.offsetM)),
-  ).toBeGreaterThan(199.9);
-  expect(
-    Math.max(...startZones.map(zone => zone.radiusM + zone.offsetM)),
-  ).toBeLessThan(500.1);
+it('returns no zone for a place whose zoneSize is off', () => {
+  expect(listHomeZones('off')).toEqual([]);
 });
 
-it('centres most zones more than 40 m from their endpoint', () => {
-  expect(startZones.filter(zone => zone.offsetM > 40).length).toBeGreaterThan(
-    150,
-  );
+it('returns the wide zone for a corrupt zoneSize', () => {
+  expect(listHomeZones('of' as ZoneSize)).toEqual(listHomeZones('wide'));
+});
+
+it('returns no zone when hideParking is false', () => {
+  expect(listPrivacyZones([home, work], { hideParking: false })).toEqual([]);
 });

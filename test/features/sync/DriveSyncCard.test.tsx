@@ -74,10 +74,23 @@ it('shows the message of another rejection', async () => {
   ).toBeOnTheScreen();
 });
 
+it.each([
+  [7, '7 cells near your parking stayed private.'],
+  [10, /^All its cells .* Its distance still counts/],
+])(
+  'describes a privateCellCount of %d of 10 cells',
+  async (privateCellCount, expectedText) => {
+    await renderWithDrive({ syncState: 'sent', privateCellCount });
+    await pressControl(/Coast road/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 it('says that only the first 5,000 cells were sent', async () => {
-  await renderWithDrive({ durationS: 12_000 }, 5001);
+  await renderWithDrive({ durationS: 12_000 }, 5100);
   await pressControl(/Coast road/);
 
   await screen.findByText('Synced');
-  expect(screen.getByText(/first 5,000 cells.*All 5,001/)).toBeOnTheScreen();
+  expect(screen.getByText(/first 5,000 cells.*All 5,100/)).toBeOnTheScreen();
 });

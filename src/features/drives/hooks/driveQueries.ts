@@ -65,14 +65,14 @@ export function useDriveRoute(driveId: string) {
 export function useDriveContent<Content>(
   driveId: string,
   contentKey: string,
-  buildContent: (route: DriveRoute, driveId: string) => Promise<Content>,
+  buildContent: (route: DriveRoute) => Promise<Content>,
 ) {
   const driveQuery = useDrive(driveId);
   const routeQuery = useDriveRoute(driveId);
   const route = routeQuery.data;
   const contentQuery = useQuery({
     queryKey: [LOCAL_QUERY_KEY, contentKey, driveId],
-    queryFn: route ? () => buildContent(route, driveId) : skipToken,
+    queryFn: route ? () => buildContent(route) : skipToken,
     staleTime: 'static',
     gcTime: 0,
   });

@@ -5,7 +5,8 @@ import { colors } from '../../../shared/constants/theme';
 import type { MapInsets } from '../../../shared/types/map';
 import type { CardRoute } from '../utils/buildCardRoute';
 import { CARD_SIZE, type CardVariant } from '../utils/cardLayout';
-import { convertToPoints, projectCardRoute } from '../utils/projectCardRoute';
+import { CARD_VIEW_SIZE } from '../utils/cardUnits';
+import { projectCardRoute } from '../utils/projectCardRoute';
 import { CardGlow } from './CardGlow';
 import { CardRouteLine } from './CardRouteLine';
 
@@ -26,8 +27,7 @@ export function CardArtwork({ route, variant, insetsPx }: CardArtworkProps) {
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg
-        width={convertToPoints(CARD_SIZE.widthPx)}
-        height={convertToPoints(CARD_SIZE.heightPx)}
+        {...CARD_VIEW_SIZE}
         viewBox={`0 0 ${CARD_SIZE.widthPx} ${CARD_SIZE.heightPx}`}
       >
         <CardGlow insetsPx={insetsPx} />

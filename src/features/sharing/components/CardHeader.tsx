@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../../shared/components/Logo';
 import type { CardContent } from '../utils/cardContent';
 import { BLOCK_HEIGHTS_PX } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/projectCardRoute';
+import { convertToPoints } from '../utils/cardUnits';
 import type { TitleLayout } from '../utils/titleLayout';
 import { CardText } from './CardText';
 

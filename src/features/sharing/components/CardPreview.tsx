@@ -3,16 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { colors, radii } from '../../../shared/constants/theme';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
-import { CARD_SIZE } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/projectCardRoute';
+import { CARD_VIEW_SIZE } from '../utils/cardUnits';
 
 interface CardPreviewProps {
   /** A `ShareCard`. A skeleton is shown without it. */
   children: ReactNode;
 }
 
-const CARD_WIDTH = convertToPoints(CARD_SIZE.widthPx);
-const CARD_HEIGHT = convertToPoints(CARD_SIZE.heightPx);
+const { width: CARD_WIDTH, height: CARD_HEIGHT } = CARD_VIEW_SIZE;
 
 /** Scales the card to the available space with a transform, which its capture ignores. */
 export function CardPreview({ children }: CardPreviewProps) {

@@ -7,7 +7,7 @@ import {
   createProfileProjection,
 } from '../../../shared/utils/profileProjection';
 import { BLOCK_HEIGHTS_PX, CARD_CONTENT_WIDTH_PX } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/projectCardRoute';
+import { convertToPoints } from '../utils/cardUnits';
 
 interface CardProfileProps {
   profile: readonly ElevationPoint[];

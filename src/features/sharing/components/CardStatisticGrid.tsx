@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { CardStatistic } from '../utils/cardContent';
 import { BLOCK_HEIGHTS_PX, STATISTIC_COLUMN_COUNT } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/projectCardRoute';
+import { convertToPoints } from '../utils/cardUnits';
 import { CardNumber, CardText } from './CardText';
 
 interface CardStatisticGridProps {

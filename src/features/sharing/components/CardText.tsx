@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { colors, fonts, type ColorName } from '../../../shared/constants/theme';
 import { LINE_HEIGHT_FACTOR } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/projectCardRoute';
+import { convertToPoints } from '../utils/cardUnits';
 
 interface CardTextProps {
   sizePx: number;

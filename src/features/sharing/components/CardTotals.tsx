@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { CardContent } from '../utils/cardContent';
 import { BLOCK_HEIGHTS_PX, type CardVariant } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/projectCardRoute';
+import { convertToPoints } from '../utils/cardUnits';
 import { CardLabel, CardNumber } from './CardText';
 
 interface CardTotalsProps extends Pick<CardContent, 'distance' | 'totals'> {

@@ -13,11 +13,10 @@ import { buildCardContent } from '../utils/cardContent';
 import {
   BLOCK_HEIGHTS_PX,
   CARD_MARGINS_PX,
-  CARD_SIZE,
   computeRouteInsetsPx,
   type CardVariant,
 } from '../utils/cardLayout';
-import { convertToPoints } from '../utils/projectCardRoute';
+import { CARD_VIEW_SIZE, convertToPoints } from '../utils/cardUnits';
 import { computeTitleLayout } from '../utils/titleLayout';
 import { CardArtwork } from './CardArtwork';
 import { CardHeader } from './CardHeader';
@@ -94,8 +93,7 @@ export const ShareCard = memo(function ShareCardContent({
 
 const styles = StyleSheet.create({
   card: {
-    width: convertToPoints(CARD_SIZE.widthPx),
-    height: convertToPoints(CARD_SIZE.heightPx),
+    ...CARD_VIEW_SIZE,
     backgroundColor: colors.background,
   },
   content: {

@@ -2,30 +2,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
-import { Icon } from '../../../shared/components/Icon';
 import { Screen } from '../../../shared/components/Screen';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
-import { Text } from '../../../shared/components/Text';
 import { sizes, spacing } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { DriveUnavailable, useDriveContent } from '../../drives';
+import { DriveUnavailable } from '../../drives';
 import { CardPreview } from '../components/CardPreview';
+import { CardPrivacyNote } from '../components/CardPrivacyNote';
 import { PhotoPermissionSheet } from '../components/PhotoPermissionSheet';
 import { ShareCard } from '../components/ShareCard';
+import { useDriveCard } from '../hooks/cardQueries';
 import { useCardActions } from '../hooks/useCardActions';
-import { buildCardRoute } from '../utils/buildCardRoute';
 import type { CardVariant } from '../utils/cardLayout';
 
 const VARIANTS: CardVariant[] = ['simple', 'detailed'];
 
 export function ShareCardScreen({ route }: ScreenProps<'ShareCard'>) {
   const { t } = useTranslation('sharing');
-  const {
-    drive,
-    content: cardRoute,
-    isError,
-    retryLoad,
-  } = useDriveContent(route.params.driveId, 'cardRoute', buildCardRoute);
+  const { drive, card, isError, retryLoad } = useDriveCard(
+    route.params.driveId,
+  );
   const [variant, setVariant] = useState<CardVariant>('simple');
   const { cardRef, saveAction, sendAction, isPermissionDenied, dismissDenial } =
     useCardActions();
@@ -33,11 +29,11 @@ export function ShareCardScreen({ route }: ScreenProps<'ShareCard'>) {
   if (isError || drive === null) {
     return <DriveUnavailable isError={isError} onRetry={retryLoad} />;
   }
-  const card = drive && cardRoute && (
+  const cardView = drive && card && (
     <ShareCard
       ref={cardRef}
       drive={drive}
-      route={cardRoute}
+      route={card.route}
       variant={variant}
     />
   );
@@ -52,7 +48,7 @@ export function ShareCardScreen({ route }: ScreenProps<'ShareCard'>) {
             variant="secondary"
             icon="tray-arrow-down"
             label={t('save.label')}
-            isDisabled={!card}
+            isDisabled={!cardView}
             isLoading={saveAction.isPending}
             onPress={saveAction.run}
             style={styles.action}
@@ -60,7 +56,7 @@ export function ShareCardScreen({ route }: ScreenProps<'ShareCard'>) {
           <Button
             icon="send"
             label={t('send.label')}
-            isDisabled={!card}
+            isDisabled={!cardView}
             isLoading={sendAction.isPending}
             onPress={sendAction.run}
             style={styles.action}
@@ -79,18 +75,8 @@ export function ShareCardScreen({ route }: ScreenProps<'ShareCard'>) {
           onChange={setVariant}
           style={styles.variants}
         />
-        <CardPreview>{card}</CardPreview>
-        <View style={styles.privacyNote}>
-          <Icon name="shield-check" size={16} color="success" />
-          <Text
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.3}
-            style={styles.privacyText}
-          >
-            {t('privacyNote')}
-          </Text>
-        </View>
+        <CardPreview>{cardView}</CardPreview>
+        <CardPrivacyNote card={card} />
       </View>
       <PhotoPermissionSheet
         isVisible={isPermissionDenied}
@@ -103,14 +89,6 @@ export function ShareCardScreen({ route }: ScreenProps<'ShareCard'>) {
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.md, paddingHorizontal: sizes.screenMargin },
   variants: { width: 250, alignSelf: 'center' },
-  privacyNote: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    marginTop: -spacing.xs,
-  },
-  privacyText: { flexShrink: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 });

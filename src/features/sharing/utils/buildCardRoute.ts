@@ -6,11 +6,7 @@ import {
 import { resolveCamera } from '../../../domain/geometry/camera';
 import { computeMetersPerPoint } from '../../../domain/geometry/mercator';
 import { simplifyPath } from '../../../domain/geometry/simplifyPath';
-import { splitTrack } from '../../../domain/geometry/splitTrack';
-import {
-  computePrivacyZones,
-  isOutsideZones,
-} from '../../../domain/places/privacyZones';
+import type { PrivacyZone } from '../../../domain/places/privacyZones';
 import { buildLineFeature } from '../../../shared/map/utils/mapFeatures';
 import type { DriveRoute } from '../../../shared/types/drive';
 import type { ElevationPoint } from '../../../shared/types/driveStatistics';
@@ -18,10 +14,11 @@ import type { MapFeature } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { buildCardCells, type CardCells } from './cardCells';
 import { CARD_CONTENT_WIDTH_PX } from './cardLayout';
-import { clipPaths } from './clipPaths';
+import { selectVisibleRoute, type VisibleRoute } from './selectVisibleRoute';
 
-/** The part of a route that is outside its privacy zones. A card receives nothing else of it. */
-export interface CardRoute extends CardCells {
+/** The visible part of a route. A card receives nothing else of it. */
+export interface CardRoute
+  extends CardCells, Pick<VisibleRoute, 'isMiddleThird'> {
   lines: MapFeature[];
   gaps: MapFeature[];
   /** The vertices of `lines` and `gaps`. */
@@ -45,33 +42,30 @@ function computeMetersPerPixel(bounds: Bounds): number {
 /** Runs each step in its own task, so that a long route does not delay touches. */
 export async function buildCardRoute(
   route: DriveRoute,
-  driveId: string,
+  zones: readonly PrivacyZone[],
 ): Promise<CardRoute> {
-  const { trackPoints } = route;
   await yieldToEventLoop();
-  const zones = computePrivacyZones(trackPoints, driveId);
-  const trackBounds = computeBounds(trackPoints);
-  const metersPerPixel = trackBounds ? computeMetersPerPixel(trackBounds) : 0;
-  const toleranceM = Math.max(MIN_TOLERANCE_M, TOLERANCE_PX * metersPerPixel);
-  const { segments, gaps } = splitTrack(trackPoints);
-  const linePaths = clipPaths(
-    segments.map(segment => simplifyPath(segment, toleranceM)),
-    zones,
-  );
-  const gapPaths = clipPaths(
-    gaps.map(gap => [gap.from, gap.to]),
-    zones,
-  );
-  const profile = route.elevationProfile.filter(point =>
-    isOutsideZones(point, zones),
-  );
+  const { linePaths, gapPaths, elevationProfile, isMiddleThird } =
+    await selectVisibleRoute(route, zones);
 
   await yieldToEventLoop();
+  const trackBounds = computeBounds(route.trackPoints);
+  const metersPerPixel = trackBounds ? computeMetersPerPixel(trackBounds) : 0;
+  const toleranceM = Math.max(MIN_TOLERANCE_M, TOLERANCE_PX * metersPerPixel);
+  const simplifiedPaths = linePaths.map(path => simplifyPath(path, toleranceM));
+
+  await yieldToEventLoop();
+  // The grid is fixed to the world, so cells would locate the middle third.
+  const cellIds = isMiddleThird ? [] : route.cellIds;
   return {
-    lines: linePaths.map(buildLineFeature),
+    lines: simplifiedPaths.map(buildLineFeature),
     gaps: gapPaths.map(buildLineFeature),
-    lineVertices: [...linePaths, ...gapPaths].flat(),
-    elevationProfile: profile.length < MIN_PROFILE_POINT_COUNT ? null : profile,
-    ...(await buildCardCells(route, zones, metersPerPixel)),
+    lineVertices: [...simplifiedPaths, ...gapPaths].flat(),
+    elevationProfile:
+      elevationProfile.length < MIN_PROFILE_POINT_COUNT
+        ? null
+        : elevationProfile,
+    isMiddleThird,
+    ...(await buildCardCells({ ...route, cellIds }, zones, metersPerPixel)),
   };
 }

@@ -1,6 +1,5 @@
 import {
   cellToBoundary,
-  cellToLatLng,
   getHexagonEdgeLengthAvg,
   gridDisk,
   UNITS,
@@ -9,7 +8,7 @@ import { CELL_RESOLUTION } from '../../../../common/cells';
 import type { Coordinate } from '../../../../common/geo';
 import { groupCellsByParent } from '../../../domain/geometry/routeCells';
 import {
-  isOutsideZones,
+  isCellOutsideZones,
   type PrivacyZone,
 } from '../../../domain/places/privacyZones';
 import { buildCellFeature } from '../../../shared/map/utils/mapFeatures';
@@ -78,10 +77,9 @@ export async function buildCardCells(
   const resolution = selectResolution(cellIds.length, metersPerPixel);
   const cellRadiusM = MAX_CELL_RADIUS_FACTOR * getEdgeLengthM(resolution);
   const childIdsByCell = groupCellsByParent(cellIds, resolution);
-  const visibleIds = [...childIdsByCell.keys()].filter(cellId => {
-    const [latitude, longitude] = cellToLatLng(cellId);
-    return isOutsideZones({ latitude, longitude }, zones, cellRadiusM);
-  });
+  const visibleIds = [...childIdsByCell.keys()].filter(cellId =>
+    isCellOutsideZones(cellId, zones, cellRadiusM),
+  );
   const newIds = new Set(newCellIds);
   const isNew = (cellId: string) =>
     childIdsByCell.get(cellId)!.some(childId => newIds.has(childId));

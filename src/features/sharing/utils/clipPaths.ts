@@ -1,13 +1,12 @@
 import {
-  interpolateCoordinate,
   METERS_PER_LATITUDE_DEGREE,
   RADIANS_PER_DEGREE,
   wrapDegrees,
   type Coordinate,
 } from '../../../../common/geo';
 import type { PrivacyZone } from '../../../domain/places/privacyZones';
-
-type Path = readonly Coordinate[];
+import { splitRuns } from '../../../domain/statistics/splitRuns';
+import { clamp } from '../../../shared/utils/numbers';
 
 /** Returns the metres east (`x`) and north (`y`) of `origin` on its tangent plane. */
 function projectToTangentPlane(coordinate: Coordinate, origin: Coordinate) {
@@ -21,66 +20,39 @@ function projectToTangentPlane(coordinate: Coordinate, origin: Coordinate) {
   };
 }
 
-/**
- * Returns the fractions of the segment at which its line enters and exits `zone`, or null if the
- * segment is outside. A fraction outside [0, 1] means that this end of the segment is inside.
- */
-function intersectZone(from: Coordinate, to: Coordinate, zone: PrivacyZone) {
+function doesStepTouchZone(
+  from: Coordinate,
+  to: Coordinate,
+  zone: PrivacyZone,
+): boolean {
   const start = projectToTangentPlane(from, zone.center);
   const end = projectToTangentPlane(to, zone.center);
   const step = { x: end.x - start.x, y: end.y - start.y };
-  // The minimum turns a segment between equal points into one that is wholly inside or outside.
+  // The minimum avoids a division by zero between equal points.
   const squaredLength = Math.max(Number.EPSILON, step.x ** 2 + step.y ** 2);
-  const closestFraction =
-    -(start.x * step.x + start.y * step.y) / squaredLength;
+  const closestFraction = clamp(
+    -(start.x * step.x + start.y * step.y) / squaredLength,
+    0,
+    1,
+  );
   const closestDistanceM = Math.hypot(
     start.x + closestFraction * step.x,
     start.y + closestFraction * step.y,
   );
-  if (closestDistanceM > zone.radiusM) {
-    return null;
-  }
-  const halfChordFraction = Math.sqrt(
-    (zone.radiusM ** 2 - closestDistanceM ** 2) / squaredLength,
-  );
-  const entryFraction = closestFraction - halfChordFraction;
-  const exitFraction = closestFraction + halfChordFraction;
-  return entryFraction > 1 || exitFraction < 0
-    ? null
-    : { entryFraction, exitFraction };
+  return closestDistanceM <= zone.radiusM;
 }
 
-function subtractZone(path: Path, zone: PrivacyZone): Path[] {
-  const parts = [path.slice(0, 1)];
-  for (let index = 1; index < path.length; index++) {
-    const from = path[index - 1]!;
-    const to = path[index]!;
-    const part = parts[parts.length - 1]!;
-    const intersection = intersectZone(from, to, zone);
-    if (!intersection) {
-      part.push(to);
-      continue;
-    }
-    const { entryFraction, exitFraction } = intersection;
-    if (entryFraction > 0) {
-      part.push(interpolateCoordinate(from, to, entryFraction));
-    }
-    parts.push(
-      exitFraction < 1
-        ? [interpolateCoordinate(from, to, exitFraction), to]
-        : [],
-    );
-  }
-  return parts.filter(part => part.length > 1);
-}
-
-/** Returns the parts of `paths` that are outside all `zones`, however often they enter one. */
-export function clipPaths(
-  paths: readonly Path[],
+/**
+ * Removes from `paths` each step that touches one of `zones`. The whole step goes, because its part
+ * outside the zone would point at the hidden position.
+ */
+export function clipPaths<Point extends Coordinate>(
+  paths: readonly (readonly Point[])[],
   zones: readonly PrivacyZone[],
-): readonly Path[] {
-  return zones.reduce(
-    (parts, zone) => parts.flatMap(part => subtractZone(part, zone)),
-    paths,
-  );
+): Point[][] {
+  const isHiddenStep = (from: Point, to: Point) =>
+    zones.some(zone => doesStepTouchZone(from, to, zone));
+  return paths
+    .flatMap(path => splitRuns(path, isHiddenStep))
+    .filter(run => run.length > 1);
 }

@@ -1,4 +1,3 @@
-import { PixelRatio } from 'react-native';
 import { computeBounds } from '../../../../common/geo';
 import {
   createProjection,
@@ -101,12 +100,4 @@ export function projectCardRoute(
       y2: topRight.y,
     },
   };
-}
-
-/**
- * Converts pixels of the saved image to layout points. The card is laid out with one device pixel
- * per image pixel, so its capture is sharp on a phone of any density.
- */
-export function convertToPoints(lengthPx: number): number {
-  return lengthPx / PixelRatio.get();
 }

@@ -11,6 +11,7 @@ import type { Drive } from '../../../shared/types/drive';
 import { SYNC_STATUS_ICONS } from '../constants/syncStatusIcons';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { DriveSyncAction } from './DriveSyncAction';
+import { PrivateCellNote } from './PrivateCellNote';
 
 interface DriveSyncCardProps {
   drive: Drive;
@@ -37,6 +38,7 @@ export function DriveSyncCard({ drive }: DriveSyncCardProps) {
   const icon = SYNC_STATUS_ICONS[status];
   const canClaimCells =
     status === 'sent' || status === 'skipped' || drive.syncState === 'pending';
+  const publicCellCount = drive.cellCount - (drive.privateCellCount ?? 0);
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -51,7 +53,7 @@ export function DriveSyncCard({ drive }: DriveSyncCardProps) {
           </Text>
         </View>
       </View>
-      {canClaimCells && drive.cellCount > MAX_CELLS_PER_UPLOAD && (
+      {canClaimCells && publicCellCount > MAX_CELLS_PER_UPLOAD && (
         <Text variant="caption" color="textMuted">
           {t('cellLimit', {
             limit: MAX_CELLS_PER_UPLOAD,
@@ -59,6 +61,7 @@ export function DriveSyncCard({ drive }: DriveSyncCardProps) {
           })}
         </Text>
       )}
+      <PrivateCellNote drive={drive} />
       <DriveSyncAction driveId={drive.id} status={status} />
     </Card>
   );
