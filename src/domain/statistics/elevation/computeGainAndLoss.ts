@@ -15,7 +15,7 @@ const MAX_CORRECTION_M = 5;
 
 // A noisy receiver also drifts by several metres, too slowly for the smoothing to remove.
 const HYSTERESIS_PER_NOISE = 16;
-const MIN_HYSTERESIS_M = 6;
+export const MIN_HYSTERESIS_M = 6;
 const MAX_HYSTERESIS_M = 12;
 
 function smoothAltitudes(

@@ -4,7 +4,7 @@ import {
   type ResampledAltitudes,
 } from './resampleAltitudes';
 
-const GRADE_WINDOW_M = 100;
+export const GRADE_WINDOW_M = 100;
 const WINDOW_STEP_COUNT = GRADE_WINDOW_M / ALTITUDE_SPACING_M;
 
 // Where the filter discarded altitude changes, the accepted ones nearby are noise as well.

@@ -3,7 +3,7 @@ import { convertKmhToMps } from '../../../../common/units';
 import type { MeasuredSegment } from '../../geometry/measureSegments';
 import { applyMedianFilter } from '../applyMedianFilter';
 
-const MIN_TURN_SPEED_MPS = convertKmhToMps(5);
+export const MIN_TURN_SPEED_MPS = convertKmhToMps(5);
 /** Position noise dominates a bearing over a shorter distance. */
 const MIN_BEARING_BASELINE_M = 20;
 const MAX_BEARING_INDEX_OFFSET = 8;

@@ -33,7 +33,7 @@ export function DriveStatisticSections({
   return (
     <>
       <StatisticSection
-        title={t('sections.elevation')}
+        sectionName="elevation"
         items={items.elevation}
         footnote={hasAltitude ? undefined : t('noAltitude')}
         onShowEvents={onShowEvents}
@@ -52,12 +52,12 @@ export function DriveStatisticSections({
         )}
       </StatisticSection>
       <StatisticSection
-        title={t('sections.pace')}
+        sectionName="pace"
         items={items.pace}
         onShowEvents={onShowEvents}
       />
       <StatisticSection
-        title={t('sections.handling')}
+        sectionName="handling"
         items={items.handling}
         footnote={hasMotion ? undefined : t('noMotion')}
         onShowEvents={onShowEvents}

@@ -1,14 +1,21 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
+import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
-import { spacing } from '../../../shared/constants/theme';
+import { Touchable } from '../../../shared/components/Touchable';
+import { sizes, spacing } from '../../../shared/constants/theme';
 import type { DriveEventType } from '../../../shared/types/driveStatistics';
-import type { StatisticItem } from '../utils/statisticItems';
+import type {
+  StatisticItem,
+  StatisticSectionName,
+} from '../utils/statisticItems';
+import { CountingRulesSheet } from './CountingRulesSheet';
 import { StatisticTile } from './StatisticTile';
 
 interface StatisticSectionProps {
-  title: string;
+  sectionName: StatisticSectionName;
   items: StatisticItem[];
   /** Says why some items were not measured. */
   footnote?: string;
@@ -18,17 +25,42 @@ interface StatisticSectionProps {
 }
 
 export function StatisticSection({
-  title,
+  sectionName,
   items,
   footnote,
   onShowEvents,
   children,
 }: StatisticSectionProps) {
+  const { t } = useTranslation(['driveDetail', 'countingRules']);
+  const [areRulesVisible, setAreRulesVisible] = useState(false);
+  const title = t(`sections.${sectionName}`);
+
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="label" color="textMuted">
-        {title}
-      </Text>
+      <View style={styles.header}>
+        <Text
+          role="heading"
+          variant="label"
+          color="textMuted"
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        <Touchable
+          aria-label={t('countingRules:openLabel', { section: title })}
+          onPress={() => setAreRulesVisible(true)}
+          style={styles.rulesButton}
+        >
+          <Text
+            variant="small"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+          >
+            {t('countingRules:title')}
+          </Text>
+          <Icon name="information-outline" size={18} color="accent" />
+        </Touchable>
+      </View>
       {children}
       <View style={styles.grid}>
         {items.map(item => (
@@ -44,12 +76,29 @@ export function StatisticSection({
           {footnote}
         </Text>
       ) : null}
+      {areRulesVisible && (
+        <CountingRulesSheet
+          sectionName={sectionName}
+          onClose={() => setAreRulesVisible(false)}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.sm },
+  card: { paddingTop: 0, paddingBottom: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  rulesButton: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  footnote: { marginBottom: spacing.sm },
+  footnote: { marginTop: spacing.xs, marginBottom: spacing.sm },
 });

@@ -8,6 +8,8 @@ import type {
 import { formatElapsedTime } from '../../../shared/utils/quantityFormatters';
 import { EVENT_TYPES } from './eventTypes';
 
+export type StatisticSectionName = 'elevation' | 'pace' | 'handling';
+
 interface FormattedNumber {
   value: string;
   unit?: string;
@@ -31,7 +33,7 @@ type GridStatistic = Exclude<
 export function buildStatisticItems(
   statistics: DriveStatistics,
   { formatAltitude, formatGrade, formatNumber, formatSpeed }: Formatters,
-) {
+): Record<StatisticSectionName, StatisticItem[]> {
   function buildItem(
     statistic: GridStatistic,
     icon: IconName,

@@ -1,6 +1,7 @@
 import account from './account.json';
 import clubs from './clubs.json';
 import common from './common.json';
+import countingRules from './countingRules.json';
 import driveDetail from './driveDetail.json';
 import drives from './drives.json';
 import friends from './friends.json';
@@ -23,6 +24,7 @@ export const en = {
   account,
   clubs,
   common,
+  countingRules,
   driveDetail,
   drives,
   friends,

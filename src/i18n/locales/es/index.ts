@@ -2,6 +2,7 @@ import type { en } from '../en';
 import account from './account.json';
 import clubs from './clubs.json';
 import common from './common.json';
+import countingRules from './countingRules.json';
 import driveDetail from './driveDetail.json';
 import drives from './drives.json';
 import friends from './friends.json';
@@ -24,6 +25,7 @@ export const es: typeof en = {
   account,
   clubs,
   common,
+  countingRules,
   driveDetail,
   drives,
   friends,
