@@ -5,6 +5,7 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_sign_in_link: 400,
   invalid_apple_credential: 400,
   email_refused: 400,
+  name_not_allowed: 400,
   unauthorized: 401,
   profile_required: 403,
   not_friends: 403,

@@ -5,6 +5,7 @@ import type { Queryable } from '../database/connection';
 import { isConstraintViolation } from '../database/databaseErrors';
 import { CLUB_NAME_CONSTRAINT, type ClubRow } from '../database/schema';
 import { runUserTransaction } from '../database/transactions';
+import { assertNameIsAllowed } from '../moderation/nameFilter';
 import {
   deleteMember,
   findUserClubId,
@@ -95,6 +96,7 @@ export async function createClub(
   userId: string,
   input: ClubInput,
 ): Promise<Club> {
+  await assertNameIsAllowed('name', input.name);
   await requireCitySummary(input.cityId);
   const now = context.getCurrentTime();
   const createdClubId = await runUserTransaction(
@@ -156,6 +158,7 @@ export async function renameClub(
   clubId: string,
   name: string,
 ): Promise<Club> {
+  await assertNameIsAllowed('name', name);
   await runOwnerTransaction(context, userId, clubId, transaction =>
     updateClubName(transaction, clubId, name).catch(error =>
       rethrowNameConflict(error, name),

@@ -6,8 +6,9 @@ import type { Queryable } from '../database/connection';
 import { isConstraintViolation } from '../database/databaseErrors';
 import { PROFILE_NAME_CONSTRAINT } from '../database/schema';
 import { runUserTransaction } from '../database/transactions';
+import { assertNameIsAllowed } from '../moderation/nameFilter';
 import { findFirstDriveCityId } from '../repositories/driveRepository';
-import { upsertProfile } from '../repositories/profileRepository';
+import { findProfile, upsertProfile } from '../repositories/profileRepository';
 import { toProfile } from './responseMappers';
 import type { ServiceContext } from './serviceContext';
 
@@ -33,6 +34,11 @@ export async function saveProfile(
       'carModelId',
       `${input.carModelId} is not in the car catalogue`,
     );
+  }
+  // A stored name stays valid, so that its owner can change the other fields.
+  const storedProfile = await findProfile(context.database, userId);
+  if (input.displayName !== storedProfile?.displayName) {
+    await assertNameIsAllowed('displayName', input.displayName);
   }
   try {
     const row = await runUserTransaction(
