@@ -29,13 +29,14 @@ function listFieldNames(
 }
 
 describe('authentication', () => {
-  it('is not required only for signing in and the health check', () => {
+  it('is not required only for signing in and the existence and health checks', () => {
     expect(ROUTE_NAMES.filter(name => apiRoutes[name].auth === 'none')).toEqual(
       [
         'requestSignInLink',
         'verifySignInLink',
         'createAppleNonce',
         'signInWithApple',
+        'getAccountExistence',
         'getHealth',
       ],
     );
@@ -137,6 +138,7 @@ describe('bad input', () => {
         language: 'en',
       },
       ...{ metric: 'area', scope: 'city', period: 'week', offset: 0 },
+      sinceVersion: '1-0',
       ...{ ids: CELL_ID, cursor: CELL_ID, parentIds: cellToParent(CELL_ID, 3) },
     };
     const targets = ROUTE_NAMES.flatMap(name =>

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { carModelSchema, citySummarySchema } from './catalog';
-import { cityIdSchema, displayNameSchema, timestampSchema } from './fields';
+import {
+  cityIdSchema,
+  displayNameSchema,
+  idSchema,
+  timestampSchema,
+} from './fields';
 import type { RouteTable } from './routeDefinition';
 
 /** What one driver may learn about another. */
@@ -48,6 +53,16 @@ export const accountRoutes = {
     auth: 'session',
     status: 200,
     response: accountSchema,
+  },
+  getAccountExistence: {
+    summary: 'Check whether an account still exists',
+    method: 'GET',
+    path: '/accounts/:userId/existence',
+    // The phone of a deleted account has no valid session.
+    auth: 'none',
+    params: z.object({ userId: idSchema }),
+    status: 200,
+    response: z.object({ exists: z.boolean() }),
   },
   saveProfile: {
     summary: 'Create or replace the own profile',

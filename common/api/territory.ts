@@ -55,6 +55,10 @@ const historyCellSchema = z.object({
   lastClaimedAt: timestampSchema,
 });
 
+const historyVersionSchema = z
+  .string()
+  .regex(/^\d{1,9}-\d{1,13}$/, 'must be the version of an earlier response');
+
 export type TerritoryCell = z.infer<typeof territoryCellSchema>;
 export type HeldCell = z.infer<typeof heldCellSchema>;
 export type HistoryCell = z.infer<typeof historyCellSchema>;
@@ -90,11 +94,16 @@ export const territoryRoutes = {
     method: 'GET',
     path: '/cells/history',
     auth: 'session',
-    query: z.object({ cursor: cellIdSchema.optional() }),
+    query: z.object({
+      cursor: cellIdSchema.optional(),
+      /** The `version` of the first page of an earlier download. Unchanged cells may be omitted. */
+      sinceVersion: historyVersionSchema.optional(),
+    }),
     status: 200,
     response: z.object({
       cells: z.array(historyCellSchema),
       nextCursor: z.string().nullable(),
+      version: z.string(),
     }),
   },
 } as const satisfies RouteTable;

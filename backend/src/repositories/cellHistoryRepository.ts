@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, max, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { cellHistory } from '../database/schema';
 import { bindCellIds } from '../database/sqlFragments';
@@ -24,11 +24,17 @@ export async function upsertCellHistory(
   return rows[0]!.insertedCount;
 }
 
-/** Merges all seasons, and returns up to `maxCount` cells after `afterCellId` in ID order. */
+interface HistoryFilter {
+  afterCellId?: string;
+  /** Selects the cells whose last claim is at or after this time. */
+  minClaimedAt?: Date;
+}
+
+/** Merges all seasons, and returns up to `maxCount` cells in ID order. */
 export function listHistoryCells(
   database: Queryable,
   userId: string,
-  afterCellId: string | undefined,
+  { afterCellId, minClaimedAt }: HistoryFilter,
   maxCount: number,
 ) {
   const { cellId, firstClaimedAt, lastClaimedAt } = cellHistory;
@@ -46,6 +52,7 @@ export function listHistoryCells(
       ),
     )
     .groupBy(cellId)
+    .having(minClaimedAt && gte(max(lastClaimedAt), minClaimedAt))
     .orderBy(cellId)
     .limit(maxCount);
 }

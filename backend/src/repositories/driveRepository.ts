@@ -5,6 +5,8 @@ import {
   countDistinct,
   eq,
   isNotNull,
+  lte,
+  max,
   sql,
 } from 'drizzle-orm';
 import { getPeriodDays } from '../../../common/seasons';
@@ -42,6 +44,26 @@ export async function findFirstDriveCityId(
     .orderBy(drives.claimedAt)
     .limit(1);
   return drive?.cityId ?? null;
+}
+
+/** `lastClaimedAt` is null if the user has no drive. */
+export async function getUploadTotals(database: Queryable, userId: string) {
+  const [totals] = await database
+    .select({ driveCount: count(), lastClaimedAt: max(drives.claimedAt) })
+    .from(drives)
+    .where(eq(drives.userId, userId));
+  return totals!;
+}
+
+export function countDrivesClaimedUntil(
+  database: Queryable,
+  userId: string,
+  maxClaimedAt: Date,
+): Promise<number> {
+  return database.$count(
+    drives,
+    and(eq(drives.userId, userId), lte(drives.claimedAt, maxClaimedAt)),
+  );
 }
 
 export async function getDriveTotals(

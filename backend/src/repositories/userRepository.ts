@@ -75,6 +75,13 @@ export async function upsertUser(
     : upsertUserColumns(transaction, 'email', identity, now);
 }
 
+export async function isExistingUser(
+  database: Queryable,
+  userId: string,
+): Promise<boolean> {
+  return (await findUser(database, eq(users.id, userId))) !== null;
+}
+
 /** Cascades to every table that has a foreign key to the user. */
 export async function deleteUser(
   database: Queryable,

@@ -5,7 +5,10 @@ import type {
 } from '../../../common/api';
 import { listCarModels } from '../catalog/carCatalog';
 import { searchCityCatalog } from '../catalog/cityCatalog';
-import { deleteAccount } from '../services/accountDeletionService';
+import {
+  deleteAccount,
+  getAccountExistence,
+} from '../services/accountDeletionService';
 import {
   createAppleNonce,
   signInWithApple,
@@ -33,6 +36,8 @@ export const authHandlers: RouteHandlers<keyof typeof authRoutes> = {
 
 export const accountHandlers: RouteHandlers<keyof typeof accountRoutes> = {
   getAccount: (_context, { session }) => toAccount(session),
+  getAccountExistence: (context, { params }) =>
+    getAccountExistence(context, params.userId),
   saveProfile: (context, { session, body }) =>
     saveProfile(context, session.userId, body),
   deleteAccount: (context, { session }) =>

@@ -4,6 +4,7 @@ import type {
   seasonRoutes,
   territoryRoutes,
 } from '../../../common/api';
+import { listCellHistory } from '../services/cellHistoryService';
 import { getCityStandings } from '../services/cityStandingsService';
 import { uploadDrive } from '../services/driveService';
 import { getLeaderboard } from '../services/leaderboardService';
@@ -12,11 +13,7 @@ import {
   getSeasonSummary,
   listTrophies,
 } from '../services/seasonService';
-import {
-  getCellHolders,
-  getTerritory,
-  listCellHistory,
-} from '../services/territoryService';
+import { getCellHolders, getTerritory } from '../services/territoryService';
 import type { RouteHandlers } from './routeHandler';
 
 export const driveHandlers: RouteHandlers<keyof typeof driveRoutes> = {
@@ -31,7 +28,7 @@ export const territoryHandlers: RouteHandlers<keyof typeof territoryRoutes> = {
     cells: await getCellHolders(context, session.userId, query.ids),
   }),
   listCellHistory: (context, { session, query }) =>
-    listCellHistory(context, session.userId, query.cursor),
+    listCellHistory(context, session.userId, query),
 };
 
 export const seasonHandlers: RouteHandlers<keyof typeof seasonRoutes> = {

@@ -8,7 +8,7 @@ import {
 import { deleteUserClaims } from '../repositories/claimRepository';
 import { findUserClubId } from '../repositories/clubMemberRepository';
 import { deleteSignInTokens } from '../repositories/signInRepository';
-import { deleteUser } from '../repositories/userRepository';
+import { deleteUser, isExistingUser } from '../repositories/userRepository';
 import { adjustRollups } from '../repositories/viewportRepository';
 import { endMembership } from './clubService';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
@@ -60,4 +60,11 @@ export async function deleteAccount(
       );
     }
   }
+}
+
+export async function getAccountExistence(
+  { database }: ServiceContext,
+  userId: string,
+): Promise<{ exists: boolean }> {
+  return { exists: await isExistingUser(database, userId) };
 }

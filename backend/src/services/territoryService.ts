@@ -1,11 +1,9 @@
 import {
-  CELL_HISTORY_PAGE_SIZE,
   HIDDEN_DRIVER_NAME,
   type HeldCell,
   type RouteResponse,
 } from '../../../common/api';
 import { HOUR_MS } from '../../../common/units';
-import { listHistoryCells } from '../repositories/cellHistoryRepository';
 import { findClaims } from '../repositories/claimRepository';
 import { listClubmateIds } from '../repositories/clubMemberRepository';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
@@ -65,26 +63,4 @@ export async function getCellHolders(
       seasonId,
     };
   });
-}
-
-export async function listCellHistory(
-  context: ServiceContext,
-  userId: string,
-  cursor: string | undefined,
-): Promise<RouteResponse<'listCellHistory'>> {
-  const rows = await listHistoryCells(
-    context.database,
-    userId,
-    cursor,
-    CELL_HISTORY_PAGE_SIZE + 1,
-  );
-  const cells = rows.slice(0, CELL_HISTORY_PAGE_SIZE).map(row => ({
-    cellId: row.cellId,
-    firstHeldAt: row.firstClaimedAt.toISOString(),
-    lastClaimedAt: row.lastClaimedAt.toISOString(),
-  }));
-  return {
-    cells,
-    nextCursor: rows.length > cells.length ? cells.at(-1)!.cellId : null,
-  };
 }
