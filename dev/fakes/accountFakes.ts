@@ -10,13 +10,12 @@ import { ListenerSet } from './ListenerSet';
 export class InMemoryTokenStore implements TokenStore {
   /** If set, every read rejects with this error, as the keychain does before the first unlock. */
   readError: Error | null = null;
+  revocationQueue: string[] = [];
 
   constructor(public sessionToken: string | null = null) {}
 
   async readToken(): Promise<string | null> {
-    if (this.readError) {
-      throw this.readError;
-    }
+    this.assertReadable();
     return this.sessionToken;
   }
 
@@ -26,6 +25,21 @@ export class InMemoryTokenStore implements TokenStore {
 
   async deleteToken(): Promise<void> {
     this.sessionToken = null;
+  }
+
+  async readRevocationQueue(): Promise<string[]> {
+    this.assertReadable();
+    return this.revocationQueue;
+  }
+
+  async writeRevocationQueue(sessionTokens: string[]): Promise<void> {
+    this.revocationQueue = sessionTokens;
+  }
+
+  private assertReadable(): void {
+    if (this.readError) {
+      throw this.readError;
+    }
   }
 }
 

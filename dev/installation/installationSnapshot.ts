@@ -16,6 +16,7 @@ export interface StoresSnapshot {
   keyValueEntries: [key: string, value: string][];
   permissionStatuses: PermissionStatuses;
   sessionToken: string | null;
+  revocationQueue?: string[];
 }
 
 /** The JSON that the preview downloads on its first visit. */
@@ -33,6 +34,7 @@ export function captureStores({
     keyValueEntries: [...keyValueStore.entries],
     permissionStatuses: { ...permissions.statuses },
     sessionToken: tokenStore.sessionToken,
+    revocationQueue: tokenStore.revocationQueue,
   };
 }
 
@@ -45,4 +47,5 @@ export function restoreStores(
   }
   permissions.statuses = { ...snapshot.permissionStatuses };
   tokenStore.sessionToken = snapshot.sessionToken;
+  tokenStore.revocationQueue = snapshot.revocationQueue ?? [];
 }

@@ -6,7 +6,10 @@ import {
   SAMPLE_DRIVER_NAME,
 } from '../../dev/backend/testLogins';
 import { storeSession } from '../../dev/fakes/storeSession';
-import { pressControl } from '../../test/support/browser/pageActions';
+import {
+  locateText,
+  pressControl,
+} from '../../test/support/browser/pageActions';
 import type { ScenarioContext } from './scenario';
 
 /** Opens the app for a driver without drives, whose data no other scenario reads. */
@@ -43,4 +46,10 @@ export function fillField(
   text: string,
 ): Promise<void> {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+export function scrollToText(page: Page, text: string): Promise<void> {
+  return locateText(page, text).evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
 }

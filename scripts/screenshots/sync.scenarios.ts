@@ -6,12 +6,11 @@ import type { Drive } from '../../src/shared/types/drive';
 import { createSyncRetryStore } from '../../src/store/syncRetryStore';
 import { createCellIds } from '../../test/support/apiTestDrivers';
 import {
-  locateText,
   pressControl,
   setOnline,
 } from '../../test/support/browser/pageActions';
 import { storeTestDrive } from '../../test/support/createTestDrive';
-import { enableDeviceOnly } from './accountActions';
+import { enableDeviceOnly, scrollToText } from './accountActions';
 import type { ScenarioContext, Scenarios } from './scenario';
 
 const DRIVES = {
@@ -59,12 +58,6 @@ async function openAppWithDrives({
       deferredDriveIds: [DRIVES.pending.id],
     });
   });
-}
-
-function scrollToText(page: Page, text: string): Promise<void> {
-  return locateText(page, text).evaluate(element =>
-    element.scrollIntoView({ block: 'center' }),
-  );
 }
 
 export const scenarios: Scenarios = {

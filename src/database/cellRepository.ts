@@ -1,4 +1,6 @@
-import { sql } from 'drizzle-orm';
+// The only writer of the all-time map and its rollups. Each list is bound as one JSON parameter, so
+// its length is not subject to SQLite's parameter limit.
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { cellToParent } from 'h3-js';
 import { CELL_RESOLUTION } from '../../common/cells';
 import type { Database, Queryable } from './createDatabase';
@@ -8,6 +10,18 @@ export type LocalCell = Omit<
   typeof localCells.$inferSelect,
   'firstDrivenAtMs' | 'lastDrivenAtMs'
 >;
+
+/** A cell of the account's history on the server. */
+type RestoredCell = Omit<LocalCell, 'driveCount'>;
+
+/** The IDs above `afterCellId` up to and including `lastCellId`. A null bound is open. */
+interface CellRange {
+  afterCellId: string | null;
+  lastCellId: string | null;
+}
+
+/** Bounds the time for which computing ancestors blocks the JavaScript thread. */
+const REMOVAL_BATCH_SIZE = 2000;
 
 /** Returns how many of `cellIds` lie under each of their ancestors. */
 function countCellsByAncestor(cellIds: string[]): [string, number][] {
@@ -28,11 +42,7 @@ function countCellsByAncestor(cellIds: string[]): [string, number][] {
   return levels.flat();
 }
 
-/**
- * Merges `cells` into the all-time map and its rollups, and returns the IDs that were not stored
- * before. This is the only writer of both tables. Each list is bound as one JSON parameter, so its
- * length is not subject to SQLite's parameter limit.
- */
+/** Merges `cells` into the all-time map, and returns the IDs that were not stored before. */
 export async function claimCells(
   transaction: Queryable,
   cells: readonly LocalCell[],
@@ -65,15 +75,90 @@ export async function claimCells(
   return newCellIds;
 }
 
+function claimRestoredCells(
+  transaction: Queryable,
+  cells: readonly RestoredCell[],
+) {
+  return claimCells(
+    transaction,
+    cells.map(cell => ({ ...cell, driveCount: 0 })),
+  );
+}
+
+function isInRange({ afterCellId, lastCellId }: CellRange) {
+  return and(
+    afterCellId ? gt(localCells.cellId, afterCellId) : undefined,
+    lastCellId ? lte(localCells.cellId, lastCellId) : undefined,
+  );
+}
+
+async function subtractFromRollups(transaction: Queryable, cellIds: string[]) {
+  const counts = sql`json_each(${JSON.stringify(countCellsByAncestor(cellIds))})`;
+  await transaction.run(sql`
+    UPDATE ${cellRollups} SET cell_count = cell_count - (value ->> '$[1]')
+    FROM ${counts} WHERE cell_id = value ->> '$[0]'`);
+  await transaction.run(sql`
+    DELETE FROM ${cellRollups}
+    WHERE cell_id IN (SELECT value ->> '$[0]' FROM ${counts}) AND cell_count = 0`);
+}
+
+/** Leaves in `range` exactly what this phone's drives have claimed. */
+async function removeRestoredRange(transaction: Queryable, range: CellRange) {
+  const { cellId, driveCount } = localCells;
+  let { afterCellId } = range;
+  let deletedIds: string[];
+  do {
+    const batch = transaction
+      .select({ cellId })
+      .from(localCells)
+      .where(and(isInRange({ ...range, afterCellId }), eq(driveCount, 0)))
+      .orderBy(cellId)
+      .limit(REMOVAL_BATCH_SIZE);
+    deletedIds = (await batch).map(row => row.cellId);
+    await transaction.delete(localCells).where(inArray(cellId, batch));
+    await subtractFromRollups(transaction, deletedIds);
+    afterCellId = deletedIds.at(-1) ?? null;
+  } while (deletedIds.length === REMOVAL_BATCH_SIZE);
+
+  await transaction
+    .update(localCells)
+    .set({
+      firstHeldAtMs: sql`first_driven_at_ms`,
+      lastClaimedAtMs: sql`last_driven_at_ms`,
+    })
+    .where(
+      and(
+        isInRange(range),
+        sql`(first_held_at_ms, last_claimed_at_ms) <> (first_driven_at_ms, last_driven_at_ms)`,
+      ),
+    );
+}
+
 /** Adds cells from the server's history. It is idempotent and leaves each `driveCount` unchanged. */
 export async function mergeRestoredCells(
   database: Database,
-  cells: readonly Omit<LocalCell, 'driveCount'>[],
+  cells: readonly RestoredCell[],
 ): Promise<void> {
   await database.runTransaction(transaction =>
-    claimCells(
-      transaction,
-      cells.map(cell => ({ ...cell, driveCount: 0 })),
-    ),
+    claimRestoredCells(transaction, cells),
   );
+}
+
+/** Makes `cells` the only restored cells in `range`. */
+export function replaceRestoredCells(
+  database: Database,
+  cells: readonly RestoredCell[],
+  range: CellRange,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    await removeRestoredRange(transaction, range);
+    await claimRestoredCells(transaction, cells);
+  });
+}
+
+export function removeRestoredCells(database: Database): Promise<void> {
+  return replaceRestoredCells(database, [], {
+    afterCellId: null,
+    lastCellId: null,
+  });
 }

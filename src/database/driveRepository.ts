@@ -43,31 +43,6 @@ export function updateDriveSync(
   return updateDrive(database, driveId, changes);
 }
 
-/** Marks the pending drives of every account as skipped. */
-export async function skipPendingDrives(database: Queryable): Promise<void> {
-  await database
-    .update(drives)
-    .set({ syncState: 'skipped', syncAccountId: null })
-    .where(eq(drives.syncState, 'pending'));
-}
-
-/** Marks every drive of a deleted account as skipped. */
-export async function resetAccountDriveSync(
-  database: Queryable,
-  accountId: string,
-): Promise<void> {
-  await database
-    .update(drives)
-    .set({
-      syncState: 'skipped',
-      syncAccountId: null,
-      syncError: null,
-      takenOverCellCount: null,
-      privateCellCount: null,
-    })
-    .where(eq(drives.syncAccountId, accountId));
-}
-
 /** Marks an unfinished drive as discarded and deletes its samples. */
 export function discardDrive(
   database: Database,

@@ -8,8 +8,10 @@ export interface SessionState {
   /** The account as the server last returned it. Null while signed out. */
   account: Account | null;
   isExpired: boolean;
-  /** True once the account's all-time cells have been copied to this phone. */
-  isCellHistoryRestored: boolean;
+  /** True while it is unknown whether the server saved a change of `hidePublic`. */
+  isVisibilityUnconfirmed: boolean;
+  /** True from the discovery that the account was deleted until the user has seen that. */
+  isDeletionUnacknowledged: boolean;
   /** The recipient of the last sign-in link. The link itself carries only a token. */
   signInEmail: string | null;
 }
@@ -22,7 +24,8 @@ export type SessionStatus =
 export const SIGNED_OUT_STATE: SessionState = {
   account: null,
   isExpired: false,
-  isCellHistoryRestored: false,
+  isVisibilityUnconfirmed: false,
+  isDeletionUnacknowledged: false,
   signInEmail: null,
 };
 
@@ -51,7 +54,8 @@ export function createSessionStore(keyValueStore: KeyValueStore): SessionStore {
     schema: z.object({
       account: accountSchema.nullable().catch(null),
       isExpired: z.boolean().catch(false),
-      isCellHistoryRestored: z.boolean().catch(false),
+      isVisibilityUnconfirmed: z.boolean().catch(false),
+      isDeletionUnacknowledged: z.boolean().catch(false),
       signInEmail: z.string().nullable().catch(null),
     }),
   });

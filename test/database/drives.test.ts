@@ -14,8 +14,8 @@ import {
   deleteDrive,
   insertDrive,
   renameDrive,
-  skipPendingDrives,
 } from '../../src/database/driveRepository';
+import { skipPendingDrives } from '../../src/database/driveOwnership';
 import { getLifetimeTotals } from '../../src/database/totalsRepository';
 import {
   createTestDatabase,
@@ -205,10 +205,18 @@ it('lists pending drives only for their account', async () => {
 });
 
 it('skips pending drives and leaves sent drives unchanged', async () => {
-  await storeTestDrive(database, { id: 'b', ...PENDING_SYNC });
-  await storeTestDrive(database, { id: 'a', syncState: 'sent' });
+  await storeTestDrive(database, {
+    id: 'b',
+    ...PENDING_SYNC,
+    syncAccountId: 'own',
+  });
+  await storeTestDrive(database, {
+    id: 'a',
+    syncState: 'sent',
+    syncAccountId: 'own',
+  });
 
-  await skipPendingDrives(database);
+  await skipPendingDrives(database, 'own');
 
   expect((await listDrives(database, null, 2)).drives).toMatchObject([
     { syncState: 'skipped' },

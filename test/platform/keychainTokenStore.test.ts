@@ -56,3 +56,24 @@ it('deletes the token', async () => {
   await tokenStore.deleteToken();
   expect(resetGenericPassword).toHaveBeenCalledWith({ service });
 });
+
+it('reads back the revocation queue from its own entry', async () => {
+  jest.mocked(setGenericPassword).mockResolvedValueOnce(entry);
+  await tokenStore.writeRevocationQueue(['first', 'second']);
+  const [username, password, options] =
+    jest.mocked(setGenericPassword).mock.lastCall!;
+  jest
+    .mocked(getGenericPassword)
+    .mockResolvedValueOnce({ ...entry, username, password });
+
+  expect(await tokenStore.readRevocationQueue()).toEqual(['first', 'second']);
+  expect(options?.service).not.toBe(service);
+  expect(getGenericPassword).toHaveBeenLastCalledWith({
+    service: options?.service,
+  });
+});
+
+it('reads an empty revocation queue without a stored one', async () => {
+  jest.mocked(getGenericPassword).mockResolvedValueOnce(false);
+  expect(await tokenStore.readRevocationQueue()).toEqual([]);
+});

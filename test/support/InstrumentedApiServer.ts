@@ -75,6 +75,10 @@ export abstract class InstrumentedApiServer implements TestApiServer {
   refusal: { code: ApiErrorCode; routeName?: RouteName } | null = null;
 
   private resumption = Promise.resolve();
+  private nextLoss: {
+    routeName: RouteName;
+    becomesUnreachable: boolean;
+  } | null = null;
 
   readonly httpAdapter: AxiosAdapter = async config => {
     const request = parseRequest(config);
@@ -84,7 +88,7 @@ export abstract class InstrumentedApiServer implements TestApiServer {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
     const { status, body } = await this.createResponse(request);
-    if (this.isDroppingResponses) {
+    if (this.consumeLoss(request.name) || this.isDroppingResponses) {
       throw new AxiosError(
         `timeout of ${config.timeout}ms exceeded`,
         AxiosError.ETIMEDOUT,
@@ -109,6 +113,14 @@ export abstract class InstrumentedApiServer implements TestApiServer {
     return resumeRequests;
   }
 
+  /** Like `isDroppingResponses`, for the next request of one route. */
+  loseNextResponse(
+    routeName: RouteName,
+    { becomesUnreachable = false } = {},
+  ): void {
+    this.nextLoss = { routeName, becomesUnreachable };
+  }
+
   listRequests(name: RouteName): ReceivedRequest[] {
     return this.requests.filter(request => request.name === name);
   }
@@ -119,6 +131,15 @@ export abstract class InstrumentedApiServer implements TestApiServer {
   protected abstract handleRequest(
     request: ReceivedRequest,
   ): Promise<ServerResponse>;
+
+  private consumeLoss(routeName: RouteName): boolean {
+    if (this.nextLoss?.routeName !== routeName) {
+      return false;
+    }
+    this.isUnreachable = this.nextLoss.becomesUnreachable;
+    this.nextLoss = null;
+    return true;
+  }
 
   private async createResponse(
     request: ReceivedRequest,

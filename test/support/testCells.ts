@@ -1,7 +1,7 @@
 import { cellToLatLng, gridDisk, latLngToCell } from 'h3-js';
 import { CELL_RESOLUTION } from '../../common/cells';
 import type { Coordinate } from '../../common/geo';
-import { mergeRestoredCells } from '../../src/database/cellRepository';
+import { claimCells } from '../../src/database/cellRepository';
 import type { Database } from '../../src/database/createDatabase';
 
 export function getCellId({ latitude, longitude }: Coordinate): string {
@@ -22,18 +22,27 @@ export function createCellDisk(
   return gridDisk(getCellId(center), ringCount).slice(0, cellCount);
 }
 
-/** Adds cells to the all-time map without a drive. */
-export function storeCells(
+/** Adds cells to the all-time map, as a drive that was since deleted would have. */
+export async function storeCells(
+  database: Database,
+  cellIds: string[],
+  heldAtMs = 0,
+  driveCount = 1,
+): Promise<void> {
+  const cells = cellIds.map(cellId => ({
+    cellId,
+    firstHeldAtMs: heldAtMs,
+    lastClaimedAtMs: heldAtMs,
+    driveCount,
+  }));
+  await database.runTransaction(transaction => claimCells(transaction, cells));
+}
+
+/** Adds cells to the all-time map, as a download of an account's history would have. */
+export function storeRestoredCells(
   database: Database,
   cellIds: string[],
   heldAtMs = 0,
 ): Promise<void> {
-  return mergeRestoredCells(
-    database,
-    cellIds.map(cellId => ({
-      cellId,
-      firstHeldAtMs: heldAtMs,
-      lastClaimedAtMs: heldAtMs,
-    })),
-  );
+  return storeCells(database, cellIds, heldAtMs, 0);
 }

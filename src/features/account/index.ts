@@ -1,7 +1,11 @@
 export { AccountNotice } from './components/AccountNotice';
 export { CityField } from './components/CityField';
 export { SignInLinkListener } from './components/SignInLinkListener';
-export { useSetHidePublic, useSignOut } from './hooks/accountQueries';
+export {
+  useAccountRefresh,
+  useSetHidePublic,
+  useSignOutAction,
+} from './hooks/accountQueries';
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 export { ProfileFormScreen } from './screens/ProfileFormScreen';
 export { ProfileScreen } from './screens/ProfileScreen';

@@ -3,7 +3,12 @@ import { logError } from '../../shared/utils/logError';
 
 /** The failures for which the API sent no error body. */
 type ClientErrorCode =
-  'device_only' | 'network_error' | 'timeout' | 'invalid_response';
+  | 'device_only'
+  | 'network_error'
+  | 'timeout'
+  | 'invalid_response'
+  // Replaces the previous three if the request may have changed the account's data.
+  | 'response_lost';
 
 type RequestErrorCode = ApiErrorCode | ClientErrorCode;
 
@@ -33,6 +38,16 @@ export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'network_error', 'timeout');
 }
 
+/** Returns true if the server may have applied the request. A 5xx status can follow a commit. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return hasErrorCode(
+    error,
+    'response_lost',
+    'internal_error',
+    'service_unavailable',
+  );
+}
+
 /** Returns true if the server refused the request itself, so that repeating it cannot succeed. */
 export function isPermanentRejection(error: unknown): boolean {
   return (
@@ -47,5 +62,18 @@ export function isPermanentRejection(error: unknown): boolean {
 export function logUnexpectedError(operation: string, error: unknown): void {
   if (!(error instanceof ApiError)) {
     logError(operation, error);
+  }
+}
+
+/** Throws `requestError` unless `isApplied` finds that the request succeeded despite it. */
+export async function confirmSuccess(
+  requestError: unknown,
+  isApplied: () => Promise<boolean>,
+): Promise<void> {
+  const isConfirmed = await isApplied().catch(error =>
+    logUnexpectedError('Checking the outcome of a request', error),
+  );
+  if (!isConfirmed) {
+    throw requestError;
   }
 }

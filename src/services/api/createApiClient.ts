@@ -5,11 +5,19 @@ import type { AccountDependencies } from '../appServices';
 import { ApiError, hasErrorCode } from './ApiError';
 import { createHttpClient } from './createHttpClient';
 
+function isResponseLost(error: unknown, wasOnline: boolean): boolean {
+  return (
+    hasErrorCode(error, 'timeout', 'invalid_response') ||
+    (wasOnline && hasErrorCode(error, 'network_error'))
+  );
+}
+
 /** Every request of the app passes through this client, which enforces device-only mode. */
 export function createApiClient(
   {
     configuration,
     httpAdapter,
+    networkStatus,
     settingsStore,
     tokenStore,
   }: AccountDependencies,
@@ -52,6 +60,14 @@ export function createApiClient(
         return sendIfPermitted(name, request, options);
       }
       const sessionToken = options?.sessionToken ?? (await readSessionToken());
+      const accountId = sessionStore.getState().account?.id;
+      if (options?.accountId && options.accountId !== accountId) {
+        throw new ApiError(
+          'unauthorized',
+          `${name} is for account ${options.accountId}, which is not signed in`,
+        );
+      }
+      const wasOnline = networkStatus.isOnline();
       try {
         if (sessionToken === null) {
           throw new ApiError(
@@ -66,6 +82,15 @@ export function createApiClient(
       } catch (error) {
         if (hasErrorCode(error, 'unauthorized')) {
           await expireSession(sessionToken);
+        }
+        if (
+          apiRoutes[name].method !== 'GET' &&
+          isResponseLost(error, wasOnline)
+        ) {
+          throw new ApiError(
+            'response_lost',
+            `${name} got no response from the API`,
+          );
         }
         throw error;
       }

@@ -1,110 +1,67 @@
 import { Mutex } from 'async-mutex';
-import type { ProfileInput } from '../../../common/api';
-import { resetAccountDriveSync } from '../../database/driveRepository';
 import type { ApiClient, Session } from '../../shared/types/accountServices';
-import { logError } from '../../shared/utils/logError';
-import { invalidateLocalQueries } from '../../shared/utils/queryClient';
-import {
-  SIGNED_OUT_STATE,
-  type SessionState,
-  type SessionStore,
-} from '../../store/sessionStore';
-import { logUnexpectedError } from '../api/ApiError';
+import type { SessionStore } from '../../store/sessionStore';
+import { ApiError } from '../api/ApiError';
 import { invalidateServerQueries } from '../api/serverQueries';
 import type { AccountDependencies } from '../appServices';
-
-const EMPTY_PROFILE: ProfileInput = {
-  displayName: '',
-  cityId: null,
-  carModelId: null,
-  hidePublic: false,
-};
+import { deleteAccount, removeDeletedAccounts } from './accountDeletion';
+import { refreshAccount, updateProfile } from './profileRequests';
+import { RevocationQueue } from './RevocationQueue';
+import { SessionStorage } from './SessionStorage';
 
 export function createSession(
-  { database, queryClient, settingsStore, tokenStore }: AccountDependencies,
+  dependencies: AccountDependencies,
   sessionStore: SessionStore,
   apiClient: ApiClient,
 ): Session {
+  const revocationQueue = new RevocationQueue(
+    dependencies.tokenStore,
+    apiClient,
+  );
+  const sessionStorage = new SessionStorage(
+    dependencies,
+    sessionStore,
+    revocationQueue,
+  );
+  const context = { ...dependencies, apiClient, sessionStorage, sessionStore };
   // Keeps a slow refresh from overwriting the result of a later update.
-  const accountMutex = new Mutex();
-  // Incremented when a sign-in or sign-out begins, so that an earlier response is not stored.
-  let sessionVersion = 0;
+  const profileMutex = new Mutex();
 
-  const getAccountId = () => sessionStore.getState().account?.id ?? null;
-
-  async function saveSessionState(changes: Partial<SessionState>) {
-    await sessionStore.saveState(changes);
-    const hidePublic =
-      sessionStore.getState().account?.profile?.hidePublic ?? false;
-    if (hidePublic !== settingsStore.getState().hidePublic) {
-      await settingsStore.saveState({ hidePublic });
+  function requireAccountId(): string {
+    const accountId = sessionStorage.getAccountId();
+    if (accountId === null) {
+      throw new ApiError('unauthorized', 'No account is signed in');
     }
-  }
-
-  /** Fetches the account, applies `changes` to its profile if given, and stores the result. */
-  function synchronizeAccount(changes?: Partial<ProfileInput>) {
-    return accountMutex.runExclusive(async () => {
-      const requestedVersion = sessionVersion;
-      // PUT /profile replaces every field, and another phone may have changed some of them.
-      const account = await apiClient.sendRequest('getAccount', {});
-      if (changes) {
-        const { displayName, cityId, carModelId, hidePublic } =
-          account.profile ?? EMPTY_PROFILE;
-        account.profile = await apiClient.sendRequest('saveProfile', {
-          body: { displayName, cityId, carModelId, hidePublic, ...changes },
-        });
-      }
-      if (
-        requestedVersion === sessionVersion &&
-        account.id === getAccountId()
-      ) {
-        await saveSessionState({ account });
-      }
-    });
-  }
-
-  async function clearSession() {
-    sessionVersion++;
-    await saveSessionState(SIGNED_OUT_STATE);
-    await tokenStore.deleteToken();
+    return accountId;
   }
 
   return {
-    getAccountId,
-    refreshAccount: () => synchronizeAccount(),
-
-    async updateProfile(changes) {
-      await synchronizeAccount(changes);
-      invalidateServerQueries(queryClient);
-    },
-
-    async storeSignIn({ sessionToken, account }) {
-      sessionVersion++;
-      await tokenStore.writeToken(sessionToken);
-      await saveSessionState({ ...SIGNED_OUT_STATE, account });
-    },
+    getAccountId: () => sessionStorage.getAccountId(),
+    storeSignIn: result => sessionStorage.storeSignIn(result),
+    revokeEndedSessions: () => revocationQueue.revokeTokens(),
+    removeDeletedAccounts: () => removeDeletedAccounts(context),
 
     async signOut() {
-      // Signing out is the user's remedy for a keychain entry that has become unreadable.
-      const sessionToken = await tokenStore
-        .readToken()
-        .catch(error => logError('Reading the session token', error));
-      await clearSession();
-      if (sessionToken) {
-        apiClient
-          .sendRequest('signOut', {}, { sessionToken })
-          .catch(error => logUnexpectedError('Revoking the session', error));
-      }
+      await sessionStorage.storeSignOut();
+      revocationQueue.revokeTokens();
+    },
+
+    async refreshAccount() {
+      const accountId = requireAccountId();
+      await profileMutex.runExclusive(() => refreshAccount(context, accountId));
+    },
+
+    async updateProfile(changes) {
+      const accountId = requireAccountId();
+      await profileMutex.runExclusive(() =>
+        updateProfile(context, accountId, changes),
+      );
+      invalidateServerQueries(dependencies.queryClient);
     },
 
     async deleteAccount() {
-      const accountId = getAccountId();
-      await apiClient.sendRequest('deleteAccount', {});
-      await clearSession();
-      if (accountId !== null) {
-        await resetAccountDriveSync(database, accountId);
-        await invalidateLocalQueries(queryClient);
-      }
+      await deleteAccount(context, requireAccountId());
+      await sessionStore.saveState({ isDeletionUnacknowledged: false });
     },
   };
 }

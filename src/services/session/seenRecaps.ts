@@ -19,3 +19,10 @@ export function markRecapSeen(
 ): Promise<void> {
   return keyValueStore.setItem(getStorageKey(accountId), seasonId);
 }
+
+export function deleteSeenRecaps(
+  keyValueStore: KeyValueStore,
+  accountId: string,
+): Promise<void> {
+  return keyValueStore.removeItem(getStorageKey(accountId));
+}

@@ -1,4 +1,4 @@
-import { SIGN_IN_PATH } from '../../../common/api';
+import { SIGN_IN_PATH, type SignInResult } from '../../../common/api';
 import { getApiLanguage } from '../api/apiMessages';
 import type { AppServices } from '../appServices';
 
@@ -23,29 +23,15 @@ export async function requestSignInLink(
   });
 }
 
-export async function verifySignInLink(
-  { apiClient, session }: AppServices,
-  email: string,
-  token: string,
-): Promise<void> {
-  await session.storeSignIn(
-    await apiClient.sendRequest('verifySignInLink', { body: { email, token } }),
-  );
-}
-
-/** Resolves without a session if the user cancels. */
-export async function signInWithApple({
+/** Returns null if the user cancels. */
+export async function requestAppleSession({
   apiClient,
   appleSignIn,
-  session,
-}: AppServices): Promise<void> {
+}: AppServices): Promise<SignInResult | null> {
   const { nonce } = await apiClient.sendRequest('createAppleNonce', {});
   const credential = await appleSignIn.requestCredential(nonce);
-  if (credential) {
-    await session.storeSignIn(
-      await apiClient.sendRequest('signInWithApple', {
-        body: { ...credential, nonce },
-      }),
-    );
-  }
+  return (
+    credential &&
+    apiClient.sendRequest('signInWithApple', { body: { ...credential, nonce } })
+  );
 }

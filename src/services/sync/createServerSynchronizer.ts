@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { skipPendingDrives } from '../../database/driveRepository';
+import { skipPendingDrives } from '../../database/driveOwnership';
 import type { Settings } from '../../shared/types/settings';
 import type { Unsubscribe } from '../../shared/types/subscription';
-import { logError } from '../../shared/utils/logError';
+import { logError, logRejection } from '../../shared/utils/logError';
 import { invalidateLocalQueries } from '../../shared/utils/queryClient';
 import {
   getSessionStatus,
@@ -17,7 +17,7 @@ import type {
   AccountServices,
   ServiceLifecycle,
 } from '../appServices';
-import { restoreCellHistory } from './restoreCellHistory';
+import { CellHistoryMirror } from './CellHistoryMirror';
 
 interface ServerSynchronizer extends ServiceLifecycle {
   /** Does nothing in the background, where only uploads matter. */
@@ -30,7 +30,6 @@ export function createServerSynchronizer(
   serverCache: ServerCache,
 ): ServerSynchronizer {
   const {
-    apiClient,
     appLifecycle,
     database,
     networkStatus,
@@ -40,43 +39,52 @@ export function createServerSynchronizer(
     settingsStore,
     syncQueue,
   } = dependencies;
+  const cellHistory = new CellHistoryMirror(dependencies);
   const downloadMutex = new Mutex();
   let subscriptions: Unsubscribe[] = [];
 
-  async function downloadAccountData() {
-    await session.refreshAccount();
-    if (!sessionStore.getState().isCellHistoryRestored) {
-      const accountId = session.getAccountId();
-      await restoreCellHistory(database, apiClient);
-      await sessionStore.saveState({
-        isCellHistoryRestored: accountId === session.getAccountId(),
-      });
-      await invalidateLocalQueries(queryClient);
-    }
+  function enqueueDownload(operation: string, download: () => Promise<void>) {
+    downloadMutex
+      .runExclusive(download)
+      .catch(error => logUnexpectedError(operation, error));
   }
 
   function refreshServerData() {
-    if (
-      appLifecycle.isForeground() &&
-      hasValidSession(sessionStore.getState())
-    ) {
+    if (!appLifecycle.isForeground()) {
+      return;
+    }
+    enqueueDownload('Removing deleted accounts', session.removeDeletedAccounts);
+    if (hasValidSession(sessionStore.getState())) {
       invalidateServerQueries(queryClient);
-      downloadMutex
-        .runExclusive(downloadAccountData)
-        .catch(error => logUnexpectedError('Downloading the account', error));
+      enqueueDownload('Downloading the account', async () => {
+        await session.refreshAccount();
+        await cellHistory.downloadCells();
+      });
     }
   }
 
   function synchronizeWithServer() {
+    session.revokeEndedSessions();
     syncQueue.retryPendingDrives();
     refreshServerData();
   }
 
-  async function discardQueuedUploads() {
-    await skipPendingDrives(database).catch(error =>
-      logError('Skipping the pending drives', error),
+  function removeOtherAccountCells() {
+    logRejection(
+      'Removing the downloaded cells',
+      cellHistory.removeOtherAccountCells(),
     );
-    await invalidateLocalQueries(queryClient);
+  }
+
+  /** The drives of other accounts stay pending for them. */
+  async function discardQueuedUploads() {
+    const accountId = session.getAccountId();
+    if (accountId !== null) {
+      await skipPendingDrives(database, accountId).catch(error =>
+        logError('Skipping the pending drives', error),
+      );
+      await invalidateLocalQueries(queryClient);
+    }
   }
 
   function handleSettingsChange(settings: Settings, previous: Settings) {
@@ -91,6 +99,7 @@ export function createServerSynchronizer(
   function handleSessionChange(state: SessionState, previous: SessionState) {
     if (state.account?.id !== previous.account?.id) {
       serverCache.clearQueries();
+      removeOtherAccountCells();
     }
     if (getSessionStatus(state) !== getSessionStatus(previous)) {
       synchronizeWithServer();
@@ -107,6 +116,8 @@ export function createServerSynchronizer(
     // It reads only the phone's storage, so it works offline and while the keychain is locked.
     async start() {
       removeSubscriptions();
+      await cellHistory.loadState();
+      removeOtherAccountCells();
       await (settingsStore.getState().deviceOnly
         ? discardQueuedUploads()
         : serverCache.restoreQueries());
@@ -119,6 +130,7 @@ export function createServerSynchronizer(
           isForeground => isForeground && synchronizeWithServer(),
         ),
       ];
+      session.revokeEndedSessions();
       syncQueue.uploadPendingDrives();
       refreshServerData();
     },
@@ -126,6 +138,7 @@ export function createServerSynchronizer(
     async dispose() {
       removeSubscriptions();
       await downloadMutex.waitForUnlock();
+      await cellHistory.waitUntilIdle();
     },
   };
 }

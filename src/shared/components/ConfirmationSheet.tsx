@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
@@ -8,6 +9,8 @@ import { Text } from './Text';
 
 interface ConfirmationSheetProps extends Omit<BottomSheetProps, 'children'> {
   message: string;
+  /** Shown below the message. */
+  notice?: ReactNode;
   confirmLabel: string;
   onConfirm(): void;
   isDestructive?: boolean;
@@ -18,6 +21,7 @@ interface ConfirmationSheetProps extends Omit<BottomSheetProps, 'children'> {
 
 export function ConfirmationSheet({
   message,
+  notice,
   confirmLabel,
   onConfirm,
   isDestructive = true,
@@ -31,6 +35,7 @@ export function ConfirmationSheet({
       <Text color="textSecondary" style={styles.message}>
         {message}
       </Text>
+      {notice}
       <ErrorNotice message={errorMessage} />
       <Button
         label={confirmLabel}

@@ -15,6 +15,16 @@ export function useProfile(): Profile | null {
   return useAccount()?.profile ?? null;
 }
 
+/** Returns whether strangers see the driver. It is `unknown` after a change without a response. */
+export function useVisibility(): 'public' | 'hidden' | 'unknown' {
+  return useStore(useServices().sessionStore, state => {
+    if (state.isVisibilityUnconfirmed) {
+      return 'unknown';
+    }
+    return state.account?.profile?.hidePublic ? 'hidden' : 'public';
+  });
+}
+
 export function useSessionStatus(): SessionStatus {
   return useStore(useServices().sessionStore, getSessionStatus);
 }
@@ -29,4 +39,8 @@ export function useServerAccess(): ServerAccess {
 /** Returns the address for which this phone last requested a sign-in link. */
 export function useSignInEmail(): string | null {
   return useStore(useServices().sessionStore, state => state.signInEmail);
+}
+
+export function useSignOut(): () => Promise<void> {
+  return useServices().session.signOut;
 }

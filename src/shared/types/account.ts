@@ -5,6 +5,9 @@ export interface TokenStore {
   readToken(): Promise<string | null>;
   writeToken(sessionToken: string): Promise<void>;
   deleteToken(): Promise<void>;
+  /** Returns the tokens of ended sessions that the server has not yet revoked. */
+  readRevocationQueue(): Promise<string[]>;
+  writeRevocationQueue(sessionTokens: string[]): Promise<void>;
 }
 
 export interface AppleCredential {

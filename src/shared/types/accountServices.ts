@@ -8,6 +8,8 @@ import type {
 
 export interface RequestOptions {
   signal?: AbortSignal;
+  /** Refuses the request if this account is no longer signed in. */
+  accountId?: string;
   /** Replaces the stored session token. */
   sessionToken?: string;
   /** Permits the request in device-only mode. Only the user's opt-in for one drive sets it. */
@@ -32,7 +34,11 @@ export interface Session {
   updateProfile(changes: Partial<ProfileInput>): Promise<void>;
   /** Also succeeds offline and in device-only mode. Pending drives keep their account. */
   signOut(): Promise<void>;
+  /** Revokes the tokens that could not be revoked at their sign-out. It never rejects. */
+  revokeEndedSessions(): Promise<void>;
   deleteAccount(): Promise<void>;
+  /** Ends the session and releases the drives of each account that was deleted elsewhere. */
+  removeDeletedAccounts(): Promise<void>;
 }
 
 export interface SyncQueue {

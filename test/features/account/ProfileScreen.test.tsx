@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
+import type { ProfileInput } from '../../../common/api';
 import { createCellIds } from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { pressControl, renderApp } from '../../support/renderApp';
 import { typeText } from '../../support/typeText';
+
+const DUBLIN_CITY_ID = '2964574';
 
 let phone: Awaited<ReturnType<typeof createSignedInPlatform>>;
 
@@ -15,6 +18,12 @@ async function openProfile() {
 
 async function getServerProfile() {
   return (await phone.driver.sendRequest('getAccount', {})).profile;
+}
+
+function saveOnOtherPhone(changes: Partial<ProfileInput>) {
+  return phone.driver.sendRequest('saveProfile', {
+    body: { ...phone.driver.account.profile!, ...changes },
+  });
 }
 
 beforeEach(async () => {
@@ -46,6 +55,47 @@ describe('editing', () => {
     expect(await getServerProfile()).toMatchObject({
       displayName: 'Ana María',
       countryCode: 'IE',
+    });
+  });
+
+  it('shows a distinct row for each city of one name', async () => {
+    await pressControl(/^Home city/);
+    await typeText('Search cities', 'san jose, philippines');
+
+    const rows = await screen.findAllByText(/Philippines$/);
+    expect(rows.map(row => row.props.children)).toEqual([
+      'Mimaropa, Philippines',
+      'Bicol Region, Philippines',
+      'Central Luzon, Philippines',
+      'Northern Mindanao, Philippines',
+      'Near Puerto Princesa · Mimaropa, Philippines',
+      'Cagayan Valley, Philippines',
+    ]);
+  });
+
+  it("keeps another phone's rename when only the city is changed", async () => {
+    await saveOnOtherPhone({ displayName: 'Anita' });
+    await pressControl(/^Home city/);
+    await typeText('Search cities', 'dublin');
+    await pressControl(/^Dublin, .*Ireland/);
+    await pressControl('Save');
+
+    await screen.findByText('Profile saved');
+    expect(await getServerProfile()).toMatchObject({
+      displayName: 'Anita',
+      cityId: DUBLIN_CITY_ID,
+    });
+  });
+
+  it("keeps another phone's city when only the name is changed", async () => {
+    await saveOnOtherPhone({ cityId: DUBLIN_CITY_ID });
+    await typeText('Display name', 'Anita');
+    await pressControl('Save');
+
+    await screen.findByText('Profile saved');
+    expect(await getServerProfile()).toMatchObject({
+      displayName: 'Anita',
+      cityId: DUBLIN_CITY_ID,
     });
   });
 

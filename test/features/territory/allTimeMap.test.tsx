@@ -147,8 +147,11 @@ describe('a tap on the all-time map', () => {
   });
 
   it('shows no drive count for a cell restored from the account', async () => {
-    await storeCells(platform.database, [getCellId(SUBURB)]);
+    const phone = await createSignedInPlatform();
+    platform = phone.platform;
+    await phone.driver.uploadDrive({ cellIds: [getCellId(SUBURB)] });
     await openAllTimeMap();
+    await pressControl('All-time', 'tab');
 
     await pressMap(SUBURB);
 

@@ -62,6 +62,10 @@ export const accountHandlers: RouteHandlers = {
 
   getAccount: (_state, { viewer }) => viewer,
 
+  getAccountExistence: (state, { params }) => ({
+    exists: state.accounts.some(({ id }) => id === params.userId),
+  }),
+
   async saveProfile(state, { body, viewer }) {
     const isNameTaken = state.accounts.some(
       ({ id, profile }) =>

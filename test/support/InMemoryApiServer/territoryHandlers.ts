@@ -88,7 +88,12 @@ export const territoryHandlers: RouteHandlers = {
       })),
   }),
 
-  listCellHistory(state, { query: { cursor = '' }, viewer }) {
+  /** Returns the whole history unless `sinceVersion` is current. */
+  listCellHistory(state, { query: { cursor = '', sinceVersion }, viewer }) {
+    const version = `${state.listDrives(viewer).length}-0`;
+    if (version === sinceVersion) {
+      return { cells: [], nextCursor: null, version };
+    }
     const history = new Map<string, HistoryCell>();
     for (const { cellIds, claimedAt } of state.listDrives(viewer)) {
       for (const cellId of cellIds.filter(id => id > cursor)) {
@@ -100,6 +105,7 @@ export const territoryHandlers: RouteHandlers = {
     return {
       cells: pageIds.map(cellId => history.get(cellId)!),
       nextCursor: history.size > pageIds.length ? pageIds.at(-1)! : null,
+      version,
     };
   },
 

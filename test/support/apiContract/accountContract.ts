@@ -137,6 +137,17 @@ export function describeAccountContract(getServer: () => TestApiServer): void {
       });
     });
 
+    it('reports that an account exists until it is deleted', async () => {
+      const ana = await createTestDriver(getServer(), 'Ana');
+      const getExistence = () =>
+        ana.sendRequest('getAccountExistence', { params: { userId: ana.id } });
+      expect(await getExistence()).toEqual({ exists: true });
+
+      await ana.sendRequest('deleteAccount', {});
+
+      expect(await getExistence()).toEqual({ exists: false });
+    });
+
     it('deletes the claims with the account', async () => {
       const ana = await createTestDriver(getServer(), 'Ana');
       const bruno = await createTestDriver(getServer(), 'Bruno');

@@ -127,6 +127,18 @@ export function describeTerritoryContract(
       expect(cells).toMatchObject([{ cellId }]);
     });
 
+    it('returns history cells since a version only after an upload', async () => {
+      const listHistory = (sinceVersion?: string) =>
+        ana.sendRequest('listCellHistory', { query: { sinceVersion } });
+      const { version } = await listHistory();
+      await ana.uploadDrive({ cellIds: [cellId] });
+
+      const changes = await listHistory(version);
+
+      expect(changes.cells).toMatchObject([{ cellId }]);
+      expect((await listHistory(changes.version)).cells).toEqual([]);
+    });
+
     it('pages through the history', async () => {
       const cellIds = createCellIds(CELL_HISTORY_PAGE_SIZE + 1);
       await ana.uploadDrive({ cellIds });

@@ -8,7 +8,6 @@ import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { spacing } from '../../../shared/constants/theme';
 import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
-import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useToast } from '../../../shared/hooks/useToast';
 import { useAccountDeletion } from '../hooks/accountQueries';
 
@@ -25,7 +24,6 @@ const deletionFormSchema = z.object({
 export function DeleteAccountForm() {
   const { t } = useTranslation('account');
   const deleteAccount = useAccountDeletion();
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const form = useForm({
     resolver: zodResolver(deletionFormSchema),
@@ -36,7 +34,6 @@ export function DeleteAccountForm() {
   const deleteAction = useInlineApiAction(async () => {
     await deleteAccount();
     showToast(t('deletion.done'));
-    navigation.popToTop();
   });
 
   return (

@@ -1,48 +1,66 @@
 import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { SignInResult } from '../../../../common/api';
 import { logUnexpectedError } from '../../../services/api/ApiError';
 import { getApiLanguage } from '../../../services/api/apiMessages';
 import {
+  requestAppleSession,
   requestSignInLink,
-  signInWithApple,
-  verifySignInLink,
 } from '../../../services/session/signIn';
 import { useApiAction } from '../../../shared/hooks/useApiAction';
 import { useApiQuery } from '../../../shared/hooks/useApiQuery';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import {
   useAsyncAction,
   type AsyncAction,
 } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';
+import { useSignOut } from '../../../shared/hooks/useSession';
 import { useToast } from '../../../shared/hooks/useToast';
 
 export function useSignIn() {
   const services = useServices();
+  const navigation = useAppNavigation();
+
+  // A user who has left the screen expects to be signed out, so a late session is discarded.
+  async function storeSession(result: SignInResult | null) {
+    if (result && navigation.isFocused()) {
+      await services.session.storeSignIn(result);
+    }
+  }
+
   return {
     requestSignInLink: (email: string) => requestSignInLink(services, email),
     verifySignInLink: (email: string, token: string) =>
-      verifySignInLink(services, email, token),
-    signInWithApple: () => signInWithApple(services),
+      services.apiClient
+        .sendRequest('verifySignInLink', { body: { email, token } })
+        .then(storeSession),
+    signInWithApple: () => requestAppleSession(services).then(storeSession),
   };
 }
 
 /** The mutation takes the link's token. */
 export function useLinkVerification(email: string) {
-  const services = useServices();
+  const { verifySignInLink } = useSignIn();
   return useMutation({
-    mutationFn: (token: string) => verifySignInLink(services, email, token),
+    mutationFn: (token: string) => verifySignInLink(email, token),
     onError: error => logUnexpectedError('Verifying the sign-in link', error),
   });
 }
 
-export function useSignOut(): AsyncAction<[]> {
+export function useSignOutAction(): AsyncAction<[]> {
   const { t } = useTranslation('account');
-  const { session } = useServices();
+  const signOut = useSignOut();
   const showToast = useToast();
   return useAsyncAction(async () => {
-    await session.signOut();
+    await signOut();
     showToast(t('signedOut'));
   });
+}
+
+export function useAccountRefresh(): AsyncAction<[]> {
+  return useApiAction(useServices().session.refreshAccount);
 }
 
 /** The `hidePublic` setting changes only after the server has stored the value. */
@@ -57,6 +75,19 @@ export function useProfileUpdate() {
 
 export function useAccountDeletion() {
   return useServices().session.deleteAccount;
+}
+
+/** The notice for a deletion that the app discovered after the fact. */
+export function useDeletionNotice() {
+  const { sessionStore } = useServices();
+  const isVisible = useStore(
+    sessionStore,
+    state => state.isDeletionUnacknowledged,
+  );
+  const dismissAction = useAsyncAction(() =>
+    sessionStore.saveState({ isDeletionUnacknowledged: false }),
+  );
+  return { isVisible, dismissNotice: dismissAction.run };
 }
 
 export function useCitySearch(query: string) {

@@ -6,6 +6,7 @@ import {
   citySummarySchema,
   displayNameSchema,
   type Profile,
+  type ProfileInput,
 } from '../../../../common/api';
 import {
   createFieldErrorHandler,
@@ -18,6 +19,19 @@ const profileFormSchema = z.object({
   city: citySummarySchema.nullable(),
 });
 
+type ProfileFormValues = z.output<typeof profileFormSchema>;
+
+/** Omits the fields that the user left unchanged, because another phone may have newer values. */
+function getProfileChanges(
+  { displayName, city }: ProfileFormValues,
+  initialProfile: Profile | null,
+): Partial<ProfileInput> {
+  return {
+    ...(displayName !== initialProfile?.displayName && { displayName }),
+    ...(city?.id !== initialProfile?.city?.id && { cityId: city?.id ?? null }),
+  };
+}
+
 export function useProfileForm(initialProfile: Profile | null) {
   const updateProfile = useProfileUpdate();
   const [isSaved, setIsSaved] = useState(false);
@@ -29,11 +43,8 @@ export function useProfileForm(initialProfile: Profile | null) {
     },
   });
 
-  function saveProfile({
-    displayName,
-    city,
-  }: z.output<typeof profileFormSchema>) {
-    return updateProfile({ displayName, cityId: city?.id ?? null }).then(
+  function saveProfile(values: ProfileFormValues) {
+    return updateProfile(getProfileChanges(values, initialProfile)).then(
       () => setIsSaved(true),
       createFieldErrorHandler(form.setError, 'displayName', [
         'display_name_taken',

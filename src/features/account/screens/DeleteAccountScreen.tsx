@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
@@ -6,6 +7,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useAccessAction } from '../../../shared/hooks/useAccessAction';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useAccount, useServerAccess } from '../../../shared/hooks/useSession';
 import { DeleteAccountForm } from '../components/DeleteAccountForm';
 import { DeviceOnlyState } from '../components/DeviceOnlyState';
@@ -13,11 +15,18 @@ import { FactList } from '../components/FactList';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
+  const navigation = useAppNavigation();
   const account = useAccount();
   const access = useServerAccess();
   const signInAction = useAccessAction(access);
 
-  // The account has just been deleted, and the screen is closing.
+  // After a lost response, the app can discover the deletion at any later time.
+  useEffect(() => {
+    if (!account) {
+      navigation.popToTop();
+    }
+  }, [account, navigation]);
+
   if (!account) {
     return null;
   }

@@ -9,14 +9,18 @@ import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Screen } from '../../../shared/components/Screen';
 import { AccountGate } from '../../../shared/game/AccountGate';
-import { useProfile, useServerAccess } from '../../../shared/hooks/useSession';
+import {
+  useAccount,
+  useProfile,
+  useServerAccess,
+} from '../../../shared/hooks/useSession';
 import { useToast } from '../../../shared/hooks/useToast';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { CityField } from '../components/CityField';
 import { LeaderboardPreview } from '../components/LeaderboardPreview';
 import { useProfileForm } from '../hooks/useProfileForm';
 
-export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
+function ProfileForm({ navigation }: ScreenProps<'ProfileForm'>) {
   const { t } = useTranslation('account');
   const showToast = useToast();
   const access = useServerAccess();
@@ -90,4 +94,9 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
       <DiscardChangesSheet hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
   );
+}
+
+/** The form restarts if another account signs in while it is open. */
+export function ProfileFormScreen(props: ScreenProps<'ProfileForm'>) {
+  return <ProfileForm key={useAccount()?.id} {...props} />;
 }

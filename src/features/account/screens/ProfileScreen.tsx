@@ -6,7 +6,11 @@ import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { AccountGate } from '../../../shared/game/AccountGate';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import { useProfile, useServerAccess } from '../../../shared/hooks/useSession';
+import {
+  useProfile,
+  useServerAccess,
+  useVisibility,
+} from '../../../shared/hooks/useSession';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { CarShowcase } from '../../garage';
 import { TrophyShelf } from '../../trophies';
@@ -16,11 +20,12 @@ import { SeasonHoldingsCard } from '../components/SeasonHoldingsCard';
 function ProfileContent({ profile }: { profile: Profile }) {
   const { t } = useTranslation('account');
   const navigation = useAppNavigation();
+  const visibility = useVisibility();
 
   return (
     <>
       <ProfileHeader profile={profile} />
-      {profile.hidePublic && (
+      {visibility === 'hidden' && (
         <Notice
           icon="eye-off"
           color="textSecondary"

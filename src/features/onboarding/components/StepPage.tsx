@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useAccount } from '../../../shared/hooks/useSession';
 import { useSpringValue } from '../../../shared/hooks/useSpringValue';
 import type { StepDirection } from '../hooks/useOnboardingSteps';
 import type { OnboardingStep } from '../utils/onboardingSteps';
@@ -30,6 +31,11 @@ export function StepPage({ step, entryDirection }: StepPageProps) {
   const translateX = useSpringValue(0, ENTRY_OFFSETS[entryDirection]);
   const title = t(`steps.${step}.title`);
   const highlight = t(`steps.${step}.highlight`);
+  const email = useAccount()?.email;
+  const message =
+    step === 'account' && email
+      ? t('steps.account.signedInMessage', { email })
+      : t(`steps.${step}.message`);
 
   // A screen reader's focus stays on the Continue button when the page changes.
   useAnnouncement(`${title} ${highlight}`);
@@ -47,7 +53,7 @@ export function StepPage({ step, entryDirection }: StepPageProps) {
             {highlight}
           </Text>
         </Text>
-        <Text color="textSecondary">{t(`steps.${step}.message`)}</Text>
+        <Text color="textSecondary">{message}</Text>
         <StepHint step={step} />
       </View>
     </Animated.View>

@@ -1,15 +1,42 @@
 import { useTranslation } from 'react-i18next';
-import { useServerAccess } from '../../../shared/hooks/useSession';
+import { Button } from '../../../shared/components/Button';
+import { Icon } from '../../../shared/components/Icon';
+import { ListRow } from '../../../shared/components/ListRow';
+import {
+  useServerAccess,
+  useVisibility,
+} from '../../../shared/hooks/useSession';
 import { useSettings } from '../../../shared/hooks/useSettings';
-import { useSetHidePublic } from '../../account';
+import { useAccountRefresh, useSetHidePublic } from '../../account';
 import { SwitchRow } from './SwitchRow';
 
 export function HidePublicRow() {
   const { t } = useTranslation('settings');
-  const hidePublic = useSettings(settings => settings.hidePublic);
+  const visibility = useVisibility();
   const serverAccess = useServerAccess();
   const setHidePublicAction = useSetHidePublic();
+  const refreshAction = useAccountRefresh();
+  const hidePublic = useSettings(settings => settings.hidePublic);
 
+  // A switch would state one of the two values.
+  if (visibility === 'unknown' && !setHidePublicAction.isPending) {
+    return (
+      <ListRow
+        leading={<Icon name="help-circle" color="warning" />}
+        title={t('hidePublic.title')}
+        subtitle={t('hidePublic.unconfirmed')}
+        trailing={
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('hidePublic.check')}
+            isLoading={refreshAction.isPending}
+            onPress={refreshAction.run}
+          />
+        }
+      />
+    );
+  }
   return (
     <SwitchRow
       icon="eye-off"

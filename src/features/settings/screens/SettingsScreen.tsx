@@ -3,6 +3,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { useSessionStatus } from '../../../shared/hooks/useSession';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { AccountAddressRow } from '../components/AccountAddressRow';
 import { AccountRow } from '../components/AccountRow';
 import { DeviceOnlyRow } from '../components/DeviceOnlyRow';
 import { DrivesSection } from '../components/DrivesSection';
@@ -40,6 +41,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </SettingsSection>
       {hasAccount && (
         <SettingsSection title={t('sections.account')}>
+          <AccountAddressRow />
           <SignOutRow />
           <ListRow
             isDestructive
