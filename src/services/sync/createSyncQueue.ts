@@ -114,8 +114,16 @@ export function createSyncQueue(
           `Sending drive ${driveId} requires an account and a confirmed, recorded drive`,
         );
       }
+      if (drive.syncAccountId && drive.syncAccountId !== syncAccountId) {
+        throw new Error(
+          `Drive ${driveId} belongs to account ${drive.syncAccountId}, not ${syncAccountId}`,
+        );
+      }
       if (settingsStore.getState().deviceOnly) {
-        await uploadDrive(dependencies, drive, { isDeviceOnlyOptIn: true });
+        await uploadDrive(dependencies, drive, {
+          accountId: syncAccountId,
+          isDeviceOnlyOptIn: true,
+        });
         return;
       }
       await storeDriveSync(dependencies, driveId, {

@@ -26,11 +26,13 @@ export async function uploadDrives(
     try {
       // During an earlier upload, the user may have deleted or skipped this drive, or signed out.
       const drive = await getDrive(database, driveId);
+      const accountId = session.getAccountId();
       if (
+        accountId !== null &&
         drive?.syncState === 'pending' &&
-        drive.syncAccountId === session.getAccountId()
+        drive.syncAccountId === accountId
       ) {
-        await uploadDrive(dependencies, drive);
+        await uploadDrive(dependencies, drive, { accountId });
         result.completedCount++;
       }
     } catch (error) {

@@ -44,9 +44,9 @@ export const THUMBNAIL_SIZE = 100;
 
 export interface DriveSync {
   syncState: SyncState;
-  /** The account that the upload belongs to. */
+  /** The only account that can send the drive. Null if any can. */
   syncAccountId: string | null;
-  /** The server's rejection, if `syncState` is `failed`. */
+  /** The last upload's rejection. Its code is `response_lost` if the result is unknown. */
   syncError: { code: string; message: string } | null;
   /** Cells taken from other drivers, if `syncState` is `sent`. */
   takenOverCellCount: number | null;

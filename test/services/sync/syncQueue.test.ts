@@ -193,9 +193,12 @@ describe('retries', () => {
 
   it('counts a drive once if the process ends before the result is stored', async () => {
     const logSpy = jest.spyOn(console, 'error').mockImplementation();
+    const resumeRequests = server.pauseRequests();
+    const services = await startIdleServices(device);
     device.database.executor.writeError = new Error('The process has ended');
     device.keyValueStore.writeError = new Error('The process has ended');
-    await (await startIdleServices(device)).dispose();
+    resumeRequests();
+    await services.dispose();
     device.database.executor.writeError = null;
     device.keyValueStore.writeError = null;
     logSpy.mockRestore();

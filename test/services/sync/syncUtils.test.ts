@@ -87,13 +87,25 @@ describe('getSyncStatus', () => {
 
   it.each<[SyncStatus, Partial<Drive>]>([
     ['awaitingProfile', { syncState: 'pending', syncAccountId: 'own' }],
-    ['otherAccount', { syncState: 'pending', syncAccountId: 'other' }],
+    [
+      'pendingForOtherAccount',
+      { syncState: 'pending', syncAccountId: 'other' },
+    ],
+    ['sentForOtherAccount', { syncState: 'sent', syncAccountId: 'other' }],
+    ['unsentForOtherAccount', { syncState: 'failed', syncAccountId: 'other' }],
     ['skipped', { startedAtMs: Date.UTC(2026, 11, 31, 23, 59) }],
     ['skippedInPastSeason', { startedAtMs: Date.UTC(2026, 11, 31, 23) }],
     ['imported', { isImported: true }],
   ])('returns %s for %j', (expectedStatus, overrides) => {
     expect(getSyncStatus(createTestDrive(overrides), session, timeMs)).toBe(
       expectedStatus,
+    );
+  });
+
+  it('returns sentBeforeSignOut for a sent drive while signed out', () => {
+    const drive = createTestDrive({ syncState: 'sent', syncAccountId: 'own' });
+    expect(getSyncStatus(drive, SIGNED_OUT_STATE, timeMs)).toBe(
+      'sentBeforeSignOut',
     );
   });
 });

@@ -22,6 +22,7 @@ const SENDABLE_STATUSES: SyncStatus[] = [
   'awaitingSignIn',
   'awaitingProfile',
   'rejected',
+  'unconfirmed',
   'skipped',
 ];
 
@@ -43,12 +44,13 @@ export function DriveSyncAction({ driveId, status }: DriveSyncActionProps) {
   if (!SENDABLE_STATUSES.includes(status)) {
     return null;
   }
-  if (sessionStatus !== 'ready') {
-    // A driver who chose device-only mode is not asked to sign in.
-    return (
-      access !== 'deviceOnly' &&
-      accessAction && <Button isCompact variant="secondary" {...accessAction} />
-    );
+  if (access === 'deviceOnly') {
+    // A driver who chose this mode is asked to sign in only after trying to send.
+    const canOptIn = sessionStatus === 'ready' || sessionStatus === 'expired';
+    return canOptIn && <SendDriveButton driveId={driveId} />;
+  }
+  if (accessAction) {
+    return <Button isCompact variant="secondary" {...accessAction} />;
   }
   if (status === 'pending') {
     return (

@@ -23,10 +23,12 @@ export function DriveSyncLabel({ drive }: DriveSyncLabelProps) {
   const status = useSyncStatus(drive);
   const isSyncExpected = useServerAccess() === 'ready';
   const takenOverCellCount = drive.takenOverCellCount ?? 0;
+  const isSkipped = drive.syncState === 'skipped' && status !== 'unconfirmed';
 
   if (
     (status === 'sent' && takenOverCellCount === 0) ||
-    (drive.syncState === 'skipped' && !isSyncExpected)
+    status === 'sentBeforeSignOut' ||
+    (isSkipped && !isSyncExpected)
   ) {
     return null;
   }

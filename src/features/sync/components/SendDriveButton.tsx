@@ -1,42 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
-import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
-import {
-  useApiAction,
-  useInlineApiAction,
-} from '../../../shared/hooks/useApiAction';
+import { useApiAction } from '../../../shared/hooks/useApiAction';
 import { useSettings } from '../../../shared/hooks/useSettings';
 import { useDriveSync } from '../hooks/syncQueries';
+import { DeviceOnlyOptInSheet } from './DeviceOnlyOptInSheet';
 
 interface SendDriveButtonProps {
   driveId: string;
-}
-
-function DeviceOnlyOptInSheet({
-  driveId,
-  onClose,
-}: SendDriveButtonProps & { onClose(): void }) {
-  const { t } = useTranslation('sync');
-  const { sendDrive } = useDriveSync(driveId);
-  const sendAction = useInlineApiAction(async () => {
-    await sendDrive();
-    onClose();
-  });
-
-  return (
-    <ConfirmationSheet
-      isVisible
-      isDestructive={false}
-      title={t('optIn.title')}
-      message={t('optIn.message')}
-      confirmLabel={t('optIn.confirm')}
-      isPending={sendAction.isPending}
-      errorMessage={sendAction.errorMessage}
-      onConfirm={sendAction.run}
-      onClose={onClose}
-    />
-  );
 }
 
 /** Sends a skipped or rejected drive. In device-only mode it asks for confirmation first. */

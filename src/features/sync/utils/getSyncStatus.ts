@@ -9,12 +9,16 @@ import {
 /** A drive's `syncState`, refined by the reason for it. */
 export type SyncStatus =
   | 'sent'
+  | 'sentBeforeSignOut'
+  | 'sentForOtherAccount'
   | 'pending'
   | 'awaitingSignIn'
   | 'awaitingProfile'
-  | 'otherAccount'
+  | 'pendingForOtherAccount'
+  | 'unsentForOtherAccount'
   | 'seasonEnded'
   | 'rejected'
+  | 'unconfirmed'
   | 'skipped'
   | 'skippedInPastSeason'
   | 'imported';
@@ -26,28 +30,46 @@ const PENDING_STATUS_BY_SESSION_STATUS = {
   ready: 'pending',
 } as const;
 
+const OTHER_ACCOUNT_STATUS_BY_SYNC_STATE = {
+  sent: 'sentForOtherAccount',
+  pending: 'pendingForOtherAccount',
+  failed: 'unsentForOtherAccount',
+  skipped: 'unsentForOtherAccount',
+} as const;
+
+function getSkippedStatus(drive: Drive, timeMs: number): SyncStatus {
+  if (drive.isImported) {
+    return 'imported';
+  }
+  return getSeasonId(getClaimTimeMs(drive)) < getSeasonId(timeMs)
+    ? 'skippedInPastSeason'
+    : 'skipped';
+}
+
 export function getSyncStatus(
   drive: Drive,
   session: SessionState,
   timeMs: number,
 ): SyncStatus {
-  switch (drive.syncState) {
+  const { syncAccountId, syncError, syncState } = drive;
+  if (
+    session.account &&
+    syncAccountId &&
+    syncAccountId !== session.account.id
+  ) {
+    return OTHER_ACCOUNT_STATUS_BY_SYNC_STATE[syncState];
+  }
+  if (syncState !== 'pending' && syncError?.code === 'response_lost') {
+    return 'unconfirmed';
+  }
+  switch (syncState) {
     case 'sent':
-      return 'sent';
+      return session.account ? 'sent' : 'sentBeforeSignOut';
     case 'failed':
-      return drive.syncError?.code === 'season_ended'
-        ? 'seasonEnded'
-        : 'rejected';
+      return syncError?.code === 'season_ended' ? 'seasonEnded' : 'rejected';
     case 'pending':
-      return session.account && session.account.id !== drive.syncAccountId
-        ? 'otherAccount'
-        : PENDING_STATUS_BY_SESSION_STATUS[getSessionStatus(session)];
+      return PENDING_STATUS_BY_SESSION_STATUS[getSessionStatus(session)];
     case 'skipped':
-      if (drive.isImported) {
-        return 'imported';
-      }
-      return getSeasonId(getClaimTimeMs(drive)) < getSeasonId(timeMs)
-        ? 'skippedInPastSeason'
-        : 'skipped';
+      return getSkippedStatus(drive, timeMs);
   }
 }
