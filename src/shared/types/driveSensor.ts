@@ -26,7 +26,7 @@ export interface SensorStatus {
 /** A period in which only vehicle activity or a speed above 40 km/h starts an automatic capture. */
 export interface TriggerCooldown {
   durationMs: number;
-  /** If true, not even those start one until the phone has reported walking. */
+  /** If true, not even those start one until the user has walked or may have parked. */
   isVehicleIgnored: boolean;
 }
 
