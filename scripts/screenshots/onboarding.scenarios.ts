@@ -30,7 +30,8 @@ export const scenarios: Scenarios = {
   async captureIosLastStep({ openApp, saveScreenshot }) {
     const page = await openApp('fresh');
     await switchToIos(page);
-    for (const step of listSteps('ios').slice(0, -1)) {
+    // The mounted screen keeps the steps of Android.
+    for (const step of listSteps('android').slice(0, -1)) {
       await waitForText(page, t(`onboarding:steps.${step}.message`));
       await pressControl(page, t('onboarding:continue'));
     }

@@ -45,22 +45,21 @@ export function StepHint({ step }: StepHintProps) {
         />
       );
     case 'account':
-      return (
-        <>
+      if (operatingSystem === 'ios' && detectionStatus === 'on') {
+        return (
           <Hint
-            icon={detectionStatus === 'on' ? 'check-circle' : 'alert'}
-            color={detectionStatus === 'on' ? 'success' : 'warning'}
-            message={t(`permissions:detection.${detectionStatus}.description`)}
+            icon="gesture-swipe-up"
+            color="accent"
+            message={t('permissions:forceQuitWarning')}
           />
-          {operatingSystem === 'ios' &&
-            (detectionStatus === 'on' || detectionStatus === 'limited') && (
-              <Hint
-                icon="gesture-swipe-up"
-                color="accent"
-                message={t('permissions:forceQuitWarning')}
-              />
-            )}
-        </>
+        );
+      }
+      return (
+        <Hint
+          icon={detectionStatus === 'on' ? 'check-circle' : 'alert'}
+          color={detectionStatus === 'on' ? 'success' : 'warning'}
+          message={t(`permissions:detection.${detectionStatus}.description`)}
+        />
       );
     default:
       return null;
