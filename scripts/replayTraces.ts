@@ -1,14 +1,17 @@
-// Usage: npm run --silent trace:replay -- [--manual] FILE...
+// Usage: npm run --silent trace:replay -- [--manual | --triggers] FILE...
 // Feeds each JSON Lines trace through the recorder and prints one JSON line with its drives.
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { gunzipSync } from 'node:zlib';
 import { parseTrace } from '../dev/traces/parseTrace';
-import { replayTrace } from '../dev/traces/replayTrace';
+import {
+  replayTrace,
+  replayTraceWithTriggers,
+} from '../dev/traces/replayTrace';
 import type { Database } from '../src/database/createDatabase';
 import { getDriveRoute } from '../src/database/driveQueries';
 import { prepareDriveUpload } from '../src/services/sync/prepareDriveUpload';
-import type { Drive, StartMode } from '../src/shared/types/drive';
+import type { Drive } from '../src/shared/types/drive';
 import type { SensorSample } from '../src/shared/types/sensorSample';
 import { createTestDatabase } from '../test/support/createTestDatabase';
 
@@ -47,15 +50,26 @@ async function serializeDrive(database: Database, drive: Drive) {
   };
 }
 
-async function replayFile(file: string, startMode: StartMode): Promise<void> {
+async function replayFile(
+  file: string,
+  options: { manual?: boolean; triggers?: boolean },
+): Promise<void> {
   const samples = readSamples(file);
   const database = await createTestDatabase();
-  const doneDrives = await replayTrace(database, samples, startMode);
+  const result = options.triggers
+    ? await replayTraceWithTriggers(database, samples)
+    : {
+        drives: await replayTrace(
+          database,
+          samples,
+          options.manual ? 'manual' : 'auto',
+        ),
+      };
   const drives = await Promise.all(
-    doneDrives.map(drive => serializeDrive(database, drive)),
+    result.drives.map(drive => serializeDrive(database, drive)),
   );
   database.executor.sqlJsDatabase.close();
-  console.log(JSON.stringify({ file, drives }));
+  console.log(JSON.stringify({ file, ...result, drives }));
 }
 
 function reportFailure(subject: string, error: unknown): void {
@@ -65,16 +79,14 @@ function reportFailure(subject: string, error: unknown): void {
 
 async function replayFiles(): Promise<void> {
   const { values, positionals: files } = parseArgs({
-    options: { manual: { type: 'boolean' } },
+    options: { manual: { type: 'boolean' }, triggers: { type: 'boolean' } },
     allowPositionals: true,
   });
-  if (files.length === 0) {
-    throw new Error('Expected the arguments [--manual] FILE...');
+  if (files.length === 0 || (values.manual && values.triggers)) {
+    throw new Error('Expected the arguments [--manual | --triggers] FILE...');
   }
   for (const file of files) {
-    await replayFile(file, values.manual ? 'manual' : 'auto').catch(error =>
-      reportFailure(file, error),
-    );
+    await replayFile(file, values).catch(error => reportFailure(file, error));
   }
 }
 

@@ -49,7 +49,7 @@ export interface FakeDriveSensorState {
   nextHeartbeatAtMs: number;
   /** When the idle timeout of the capture was last restarted. */
   idleSinceMs: number;
-  cooldown: { endsAtMs: number; isVehicleIgnored: boolean } | null;
+  cooldown: (TriggerCooldown & { startsAtMs: number }) | null;
 }
 
 function createInitialState(): FakeDriveSensorState {
@@ -75,6 +75,14 @@ function createInitialState(): FakeDriveSensorState {
     idleSinceMs: 0,
     cooldown: null,
   };
+}
+
+/** A sample with a wrong, future timestamp still arrives before `nextSample`. */
+export function getDeliveryTimeMs(
+  sample: SensorSample,
+  nextSample?: SensorSample | null,
+): number {
+  return Math.min(sample.timestampMs, nextSample?.timestampMs ?? Infinity);
 }
 
 /**
@@ -111,26 +119,22 @@ export class FakeDriveSensor implements DriveSensor {
     }
     samples.forEach((sample, index) => {
       if (sample) {
-        // A sample with a wrong, future timestamp still arrives before its successor.
-        const deliveredAtMs = Math.min(
-          sample.timestampMs,
-          samples[index + 1]?.timestampMs ?? Infinity,
-        );
+        const deliveredAtMs = getDeliveryTimeMs(sample, samples[index + 1]);
         if (!this.state.isCapturing) {
           this.appendCaptureStart('automatic', deliveredAtMs);
         }
         this.advanceTime(deliveredAtMs);
       }
-      if (sample?.type !== 'location' || this.canDeliverFixes()) {
-        this.appendRecord(sample);
-      }
+      this.appendSample(sample);
     });
     this.listeners.emit();
   }
 
-  /** Journals `sample` in any mode, without a hint. */
-  appendRecord(sample: SensorSample | null): void {
-    this.state.journal.push({ sequence: ++this.state.lastSequence, sample });
+  /** Journals `sample` in any mode, without a hint, unless the device state prevents it. */
+  appendSample(sample: SensorSample | null): void {
+    if (sample?.type !== 'location' || this.canDeliverFixes()) {
+      this.state.journal.push({ sequence: ++this.state.lastSequence, sample });
+    }
   }
 
   /** Lets a running capture continue without samples until `timestampMs`. */
@@ -160,14 +164,8 @@ export class FakeDriveSensor implements DriveSensor {
       configuration.geofenceCenter ?? this.state.geofenceCenter;
   }
 
-  async startCooldown({
-    durationMs,
-    isVehicleIgnored,
-  }: TriggerCooldown): Promise<void> {
-    this.state.cooldown = {
-      endsAtMs: this.getTimeMs() + durationMs,
-      isVehicleIgnored,
-    };
+  async startCooldown(cooldown: TriggerCooldown): Promise<void> {
+    this.state.cooldown = { ...cooldown, startsAtMs: this.getTimeMs() };
   }
 
   async startCapture(
@@ -184,7 +182,7 @@ export class FakeDriveSensor implements DriveSensor {
 
   async stopCapture(reason: CaptureStoppedSample['reason']): Promise<void> {
     this.state.isCapturing = false;
-    this.appendRecord({
+    this.appendSample({
       type: 'capture_stopped',
       timestampMs: this.getTimeMs(),
       reason,
@@ -249,7 +247,7 @@ export class FakeDriveSensor implements DriveSensor {
     this.state.idleSinceMs = timestampMs;
     this.state.lastTimestampMs = timestampMs;
     this.state.nextHeartbeatAtMs = timestampMs + HEARTBEAT_INTERVAL_MS;
-    this.appendRecord({
+    this.appendSample({
       type: 'capture_started',
       timestampMs,
       trigger,
@@ -260,7 +258,7 @@ export class FakeDriveSensor implements DriveSensor {
 
   private appendDeviceState(timestampMs: number): void {
     const { device } = this.state;
-    this.appendRecord({
+    this.appendSample({
       type: 'device_state',
       timestampMs,
       isBatterySaverOn: device.isBatterySaverOn,
@@ -276,7 +274,7 @@ export class FakeDriveSensor implements DriveSensor {
       untilMs - MAX_HEARTBEAT_SPAN_MS,
     );
     while (this.state.isCapturing && this.state.nextHeartbeatAtMs <= untilMs) {
-      this.appendRecord({
+      this.appendSample({
         type: 'heartbeat',
         timestampMs: this.state.nextHeartbeatAtMs,
       });

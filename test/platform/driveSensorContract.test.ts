@@ -122,7 +122,8 @@ describe.each([
   it('starts a cooldown at the time of the sample clock', async () => {
     await sensor.startCooldown({ durationMs: 5000, isVehicleIgnored: true });
     expect(backend.state.cooldown).toEqual({
-      endsAtMs: timestampMs + 5000,
+      startsAtMs: timestampMs,
+      durationMs: 5000,
       isVehicleIgnored: true,
     });
   });

@@ -1,5 +1,8 @@
 import { parseTrace } from '../../../dev/traces/parseTrace';
-import { replayTrace } from '../../../dev/traces/replayTrace';
+import {
+  replayTrace,
+  replayTraceWithTriggers,
+} from '../../../dev/traces/replayTrace';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { buildSamples, holdSpeed } from '../../support/recordingScenarios';
 
@@ -53,4 +56,17 @@ describe('replayTrace', () => {
       ).toMatchObject([{ durationS: 150 }]);
     },
   );
+});
+
+describe('replayTraceWithTriggers', () => {
+  it('captures from 60 s after the geofence exit until the car has parked', async () => {
+    const { captureS } = await replayTraceWithTriggers(
+      await createTestDatabase(),
+      buildSamples([holdSpeed(54, 300), holdSpeed(0, 600)]),
+    );
+
+    // The exit is at 11 s, and the drive ends 180 s after the stop.
+    const expectedS = 300 + 180 - (11 + 60);
+    expect(Math.abs(captureS - expectedS)).toBeLessThanOrEqual(10);
+  });
 });
