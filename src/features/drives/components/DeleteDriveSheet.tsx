@@ -13,6 +13,13 @@ interface DeleteDriveSheetProps {
   onDeleted?(): void;
 }
 
+function selectMessageKey({ needsConfirmation, syncState }: Drive) {
+  if (needsConfirmation) {
+    return 'unconfirmedMessage';
+  }
+  return syncState === 'sent' ? 'syncedMessage' : 'message';
+}
+
 export function DeleteDriveSheet({
   drive,
   onClose,
@@ -39,11 +46,7 @@ export function DeleteDriveSheet({
     <ConfirmationSheet
       isVisible
       title={t('deletion.title')}
-      message={t(
-        drive.needsConfirmation
-          ? 'deletion.unconfirmedMessage'
-          : 'deletion.message',
-      )}
+      message={t(`deletion.${selectMessageKey(drive)}`)}
       confirmLabel={t('deletion.confirm')}
       isPending={deleteAction.isPending}
       errorMessage={hasError ? t('deletion.error') : null}

@@ -8,6 +8,7 @@ const TOPICS = [
   { key: 'phone', icon: 'cellphone-lock', color: 'success' },
   { key: 'server', icon: 'cloud-upload', color: 'accent' },
   { key: 'drivers', icon: 'account-multiple', color: 'clubCellColor' },
+  { key: 'parking', icon: 'shield-home', color: 'success' },
   { key: 'maps', icon: 'map', color: 'otherCellColor' },
   { key: 'controls', icon: 'tune-variant', color: 'accent' },
 ] as const;
