@@ -37,6 +37,7 @@ const FEATURES = [
   'replay',
   'sharing',
   'drives',
+  'places',
   'territory',
   'friends',
   'garage',

@@ -20,6 +20,7 @@ import {
   LeaderboardsScreen,
 } from '../features/leaderboards';
 import { OnboardingScreen } from '../features/onboarding';
+import { PlaceScreen, PlacesScreen } from '../features/places';
 import { ReplayScreen } from '../features/replay';
 import {
   AboutScreen,
@@ -89,6 +90,8 @@ export function RootNavigator() {
         <Stack.Screen name="Garage" component={GarageScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Places" component={PlacesScreen} />
+        <Stack.Screen name="Place" component={PlaceScreen} />
         <Stack.Screen name="Transfer" component={TransferScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -1,12 +1,10 @@
 import { and, between, desc, eq, isNull, sql } from 'drizzle-orm';
 import { findStartCity } from '../../common/cities';
-import {
-  computeDistanceM,
-  METERS_PER_LATITUDE_DEGREE,
-  type Coordinate,
-} from '../../common/geo';
+import { METERS_PER_LATITUDE_DEGREE, type Coordinate } from '../../common/geo';
 import { createPlace } from '../domain/places/createPlace';
 import { getDriveEndpoints } from '../domain/places/driveEndpoints';
+import { findNearestPlace } from '../domain/places/findNearestPlace';
+import type { TrackPoint } from '../shared/types/drive';
 import type { DrivePlaces, Place } from '../shared/types/place';
 import type { Database, Queryable } from './createDatabase';
 import { getDrive, getDriveRoute } from './driveQueries';
@@ -36,14 +34,9 @@ async function findNearestPlaceId(
         position.latitude + marginDeg,
       ),
     );
-  const [nearest] = candidates
-    .map(place => ({
-      id: place.id,
-      distanceM: computeDistanceM(place, position),
-    }))
-    .filter(({ distanceM }) => distanceM <= MAX_PLACE_DISTANCE_M)
-    .sort((a, b) => a.distanceM - b.distanceM);
-  return nearest?.id ?? null;
+  return (
+    findNearestPlace(candidates, position, MAX_PLACE_DISTANCE_M)?.id ?? null
+  );
 }
 
 /** Returns the ID of the place that `position` belongs to. */
@@ -65,10 +58,10 @@ async function findOrInsertPlace(
 export async function assignDrivePlaces(
   transaction: Queryable,
   driveId: string,
-  trackPoints: readonly Coordinate[],
+  trackPoints: TrackPoint[],
 ): Promise<void> {
-  const drive = (await getDrive(transaction, driveId))!;
-  const [start, end] = getDriveEndpoints(drive, trackPoints);
+  const { estimatedStart } = (await getDrive(transaction, driveId))!;
+  const [start, end] = getDriveEndpoints({ estimatedStart, trackPoints });
   await updateDrive(transaction, driveId, {
     startPlaceId: await findOrInsertPlace(transaction, start),
     endPlaceId: await findOrInsertPlace(transaction, end),

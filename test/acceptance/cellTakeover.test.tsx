@@ -20,10 +20,20 @@ const ROAD_CENTER = { latitude: -34.89, longitude: -56.18 };
 const getServer = setUpBackend();
 
 /** Records a drive to the east whose middle is ROAD_CENTER. */
-function recordCenteredDrive({ clock }: TestPlatform, distanceM: number): Promise<void> {
+function recordCenteredDrive(
+  { clock }: TestPlatform,
+  distanceM: number,
+): Promise<void> {
   const { samples } = buildDrive(
-    [driveStraight({ distanceM, speedKmh: 50 }), standStill({ durationS: 240 })],
-    { startMs: clock.timeMs, origin: offsetCoordinate(ROAD_CENTER, -distanceM / 2, 0), headingDeg: 90 },
+    [
+      driveStraight({ distanceM, speedKmh: 50 }),
+      standStill({ durationS: 240 }),
+    ],
+    {
+      startMs: clock.timeMs,
+      origin: offsetCoordinate(ROAD_CENTER, -distanceM / 2, 0),
+      headingDeg: 90,
+    },
   );
   return recordSamples(samples);
 }

@@ -23,7 +23,9 @@ it('empties the current holdings at 00:00 UTC on the 1st, and keeps the all-time
   await recordTestDrive(platform);
   await openTerritory();
   await waitFor(() => expect(listDrawnCellIds()).not.toEqual([]));
-  await screen.findByLabelText(`Your cells · January, ${listDrawnCellIds().length}`);
+  await screen.findByLabelText(
+    `Your cells · January, ${listDrawnCellIds().length}`,
+  );
   const cells = await platform.database.select().from(localCells);
   const cellIds = cells.map(cell => cell.cellId);
 

@@ -1,6 +1,7 @@
 import { offsetCoordinate } from '../../common/geo';
 import { deleteDrive } from '../../src/database/driveRepository';
 import {
+  countPlaces,
   getPlace,
   listPlaces,
   updatePlace,
@@ -23,11 +24,43 @@ it('lists the most visited place first, and then the newest', async () => {
   await storeDriveBetween(database, HOME, WORK);
   await storeDriveBetween(database, HOME, SHOP);
 
-  expect(await listPlaces(database)).toMatchObject([
+  expect(await listPlaces(database, { limit: 10 })).toMatchObject([
     { ...HOME, visitCount: 2 },
     { ...SHOP, visitCount: 1 },
     { ...WORK, visitCount: 1 },
   ]);
+});
+
+it('selects a page by offset and limit', async () => {
+  await storeDriveBetween(database, HOME, WORK);
+  await storeDriveBetween(database, HOME, SHOP);
+
+  expect(await listPlaces(database, { offset: 1, limit: 1 })).toMatchObject([
+    SHOP,
+  ]);
+});
+
+it('selects the places within bounds that cross the antimeridian', async () => {
+  const west = { latitude: -16.8, longitude: 179.99 };
+  await storeDriveBetween(database, west, { ...west, longitude: -179.99 });
+  await storeDriveBetween(database, west, { ...west, longitude: -179.9 });
+  const bounds = { west: 179.95, south: -17, east: 180.05, north: -16 };
+
+  expect(await listPlaces(database, { bounds, limit: 10 })).toMatchObject([
+    west,
+    { longitude: expect.closeTo(-179.99) },
+  ]);
+});
+
+it('returns the day of the latest arrival or departure', async () => {
+  const { endPlaceId } = await storeDriveBetween(database, HOME, WORK);
+  await storeDriveBetween(database, WORK, SHOP, {
+    startedAtMs: Date.UTC(2027, 1, 3),
+  });
+
+  expect(await getPlace(database, endPlaceId!)).toMatchObject({
+    lastVisitDay: '2027-02-03',
+  });
 });
 
 it('counts an arrival and a departure as one visit', async () => {
@@ -45,7 +78,8 @@ it('omits a place from the list once its last drive is deleted', async () => {
 
   await deleteDrive(database, drive.id);
 
-  expect(await listPlaces(database)).toMatchObject([WORK, HOME]);
+  expect(await listPlaces(database, { limit: 10 })).toMatchObject([WORK, HOME]);
+  expect(await countPlaces(database)).toBe(2);
 });
 
 it('lists a named place without drives', async () => {
@@ -54,7 +88,7 @@ it('lists a named place without drives', async () => {
 
   await deleteDrive(database, drive.id);
 
-  expect(await listPlaces(database)).toMatchObject([
+  expect(await listPlaces(database, { limit: 10 })).toMatchObject([
     { name: 'Home', visitCount: 0 },
   ]);
 });

@@ -59,7 +59,9 @@ export async function readStoredData({ database }: RecorderHarness) {
         route: await getDriveRoute(database, id),
       })),
     ),
-    visitCounts: (await listPlaces(database)).map(place => place.visitCount),
+    visitCounts: (await listPlaces(database, { limit: 10 })).map(
+      place => place.visitCount,
+    ),
     cells: await database.select().from(localCells),
     totals: await getLifetimeTotals(database),
   };

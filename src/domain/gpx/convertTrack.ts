@@ -6,7 +6,7 @@ import type { Clock } from '../../shared/types/device';
 import type { TrackPoint } from '../../shared/types/drive';
 import { findDiscardReason } from '../detection/discardRules';
 import { NO_FIX_TIMEOUT_MS } from '../detection/thresholds';
-import { driveNameSchema, MAX_DRIVE_NAME_LENGTH } from '../drives/driveName';
+import { customNameSchema, MAX_CUSTOM_NAME_LENGTH } from '../customName';
 import {
   getTotalDistanceM,
   measureSegments,
@@ -24,8 +24,8 @@ const GPS_EPOCH_MS = Date.UTC(1980, 0, 6);
 
 function convertTrackName(name: string): string | null {
   const codePoints = Array.from(collapseWhitespace(name).normalize('NFC'));
-  return driveNameSchema.parse(
-    codePoints.slice(0, MAX_DRIVE_NAME_LENGTH).join(''),
+  return customNameSchema.parse(
+    codePoints.slice(0, MAX_CUSTOM_NAME_LENGTH).join(''),
   );
 }
 

@@ -1,16 +1,13 @@
 import type { Coordinate } from '../../../common/geo';
-import type { Drive } from '../../shared/types/drive';
+import { getRoutePath, type RouteLine } from '../geometry/routePath';
 
 export type DriveEndpoints = [start: Coordinate, end: Coordinate];
 
-/** Returns where the car was parked before and after `drive`. */
-export function getDriveEndpoints(
-  drive: Pick<Drive, 'id' | 'estimatedStart'>,
-  trackPoints: readonly Coordinate[],
-): DriveEndpoints {
-  const [firstPoint] = trackPoints;
-  if (!firstPoint) {
-    throw new Error(`trackPoints of drive ${drive.id} is empty`);
+/** Returns where the car was parked before and after a drive along `route`. */
+export function getDriveEndpoints(route: RouteLine): DriveEndpoints {
+  const path = getRoutePath(route);
+  if (path.length === 0) {
+    throw new Error('route.trackPoints is empty; expected at least 1 point');
   }
-  return [drive.estimatedStart ?? firstPoint, trackPoints.at(-1)!];
+  return [path[0]!, path.at(-1)!];
 }

@@ -1,7 +1,11 @@
 import { cellToLatLng } from 'h3-js';
 import { MAX_PRIVACY_ZONE_RADIUS_M } from '../../../common/cells';
 import { computeDistanceM, type Coordinate } from '../../../common/geo';
-import type { Place } from '../../shared/types/place';
+import {
+  ZONE_SIZES,
+  type Place,
+  type ZoneSize,
+} from '../../shared/types/place';
 import type { Settings } from '../../shared/types/settings';
 
 /** A circle that uploads and cards leave out. */
@@ -14,10 +18,15 @@ export type ZoneSettings = Pick<Settings, 'hideParking'>;
 
 export const ZONE_RADII_M = { standard: 500, wide: MAX_PRIVACY_ZONE_RADIUS_M };
 
-function getZone(place: Place): PrivacyZone {
-  return place.zoneSize === 'standard'
-    ? { center: place.standardZoneCenter, radiusM: ZONE_RADII_M.standard }
-    : { center: place.wideZoneCenter, radiusM: ZONE_RADII_M.wide };
+/** Returns `off` if `hideParking` is false, and the most private size if the stored one is corrupt. */
+export function getEffectiveZoneSize(
+  { zoneSize }: Place,
+  { hideParking }: ZoneSettings,
+): ZoneSize {
+  if (!hideParking) {
+    return 'off';
+  }
+  return ZONE_SIZES.includes(zoneSize) ? zoneSize : 'wide';
 }
 
 /**
@@ -26,11 +35,17 @@ function getZone(place: Place): PrivacyZone {
  */
 export function listPrivacyZones(
   places: readonly Place[],
-  { hideParking }: ZoneSettings,
+  settings: ZoneSettings,
 ): PrivacyZone[] {
-  return hideParking
-    ? places.filter(place => place.zoneSize !== 'off').map(getZone)
-    : [];
+  return places.flatMap(place => {
+    const zoneSize = getEffectiveZoneSize(place, settings);
+    return zoneSize === 'off'
+      ? []
+      : {
+          center: place[`${zoneSize}ZoneCenter`],
+          radiusM: ZONE_RADII_M[zoneSize],
+        };
+  });
 }
 
 /** Returns true if no zone reaches within `marginM` of `coordinate`. */

@@ -1,4 +1,8 @@
 export { HomeMap } from './components/HomeMap';
-export { useLocalCellCount } from './hooks/cellQueries';
+export {
+  useDefaultTarget,
+  useLocalCellCount,
+  useLocalSource,
+} from './hooks/cellQueries';
 export { useSeason } from './hooks/seasonQueries';
 export { TerritoryScreen } from './screens/TerritoryScreen';

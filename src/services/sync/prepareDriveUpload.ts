@@ -25,10 +25,9 @@ export async function prepareDriveUpload(
   if (!places || !route) {
     return null;
   }
-  const { cellIds, trackPoints } = route;
-  const endpoints = getDriveEndpoints(drive, trackPoints);
+  const { cellIds } = route;
   const publicCellIds = selectPublicCellIds(
-    { cellIds, endpoints, places },
+    { cellIds, endpoints: getDriveEndpoints(route), places },
     settings,
   );
   return {

@@ -25,6 +25,8 @@ export type RootStackParamList = {
   Garage: undefined;
   DeleteAccount: undefined;
   Settings: undefined;
+  Places: undefined;
+  Place: { placeId: string };
   Transfer: undefined;
   About: undefined;
   Privacy: undefined;

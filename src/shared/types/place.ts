@@ -18,6 +18,8 @@ export interface Place extends Coordinate {
 export interface ListedPlace extends Place {
   /** The number of arrivals or of departures, whichever is larger. */
   visitCount: number;
+  /** The `day` of its latest drive, or null if it has none. */
+  lastVisitDay: string | null;
 }
 
 /** Both are the same place if the drive returned to its start. */

@@ -62,7 +62,7 @@ it('assigns shared places to all drives', async () => {
   await startBackfill();
   await jest.runAllTimersAsync();
 
-  expect(await listPlaces(database)).toMatchObject([
+  expect(await listPlaces(database, { limit: 10 })).toMatchObject([
     { visitCount: 3 },
     { visitCount: 3 },
   ]);
@@ -79,12 +79,12 @@ it('stops at dispose', async () => {
 
 it('resumes with the places of the interrupted run', async () => {
   await runInterruptedBackfill();
-  const firstPlaces = await listPlaces(database);
+  const firstPlaces = await listPlaces(database, { limit: 10 });
 
   await startBackfill();
   await jest.runAllTimersAsync();
 
-  expect(await listPlaces(database)).toEqual(
+  expect(await listPlaces(database, { limit: 10 })).toEqual(
     firstPlaces.map(place => ({ ...place, visitCount: 3 })),
   );
 });

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { HeaderMenu } from '../../../shared/components/HeaderMenu';
 import { ListRow } from '../../../shared/components/ListRow';
+import { RenameSheet } from '../../../shared/components/RenameSheet';
 import { colors } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import type { Drive } from '../../../shared/types/drive';
 import { useDriveExport } from '../../transfer';
+import { useDriveMutations } from '../hooks/driveQueries';
+import { getDriveTitle } from '../utils/getDriveTitle';
 import { DeleteDriveSheet } from './DeleteDriveSheet';
-import { RenameDriveSheet } from './RenameDriveSheet';
 
 interface DriveActionsProps {
   drive: Drive;
@@ -26,6 +28,7 @@ export function DriveActions({
 }: DriveActionsProps) {
   const { t } = useTranslation('driveDetail');
   const navigation = useAppNavigation();
+  const { renameDrive } = useDriveMutations(drive.id);
   const exportAction = useDriveExport(drive.id);
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setVisibleSheet(null);
@@ -69,9 +72,12 @@ export function DriveActions({
           />
         </HeaderMenu>
       )}
-      <RenameDriveSheet
-        drive={drive}
+      <RenameSheet
         isVisible={visibleSheet === 'rename'}
+        title={t('renameTitle')}
+        name={drive.name}
+        defaultTitle={getDriveTitle({ ...drive, name: null })}
+        onSave={renameDrive}
         onClose={closeSheet}
       />
       {visibleSheet === 'delete' && (

@@ -9,6 +9,7 @@ import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { useServices } from '../../../shared/hooks/useServices';
 import type { AppMapHandle } from '../../../shared/map/components/AppMap';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { DrivePlacesCard } from '../../places';
 import { DriveSyncCard } from '../../sync';
 import { CollapsingHeader } from '../components/CollapsingHeader';
 import { DriveActions } from '../components/DriveActions';
@@ -89,6 +90,7 @@ export function DriveDetailScreen({
                     navigation.navigate('RouteMap', { driveId, eventType })
                   }
                 />
+                <DrivePlacesCard driveId={driveId} />
                 <DriveSyncCard drive={drive} />
               </>
             ) : (

@@ -7,13 +7,14 @@ import { AccountAddressRow } from '../components/AccountAddressRow';
 import { AccountRow } from '../components/AccountRow';
 import { DeviceOnlyRow } from '../components/DeviceOnlyRow';
 import { DrivesSection } from '../components/DrivesSection';
+import { HideParkingRow } from '../components/HideParkingRow';
 import { HidePublicRow } from '../components/HidePublicRow';
 import { RecordingSection } from '../components/RecordingSection';
 import { SettingsSection } from '../components/SettingsSection';
 import { SignOutRow } from '../components/SignOutRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'places']);
   const hasAccount = useSessionStatus() !== 'signedOut';
 
   return (
@@ -25,6 +26,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <SettingsSection title={t('privacy.title')}>
         <DeviceOnlyRow />
         <HidePublicRow />
+        <HideParkingRow />
+        <ListRow
+          icon="map-marker-radius"
+          title={t('places:title')}
+          subtitle={t('places:settingsDescription')}
+          onPress={() => navigation.navigate('Places')}
+        />
         <ListRow
           icon="shield-check"
           title={t('privacy.link')}

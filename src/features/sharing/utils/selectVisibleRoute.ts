@@ -3,6 +3,7 @@ import {
   getTotalDistanceM,
   measureSegments,
 } from '../../../domain/geometry/measureSegments';
+import { listEstimatedLines } from '../../../domain/geometry/routePath';
 import { splitTrack } from '../../../domain/geometry/splitTrack';
 import {
   isOutsideZones,
@@ -38,9 +39,10 @@ function sumLengthsM(paths: readonly MeasuredPoint[][]): number {
 
 /** Returns the part of `route` that a card may show. */
 export async function selectVisibleRoute(
-  { trackPoints, elevationProfile }: DriveRoute,
+  route: DriveRoute,
   zones: readonly PrivacyZone[],
 ): Promise<VisibleRoute> {
+  const { trackPoints, elevationProfile } = route;
   const { segments, gaps } = splitTrack(trackPoints);
   const measuredSegments = measureSegments(segments);
   const totalDistanceM = getTotalDistanceM(measuredSegments);
@@ -58,7 +60,7 @@ export async function selectVisibleRoute(
     return {
       linePaths,
       gapPaths: clipPaths(
-        gaps.map(gap => [gap.from, gap.to]),
+        [...listEstimatedLines(route), ...gaps.map(gap => [gap.from, gap.to])],
         zones,
       ),
       elevationProfile: elevationProfile.filter(point =>

@@ -12,6 +12,7 @@ import maps from './maps.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import permissions from './permissions.json';
+import places from './places.json';
 import recording from './recording.json';
 import replay from './replay.json';
 import settings from './settings.json';
@@ -35,6 +36,7 @@ export const es: typeof en = {
   notifications,
   onboarding,
   permissions,
+  places,
   recording,
   replay,
   settings,

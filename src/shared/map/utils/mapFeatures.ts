@@ -35,21 +35,28 @@ export function buildLineFeature(path: readonly Coordinate[]): MapFeature {
   };
 }
 
-/** `cellId` may have any resolution. */
-export function buildCellFeature(
-  cellId: string,
+/** `outline` does not repeat its first coordinate. */
+export function buildPolygonFeature(
+  outline: readonly Coordinate[],
   properties: GeoJsonProperties = {},
 ): MapFeature {
-  const ring = convertToContinuousPositions(
-    cellToBoundary(cellId).map(vertex => ({
-      latitude: vertex[0],
-      longitude: vertex[1],
-    })),
-  );
+  const ring = convertToContinuousPositions(outline);
   ring.push(ring[0]!);
   return {
     type: 'Feature',
     properties,
     geometry: { type: 'Polygon', coordinates: [ring] },
   };
+}
+
+/** `cellId` may have any resolution. */
+export function buildCellFeature(
+  cellId: string,
+  properties: GeoJsonProperties = {},
+): MapFeature {
+  const outline = cellToBoundary(cellId).map(vertex => ({
+    latitude: vertex[0],
+    longitude: vertex[1],
+  }));
+  return buildPolygonFeature(outline, properties);
 }

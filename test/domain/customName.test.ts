@@ -1,4 +1,4 @@
-import { driveNameSchema } from '../../../src/domain/drives/driveName';
+import { customNameSchema } from '../../src/domain/customName';
 
 it.each([
   [' To\tthe\nbeach ', 'To the beach'],
@@ -7,5 +7,5 @@ it.each([
   ['', null],
   [' \u200B ', null],
 ])('parses %j as %j', (input, expectedName) => {
-  expect(driveNameSchema.parse(input)).toBe(expectedName);
+  expect(customNameSchema.parse(input)).toBe(expectedName);
 });

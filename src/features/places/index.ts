@@ -1,0 +1,3 @@
+export { DrivePlacesCard } from './components/DrivePlacesCard';
+export { PlaceScreen } from './screens/PlaceScreen';
+export { PlacesScreen } from './screens/PlacesScreen';
