@@ -18,11 +18,14 @@ import { createToastStore } from '../store/toastStore';
 import { createAccountServices } from './createAccountServices';
 
 function createCoreServices(platform: PlatformServices): CoreServices {
+  const recordingStore = createRecordingStore();
   return {
     ...platform,
-    database: createDatabase(platform.sqlExecutor),
+    database: createDatabase(platform.sqlExecutor, () =>
+      recordingStore.setState({ isDatabaseCorrupt: true }),
+    ),
     queryClient: createQueryClient(),
-    recordingStore: createRecordingStore(),
+    recordingStore,
     settingsStore: createSettingsStore(
       platform.keyValueStore,
       platform.deviceLocale.countryCode,
@@ -67,17 +70,29 @@ export function createAppServices(platform: PlatformServices): AppServices {
   }
 
   let startPromise: Promise<void> | null = null;
+  function ensureStarted(): Promise<void> {
+    startPromise ??= startServices().catch(error => {
+      startPromise = null;
+      throw error;
+    });
+    return startPromise;
+  }
+
   return {
     ...core,
     ...accountServices,
     ...permissionServices,
     recorder,
-    start() {
-      startPromise ??= startServices().catch(error => {
-        startPromise = null;
-        throw error;
+    start: ensureStarted,
+    async resetDatabase() {
+      await core.database.archiveDatabase();
+      startPromise = null;
+      await ensureStarted();
+      await accountServices.sessionStore.saveState({
+        isCellHistoryRestored: false,
       });
-      return startPromise;
+      core.recordingStore.setState({ isDatabaseCorrupt: false });
+      await invalidateLocalQueries(core.queryClient);
     },
     async dispose() {
       await positionTracker.dispose();

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlExecutor } from '../shared/types/storage';
+import { isCorruptionError, unwrapQueryError } from './databaseErrors';
 
 /**
  * A database or one of its transactions. drizzle's own `transaction` is omitted because it is not
@@ -12,7 +12,8 @@ export type Queryable = Pick<
   'select' | 'insert' | 'update' | 'delete' | 'run' | 'values'
 >;
 
-export interface Database extends Queryable {
+export interface Database
+  extends Queryable, Pick<SqlExecutor, 'archiveDatabase'> {
   /**
    * Runs `operation` atomically. Other statements wait until it settles, so `operation` must query
    * through `transaction` only.
@@ -38,29 +39,40 @@ async function rollBackTransaction(executor: SqlExecutor): Promise<void> {
 }
 
 /** Serializes all statements and transactions on `executor`. */
-export function createDatabase(executor: SqlExecutor): Database {
+export function createDatabase(
+  executor: SqlExecutor,
+  onCorruption?: () => void,
+): Database {
   const mutex = new Mutex();
-  const transaction = createQueryable((sql, parameters) =>
-    executor.executeSql(sql, parameters),
-  );
+  const executeSql: SqlExecutor['executeSql'] = (sql, parameters) =>
+    executor.executeSql(sql, parameters).catch(error => {
+      if (isCorruptionError(error)) {
+        onCorruption?.();
+      }
+      throw error;
+    });
+  const transaction = createQueryable(executeSql);
   const runTransaction: Database['runTransaction'] = operation =>
     mutex.runExclusive(async () => {
-      await executor.executeSql('BEGIN IMMEDIATE', []);
+      await executeSql('BEGIN IMMEDIATE', []);
       try {
         const result = await operation(transaction);
-        await executor.executeSql('COMMIT', []);
+        await executeSql('COMMIT', []);
         return result;
       } catch (error) {
         await rollBackTransaction(executor);
-        // drizzle's error message lists the parameters, which would put the route in the log.
-        throw error instanceof DrizzleQueryError ? error.cause : error;
+        throw unwrapQueryError(error);
       }
     });
 
   return Object.assign(
     createQueryable((sql, parameters) =>
-      mutex.runExclusive(() => executor.executeSql(sql, parameters)),
+      mutex.runExclusive(() => executeSql(sql, parameters)),
     ),
-    { runTransaction },
+    {
+      runTransaction,
+      archiveDatabase: () =>
+        mutex.runExclusive(() => executor.archiveDatabase()),
+    },
   );
 }

@@ -1,3 +1,4 @@
+import { exists, moveFile } from '@dr.pogodin/react-native-fs';
 import { open, type DB } from '@op-engineering/op-sqlite';
 import type { SqlExecutor } from '../shared/types/storage';
 import NativeAppEnvironment from './specs/NativeAppEnvironment';
@@ -18,6 +19,21 @@ async function openConnection(): Promise<DB> {
   }
 }
 
+async function archiveFiles(): Promise<void> {
+  const directory = await NativeAppEnvironment.getNoBackupDirectory();
+  const archivePrefix = `corrupt-${Date.now()}-`;
+  // The main file moves last, so that a new database never meets the old write-ahead log.
+  for (const suffix of ['-wal', '-shm', '']) {
+    const fileName = DATABASE_FILE_NAME + suffix;
+    if (await exists(`${directory}/${fileName}`)) {
+      await moveFile(
+        `${directory}/${fileName}`,
+        `${directory}/${archivePrefix}${fileName}`,
+      );
+    }
+  }
+}
+
 /** The first statement opens the database. If opening fails, the next statement retries. */
 export function createOpSqliteExecutor(): SqlExecutor {
   let connection: DB | null = null;
@@ -25,6 +41,11 @@ export function createOpSqliteExecutor(): SqlExecutor {
     async executeSql(sql, parameters) {
       connection ??= await openConnection();
       return (await connection.executeRaw(sql, parameters)).rawRows;
+    },
+    async archiveDatabase() {
+      connection?.close();
+      connection = null;
+      await archiveFiles();
     },
   };
 }

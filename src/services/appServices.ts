@@ -64,4 +64,6 @@ export type AccountDependencies = Pick<
 export interface AppServices
   extends CoreServices, AccountServices, PermissionServices, ServiceLifecycle {
   recorder: Recorder;
+  /** Archives a corrupt database, and starts the services on an empty one. */
+  resetDatabase(): Promise<void>;
 }

@@ -17,6 +17,8 @@ export interface RecordingState {
   discardReason: DiscardReason | InterruptionReason | null;
   /** True while database writes fail. The samples stay in the journal until a retry succeeds. */
   hasStorageError: boolean;
+  /** True once any statement has found the database file corrupt. */
+  isDatabaseCorrupt: boolean;
 }
 
 /** The recorder's in-memory state for the screens. The database is the source of truth. */
@@ -27,5 +29,6 @@ export function createRecordingStore(): RecordingStore {
     activeDrive: null,
     discardReason: null,
     hasStorageError: false,
+    isDatabaseCorrupt: false,
   }));
 }

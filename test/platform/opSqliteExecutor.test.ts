@@ -1,3 +1,4 @@
+import { moveFile } from '@dr.pogodin/react-native-fs';
 import { open } from '@op-engineering/op-sqlite';
 import { createOpSqliteExecutor } from '../../src/platform/opSqliteExecutor';
 
@@ -8,6 +9,10 @@ const mockConnection = {
 
 jest.mock('@op-engineering/op-sqlite', () => ({
   open: jest.fn(() => mockConnection),
+}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  exists: async (path: string) => !path.endsWith('-shm'),
+  moveFile: jest.fn(),
 }));
 jest.mock('../../src/platform/specs/NativeAppEnvironment', () => ({
   getNoBackupDirectory: async () => '/data/no_backup',
@@ -48,4 +53,30 @@ it('closes the connection and reopens it after a failed configuration', async ()
   await executor.executeSql('SELECT 1', []);
   expect(mockConnection.close).toHaveBeenCalledTimes(1);
   expect(open).toHaveBeenCalledTimes(2);
+});
+
+describe('archiveDatabase', () => {
+  it('renames the write-ahead log and then the database', async () => {
+    jest.spyOn(Date, 'now').mockReturnValueOnce(1234);
+    await createOpSqliteExecutor().archiveDatabase();
+    expect(jest.mocked(moveFile).mock.calls).toEqual([
+      [
+        '/data/no_backup/hexmile.sqlite-wal',
+        '/data/no_backup/corrupt-1234-hexmile.sqlite-wal',
+      ],
+      [
+        '/data/no_backup/hexmile.sqlite',
+        '/data/no_backup/corrupt-1234-hexmile.sqlite',
+      ],
+    ]);
+  });
+
+  it('closes the connection, so that the next statement opens a new file', async () => {
+    const executor = createOpSqliteExecutor();
+    await executor.executeSql('SELECT 1', []);
+    await executor.archiveDatabase();
+    await executor.executeSql('SELECT 1', []);
+    expect(mockConnection.close).toHaveBeenCalledTimes(1);
+    expect(open).toHaveBeenCalledTimes(2);
+  });
 });

@@ -22,6 +22,7 @@ export async function startTestRecorder(
   harness.clock.advanceTo(getTimestampMs(0));
   startedRecorders.push(harness.recorder);
   await harness.recorder.start();
+  await harness.recorder.processPendingSamples();
   return harness;
 }
 
@@ -34,6 +35,8 @@ export async function restartRecorder(harness: RecorderHarness): Promise<void> {
   harness.recorder = createRecorder({ ...harness });
   startedRecorders.push(harness.recorder);
   await harness.recorder.start();
+  // The first cycle logs its own failure.
+  await Promise.allSettled([harness.recorder.processPendingSamples()]);
 }
 
 export async function processSamples(

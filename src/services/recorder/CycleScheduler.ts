@@ -29,6 +29,7 @@ export class CycleScheduler {
         this.queueCycle();
       }
     });
+    this.queueCycle();
   }
 
   /** Resolves once the queued tasks have finished. */

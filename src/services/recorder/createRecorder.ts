@@ -20,9 +20,9 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   const scheduler = new CycleScheduler(context);
 
   return {
-    start() {
+    async start() {
+      await scheduler.runTask(resumeRecording);
       scheduler.start();
-      return scheduler.runTask(resumeRecording);
     },
     startManualDrive: () => scheduler.runTask(startManualDrive),
     stopDrive: () => scheduler.runTask(stopDrive),

@@ -8,12 +8,10 @@ export async function isSensorCapturing({
   return (await driveSensor.getStatus()).mode === 'capturing';
 }
 
+/** Restores the active drive without reading the journal, whose backlog can take minutes. */
 export async function resumeRecording(context: RecorderContext): Promise<void> {
-  await tryRunRecordingCycle(context);
-  if (
-    context.recordingStore.getState().hasStorageError &&
-    (await isSensorCapturing(context))
-  ) {
+  context.cachedCheckpoint = null;
+  if (await isSensorCapturing(context)) {
     await loadActiveDrive(context);
   }
 }

@@ -2,7 +2,7 @@ import type { Coordinate } from '../../../common/geo';
 
 /** Turns journaled samples into drives. It runs without any mounted component. */
 export interface Recorder {
-  /** Resumes from the stored cursor and subscribes to the sensor. */
+  /** Restores the active drive. It resolves before the journal is processed or a drive finalized. */
   start(): Promise<void>;
   /** Removes subscriptions and timers, and waits for pending work. An open drive stays open. */
   dispose(): Promise<void>;

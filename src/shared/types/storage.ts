@@ -4,6 +4,8 @@ export type SqlValue = string | number | null;
 export interface SqlExecutor {
   /** Executes one statement and returns its rows as arrays of column values. */
   executeSql(sql: string, parameters: SqlValue[]): Promise<unknown[][]>;
+  /** Keeps the database under another name. The next statement runs on a new, empty one. */
+  archiveDatabase(): Promise<void>;
 }
 
 export interface KeyValueStore {

@@ -1,0 +1,114 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  createTestPlatform,
+  type TestPlatform,
+} from '../support/createTestPlatform';
+import { buildSamples, holdSpeed } from '../support/recordingScenarios';
+import { recordTestDrive } from '../support/recordTestDrive';
+import { closeApp, pressControl, renderApp } from '../support/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('a journal backlog', () => {
+  /** Keeps the first read of the journal pending until the returned function is called. */
+  function suspendJournalRead({ driveSensor }: TestPlatform) {
+    let resolveRead: (records: []) => void;
+    jest.spyOn(driveSensor, 'readSamples').mockReturnValueOnce(
+      new Promise(resolve => {
+        resolveRead = resolve;
+      }),
+    );
+    return () => act(async () => resolveRead([]));
+  }
+
+  it('does not delay the first screen', async () => {
+    const platform = await createTestPlatform();
+    const resumeJournalRead = suspendJournalRead(platform);
+
+    await renderApp(platform);
+
+    expect(
+      screen.getByRole('button', { name: 'Start recording' }),
+    ).toBeOnTheScreen();
+    await resumeJournalRead();
+  });
+
+  it('leaves the first screen passive if a drive is recording', async () => {
+    const platform = await createTestPlatform();
+    await renderApp(platform);
+    await pressControl('Start recording');
+    await closeApp();
+    const resumeJournalRead = suspendJournalRead(platform);
+
+    await renderApp(platform);
+
+    expect(screen.getByRole('button')).toHaveAccessibleName('Stop');
+    await resumeJournalRead();
+  });
+});
+
+describe('a corrupt database', () => {
+  async function renderCorruptApp(tableName?: string) {
+    const platform = await createTestPlatform();
+    platform.sqlExecutor.corruptFile(tableName);
+    await renderApp(platform);
+    await screen.findByText('Your drive history is damaged');
+    return platform;
+  }
+
+  async function confirmReset() {
+    await pressControl('Start again');
+    await pressControl('Set aside and start again');
+  }
+
+  it('is archived only after confirmation', async () => {
+    const { sqlExecutor } = await renderCorruptApp();
+
+    await pressControl('Start again');
+    expect(sqlExecutor.archivedDatabases).toHaveLength(0);
+    await pressControl('Set aside and start again');
+
+    await screen.findByText('Start recording');
+    expect(sqlExecutor.archivedDatabases).toHaveLength(1);
+  });
+
+  it('loses no drive that was journaled before the reset', async () => {
+    const { driveSensor } = await renderCorruptApp();
+    await driveSensor.startCapture('automatic');
+    driveSensor.emitSamples(
+      buildSamples([holdSpeed(60, 180), holdSpeed(0, 190)]),
+    );
+
+    await confirmReset();
+
+    expect(
+      await screen.findByRole('button', { name: /3\.0 km/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows an error if the file cannot be archived', async () => {
+    const { sqlExecutor } = await renderCorruptApp();
+    jest.spyOn(console, 'error').mockImplementation();
+    jest
+      .spyOn(sqlExecutor, 'archiveDatabase')
+      .mockRejectedValue(new Error('EIO'));
+
+    await confirmReset();
+
+    expect(await screen.findByText(/^Couldn’t start again/)).toBeOnTheScreen();
+  });
+
+  it('can be reset from the home screen if only one table is damaged', async () => {
+    const platform = await renderCorruptApp('lifetime_totals');
+
+    await confirmReset();
+    await waitFor(() =>
+      expect(screen.queryByText('Your drive history is damaged')).toBeNull(),
+    );
+    await recordTestDrive(platform);
+
+    expect(
+      await screen.findByRole('button', { name: /3\.0 km/ }),
+    ).toBeOnTheScreen();
+  });
+});
