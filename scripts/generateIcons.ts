@@ -7,7 +7,7 @@ import {
   LOGO_HEXAGON_PATH,
   LOGO_ROAD_PATH,
   LOGO_VIEW_BOX_SIZE,
-} from '../src/shared/constants/logo';
+} from '../common/logo';
 import { colors } from '../src/shared/constants/theme';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';

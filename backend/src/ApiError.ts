@@ -24,3 +24,14 @@ export class ApiError extends Error {
 export function createFieldError(field: string, description: string): ApiError {
   return new ApiError('invalid_request', `${field}: ${description}`, { field });
 }
+
+export function createDriverNotFoundError(userId: string): ApiError {
+  return new ApiError('not_found', `No driver has userId ${userId}`);
+}
+
+export function createSuspensionError(suspendedAt: Date): ApiError {
+  return new ApiError(
+    'account_suspended',
+    `The account was suspended at ${suspendedAt.toISOString()}`,
+  );
+}

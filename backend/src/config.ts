@@ -1,4 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 
 const commaSeparatedSchema = z
@@ -14,6 +15,8 @@ const privateKeySchema = z.string().transform((pem, context) => {
     return z.NEVER;
   }
 });
+
+const mailboxSchema = z.string().includes('@', 'must contain an email address');
 
 const PRIVATE_ADDRESS_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
@@ -36,7 +39,8 @@ const environmentSchema = z
       protocol: /^smtps?$/,
       error: 'must be an smtp:// or smtps:// URL',
     }),
-    MAIL_FROM: z.string().includes('@', 'must contain an email address'),
+    MAIL_FROM: mailboxSchema,
+    SUPPORT_EMAIL: mailboxSchema.optional(),
     PUBLIC_URL: z
       .url({
         protocol: /^https?$/,
@@ -97,4 +101,10 @@ export function parseConfig(
     throw new Error(`Invalid configuration. ${descriptions.join('; ')}`);
   }
   return result.data;
+}
+
+/** Returns the address of SUPPORT_EMAIL, or else of MAIL_FROM, without a display name. */
+export function getSupportEmail(config: Config): string {
+  const mailbox = config.SUPPORT_EMAIL ?? config.MAIL_FROM;
+  return parseAddresses(mailbox, { flatten: true })[0]?.address || mailbox;
 }

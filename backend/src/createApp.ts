@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -20,12 +21,19 @@ import { sendErrorResponse } from './http/errorHandler';
 import { createAddressRateLimiter } from './http/rateLimits';
 import { registerApiRoutes } from './routes/registerApiRoutes';
 import { registerAppLinkRoutes } from './routes/registerAppLinkRoutes';
+import { registerPageRoutes } from './routes/registerPageRoutes';
 import type { ServiceContext } from './services/serviceContext';
-import { SIGN_IN_SCRIPT_SOURCE } from './templates/signInPage';
+import { TOKEN_SCRIPT } from './templates/deletionPages';
+import { SIGN_IN_SCRIPT } from './templates/signInPage';
 
 /** The largest valid request, a full drive upload, has about 90 KiB. */
 const MAX_BODY_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
+
+/** Returns the Content-Security-Policy source that allows exactly `script`. */
+function createScriptSource(script: string): string {
+  return `'sha256-${createHash('sha256').update(script).digest('base64')}'`;
+}
 
 /** Some clients send a Content-Type without a body, which Fastify would fail to parse. */
 async function ignoreEmptyBodyType({ headers }: FastifyRequest): Promise<void> {
@@ -82,7 +90,10 @@ export async function createApp(
         defaultSrc: ["'none'"],
         frameAncestors: ["'none'"],
         styleSrc: ["'unsafe-inline'"],
-        scriptSrc: [SIGN_IN_SCRIPT_SOURCE],
+        fontSrc: ["'self'"],
+        formAction: ["'self'"],
+        imgSrc: ['data:'],
+        scriptSrc: [SIGN_IN_SCRIPT, TOKEN_SCRIPT].map(createScriptSource),
       },
     },
   });
@@ -107,6 +118,7 @@ export async function createApp(
 
   registerApiRoutes(app, context);
   registerAppLinkRoutes(app, config);
+  await app.register(async pages => registerPageRoutes(pages, context));
   app.get('/openapi.json', { schema: { hide: true } }, async () =>
     app.swagger(),
   );

@@ -1,5 +1,5 @@
 import { APPLE_ORIGIN, AppleClient } from './apple/AppleClient';
-import type { Config } from './config';
+import { getSupportEmail, type Config } from './config';
 import { closeDatabase, connectDatabase } from './database/connection';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
@@ -37,6 +37,7 @@ export function createServiceContext(
     appleClient: createAppleClient(config),
     logger,
     publicUrl: config.PUBLIC_URL,
+    supportEmail: getSupportEmail(config),
     getCurrentTime: () => new Date(),
   };
 }

@@ -37,6 +37,7 @@ describe('authentication', () => {
         'createAppleNonce',
         'signInWithApple',
         'getAccountExistence',
+        'getSupportContact',
         'getHealth',
       ],
     );
@@ -136,6 +137,7 @@ describe('bad input', () => {
         name: 'Club',
         query: 'a',
         language: 'en',
+        reason: 'cheating',
       },
       ...{ metric: 'area', scope: 'city', period: 'week', offset: 0 },
       sinceVersion: '1-0',

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { driverSchema } from './account';
 import { citySummarySchema } from './catalog';
 import {
   cityIdSchema,
@@ -8,7 +7,11 @@ import {
   searchQuerySchema,
   timestampSchema,
 } from './fields';
-import { boardQuerySchema, leaderboardPageSchema } from './leaderboards';
+import {
+  boardQuerySchema,
+  leaderboardPageSchema,
+  listedDriverSchema,
+} from './leaderboards';
 import type { RouteTable } from './routeDefinition';
 
 export const MAX_CLUB_MEMBERS = 200;
@@ -30,7 +33,7 @@ const clubSummarySchema = z.object({
   areaM2: z.number(),
 });
 
-const clubMemberSchema = driverSchema.extend({
+const clubMemberSchema = listedDriverSchema.extend({
   isOwner: z.boolean(),
   joinedAt: timestampSchema,
 });
@@ -41,7 +44,7 @@ const clubSchema = clubSummarySchema.extend({
   viewerRole: z.enum(['owner', 'member', 'none']),
   /** Present if the club would refuse the viewer, with this error code. */
   joinRefusal: joinRefusalSchema.optional(),
-  /** In joining order. A hidden member is listed only for that member, friends and the owner. */
+  /** In joining order. Only the owner gets the members whom hiding or a block conceals. */
   members: z.array(clubMemberSchema),
   createdAt: timestampSchema,
 });

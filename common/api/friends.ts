@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { driverSchema } from './account';
-import { idSchema, searchQuerySchema } from './fields';
+import { idSchema, pageOffsetSchema, searchQuerySchema } from './fields';
 import { periodQuerySchema } from './leaderboards';
 import type { RouteTable } from './routeDefinition';
 
-const userParamsSchema = z.object({ userId: idSchema });
+export const FRIEND_REQUEST_PAGE_SIZE = 20;
+
+export const userParamsSchema = z.object({ userId: idSchema });
 
 /** `outgoing` is a pending request from the viewer, and `incoming` is one to the viewer. */
 const relationSchema = z.enum(['none', 'outgoing', 'incoming', 'friend']);
@@ -15,7 +17,10 @@ const driverSearchResultSchema = driverSchema.extend({
 
 const friendListSchema = z.object({
   friends: z.array(driverSchema),
+  /** The first page of `GET /friend-requests`. */
   incomingRequests: z.array(driverSchema),
+  /** The total over all pages. A response that release 1.0.1 cached lacks it. */
+  incomingRequestCount: z.int().optional(),
   outgoingRequests: z.array(driverSchema),
 });
 
@@ -61,6 +66,27 @@ export const friendRoutes = {
     auth: 'profile',
     status: 200,
     response: friendListSchema,
+  },
+  listFriendRequests: {
+    summary: 'List one page of the incoming friend requests, newest first',
+    method: 'GET',
+    path: '/friend-requests',
+    auth: 'profile',
+    query: z.object({ offset: pageOffsetSchema }),
+    status: 200,
+    response: z.object({
+      rows: z.array(driverSchema),
+      nextOffset: z.int().nullable(),
+    }),
+  },
+  getFriendRelation: {
+    summary: 'Get the relation to another driver',
+    method: 'GET',
+    path: '/friends/:userId',
+    auth: 'profile',
+    params: userParamsSchema,
+    status: 200,
+    response: z.object({ relation: relationSchema }),
   },
   sendFriendRequest: {
     summary: 'Send a friend request. Crossing requests become a friendship',

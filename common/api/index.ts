@@ -9,5 +9,6 @@ export * from './friends';
 export * from './leaderboards';
 export * from './routeDefinition';
 export * from './routes';
+export * from './safety';
 export * from './seasons';
 export * from './territory';

@@ -30,7 +30,13 @@ export const boardQuerySchema = periodQuerySchema.extend({
   offset: pageOffsetSchema,
 });
 
-const leaderboardRowSchema = driverSchema.extend({
+export const listedDriverSchema = driverSchema.extend({
+  /** If present, a block hides the driver: `car` is null and `displayName` is HIDDEN_DRIVER_NAME. */
+  isHidden: z.literal(true).optional(),
+});
+
+/** The `userId` of a hidden row is random. */
+const leaderboardRowSchema = listedDriverSchema.extend({
   rank: z.int(),
   /** Metres for `distance` and `longest_ride`, square metres for `area`, or a trophy count. */
   value: z.number(),
@@ -54,6 +60,7 @@ const cityStandingSchema = z.object({
   driverCount: z.int(),
 });
 
+export type ListedDriver = z.infer<typeof listedDriverSchema>;
 export type LeaderboardMetric = (typeof LEADERBOARD_METRICS)[number];
 export type LeaderboardScope = (typeof LEADERBOARD_SCOPES)[number];
 export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;

@@ -7,6 +7,7 @@ import { driveRoutes } from './drives';
 import { friendRoutes } from './friends';
 import { leaderboardRoutes } from './leaderboards';
 import type { RouteTable } from './routeDefinition';
+import { safetyRoutes } from './safety';
 import { seasonRoutes } from './seasons';
 import { territoryRoutes } from './territory';
 
@@ -21,6 +22,7 @@ export const apiRoutes = {
   ...leaderboardRoutes,
   ...friendRoutes,
   ...clubRoutes,
+  ...safetyRoutes,
   getHealth: {
     summary: 'Check that the database answers',
     method: 'GET',

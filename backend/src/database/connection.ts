@@ -19,6 +19,7 @@ export const ADVISORY_LOCK_IDS = {
   migration: 1,
   game: 2,
   signInEmail: 3,
+  userPair: 4,
 };
 
 export type Database = ReturnType<typeof connectDatabase>;

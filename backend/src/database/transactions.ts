@@ -1,8 +1,8 @@
 // Writers avoid deadlocks by locking in one order: the game lock, the acting user's row, and then
 // cell claims, area scores and rollups, each in primary key order. A user's history and other
-// scores are guarded by that user's row lock.
+// scores are guarded by that user's row lock. The lock on a pair of users follows the user's row.
 import { eq, sql } from 'drizzle-orm';
-import { ApiError } from '../ApiError';
+import { ApiError, createSuspensionError } from '../ApiError';
 import {
   ADVISORY_LOCK_IDS,
   wrapClient,
@@ -80,12 +80,15 @@ export function runUserTransaction<Result>(
 ): Promise<Result> {
   return runSharedTransaction(database, async transaction => {
     const [user] = await transaction
-      .select({ id: users.id })
+      .select({ suspendedAt: users.suspendedAt })
       .from(users)
       .where(eq(users.id, userId))
       .for('no key update');
     if (!user) {
       throw new ApiError('unauthorized', `The account ${userId} was deleted`);
+    }
+    if (user.suspendedAt) {
+      throw createSuspensionError(user.suspendedAt);
     }
     return operation(transaction);
   });

@@ -1,18 +1,27 @@
 import type { FastifyRequest } from 'fastify';
-import type { RouteDefinition } from '../../../common/api';
-import { ApiError } from '../ApiError';
+import { apiRoutes, type RouteName } from '../../../common/api';
+import { ApiError, createSuspensionError } from '../ApiError';
 import type { Session } from '../repositories/sessionRepository';
 import type { ServiceContext } from '../services/serviceContext';
 import { authenticateSession } from '../services/sessionService';
 
 export const SESSION_DECORATOR = 'session';
 
-/** Enforces `auth`, and attaches the session to `request`. */
+/** A suspended account can only read its own data, sign out and be deleted. */
+const SUSPENDED_ACCOUNT_ROUTES: RouteName[] = [
+  'getAccount',
+  'listCellHistory',
+  'signOut',
+  'deleteAccount',
+];
+
+/** Enforces the `auth` of route `name`, and attaches the session to `request`. */
 export async function authenticateRequest(
   context: ServiceContext,
   request: FastifyRequest,
-  auth: RouteDefinition['auth'],
+  name: RouteName,
 ): Promise<void> {
+  const { auth } = apiRoutes[name];
   if (auth === 'none') {
     return;
   }
@@ -25,6 +34,9 @@ export async function authenticateRequest(
     );
   }
   const session = await authenticateSession(context, sessionToken);
+  if (session.suspendedAt && !SUSPENDED_ACCOUNT_ROUTES.includes(name)) {
+    throw createSuspensionError(session.suspendedAt);
+  }
   if (auth === 'profile' && !session.profile) {
     throw new ApiError(
       'profile_required',

@@ -72,11 +72,12 @@ function convertError(
     : new ApiError('internal_error', 'The server failed unexpectedly');
 }
 
-export function sendErrorResponse(
+/** Sets the status and headers for `error`, logs a server fault, and returns the error body. */
+export function prepareErrorResponse(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
-): void {
+): ErrorResponse {
   const { code, message, field, retryAfterS } = convertError(error, request);
   const status = STATUS_BY_ERROR_CODE[code];
   if (status >= 500) {
@@ -88,5 +89,14 @@ export function sendErrorResponse(
   if (code === 'unauthorized') {
     reply.header('www-authenticate', 'Bearer');
   }
-  reply.status(status).send({ code, message, field } satisfies ErrorResponse);
+  reply.status(status);
+  return { code, message, field };
+}
+
+export function sendErrorResponse(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  reply.send(prepareErrorResponse(error, request, reply));
 }

@@ -12,6 +12,8 @@ const ADDRESS_LIMIT = 3000;
 const DEFAULT_ROUTE_LIMIT = 600;
 /** Per address: 100 users behind one NAT can make three attempts each. */
 const SIGN_IN_LIMIT = 300;
+/** Per address, for all forms of the web pages together. */
+export const FORM_LIMIT = 60;
 
 export const ROUTE_LIMITS: Partial<Record<RouteName, number>> = {
   requestSignInLink: SIGN_IN_LIMIT,
@@ -23,6 +25,7 @@ export const ROUTE_LIMITS: Partial<Record<RouteName, number>> = {
   getCellHolders: 60,
   searchDrivers: 120,
   sendFriendRequest: 30,
+  createReport: 30,
 };
 
 type RateLimiter = (request: FastifyRequest) => Promise<void>;
@@ -52,6 +55,10 @@ function createRateLimiter(
 /** Limits all requests of a client address, before any of them reaches the database. */
 export function createAddressRateLimiter(app: FastifyInstance): RateLimiter {
   return createRateLimiter(app, { max: ADDRESS_LIMIT });
+}
+
+export function createFormRateLimiter(app: FastifyInstance): RateLimiter {
+  return createRateLimiter(app, { max: FORM_LIMIT });
 }
 
 /** Limits one route per account, or per client address if the route needs no session. */

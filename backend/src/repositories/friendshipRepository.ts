@@ -1,7 +1,7 @@
-import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import type { FriendRelation } from '../../../common/api';
-import type { Queryable } from '../database/connection';
-import { friendships, profiles } from '../database/schema';
+import { ADVISORY_LOCK_IDS, type Queryable } from '../database/connection';
+import { declinedRequests, friendships, profiles } from '../database/schema';
 
 export type StoredRelation = Exclude<FriendRelation, 'none'>;
 
@@ -41,10 +41,27 @@ function selectRelation(userId: string) {
   END`;
 }
 
-/** Returns the user's relations by the other user's ID. */
+function hasRelation(userId: string, relations: StoredRelation[]) {
+  return and(involvesUser(userId), inArray(selectRelation(userId), relations));
+}
+
+/** Serializes the requests, declines and blocks between two users until the transaction ends. */
+export async function lockPair(
+  transaction: Queryable,
+  userId: string,
+  otherUserId: string,
+): Promise<void> {
+  const { firstUserId, secondUserId } = orderPair(userId, otherUserId);
+  await transaction.execute(
+    sql`SELECT pg_advisory_xact_lock(${ADVISORY_LOCK_IDS.userPair}, hashtext(${firstUserId + secondUserId}))`,
+  );
+}
+
+/** Returns the user's relations to `otherUserIds`, by the other user's ID. */
 export async function getRelations(
   database: Queryable,
   userId: string,
+  otherUserIds: string[],
 ): Promise<Map<string, StoredRelation>> {
   const rows = await database
     .select({
@@ -52,7 +69,7 @@ export async function getRelations(
       relation: selectRelation(userId),
     })
     .from(friendships)
-    .where(involvesUser(userId));
+    .where(or(sql`false`, ...otherUserIds.map(id => isPair(userId, id))));
   return new Map(rows.map(row => [row.otherUserId, row.relation]));
 }
 
@@ -61,20 +78,51 @@ export async function listKnownUserIds(
   database: Queryable,
   userId: string,
 ): Promise<string[]> {
-  const relations = await getRelations(database, userId);
-  return [
-    userId,
-    ...[...relations.keys()].filter(id => relations.get(id) === 'friend'),
-  ];
+  const friends = await database
+    .select({ userId: selectOtherUserId(userId) })
+    .from(friendships)
+    .where(hasRelation(userId, ['friend']));
+  return [userId, ...friends.map(friend => friend.userId)];
 }
 
-export function listRelatedProfiles(database: Queryable, userId: string) {
+export function countRelations(
+  database: Queryable,
+  userId: string,
+  relations: StoredRelation[],
+): Promise<number> {
+  return database.$count(friendships, hasRelation(userId, relations));
+}
+
+function selectRelatedProfiles(
+  database: Queryable,
+  userId: string,
+  relations: StoredRelation[],
+) {
   return database
     .select({ profile: profiles, relation: selectRelation(userId) })
     .from(friendships)
     .innerJoin(profiles, eq(profiles.userId, selectOtherUserId(userId)))
-    .where(involvesUser(userId))
-    .orderBy(profiles.searchKey);
+    .where(hasRelation(userId, relations));
+}
+
+export function listFriendsAndRecipients(database: Queryable, userId: string) {
+  return selectRelatedProfiles(database, userId, [
+    'friend',
+    'outgoing',
+  ]).orderBy(profiles.searchKey);
+}
+
+/** Returns the senders of the user's incoming requests, newest first. */
+export function listRequesters(
+  database: Queryable,
+  userId: string,
+  offset: number,
+  maxCount: number,
+) {
+  return selectRelatedProfiles(database, userId, ['incoming'])
+    .orderBy(desc(friendships.createdAt), friendships.requesterId)
+    .offset(offset)
+    .limit(maxCount);
 }
 
 /** Creates a request, or accepts the recipient's own request. Returns the resulting relation. */
@@ -130,4 +178,49 @@ export async function deleteRelation(
     .where(
       and(isPair(userId, otherUserId), eq(selectRelation(userId), relation)),
     );
+}
+
+export async function deleteAnyRelation(
+  database: Queryable,
+  userId: string,
+  otherUserId: string,
+): Promise<void> {
+  await database.delete(friendships).where(isPair(userId, otherUserId));
+}
+
+export async function deleteUserRelations(
+  database: Queryable,
+  userId: string,
+): Promise<void> {
+  await database.delete(friendships).where(involvesUser(userId));
+}
+
+export async function upsertDeclinedRequest(
+  database: Queryable,
+  request: typeof declinedRequests.$inferInsert,
+): Promise<void> {
+  await database
+    .insert(declinedRequests)
+    .values(request)
+    .onConflictDoUpdate({
+      target: [declinedRequests.requesterId, declinedRequests.recipientId],
+      set: { declinedAt: request.declinedAt },
+    });
+}
+
+export async function findDeclineTime(
+  database: Queryable,
+  requesterId: string,
+  recipientId: string,
+): Promise<Date | null> {
+  const [request] = await database
+    .select()
+    .from(declinedRequests)
+    .where(
+      and(
+        eq(declinedRequests.requesterId, requesterId),
+        eq(declinedRequests.recipientId, recipientId),
+      ),
+    );
+  return request?.declinedAt ?? null;
 }

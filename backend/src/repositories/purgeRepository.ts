@@ -2,11 +2,13 @@ import { lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../database/connection';
 import {
+  accountDeletionTokens,
   appleNonces,
   areaScores,
   cellClaims,
   cellRollups,
   clubRemovals,
+  declinedRequests,
   scores,
   sessions,
   signInTokens,
@@ -22,10 +24,19 @@ interface ObsoleteRows {
 }
 
 export function selectExpiredCredentials(now: Date): ObsoleteRows[] {
-  return [sessions, signInTokens, appleNonces].map(table => ({
-    table,
-    condition: lte(table.expiresAt, now),
-  }));
+  return [sessions, signInTokens, appleNonces, accountDeletionTokens].map(
+    table => ({
+      table,
+      condition: lte(table.expiresAt, now),
+    }),
+  );
+}
+
+export function selectDeclinedRequests(maxDeclinedAt: Date): ObsoleteRows {
+  return {
+    table: declinedRequests,
+    condition: lte(declinedRequests.declinedAt, maxDeclinedAt),
+  };
 }
 
 export function selectExpiredScores(now: Date): ObsoleteRows[] {

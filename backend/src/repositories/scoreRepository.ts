@@ -76,6 +76,13 @@ export async function copyProfileToScores(
   }
 }
 
+export async function deleteAreaScores(
+  transaction: Queryable,
+  userId: string,
+): Promise<void> {
+  await transaction.delete(areaScores).where(eq(areaScores.userId, userId));
+}
+
 export async function getScore(
   database: Queryable,
   userId: string,

@@ -7,6 +7,7 @@ export interface Session {
   expiresAt: Date;
   userId: string;
   email: string | null;
+  suspendedAt: Date | null;
   profile: ProfileRow | null;
 }
 
@@ -28,6 +29,7 @@ export async function findSession(
       expiresAt: sessions.expiresAt,
       userId: sessions.userId,
       email: users.email,
+      suspendedAt: users.suspendedAt,
       profile: profiles,
     })
     .from(sessions)

@@ -26,7 +26,7 @@ import {
   territoryHandlers,
 } from './gameHandlers';
 import type { HandlerRequest, RouteHandlers } from './routeHandler';
-import { clubHandlers, friendHandlers } from './socialHandlers';
+import { clubHandlers, friendHandlers, safetyHandlers } from './socialHandlers';
 
 const handlers: RouteHandlers<RouteName> = {
   ...authHandlers,
@@ -38,6 +38,7 @@ const handlers: RouteHandlers<RouteName> = {
   ...leaderboardHandlers,
   ...friendHandlers,
   ...clubHandlers,
+  ...safetyHandlers,
   async getHealth(context) {
     await assertDatabaseAnswers(context);
     return { status: 'ok' };
@@ -73,7 +74,7 @@ function registerRoute<Name extends RouteName>(
     url: route.path,
     schema: createFastifySchema(name, route),
     onRequest: [
-      request => authenticateRequest(context, request, route.auth),
+      request => authenticateRequest(context, request, name),
       createRouteRateLimiter(app, name),
     ],
     async handler(request, reply) {

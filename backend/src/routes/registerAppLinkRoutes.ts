@@ -1,26 +1,21 @@
 import type { FastifyInstance } from 'fastify';
-import { languageSchema, SIGN_IN_PATH } from '../../../common/api';
+import { SIGN_IN_PATH } from '../../../common/api';
 import type { Config } from '../config';
+import { selectLanguage, sendPage, UNDOCUMENTED_ROUTE } from '../http/pages';
 import { renderSignInPage } from '../templates/signInPage';
-
-const ROUTE_OPTIONS = { schema: { hide: true } };
 
 /** Serves the sign-in link's page, and the files that let iOS and Android open it in the app. */
 export function registerAppLinkRoutes(
   app: FastifyInstance,
   config: Config,
 ): void {
-  app.get(SIGN_IN_PATH, ROUTE_OPTIONS, async (request, reply) => {
-    const preferredLanguage = request.headers['accept-language']?.slice(0, 2);
-    reply.type('text/html; charset=utf-8');
-    return renderSignInPage(
-      languageSchema.catch('en').parse(preferredLanguage),
-    );
-  });
+  app.get(SIGN_IN_PATH, UNDOCUMENTED_ROUTE, (request, reply) =>
+    sendPage(reply, renderSignInPage(selectLanguage(request))),
+  );
 
   app.get(
     '/.well-known/apple-app-site-association',
-    ROUTE_OPTIONS,
+    UNDOCUMENTED_ROUTE,
     async () => ({
       applinks: {
         details: [
@@ -35,7 +30,7 @@ export function registerAppLinkRoutes(
     }),
   );
 
-  app.get('/.well-known/assetlinks.json', ROUTE_OPTIONS, async () => [
+  app.get('/.well-known/assetlinks.json', UNDOCUMENTED_ROUTE, async () => [
     {
       relation: ['delegate_permission/common.handle_all_urls'],
       target: {

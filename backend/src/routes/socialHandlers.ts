@@ -1,4 +1,13 @@
-import type { clubRoutes, friendRoutes } from '../../../common/api';
+import type {
+  clubRoutes,
+  friendRoutes,
+  safetyRoutes,
+} from '../../../common/api';
+import {
+  blockDriver,
+  listBlockedDrivers,
+  unblockDriver,
+} from '../services/blockService';
 import {
   getClub,
   getClubLeaderboard,
@@ -13,13 +22,19 @@ import {
   renameClub,
 } from '../services/clubService';
 import {
-  acceptFriendRequest,
-  endRelation,
+  getFriendRelation,
+  listFriendRequests,
   listFriends,
   searchDrivers,
+} from '../services/friendQueryService';
+import {
+  acceptFriendRequest,
+  declineFriendRequest,
+  endRelation,
   sendFriendRequest,
 } from '../services/friendService';
 import { getHeadToHead } from '../services/headToHeadService';
+import { createReport } from '../services/reportService';
 import type { RouteHandlers } from './routeHandler';
 
 export const friendHandlers: RouteHandlers<keyof typeof friendRoutes> = {
@@ -27,6 +42,15 @@ export const friendHandlers: RouteHandlers<keyof typeof friendRoutes> = {
     drivers: await searchDrivers(context, session.userId, query.query),
   }),
   listFriends: (context, { session }) => listFriends(context, session.userId),
+  listFriendRequests: (context, { session, query }) =>
+    listFriendRequests(context, session.userId, query.offset),
+  getFriendRelation: async (context, { session, params }) => ({
+    relation: await getFriendRelation(
+      context.database,
+      session.userId,
+      params.userId,
+    ),
+  }),
   sendFriendRequest: async (context, { session, params }) => ({
     relation: await sendFriendRequest(context, session.userId, params.userId),
   }),
@@ -35,7 +59,7 @@ export const friendHandlers: RouteHandlers<keyof typeof friendRoutes> = {
   acceptFriendRequest: (context, { session, params }) =>
     acceptFriendRequest(context, session.userId, params.userId),
   declineFriendRequest: (context, { session, params }) =>
-    endRelation(context, session.userId, params.userId, 'incoming'),
+    declineFriendRequest(context, session.userId, params.userId),
   removeFriend: (context, { session, params }) =>
     endRelation(context, session.userId, params.userId, 'friend'),
   getHeadToHead: (context, { session, params, query }) =>
@@ -61,4 +85,16 @@ export const clubHandlers: RouteHandlers<keyof typeof clubRoutes> = {
     deleteClub(context, session.userId, params.clubId),
   removeClubMember: (context, { session, params }) =>
     removeClubMember(context, session.userId, params.clubId, params.userId),
+};
+
+export const safetyHandlers: RouteHandlers<keyof typeof safetyRoutes> = {
+  listBlockedDrivers: (context, { session, query }) =>
+    listBlockedDrivers(context, session.userId, query.offset),
+  blockDriver: (context, { session, params }) =>
+    blockDriver(context, session.userId, params.userId),
+  unblockDriver: (context, { session, params }) =>
+    unblockDriver(context, session.userId, params.userId),
+  createReport: (context, { session, body }) =>
+    createReport(context, session.profile, body),
+  getSupportContact: async context => ({ email: context.supportEmail }),
 };

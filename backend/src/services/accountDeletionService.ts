@@ -13,14 +13,11 @@ import { adjustRollups } from '../repositories/viewportRepository';
 import { endMembership } from './clubService';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
-async function deleteAccountRows(
+/** Ends the user's club membership and makes their cells unclaimed. Requires the exclusive game lock. */
+export async function releaseClubAndCells(
   transaction: Queryable,
   userId: string,
-  currentSeasonId: string,
-): Promise<UserRow | null> {
-  // These are most of an old account's rows. Deleting them before the lock keeps other writes running.
-  await deletePurgedSeasonHistory(transaction, userId, currentSeasonId);
-  await lockGameExclusively(transaction);
+): Promise<void> {
   const clubId = await findUserClubId(transaction, userId);
   if (clubId) {
     await endMembership(transaction, clubId, userId);
@@ -31,6 +28,17 @@ async function deleteAccountRows(
   )) {
     await adjustRollups(transaction, seasonId, cellIds, -1);
   }
+}
+
+async function deleteAccountRows(
+  transaction: Queryable,
+  userId: string,
+  currentSeasonId: string,
+): Promise<UserRow | null> {
+  // These are most of an old account's rows. Deleting them before the lock keeps other writes running.
+  await deletePurgedSeasonHistory(transaction, userId, currentSeasonId);
+  await lockGameExclusively(transaction);
+  await releaseClubAndCells(transaction, userId);
   await deleteCellHistory(transaction, userId);
   const user = await deleteUser(transaction, userId);
   if (user?.email) {

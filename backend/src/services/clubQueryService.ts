@@ -1,6 +1,7 @@
 import type { Club, LeaderboardPage, RouteResponse } from '../../../common/api';
 import { ApiError } from '../ApiError';
 import type { ProfileRow } from '../database/schema';
+import { findBlockedUserIds } from '../repositories/blockRepository';
 import {
   findUserClubId,
   listMembers,
@@ -13,7 +14,7 @@ import {
 import { listKnownUserIds } from '../repositories/friendshipRepository';
 import { findJoinRefusal } from './clubAdmission';
 import { getBoardPage, type BoardQuery } from './leaderboardService';
-import { toClubSummary, toDriver } from './responseMappers';
+import { toClubSummary, toDriver, toHiddenDriver } from './responseMappers';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
 const MAX_SEARCH_RESULTS = 30;
@@ -79,12 +80,17 @@ export async function getClub(
     ({ profile }) => profile.userId === viewerId,
   );
   const nonOwnerRole = isViewerMember ? 'member' : 'none';
-  // The owner sees hidden members in order to be able to remove them.
+  const blockedUserIds = await findBlockedUserIds(
+    context.database,
+    viewerId,
+    members.map(({ profile }) => profile.userId),
+  );
+  const isVisible = ({ userId, hidePublic }: ProfileRow) =>
+    !blockedUserIds.has(userId) &&
+    (!hidePublic || knownUserIds.includes(userId));
+  // The owner gets every member in order to be able to remove them.
   const visibleMembers = members.filter(
-    ({ profile }) =>
-      isViewerOwner ||
-      !profile.hidePublic ||
-      knownUserIds.includes(profile.userId),
+    ({ profile }) => isViewerOwner || isVisible(profile),
   );
   return {
     ...(await toClubSummary(row)),
@@ -97,7 +103,9 @@ export async function getClub(
           seasonId: getCurrentSeasonId(context),
         }),
     members: visibleMembers.map(({ profile, joinedAt }) => ({
-      ...toDriver(profile),
+      ...(blockedUserIds.has(profile.userId)
+        ? toHiddenDriver(profile.userId)
+        : toDriver(profile)),
       isOwner: profile.userId === ownerId,
       joinedAt: joinedAt.toISOString(),
     })),

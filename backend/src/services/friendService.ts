@@ -1,38 +1,42 @@
-import type {
-  DriverSearchResult,
-  FriendList,
-  FriendRelation,
-} from '../../../common/api';
-import { ApiError, createFieldError } from '../ApiError';
+import type { FriendRelation } from '../../../common/api';
+import { DAY_MS, SECOND_MS } from '../../../common/units';
+import {
+  ApiError,
+  createDriverNotFoundError,
+  createFieldError,
+} from '../ApiError';
 import type { Queryable } from '../database/connection';
 import { runUserTransaction } from '../database/transactions';
 import {
+  countRelations,
   deleteRelation,
-  getRelations,
-  listRelatedProfiles,
+  findDeclineTime,
+  lockPair,
   markRequestAccepted,
+  upsertDeclinedRequest,
   upsertFriendRequest,
-  type StoredRelation,
 } from '../repositories/friendshipRepository';
-import { findProfile, searchProfiles } from '../repositories/profileRepository';
-import { toDriver } from './responseMappers';
+import {
+  findProfile,
+  isReachableDriver,
+} from '../repositories/profileRepository';
+import { getFriendRelation } from './friendQueryService';
 import type { ServiceContext } from './serviceContext';
-
-const MAX_SEARCH_RESULTS = 20;
 
 /** Counts friends and outgoing requests. Incoming requests do not count, since others control them. */
 export const MAX_FRIENDS = 1000;
 
+/** The time after a decline in which the requester cannot repeat the request. */
+export const DECLINE_COOLDOWN_MS = 30 * DAY_MS;
+
 async function assertFriendCapacity(
   transaction: Queryable,
   userId: string,
-  newFriendId: string,
 ): Promise<void> {
-  const relations = await getRelations(transaction, userId);
-  relations.delete(newFriendId);
-  const friendCount = [...relations.values()].filter(
-    relation => relation !== 'incoming',
-  ).length;
+  const friendCount = await countRelations(transaction, userId, [
+    'friend',
+    'outgoing',
+  ]);
   if (friendCount >= MAX_FRIENDS) {
     throw new ApiError(
       'friend_limit_reached',
@@ -41,35 +45,23 @@ async function assertFriendCapacity(
   }
 }
 
-export async function searchDrivers(
-  { database }: ServiceContext,
-  viewerId: string,
-  query: string,
-): Promise<DriverSearchResult[]> {
-  const [profiles, relations] = await Promise.all([
-    searchProfiles(database, query, viewerId, MAX_SEARCH_RESULTS),
-    getRelations(database, viewerId),
-  ]);
-  return profiles.map(profile => ({
-    ...toDriver(profile),
-    relation: relations.get(profile.userId) ?? 'none',
-  }));
-}
-
-export async function listFriends(
-  context: ServiceContext,
+async function assertCooldownHasEnded(
+  transaction: Queryable,
   userId: string,
-): Promise<FriendList> {
-  const rows = await listRelatedProfiles(context.database, userId);
-  const listDrivers = (relation: StoredRelation) =>
-    rows
-      .filter(row => row.relation === relation)
-      .map(row => toDriver(row.profile));
-  return {
-    friends: listDrivers('friend'),
-    incomingRequests: listDrivers('incoming'),
-    outgoingRequests: listDrivers('outgoing'),
-  };
+  recipientId: string,
+  now: Date,
+): Promise<void> {
+  const declinedAt = await findDeclineTime(transaction, userId, recipientId);
+  const remainingMs = declinedAt
+    ? declinedAt.getTime() + DECLINE_COOLDOWN_MS - now.getTime()
+    : 0;
+  if (remainingMs > 0) {
+    throw new ApiError(
+      'request_declined',
+      `The last request to this driver was declined; the next is possible in ${Math.ceil(remainingMs / DAY_MS)} days`,
+      { retryAfterS: Math.ceil(remainingMs / SECOND_MS) },
+    );
+  }
 }
 
 export async function sendFriendRequest(
@@ -81,16 +73,21 @@ export async function sendFriendRequest(
     throw createFieldError('userId', `${recipientId} is the ID of the sender`);
   }
   return runUserTransaction(context.database, userId, async transaction => {
-    if (!(await findProfile(transaction, recipientId))) {
-      throw new ApiError('not_found', `No driver has userId ${recipientId}`);
+    const now = context.getCurrentTime();
+    await lockPair(transaction, userId, recipientId);
+    // A block gives the same error as an unknown ID, so that the blocked driver is not told.
+    if (!(await isReachableDriver(transaction, userId, recipientId))) {
+      throw createDriverNotFoundError(recipientId);
     }
-    await assertFriendCapacity(transaction, userId, recipientId);
-    return upsertFriendRequest(
-      transaction,
-      userId,
-      recipientId,
-      context.getCurrentTime(),
-    );
+    const relation = await getFriendRelation(transaction, userId, recipientId);
+    if (relation === 'friend' || relation === 'outgoing') {
+      return relation;
+    }
+    if (relation === 'none') {
+      await assertCooldownHasEnded(transaction, userId, recipientId, now);
+    }
+    await assertFriendCapacity(transaction, userId);
+    return upsertFriendRequest(transaction, userId, recipientId, now);
   });
 }
 
@@ -100,7 +97,10 @@ export function acceptFriendRequest(
   requesterId: string,
 ): Promise<void> {
   return runUserTransaction(context.database, userId, async transaction => {
-    await assertFriendCapacity(transaction, userId, requesterId);
+    const relation = await getFriendRelation(transaction, userId, requesterId);
+    if (relation !== 'friend') {
+      await assertFriendCapacity(transaction, userId);
+    }
     if (!(await markRequestAccepted(transaction, userId, requesterId))) {
       throw new ApiError(
         'not_found',
@@ -110,12 +110,34 @@ export function acceptFriendRequest(
   });
 }
 
-/** Cancels a request, declines one or ends a friendship, depending on `relation`. */
+export function declineFriendRequest(
+  context: ServiceContext,
+  userId: string,
+  requesterId: string,
+): Promise<void> {
+  return runUserTransaction(context.database, userId, async transaction => {
+    await lockPair(transaction, userId, requesterId);
+    const relation = await getFriendRelation(transaction, userId, requesterId);
+    // The requester must not evade the cooldown by cancelling or blocking just before the decline.
+    const wasWithdrawn =
+      relation === 'none' && (await findProfile(transaction, requesterId));
+    if (relation === 'incoming' || wasWithdrawn) {
+      await deleteRelation(transaction, userId, requesterId, 'incoming');
+      await upsertDeclinedRequest(transaction, {
+        requesterId,
+        recipientId: userId,
+        declinedAt: context.getCurrentTime(),
+      });
+    }
+  });
+}
+
+/** Cancels a request or ends a friendship, depending on `relation`. */
 export function endRelation(
   context: ServiceContext,
   userId: string,
   otherUserId: string,
-  relation: StoredRelation,
+  relation: 'outgoing' | 'friend',
 ): Promise<void> {
   return deleteRelation(context.database, userId, otherUserId, relation);
 }

@@ -5,10 +5,10 @@ import type { Queryable } from '../database/connection';
 import type { ProfileRow } from '../database/schema';
 import { getBoard, type PeriodSelection } from '../repositories/boards';
 import { getDriveTotals } from '../repositories/driveRepository';
-import { getRelations } from '../repositories/friendshipRepository';
 import { findProfile } from '../repositories/profileRepository';
 import { getScore } from '../repositories/scoreRepository';
 import { countUserTrophies } from '../repositories/seasonRepository';
+import { getFriendRelation } from './friendQueryService';
 import { selectPeriod, type PeriodQuery } from './periods';
 import { toDriver } from './responseMappers';
 import { closeEndedSeasons } from './seasonService';
@@ -41,11 +41,11 @@ export async function getHeadToHead(
   query: PeriodQuery,
 ): Promise<HeadToHead> {
   const { database } = context;
-  const [relations, friendProfile] = await Promise.all([
-    getRelations(database, viewer.userId),
+  const [relation, friendProfile] = await Promise.all([
+    getFriendRelation(database, viewer.userId, friendId),
     findProfile(database, friendId),
   ]);
-  if (relations.get(friendId) !== 'friend' || !friendProfile) {
+  if (relation !== 'friend' || !friendProfile) {
     throw new ApiError(
       'not_friends',
       `userId ${friendId} is not a friend of this driver`,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   LEADERBOARD_PAGE_SIZE,
   type LeaderboardMetric,
@@ -8,6 +9,7 @@ import {
 import { computeAreaM2 } from '../../../common/cells';
 import { findCitySummary, getCountryName } from '../catalog/cityCatalog';
 import type { ProfileRow } from '../database/schema';
+import { findBlockedUserIds } from '../repositories/blockRepository';
 import { getBoard } from '../repositories/boards';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
 import {
@@ -16,7 +18,7 @@ import {
   type BoardScope,
 } from '../repositories/leaderboardRepository';
 import { selectPeriod, type PeriodQuery } from './periods';
-import { toDriver } from './responseMappers';
+import { toDriver, toHiddenDriver, toPage } from './responseMappers';
 import { closeEndedSeasons } from './seasonService';
 import type { ServiceContext } from './serviceContext';
 
@@ -47,21 +49,27 @@ export async function getBoardPage(
     listBoardEntries(database, view, offset, LEADERBOARD_PAGE_SIZE + 1),
     findBoardRank(database, view, viewer.userId),
   ]);
+  const blockedUserIds = await findBlockedUserIds(
+    database,
+    viewer.userId,
+    entries.map(entry => entry.userId),
+  );
   const convertScore = (score: number) =>
     metric === 'area' ? computeAreaM2(score) : score;
-  const rows = entries.slice(0, LEADERBOARD_PAGE_SIZE).map(entry => ({
-    ...toDriver(entry),
+  const rows = entries.map(entry => ({
+    ...(blockedUserIds.has(entry.userId)
+      ? toHiddenDriver(randomUUID())
+      : toDriver(entry)),
     rank: entry.rank,
     value: convertScore(entry.value),
   }));
   return {
-    rows,
+    ...toPage(rows, offset, LEADERBOARD_PAGE_SIZE),
     ownRow: {
       ...toDriver(viewer),
       rank: ownEntry?.rank ?? null,
       value: convertScore(ownEntry?.value ?? 0),
     },
-    nextOffset: entries.length > rows.length ? offset + rows.length : null,
   };
 }
 

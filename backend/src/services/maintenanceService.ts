@@ -2,10 +2,12 @@ import { runSharedTransaction } from '../database/transactions';
 import {
   deleteBatch,
   selectClosedSeasonRows,
+  selectDeclinedRequests,
   selectExpiredCredentials,
   selectExpiredScores,
 } from '../repositories/purgeRepository';
 import { findLastClosedSeasonId } from '../repositories/seasonRepository';
+import { DECLINE_COOLDOWN_MS } from './friendService';
 import { closeEndedSeasons } from './seasonService';
 import type { ServiceContext } from './serviceContext';
 
@@ -19,6 +21,7 @@ export async function runMaintenance(
   const closedSeasonId = await findLastClosedSeasonId(context.database);
   const selections = [
     ...selectExpiredCredentials(now),
+    selectDeclinedRequests(new Date(now.getTime() - DECLINE_COOLDOWN_MS)),
     ...selectExpiredScores(now),
     ...(closedSeasonId ? selectClosedSeasonRows(closedSeasonId) : []),
   ];

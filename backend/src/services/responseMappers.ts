@@ -1,9 +1,11 @@
-import type {
-  Account,
-  ClubSummary,
-  Driver,
-  Profile,
-  Trophy,
+import {
+  HIDDEN_DRIVER_NAME,
+  type Account,
+  type ClubSummary,
+  type Driver,
+  type ListedDriver,
+  type Profile,
+  type Trophy,
 } from '../../../common/api';
 import { computeAreaM2 } from '../../../common/cells';
 import { findCarModel } from '../catalog/carCatalog';
@@ -19,6 +21,18 @@ export function toDriver(
     userId: row.userId,
     displayName: row.displayName,
     car: findCarModel(row.carModelId),
+  };
+}
+
+export function toHiddenDriver(userId: string): ListedDriver {
+  return { userId, displayName: HIDDEN_DRIVER_NAME, car: null, isHidden: true };
+}
+
+/** `items` start at `offset`. More than `pageSize` of them mean that another page exists. */
+export function toPage<Item>(items: Item[], offset: number, pageSize: number) {
+  return {
+    rows: items.slice(0, pageSize),
+    nextOffset: items.length > pageSize ? offset + pageSize : null,
   };
 }
 

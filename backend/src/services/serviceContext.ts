@@ -11,6 +11,7 @@ export interface ServiceContext {
   appleClient: AppleClient | null;
   logger: Logger;
   publicUrl: string;
+  supportEmail: string;
   getCurrentTime(): Date;
 }
 

@@ -4,6 +4,7 @@ import {
   type RouteResponse,
 } from '../../../common/api';
 import { HOUR_MS } from '../../../common/units';
+import { findBlockedUserIds } from '../repositories/blockRepository';
 import { findClaims } from '../repositories/claimRepository';
 import { listClubmateIds } from '../repositories/clubMemberRepository';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
@@ -49,9 +50,16 @@ export async function getCellHolders(
     listKnownUserIds(database, viewerId),
     listClubmateIds(database, viewerId),
   ]);
+  const blockedUserIds = await findBlockedUserIds(
+    database,
+    viewerId,
+    claims.map(({ holder }) => holder.userId),
+  );
   return claims.map(({ cellId, claimedAt, holder }) => {
     const isOwn = holder.userId === viewerId;
-    const isHidden = holder.hidePublic && !knownUserIds.includes(holder.userId);
+    const isHidden =
+      blockedUserIds.has(holder.userId) ||
+      (holder.hidePublic && !knownUserIds.includes(holder.userId));
     const otherOwnership = clubmateIds.includes(holder.userId)
       ? 'club'
       : 'other';

@@ -1,18 +1,7 @@
 import escapeHtml from 'escape-html';
 import type { Language } from '../../../common/api';
-
-const COLORS = {
-  background: '#060B18',
-  surface: '#0F182C',
-  border: '#22304F',
-  accent: '#22D3FF',
-  textOnAccent: '#02121C',
-  textPrimary: '#F3F7FF',
-  textSecondary: '#A3B2CF',
-};
-
-const FONT_FAMILY =
-  "Barlow, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
+import type { MailContent } from '../mail/mailer';
+import { COLORS, FONT_FAMILY } from './theme';
 
 export interface CardText {
   title: string;
@@ -64,4 +53,16 @@ ${script ? `<script>${script}</script>` : ''}
 </body>
 </html>
 `;
+}
+
+export function renderLinkMail(
+  link: string,
+  language: Language,
+  text: CardText,
+): MailContent {
+  return {
+    subject: text.title,
+    text: [text.title, text.body, link, text.footnote].join('\n\n'),
+    html: renderCard({ language, text, actionUrl: link }),
+  };
 }

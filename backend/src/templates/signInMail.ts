@@ -3,7 +3,7 @@ import {
   type Language,
 } from '../../../common/api';
 import type { MailContent } from '../mail/mailer';
-import { renderCard, type CardText } from './layout';
+import { renderLinkMail, type CardText } from './layout';
 
 const TEXT_BY_LANGUAGE: Record<Language, CardText> = {
   en: {
@@ -26,10 +26,5 @@ export function renderSignInMail(
   link: string,
   language: Language,
 ): MailContent {
-  const text = TEXT_BY_LANGUAGE[language];
-  return {
-    subject: text.title,
-    text: [text.title, text.body, link, text.footnote].join('\n\n'),
-    html: renderCard({ language, text, actionUrl: link }),
-  };
+  return renderLinkMail(link, language, TEXT_BY_LANGUAGE[language]);
 }

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { SIGN_IN_APP_URL, type Language } from '../../../common/api';
 import { renderCard, type CardText } from './layout';
 
@@ -20,10 +19,8 @@ const TEXT_BY_LANGUAGE: Record<Language, CardText> = {
 };
 
 /** Passes the token on to the app. It is in the URL fragment, which only the browser can read. */
-const SCRIPT = "document.getElementById('action').href += location.hash;";
-
-/** The Content-Security-Policy source that allows exactly SCRIPT. */
-export const SIGN_IN_SCRIPT_SOURCE = `'sha256-${createHash('sha256').update(SCRIPT).digest('base64')}'`;
+export const SIGN_IN_SCRIPT =
+  "document.getElementById('action').href += location.hash;";
 
 /** Renders the page that a sign-in link shows where the system does not hand the link to the app. */
 export function renderSignInPage(language: Language): string {
@@ -31,6 +28,6 @@ export function renderSignInPage(language: Language): string {
     language,
     text: TEXT_BY_LANGUAGE[language],
     actionUrl: SIGN_IN_APP_URL,
-    script: SCRIPT,
+    script: SIGN_IN_SCRIPT,
   });
 }

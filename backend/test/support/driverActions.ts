@@ -76,3 +76,13 @@ export function getLeaderboard(
 export function formatRows({ rows }: LeaderboardPage): string[] {
   return rows.map(row => `${row.rank} ${row.displayName} ${row.value}`);
 }
+
+export async function searchDriverNames(
+  viewer: TestClient,
+  query: string,
+): Promise<string[]> {
+  const { drivers } = await viewer.callRoute('searchDrivers', {
+    query: { query },
+  });
+  return drivers.map(driver => driver.displayName);
+}

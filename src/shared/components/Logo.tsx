@@ -3,7 +3,7 @@ import {
   LOGO_HEXAGON_PATH,
   LOGO_ROAD_PATH,
   LOGO_VIEW_BOX_SIZE,
-} from '../constants/logo';
+} from '../../../common/logo';
 import { colors } from '../constants/theme';
 
 interface LogoProps {

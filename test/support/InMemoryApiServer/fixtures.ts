@@ -15,6 +15,8 @@ export const CAR_MODELS: CarModel[] = [
 export const DEFAULT_FIXTURES: Fixtures = {
   listCarModels: { carModels: CAR_MODELS },
   listFriends: { friends: [], incomingRequests: [], outgoingRequests: [] },
+  getFriendRelation: { relation: 'none' },
+  getSupportContact: { email: 'support@hexmile.test' },
   searchClubs: { clubs: [], ownClub: null },
   getSeasonRecap: { recap: null },
   listTrophies: { trophies: [] },

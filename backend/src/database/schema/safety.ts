@@ -7,6 +7,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { ReportReason } from '../../../../common/api';
 import { userIdColumn, users } from './accounts';
 import { codeColumn, timestampColumn } from './columns';
 import { clubs } from './social';
@@ -64,7 +65,7 @@ export const reports = pgTable(
     clubId: uuid().references(() => clubs.id, { onDelete: 'cascade' }),
     /** The driver's or club's name when it was reported. */
     reportedName: text().notNull(),
-    reason: text().notNull(),
+    reason: text().$type<ReportReason>().notNull(),
     createdAt: timestampColumn(),
   },
   table => [

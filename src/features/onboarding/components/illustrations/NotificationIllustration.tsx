@@ -1,8 +1,5 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import {
-  LOGO_HEXAGON_PATH,
-  LOGO_ROAD_PATH,
-} from '../../../../shared/constants/logo';
+import { LOGO_HEXAGON_PATH, LOGO_ROAD_PATH } from '../../../../../common/logo';
 import { colors } from '../../../../shared/constants/theme';
 import { CANVAS_CENTER } from '../../utils/canvas';
 import { createGroundPlane } from '../../utils/groundPlane';

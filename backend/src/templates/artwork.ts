@@ -1,0 +1,66 @@
+import {
+  LOGO_HEXAGON_PATH,
+  LOGO_ROAD_PATH,
+  LOGO_VIEW_BOX_SIZE,
+} from '../../../common/logo';
+import { COLORS, type ColorName } from './theme';
+
+export const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" aria-hidden="true" viewBox="0 0 ${LOGO_VIEW_BOX_SIZE} ${LOGO_VIEW_BOX_SIZE}">
+<path d="${LOGO_HEXAGON_PATH}" fill="${COLORS.accent}"/><path d="${LOGO_ROAD_PATH}" fill="${COLORS.background}"/>
+</svg>`;
+
+/** Stroked paths around the origin, within a radius of 10. */
+const ICON_PATHS = {
+  alert: 'M0-7v8M0 6.5v.5',
+  check: 'M-7 0l5 5 9-10',
+  clock: 'M0-8a8 8 0 1 0 .01 0M0-4v4l3 2',
+  flag: 'M-6 8V-8H7l-3 4 3 4H-6',
+  hexagon: 'M0-8l7 4v8L0 8l-7-4v-8z',
+  lock: 'M-6.5-1.5h13V8h-13zM-4-1.5v-3a4 4 0 0 1 8 0v3',
+  mail: 'M-8.5-6h17V6h-17zM-8-5l8 6 8-6',
+  people:
+    'M-2.5-7.5a3.3 3.3 0 1 0 .01 0M-9 7.5c0-7 13-7 13 0M4.5-7a3.2 3.2 0 0 1 0 6M6.5 3c1.5.8 2.5 2.3 2.5 4.5',
+  prohibited: 'M0-8a8 8 0 1 0 .01 0M-5.5 5.5l11-11',
+  wheel: 'M0-8.5a8.5 8.5 0 1 0 .01 0M-8-1.5H8M0-1.5V8',
+};
+
+export interface Badge {
+  icon: keyof typeof ICON_PATHS;
+  color: ColorName;
+}
+
+export function renderBadge({ icon, color }: Badge): string {
+  return `<svg class="badge" aria-hidden="true" viewBox="-24 -24 48 48" fill="none" stroke="${COLORS[color]}" stroke-linecap="round" stroke-linejoin="round">
+<path d="M0-23l20 11.5v23L0 23l-20-11.5v-23z" fill="${COLORS[color]}" fill-opacity=".16" stroke-width="1.5"/>
+<path d="${ICON_PATHS[icon]}" stroke-width="2"/>
+</svg>`;
+}
+
+/** A cell 42 wide and 48 high around the current point. Rows of cells are 36 apart. */
+const CELL_PATH = 'm0-24l21 12v24l-21 12l-21-12v-24z';
+const CLAIMED_CELL_CENTERS = [
+  '126 216',
+  '168 216',
+  '189 180',
+  '210 144',
+  '252 144',
+  '294 144',
+  '315 108',
+];
+const ROUTE_PATH =
+  'M63 258C84 258 96 216 126 216H150C196 216 184 144 228 144H270C322 144 306 72 378 72';
+
+/** A route over the lattice, whose two ends claim no cell. */
+export const ROUTE_SVG = `<svg class="artwork" aria-hidden="true" viewBox="0 0 440 330" fill="none" stroke="${COLORS.accent}" stroke-linecap="round" stroke-linejoin="round">
+<pattern id="lattice" width="42" height="72" patternUnits="userSpaceOnUse">
+  <path d="M21 36${CELL_PATH}M21 0v12M21 60v12" stroke-opacity=".3"/>
+</pattern>
+<radialGradient id="fade"><stop offset=".3" stop-color="#fff"/><stop offset="1"/></radialGradient>
+<mask id="vignette"><rect width="440" height="330" fill="url(#fade)" stroke="none"/></mask>
+<rect width="440" height="330" fill="url(#lattice)" stroke="none" mask="url(#vignette)"/>
+<path d="${CLAIMED_CELL_CENTERS.map(center => `M${center}${CELL_PATH}`).join('')}" fill="${COLORS.accent}" fill-opacity=".2" stroke-opacity=".75" stroke-width="1.5"/>
+<path d="${ROUTE_PATH}" stroke="${COLORS.background}" stroke-width="10"/>
+<path d="${ROUTE_PATH}" stroke-width="5"/>
+<circle cx="63" cy="258" r="7" fill="${COLORS.background}" stroke="${COLORS.textPrimary}" stroke-width="3.5"/>
+<circle cx="378" cy="72" r="9" fill="${COLORS.textPrimary}" stroke="${COLORS.background}" stroke-width="2.5"/>
+</svg>`;
