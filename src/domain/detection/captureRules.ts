@@ -6,7 +6,7 @@ import type { Detection } from './detectionState';
 import { findInterruptionReason } from './deviceStateRules';
 import { endMovement, resetMovement, startDrive } from './driveTransitions';
 import { createFixFilter } from './fixFilter';
-import { applyPendingFix } from './pointRules';
+import { applyPendingFix } from './runRules';
 import {
   IDLE_CAPTURE_TIMEOUT_MS,
   MAX_TIMESTAMP_SKEW_MS,

@@ -13,6 +13,7 @@ import {
   locationSampleSchema,
 } from '../../shared/utils/parseSensorSample';
 import { createFixFilter, type FixFilter } from './fixFilter';
+import { createRunTracker, type RunTracker } from './runTracker';
 
 const flag = z.boolean().default(false);
 const milliseconds = z.number().default(0);
@@ -32,6 +33,22 @@ const positionSchema = locationSampleSchema.pick({
 const fixFilterSchema: z.ZodType<FixFilter> = z.object({
   history: z.array(trackPointSchema),
   candidates: z.array(locationSampleSchema),
+  jumpCandidate: locationSampleSchema.nullable().default(null),
+});
+
+const runTrackerSchema: z.ZodType<RunTracker> = z.object({
+  runs: z.array(
+    z.object({
+      firstPoint: trackPointSchema,
+      lastPoint: trackPointSchema,
+      lastMovingPoint: trackPointSchema.nullable(),
+      movingDistanceM: z.number(),
+      stationaryS: z.number(),
+      lowestErrorM: z.number(),
+      usualIntervalS: z.number().nullable(),
+    }),
+  ),
+  acceptedRunStartMs: eventTimeMs,
 });
 
 const movementSchema = z.object({
@@ -101,6 +118,7 @@ export const detectionStateSchema = z.object({
   /** The phone's last known position, which outlasts captures. */
   lastPosition: positionSchema.nullable().default(null),
   fixFilter: fixFilterSchema.default(createFixFilter),
+  runTracker: runTrackerSchema.default(createRunTracker),
   movement: movementSchema.prefault({}),
   drive: openDriveSchema.nullable().default(null),
 });

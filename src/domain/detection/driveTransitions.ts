@@ -10,6 +10,7 @@ import {
   type OpenDrive,
 } from './detectionState';
 import { resolveEndReason } from './interruptionRules';
+import { resetRunEvidence } from './runTracker';
 import { MAX_UNREPORTED_WALK_MS } from './thresholds';
 
 type SampleSeries = {
@@ -75,6 +76,7 @@ function findStopTimeMs(
 export function resetMovement(detection: Detection): void {
   detection.events.push({ type: 'buffer_cleared' });
   detection.isStartSuppressed = false;
+  detection.runTracker = resetRunEvidence(detection.runTracker);
   detection.movement = createMovement(detection.inVehicleSinceMs !== null);
 }
 

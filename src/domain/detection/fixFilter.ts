@@ -1,5 +1,6 @@
 // A fix is held as a candidate until a later fix is reachable from it. An outlier therefore never
-// becomes the reference against which good fixes would be rejected.
+// becomes the reference against which good fixes would be rejected. Two consistent fixes after a
+// jump pass too: only `selectTrueRuns` can tell which side of the jump is false.
 import { computeDistanceM } from '../../../common/geo';
 import { SECOND_MS } from '../../../common/units';
 import type { TrackPoint } from '../../shared/types/drive';
@@ -15,10 +16,12 @@ export interface FixFilter {
   /** Recent accepted points, oldest first. */
   history: TrackPoint[];
   candidates: LocationSample[];
+  /** The latest fix, if it is not reachable from the last accepted point. */
+  jumpCandidate: LocationSample | null;
 }
 
 export function createFixFilter(): FixFilter {
-  return { history: [], candidates: [] };
+  return { history: [], candidates: [], jumpCandidate: null };
 }
 
 function isUsable(fix: LocationSample): boolean {
@@ -58,6 +61,7 @@ function acceptCandidate(
   };
   filter.history = appendToSpeedHistory(filter.history, point);
   filter.candidates = [];
+  filter.jumpCandidate = null;
   return point;
 }
 
@@ -74,19 +78,51 @@ function findPredecessor(
     .sort((a, b) => computePathLengthM(a) - computePathLengthM(b))[0];
 }
 
-/** Adds `fix` to `filter`, and returns the earlier fix that it confirms, if any. */
-export function pushFix(
+function pushReachableFix(
   filter: FixFilter,
   fix: LocationSample,
-): TrackPoint | null {
-  const lastPoint = filter.history.at(-1);
-  if (!isUsable(fix) || (lastPoint && !isReachable(lastPoint, fix))) {
-    return null;
-  }
+): TrackPoint[] {
   const predecessor = findPredecessor(filter, fix);
-  const point = predecessor ? acceptCandidate(filter, predecessor, fix) : null;
+  const points = predecessor ? [acceptCandidate(filter, predecessor, fix)] : [];
   filter.candidates = [...filter.candidates, fix].slice(-MAX_CANDIDATE_COUNT);
-  return point;
+  filter.jumpCandidate = null;
+  return points;
+}
+
+function pushUnreachableFix(
+  filter: FixFilter,
+  fix: LocationSample,
+): TrackPoint[] {
+  const {
+    candidates: [candidate],
+    jumpCandidate,
+  } = filter;
+  if (!jumpCandidate || !isReachable(jumpCandidate, fix)) {
+    filter.jumpCandidate = fix;
+    return [];
+  }
+  const pointsBeforeJump =
+    candidate && candidate.timestampMs < jumpCandidate.timestampMs
+      ? [acceptCandidate(filter, candidate, null)]
+      : [];
+  // No speed is derived across the jump.
+  filter.history = [];
+  filter.candidates = [jumpCandidate];
+  return [...pointsBeforeJump, ...pushReachableFix(filter, fix)];
+}
+
+/** Adds `fix` to `filter`, and returns the earlier fixes that it confirms, oldest first. */
+export function pushFix(filter: FixFilter, fix: LocationSample): TrackPoint[] {
+  const lastPoint = filter.history.at(-1);
+  if (
+    !isUsable(fix) ||
+    (lastPoint && fix.timestampMs <= lastPoint.timestampMs)
+  ) {
+    return [];
+  }
+  return lastPoint && !isReachable(lastPoint, fix)
+    ? pushUnreachableFix(filter, fix)
+    : pushReachableFix(filter, fix);
 }
 
 /**

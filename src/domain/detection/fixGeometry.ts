@@ -8,9 +8,12 @@ const DEFAULT_ACCURACY_M = 5;
 
 export type Fix = Coordinate & Pick<TrackPoint, 'timestampMs' | 'accuracyM'>;
 
+export function getElapsedS(from: Fix, to: Fix): number {
+  return (to.timestampMs - from.timestampMs) / SECOND_MS;
+}
+
 export function computeImpliedSpeedMps(from: Fix, to: Fix): number {
-  const durationS = (to.timestampMs - from.timestampMs) / SECOND_MS;
-  return computeDistanceM(from, to) / durationS;
+  return computeDistanceM(from, to) / getElapsedS(from, to);
 }
 
 /** Returns true if the position moved at least half as far as `speedMps` implies. */
@@ -22,11 +25,15 @@ export function matchesDisplacement(
   return computeImpliedSpeedMps(from, to) >= speedMps / 2;
 }
 
+export function getPositionErrorM(fix: Fix): number {
+  return fix.accuracyM ?? DEFAULT_ACCURACY_M;
+}
+
 /** Returns true if the accuracy circles of the two fixes do not overlap. */
 export function exceedsPositionError(from: Fix, to: Fix): boolean {
-  const fromErrorM = from.accuracyM ?? DEFAULT_ACCURACY_M;
-  const toErrorM = to.accuracyM ?? DEFAULT_ACCURACY_M;
-  return computeDistanceM(from, to) > fromErrorM + toErrorM;
+  return (
+    computeDistanceM(from, to) > getPositionErrorM(from) + getPositionErrorM(to)
+  );
 }
 
 export function isWithinParkingRadius(from: Fix, to: Fix): boolean {

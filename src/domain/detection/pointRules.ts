@@ -1,9 +1,8 @@
 import { SECOND_MS } from '../../../common/units';
 import type { TrackPoint } from '../../shared/types/drive';
 import type { Detection } from './detectionState';
-import { bufferSample, endMovement, startDrive } from './driveTransitions';
+import { endMovement, startDrive } from './driveTransitions';
 import { estimateStart, trackPosition } from './estimatedStartRules';
-import { flushFix } from './fixFilter';
 import { computeImpliedSpeedMps, isWithinParkingRadius } from './fixGeometry';
 import { endOutage } from './interruptionRules';
 import { addPointToMovement } from './movementTracking';
@@ -71,17 +70,8 @@ export function applyPoint(detection: Detection, point: TrackPoint): void {
   const isInVehicle =
     point.timestampMs >= (detection.inVehicleSinceMs ?? Infinity);
   addPointToMovement(detection.movement, point, isInVehicle);
-  bufferSample(detection, 'trackPoints', point);
   if (detection.movement.vehicleMovedAtMs === point.timestampMs) {
     detection.captureDeadlineMs = point.timestampMs + IDLE_CAPTURE_TIMEOUT_MS;
   }
   startDriveIfDetected(detection);
-}
-
-/** Applies the fix that the filter still holds, if its timeout has passed at `timeMs`. */
-export function applyPendingFix(detection: Detection, timeMs: number): void {
-  const point = flushFix(detection.fixFilter, timeMs);
-  if (point) {
-    applyPoint(detection, point);
-  }
 }

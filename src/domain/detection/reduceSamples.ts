@@ -15,20 +15,20 @@ import { applyDeviceState } from './deviceStateRules';
 import { bufferSample } from './driveTransitions';
 import { pushFix } from './fixFilter';
 import { wasVehicleMoving } from './outages';
-import { applyPendingFix, applyPoint } from './pointRules';
+import { applyFilteredPoint, applyPendingFix } from './runRules';
 import { MAX_TIMESTAMP_SKEW_MS } from './thresholds';
 import { advanceTime } from './timeoutRules';
 
 function applyFix(detection: Detection, fix: LocationSample): void {
   const isCached =
     detection.captureStartedAtMs - fix.timestampMs > MAX_TIMESTAMP_SKEW_MS;
-  const point = isCached ? null : pushFix(detection.fixFilter, fix);
-  if (point) {
+  const points = isCached ? [] : pushFix(detection.fixFilter, fix);
+  for (const point of points) {
     detection.fixLatencyMs = Math.max(
       0,
       getDeliveryTimeMs(detection) - fix.timestampMs,
     );
-    applyPoint(detection, point);
+    applyFilteredPoint(detection, point);
   }
 }
 

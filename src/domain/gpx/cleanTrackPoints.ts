@@ -50,7 +50,7 @@ export async function cleanTrackPoints(
   const trackPoints: (TrackPoint | null)[] = [];
   for (const sample of samples) {
     trackPoints.push(
-      pushFix(
+      ...pushFix(
         filter,
         shouldDeriveSpeeds ? { ...sample, speedMps: null } : sample,
       ),

@@ -2,8 +2,10 @@ import { SECOND_MS } from '../../../common/units';
 import { completeDrive } from '../../database/driveCompletion';
 import { listDrivesByStatus } from '../../database/driveQueries';
 import { discardDrive } from '../../database/driveRepository';
+import { getParkingPosition } from '../../database/getParkingPosition';
 import { getDriveSamples } from '../../database/sampleRepository';
 import { findDiscardReason } from '../../domain/detection/discardRules';
+import { removeFalseRuns } from '../../domain/detection/removeFalseRuns';
 import { addEstimatedStart } from '../../domain/drives/addEstimatedStart';
 import { isInterruption } from '../../domain/drives/driveEnd';
 import { computeDriveResult } from '../../domain/statistics/computeDriveResult';
@@ -11,14 +13,14 @@ import type { Drive, DriveSamples } from '../../shared/types/drive';
 import type { RecorderDependencies } from './recorderDependencies';
 import { notifyInterruption } from './recordingNotifications';
 
-/** The buffer also holds the walking and waiting before and after the drive. */
+/** The buffer also holds false fixes, and the walking and waiting before and after the drive. */
 function trimSamples(samples: DriveSamples, drive: Drive): DriveSamples {
   const trackStartMs =
     drive.startedAtMs + (drive.estimatedStart?.durationS ?? 0) * SECOND_MS;
   const isInDrive = ({ timestampMs }: { timestampMs: number }) =>
     timestampMs >= trackStartMs && timestampMs <= drive.endedAtMs;
   return {
-    trackPoints: samples.trackPoints.filter(isInDrive),
+    trackPoints: removeFalseRuns(samples.trackPoints.filter(isInDrive)),
     motionSamples: samples.motionSamples.filter(isInDrive),
     activitySamples: samples.activitySamples.filter(isInDrive),
   };
@@ -35,7 +37,10 @@ async function finalizeDrive(
 ): Promise<void> {
   const samples = trimSamples(await getDriveSamples(database, drive.id), drive);
   const result = await addEstimatedStart(
-    await computeDriveResult(samples, drive.startMode),
+    await computeDriveResult(samples, drive.startMode, {
+      parkingPosition: await getParkingPosition(database, drive.startedAtMs),
+      estimatedStart: drive.estimatedStart,
+    }),
     drive,
   );
   const discardReason = findDiscardReason(result.summary);

@@ -1,16 +1,17 @@
 import type { Coordinate } from '../../../common/geo';
-import type { Position } from '../../domain/detection/detectionState';
+import type { DetectionState } from '../../domain/detection/detectionState';
+import { createRunTracker } from '../../domain/detection/runTracker';
 import { commitCheckpoint, getCheckpoint } from './checkpoint';
 import type { RecorderContext } from './recorderContext';
 
-async function saveLastPosition(
+async function updateState(
   context: RecorderContext,
-  lastPosition: Position | null,
+  changes: Partial<DetectionState>,
 ): Promise<void> {
   const checkpoint = await getCheckpoint(context);
   await commitCheckpoint(context, {
     ...checkpoint,
-    state: { ...checkpoint.state, lastPosition },
+    state: { ...checkpoint.state, ...changes },
   });
 }
 
@@ -26,7 +27,9 @@ export async function setInitialPosition(
 ): Promise<void> {
   if (!(await hasLastPosition(context))) {
     const timestampMs = context.clock.getTimeMs();
-    await saveLastPosition(context, { latitude, longitude, timestampMs });
+    await updateState(context, {
+      lastPosition: { latitude, longitude, timestampMs },
+    });
   }
 }
 
@@ -34,6 +37,9 @@ export async function clearLastPosition(
   context: RecorderContext,
 ): Promise<void> {
   if (await hasLastPosition(context)) {
-    await saveLastPosition(context, null);
+    await updateState(context, {
+      lastPosition: null,
+      runTracker: createRunTracker(),
+    });
   }
 }

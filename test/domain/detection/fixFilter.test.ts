@@ -19,7 +19,7 @@ const FIXES = buildFixes([holdSpeed(100, 30)]);
 
 function filterFixes(fixes: readonly LocationSample[]) {
   const filter = createFixFilter();
-  const points = fixes.map(fix => pushFix(filter, fix));
+  const points = fixes.flatMap(fix => pushFix(filter, fix));
   return [...points, flushFix(filter, Infinity)].filter(
     point => point !== null,
   );
@@ -98,6 +98,38 @@ describe('fix rejection', () => {
         },
       ),
       { seed: 1, numRuns: 1000 },
+    );
+  });
+});
+
+describe('a jump', () => {
+  const displaceFixes = (fixes: LocationSample[], count: number) =>
+    fixes.map((fix, index) =>
+      index >= 10 && index < 10 + count
+        ? { ...fix, ...offsetCoordinate(fix, 0, 5000) }
+        : fix,
+    );
+
+  it('rejects one fix', () => {
+    expect(listTimestamps(filterFixes(displaceFixes(FIXES, 1)))).toEqual(
+      listTimestamps(FIXES.toSpliced(10, 1)),
+    );
+  });
+
+  it('passes two consistent fixes, and the fixes on both sides of them', () => {
+    expect(listTimestamps(filterFixes(displaceFixes(FIXES, 2)))).toEqual(
+      listTimestamps(FIXES),
+    );
+  });
+
+  it('adds nothing to a derived speed', () => {
+    const fixes = FIXES.map(fix => ({ ...fix, speedMps: null }));
+
+    const points = filterFixes(displaceFixes(fixes, 10));
+
+    expect(Math.max(...points.map(point => point.speedMps))).toBeCloseTo(
+      convertKmhToMps(100),
+      1,
     );
   });
 });

@@ -19,7 +19,7 @@ const CONSTANT_SPEED_TOLERANCE = 0.15;
 /** A train's body and coated windows make most fixes less accurate than this, also in the open. */
 const POOR_RECEPTION_ACCURACY_M = 20;
 
-function hasPoorReception(points: readonly TrackPoint[]): boolean {
+export function hasPoorReception(points: readonly TrackPoint[]): boolean {
   const inaccuratePoints = points.filter(
     point => (point.accuracyM ?? 0) > POOR_RECEPTION_ACCURACY_M,
   );

@@ -18,8 +18,6 @@ export interface StationProfile {
   minDwellMs: number;
   /** The limit for approach and departure, which is low because passengers stand. */
   maxAccelerationMps2: number;
-  /** True if the vehicle also stops at the traffic lights between its stations. */
-  runsInStreet: boolean;
 }
 
 function isStationStop(
@@ -53,28 +51,13 @@ function isStationStop(
   );
 }
 
-function isTrafficQueue(
-  stops: readonly TrackPoint[],
-  { runsInStreet }: StationProfile,
-): boolean {
-  const spacingsM = stops
-    .slice(1)
-    .map((stop, index) => computeDistanceM(stops[index]!, stop));
-  const shortSpacingCount = spacingsM.filter(
-    spacingM => spacingM < MIN_STATION_SPACING_M,
-  ).length;
-  return runsInStreet
-    ? shortSpacingCount > 0 && shortSpacingCount === spacingsM.length
-    : shortSpacingCount > spacingsM.length / 2;
-}
-
-/** Returns the first point of each stop that matches `profile`, or none if they form a queue. */
+/** Returns the first point of each stop that matches `profile`. */
 export function findStationStops(
   segments: readonly TrackPoint[][],
   topSpeedMps: number,
   profile: StationProfile,
 ): TrackPoint[] {
-  const stationStops = segments
+  return segments
     .flatMap(points =>
       selectRuns(points, point => point.speedMps < MAX_DWELL_SPEED_MPS)
         .filter(run => isStationStop(points, run, topSpeedMps, profile))
@@ -85,5 +68,20 @@ export function findStationStops(
         index === 0 ||
         computeDistanceM(stops[index - 1]!, stop) > STATION_LENGTH_M,
     );
-  return isTrafficQueue(stationStops, profile) ? [] : stationStops;
+}
+
+/** A vehicle that `runsInStreet` also stops at the traffic lights between its stations. */
+export function isTrafficQueue(
+  stops: readonly TrackPoint[],
+  { runsInStreet }: { runsInStreet: boolean },
+): boolean {
+  const spacingsM = stops
+    .slice(1)
+    .map((stop, index) => computeDistanceM(stops[index]!, stop));
+  const shortSpacingCount = spacingsM.filter(
+    spacingM => spacingM < MIN_STATION_SPACING_M,
+  ).length;
+  return runsInStreet
+    ? shortSpacingCount > 0 && shortSpacingCount === spacingsM.length
+    : shortSpacingCount > spacingsM.length / 2;
 }

@@ -5,12 +5,15 @@ import {
   getTotalDistanceM,
   measureSegments,
 } from '../../geometry/measureSegments';
-import { findStationStops, type StationProfile } from './findStationStops';
+import {
+  findStationStops,
+  isTrafficQueue,
+  type StationProfile,
+} from './findStationStops';
 
 const BUS_PROFILE: StationProfile = {
   minDwellMs: 10 * SECOND_MS,
   maxAccelerationMps2: 1.8,
-  runsInStreet: true,
 };
 const MIN_STOP_COUNT = 3;
 /** Every long drive has a few stops that match BUS_PROFILE. */
@@ -45,10 +48,11 @@ export function isProbablyBus(
   if (!hasStartedAwayFromCar(segments[0]![0]!, origin)) {
     return false;
   }
-  const stopCount = findStationStops(segments, topSpeedMps, BUS_PROFILE).length;
+  const stops = findStationStops(segments, topSpeedMps, BUS_PROFILE);
   return (
-    stopCount >= MIN_STOP_COUNT &&
+    stops.length >= MIN_STOP_COUNT &&
+    !isTrafficQueue(stops, { runsInStreet: true }) &&
     getTotalDistanceM(measureSegments(segments)) <=
-      stopCount * MAX_MEAN_STOP_SPACING_M
+      stops.length * MAX_MEAN_STOP_SPACING_M
   );
 }

@@ -1,0 +1,17 @@
+import type { TrackPoint } from '../../shared/types/drive';
+import { addPointToRuns, type FixRun } from './fixRuns';
+import { selectTrueRuns } from './selectTrueRuns';
+
+/** Returns the points of a whole track's true runs. `trackPoints` have passed the fix filter. */
+export function removeFalseRuns(
+  trackPoints: readonly TrackPoint[],
+): TrackPoint[] {
+  const runs: FixRun[] = [];
+  const runStarts = trackPoints.map(
+    point => addPointToRuns(runs, point).firstPoint,
+  );
+  const trueRunStarts = new Set(
+    selectTrueRuns(runs).map(run => run.firstPoint),
+  );
+  return trackPoints.filter((_, index) => trueRunStarts.has(runStarts[index]!));
+}
