@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../../common/units';
+import type { Recorder } from '../../src/shared/types/recorder';
 import type { SensorSample } from '../../src/shared/types/sensorSample';
 import { memoize } from '../../src/shared/utils/memoize';
 import roadsUrl from '../basemap/roads.geojson?url';
@@ -13,6 +14,7 @@ import {
 } from '../simulation/simulateDrive';
 import { createStreetRouter } from '../simulation/streets/createStreetRouter';
 import type { PreviewPlatform } from './createPreviewPlatform';
+import { resetCarPosition } from './resetCarPosition';
 
 const TICK_INTERVAL_MS = 200;
 
@@ -31,6 +33,7 @@ export class DrivePlayer {
   /** Resumes `samples` after the last one that the sensor has journaled. */
   constructor(
     private readonly platform: PreviewPlatform,
+    private readonly recorder: Recorder,
     public samples: SensorSample[],
   ) {
     this.nextIndex = this.findIndexAfter(
@@ -47,15 +50,10 @@ export class DrivePlayer {
     return this.isPlaying ? this.nextIndex / this.samples.length : 0;
   }
 
-  /** Shifts the timestamps of `samples` so that the first is the current time. */
-  playSamples(samples: readonly SensorSample[]): void {
-    const shiftMs =
-      this.platform.driveSensor.getTimeMs() - (samples[0]?.timestampMs ?? 0);
-    this.samples = samples.map(sample => ({
-      ...sample,
-      timestampMs: sample.timestampMs + shiftMs,
-    }));
-    this.nextIndex = 0;
+  /** Moves the car to the start of `samples` and plays them. */
+  async playSamples(samples: readonly SensorSample[]): Promise<void> {
+    await resetCarPosition(this.platform.driveSensor, this.recorder);
+    this.queueSamples(samples);
   }
 
   async playSelectedRoute(): Promise<void> {
@@ -67,7 +65,7 @@ export class DrivePlayer {
       startMs,
       phoneOrientation: PHONE_ORIENTATIONS.upright,
     });
-    this.playSamples(samples);
+    await this.playSamples(samples);
   }
 
   /** Ends playback with stationary fixes, because the recorder treats missing fixes as a tunnel. */
@@ -82,7 +80,7 @@ export class DrivePlayer {
         altitudeM: null,
       },
     );
-    this.playSamples(mergeSamples(trackPoints, []));
+    this.queueSamples(mergeSamples(trackPoints, []));
     this.skipTime(DEFAULT_PARKING_DURATION_S * SECOND_MS);
   }
 
@@ -107,8 +105,19 @@ export class DrivePlayer {
       driveSensor.emitHeartbeatsUntil(timeMs);
     }
     if (dueSamples.length > 0 && !this.isPlaying) {
-      this.playSamples([]);
+      this.queueSamples([]);
     }
+  }
+
+  /** Shifts the timestamps of `samples` so that the first is the current time. */
+  private queueSamples(samples: readonly SensorSample[]): void {
+    const shiftMs =
+      this.platform.driveSensor.getTimeMs() - (samples[0]?.timestampMs ?? 0);
+    this.samples = samples.map(sample => ({
+      ...sample,
+      timestampMs: sample.timestampMs + shiftMs,
+    }));
+    this.nextIndex = 0;
   }
 
   private findIndexAfter(timeMs: number): number {

@@ -42,7 +42,11 @@ export async function createPreview(): Promise<Preview> {
   const state = await loadPreviewState();
   const platform = await createPreviewPlatform(state);
   const services = createAppServices(platform);
-  const player = new DrivePlayer(platform, state.playbackSamples);
+  const player = new DrivePlayer(
+    platform,
+    services.recorder,
+    state.playbackSamples,
+  );
   followManualRecordings(services, player);
   const deleteSavedState = savePreviewContinuously(platform, player);
 

@@ -30,7 +30,7 @@ export function DriveSection({ player, sensorMode }: DriveSectionProps) {
     try {
       const { samples, errors } = parseTrace(await readTraceText(file));
       player.parkCar();
-      player.playSamples(samples);
+      await player.playSamples(samples);
       const hint = samples.some(sample => sample.type === 'activity')
         ? ''
         : ' It has no activity samples, so only "Start recording" records it.';

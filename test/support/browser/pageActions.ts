@@ -34,9 +34,9 @@ export function recordSamples(
   page: Page,
   samples: readonly SensorSample[],
 ): Promise<void> {
-  return page.evaluate(samplesJson => {
+  return page.evaluate(async samplesJson => {
     const { player, services } = window.hexmilePreview;
-    player.playSamples(JSON.parse(samplesJson));
+    await player.playSamples(JSON.parse(samplesJson));
     player.skipTime(
       player.samples.at(-1)!.timestampMs - player.samples[0]!.timestampMs,
     );
