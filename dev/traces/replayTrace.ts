@@ -39,6 +39,11 @@ export async function replayTraceWithTriggers(
   samples: readonly SensorSample[],
 ): Promise<{ drives: Drive[]; captureS: number }> {
   const { driveSensor, recorder } = await createRecorderHarness(database);
+  const firstFix = samples.find(sample => sample.type === 'location');
+  if (firstFix) {
+    // Onboarding gives the recorder and the geofence their first position.
+    await recorder.setInitialPosition(firstFix);
+  }
   const triggers = new FakeTriggers(driveSensor, 'ios');
   await playThroughTriggers(triggers, recorder, samples);
   await advanceTriggers(

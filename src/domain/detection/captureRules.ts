@@ -11,6 +11,7 @@ import {
   IDLE_CAPTURE_TIMEOUT_MS,
   MAX_TIMESTAMP_SKEW_MS,
   NO_FIX_TIMEOUT_MS,
+  PARKING_RADIUS_M,
 } from './thresholds';
 import { advanceTime } from './timeoutRules';
 
@@ -33,12 +34,36 @@ function restartAfterClockChange(
   }
 }
 
+/**
+ * The geofence follows the phone during a cooldown, so its centre can be a later position than the
+ * last fix.
+ */
+function applyGeofenceCenter(
+  detection: Detection,
+  { geofenceCenter }: CaptureStartedSample,
+): void {
+  const { drive, lastPosition, movement, timeMs } = detection;
+  if (!geofenceCenter || !lastPosition || drive) {
+    return;
+  }
+  const { latitude, longitude, timestampMs, accuracyM } = geofenceCenter;
+  if (timestampMs > Math.max(timeMs, lastPosition.timestampMs)) {
+    const position = { latitude, longitude, timestampMs };
+    // An inaccurate centre shows only that the previous position is outdated.
+    detection.lastPosition =
+      (accuracyM ?? 0) <= PARKING_RADIUS_M ? position : null;
+    // After Stop, the next fix is compared with this point to tell whether the car has parked.
+    movement.lastPoint &&= { ...movement.lastPoint, ...position };
+  }
+}
+
 export function applyCaptureStart(
   detection: Detection,
   sample: CaptureStartedSample,
 ): void {
   const elapsedMs = sample.timestampMs - detection.timeMs;
   resetFixFilter(detection);
+  applyGeofenceCenter(detection, sample);
   if (elapsedMs < -MAX_TIMESTAMP_SKEW_MS) {
     restartAfterClockChange(detection, sample);
   } else if (detection.isCapturing && elapsedMs >= NO_FIX_TIMEOUT_MS) {
@@ -80,11 +105,12 @@ export function applyCaptureStop(
     isStartSuppressed || (isAutomaticDrive && reason === 'user');
   if (shouldSuppressStart && movement.lastPoint) {
     // The next capture needs these fields to tell whether the user has parked or walked since.
-    const { lastPoint, stopPoint, vehicleMovedAtMs } = movement;
+    const { lastPoint, stopPoint, vehicleMovedAtMs, walkingSinceMs } = movement;
     Object.assign(detection.movement, {
       lastPoint,
       stopPoint,
       vehicleMovedAtMs,
+      walkingSinceMs,
     });
     detection.isStartSuppressed = true;
   }

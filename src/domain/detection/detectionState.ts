@@ -90,6 +90,17 @@ const movementSchema = z.object({
     .default(null),
 });
 
+const checkBudgetSchema = z.object({
+  usedMs: milliseconds,
+  updatedAtMs: milliseconds,
+  /** True while elapsed time adds to `usedMs`. */
+  isCharged: flag,
+  /** True if the latest activity sample is confident of walking, running or cycling. */
+  hasHumanPoweredActivity: flag,
+  /** Refers to the current capture. */
+  hasExceededCyclingSpeed: flag,
+});
+
 const openDriveSchema = z.object({
   startMode: z.enum(['auto', 'manual']),
   startedAtMs: z.number(),
@@ -108,6 +119,7 @@ export const detectionStateSchema = z.object({
   captureStartedAtMs: milliseconds,
   /** Without a drive, the capture is needed until this time. */
   captureDeadlineMs: milliseconds,
+  checkBudget: checkBudgetSchema.prefault({}),
   deviceState: deviceStateSampleSchema.nullable().default(null),
   /** Null unless battery saver was switched on during a capture. */
   batterySaverEnabledAtMs: eventTimeMs,
@@ -161,11 +173,4 @@ export function createDetectionState(): DetectionState {
 /** Estimates when the current sample was delivered. */
 export function getDeliveryTimeMs(state: DetectionState): number {
   return Math.max(state.timeMs, state.lastActivityAtMs);
-}
-
-export function isCaptureNeeded(state: DetectionState): boolean {
-  return (
-    state.drive !== null ||
-    (state.isAutoDetectEnabled && state.timeMs < state.captureDeadlineMs)
-  );
 }

@@ -5,6 +5,7 @@ import type {
 } from '../../shared/types/sensorSample';
 import { applyActivity } from './activityRules';
 import { applyCaptureStart, applyCaptureStop } from './captureRules';
+import { updateCheckBudget } from './checkBudget';
 import {
   getDeliveryTimeMs,
   type Detection,
@@ -89,6 +90,7 @@ export function reduceSamples(
   const detection: Detection = {
     ...state,
     fixFilter: { ...state.fixFilter },
+    checkBudget: { ...state.checkBudget },
     movement: { ...state.movement },
     isAutoDetectEnabled,
     hasDetectionPermissions,
@@ -96,6 +98,7 @@ export function reduceSamples(
   };
   for (const sample of samples) {
     applySample(detection, sample);
+    updateCheckBudget(detection, sample);
   }
   const { events, ...nextState } = detection;
   return { state: nextState, events };

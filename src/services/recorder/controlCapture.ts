@@ -1,7 +1,8 @@
 import {
+  computeCooldown,
   isCaptureNeeded,
-  type DetectionState,
-} from '../../domain/detection/detectionState';
+} from '../../domain/detection/checkBudget';
+import type { DetectionState } from '../../domain/detection/detectionState';
 import type { DriveSensor } from '../../shared/types/driveSensor';
 
 /** Extends the capture of an open drive, and stops one that is not needed. Returns true if it stopped. */
@@ -14,6 +15,7 @@ export async function controlCapture(
   }
   const shouldStop = state.isCapturing && !isCaptureNeeded(state);
   if (shouldStop) {
+    await driveSensor.startCooldown(computeCooldown(state));
     await driveSensor.stopCapture('recorder');
   }
   return shouldStop;
