@@ -88,9 +88,6 @@ export function createAppServices(platform: PlatformServices): AppServices {
       await core.database.archiveDatabase();
       startPromise = null;
       await ensureStarted();
-      await accountServices.sessionStore.saveState({
-        isCellHistoryRestored: false,
-      });
       core.recordingStore.setState({ isDatabaseCorrupt: false });
       await invalidateLocalQueries(core.queryClient);
     },

@@ -1,5 +1,7 @@
-import { asc, eq, isNull } from 'drizzle-orm';
+import { asc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { DriveSamples } from '../shared/types/drive';
+import { logError } from '../shared/utils/logError';
+import { activitySampleSchema } from '../shared/utils/parseSensorSample';
 import type { Queryable } from './createDatabase';
 import { recorderCheckpoint, sampleChunks } from './schema';
 import {
@@ -10,8 +12,10 @@ import {
 } from './seriesCodec';
 
 type RecorderCheckpoint = typeof recorderCheckpoint.$inferSelect;
+type TrackSamples = Omit<DriveSamples, 'motionSamples'>;
 
 const IS_BUFFERED = isNull(sampleChunks.driveId);
+const activitySamplesSchema = activitySampleSchema.array();
 
 export async function getRecorderCheckpoint(
   database: Queryable,
@@ -50,21 +54,68 @@ export async function assignSampleBuffer(
   await transaction.update(sampleChunks).set({ driveId }).where(IS_BUFFERED);
 }
 
+/** Joins one series of `chunks`. A damaged chunk is logged and skipped. */
+function decodeChunks<Item>(
+  chunks: { id: number; encodedSeries: string }[],
+  decodeSeries: (encodedSeries: string) => Item[],
+): Item[] {
+  return chunks.flatMap(({ id, encodedSeries }) => {
+    try {
+      return decodeSeries(encodedSeries);
+    } catch (error) {
+      logError(`Decoding sample chunk ${id}`, error);
+      return [];
+    }
+  });
+}
+
+function selectChunks(
+  database: Queryable,
+  seriesName: keyof DriveSamples,
+  condition: SQL,
+) {
+  return database
+    .select({
+      id: sampleChunks.id,
+      // The raw text, because drizzle would reject the whole query for one invalid JSON value.
+      encodedSeries: sql<string>`${sampleChunks[seriesName]}`,
+    })
+    .from(sampleChunks)
+    .where(condition)
+    .orderBy(asc(sampleChunks.id));
+}
+
+async function readTrackSamples(
+  database: Queryable,
+  condition: SQL,
+): Promise<TrackSamples> {
+  return {
+    trackPoints: decodeChunks(
+      await selectChunks(database, 'trackPoints', condition),
+      decodeTrackPoints,
+    ),
+    activitySamples: decodeChunks(
+      await selectChunks(database, 'activitySamples', condition),
+      json => activitySamplesSchema.parse(JSON.parse(json)),
+    ),
+  };
+}
+
+export function getBufferedSamples(database: Queryable): Promise<TrackSamples> {
+  return readTrackSamples(database, IS_BUFFERED);
+}
+
 export async function getDriveSamples(
   database: Queryable,
   driveId: string,
 ): Promise<DriveSamples> {
-  const chunks = await database
-    .select()
-    .from(sampleChunks)
-    .where(eq(sampleChunks.driveId, driveId))
-    .orderBy(asc(sampleChunks.id));
+  const condition = eq(sampleChunks.driveId, driveId);
   return {
-    trackPoints: chunks.flatMap(chunk => decodeTrackPoints(chunk.trackPoints)),
-    motionSamples: chunks.flatMap(chunk =>
-      decodeMotionSamples(chunk.motionSamples),
+    ...(await readTrackSamples(database, condition)),
+    motionSamples: decodeChunks(
+      await selectChunks(database, 'motionSamples', condition),
+      decodeMotionSamples,
     ),
-    activitySamples: chunks.flatMap(chunk => chunk.activitySamples),
   };
 }
 

@@ -1,21 +1,59 @@
 import type { Queryable } from '../../database/createDatabase';
-import { getLastRecordedPoint } from '../../database/driveQueries';
 import {
+  getLastRecordedPoint,
+  listDrivesByStatus,
+} from '../../database/driveQueries';
+import {
+  getBufferedSamples,
   getRecorderCheckpoint,
   saveRecorderCheckpoint,
 } from '../../database/sampleRepository';
-import { createDetectionState } from '../../domain/detection/detectionState';
+import type {
+  DetectionState,
+  OpenDrive,
+} from '../../domain/detection/detectionState';
 import { parseDetectionState } from '../../domain/detection/parseDetectionState';
+import { restoreDetectionState } from '../../domain/detection/restoreDetectionState';
+import { logError } from '../../shared/utils/logError';
 import type { Checkpoint, RecorderContext } from './recorderContext';
+
+/** Returns null, and logs why, if `json` is invalid or contradicts `openDrive`. */
+function validateState(
+  json: string,
+  openDrive: OpenDrive | null,
+): DetectionState | null {
+  try {
+    const state = parseDetectionState(json);
+    if (state.drive?.startedAtMs !== openDrive?.startedAtMs) {
+      throw new Error(
+        `drive.startedAtMs is ${state.drive?.startedAtMs}; the recording drive has ${openDrive?.startedAtMs}`,
+      );
+    }
+    return state;
+  } catch (error) {
+    logError('Reading the detection state', error);
+    return null;
+  }
+}
 
 async function loadCheckpoint({
   database,
+  driveSensor,
 }: RecorderContext): Promise<Checkpoint> {
   const { detectionState, ...cursor } = await getRecorderCheckpoint(database);
+  const [drive] = await listDrivesByStatus(database, 'recording');
+  const openDrive = drive
+    ? { startMode: drive.startMode, startedAtMs: drive.startedAtMs }
+    : null;
+  const storedState =
+    detectionState === null ? null : validateState(detectionState, openDrive);
   const state =
-    detectionState === null
-      ? createDetectionState()
-      : parseDetectionState(detectionState);
+    storedState ??
+    restoreDetectionState(
+      openDrive,
+      await getBufferedSamples(database),
+      await driveSensor.getStatus(),
+    );
   // Release 1.0.1 stored neither a journal ID nor a position.
   if (cursor.journalId === null) {
     state.lastPosition ??= await getLastRecordedPoint(database);

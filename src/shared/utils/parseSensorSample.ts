@@ -18,6 +18,13 @@ export const locationSampleSchema = z.object({
   accuracyM: measurement,
 });
 
+export const activitySampleSchema = z.object({
+  type: z.literal('activity'),
+  timestampMs,
+  activity: z.enum(ACTIVITY_TYPES),
+  confidence: z.enum(['low', 'medium', 'high']),
+});
+
 export const deviceStateSampleSchema = z.object({
   type: z.literal('device_state'),
   timestampMs,
@@ -28,12 +35,7 @@ export const deviceStateSampleSchema = z.object({
 
 const sensorSampleSchema = z.discriminatedUnion('type', [
   locationSampleSchema,
-  z.object({
-    type: z.literal('activity'),
-    timestampMs,
-    activity: z.enum(ACTIVITY_TYPES),
-    confidence: z.enum(['low', 'medium', 'high']),
-  }),
+  activitySampleSchema,
   z.object({
     type: z.literal('motion'),
     timestampMs,

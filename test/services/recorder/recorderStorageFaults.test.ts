@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { SECOND_MS } from '../../../common/units';
 import { listDrivesByStatus } from '../../../src/database/driveQueries';
-import { sampleChunks } from '../../../src/database/schema';
 import { getTimestampMs } from '../../support/recordingScenarios';
 import {
   processSamples,
@@ -10,7 +9,6 @@ import {
 } from '../../support/startTestRecorder';
 import {
   beginDrive,
-  LATE_SAMPLES,
   readStoredData,
   recordWithoutFaults,
   SAMPLES,
@@ -101,14 +99,4 @@ describe('a full disk', () => {
 
     expect(harness.driveSensor.mode).toBe('monitoring');
   });
-});
-
-it('finalizes later drives when the samples of one are corrupt', async () => {
-  const harness = await beginDrive();
-  await harness.database.update(sampleChunks).set({ trackPoints: '[' });
-
-  await expect(processSamples(harness, LATE_SAMPLES)).rejects.toThrow();
-  await expect(harness.recorder.processPendingSamples()).rejects.toThrow();
-
-  expect(await listDrivesByStatus(harness.database, 'done')).toHaveLength(1);
 });
