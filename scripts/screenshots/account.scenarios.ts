@@ -27,7 +27,7 @@ async function loseNextResponse(page: Page, method: string): Promise<void> {
   await page.route('**/api/**', async route => {
     if (!isUnreachable && route.request().method() === method) {
       isUnreachable = true;
-      await route.fetch();
+      await route.fetch({ url: route.request().url().replace('/api/', '/') });
     }
     await (isUnreachable ? route.abort() : route.fallback());
   });
@@ -122,7 +122,7 @@ export const scenarios: Scenarios = {
     await context.saveScreenshot(page, 'opt-in-expired');
   },
 
-  async captureLostResponses(context) {
+  async captureLostVisibilityResponse(context) {
     const page = await openAppAsDriver(context, {
       displayName: 'dead_zone',
       hidePublic: true,
@@ -132,8 +132,11 @@ export const scenarios: Scenarios = {
     await pressControl(page, t('settings:hidePublic.title'), 'switch');
     await scrollToText(page, t('settings:hidePublic.unconfirmed'));
     await context.saveScreenshot(page, 'visibility-unconfirmed');
+  },
 
-    await page.unroute('**/api/**');
+  async captureLostDeletionResponse(context) {
+    const page = await openAppAsDriver(context, { displayName: 'last_tunnel' });
+    await pressControl(page, t('drives:settings'));
     await loseNextResponse(page, 'DELETE');
     await pressControl(page, t('settings:deleteAccount'));
     await fillField(
@@ -142,6 +145,7 @@ export const scenarios: Scenarios = {
       'DELETE',
     );
     await pressControl(page, t('account:deletion.submit'));
+    await waitForText(page, t('account:errors.response_lost'));
     await context.saveScreenshot(page, 'deletion-unconfirmed');
 
     await page.unroute('**/api/**');

@@ -171,6 +171,17 @@ it('keeps the driver signed in', async () => {
   });
 });
 
+it("keeps the account's cells on the map while offline", async () => {
+  const { platform } = await launchAndStopRecording();
+
+  expect(
+    await platform.sqlExecutor.executeSql(
+      'SELECT count(*) FROM local_cells WHERE drive_count = 0',
+      [],
+    ),
+  ).toEqual([[3]]);
+});
+
 it('shows the cached leaderboard while offline', async () => {
   await launchAndStopRecording();
 

@@ -9,6 +9,9 @@ import type { AccountDependencies } from '../appServices';
 import type { RevocationQueue } from './RevocationQueue';
 import { deleteSeenRecaps } from './seenRecaps';
 
+/** A `discovered` deletion happened elsewhere, or its response was lost. */
+export type DeletionOrigin = 'requested' | 'discovered';
+
 /** Writes the session's state and token, one change at a time. */
 export class SessionStorage {
   private readonly mutex = new Mutex();
@@ -44,9 +47,11 @@ export class SessionStorage {
   }
 
   /** Does nothing unless `accountId` is signed in. */
-  storeDeletion(accountId: string): Promise<void> {
+  storeDeletion(accountId: string, origin: DeletionOrigin): Promise<void> {
     return this.runForAccount(accountId, async () => {
-      await this.clearAccount({ isDeletionUnacknowledged: true });
+      await this.clearAccount({
+        isDeletionUnacknowledged: origin === 'discovered',
+      });
       await this.dependencies.tokenStore.deleteToken();
     });
   }

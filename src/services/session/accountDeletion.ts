@@ -9,6 +9,7 @@ import {
   isOutcomeUnknown,
 } from '../api/ApiError';
 import type { SessionContext } from './sessionContext';
+import type { DeletionOrigin } from './SessionStorage';
 
 async function isAccountDeleted({ apiClient }: SessionContext, userId: string) {
   const { exists } = await apiClient.sendRequest('getAccountExistence', {
@@ -20,9 +21,10 @@ async function isAccountDeleted({ apiClient }: SessionContext, userId: string) {
 async function removeAccount(
   { database, queryClient, sessionStorage }: SessionContext,
   accountId: string,
+  origin: DeletionOrigin,
 ) {
   // The session ends first, so that no further drive is assigned to the account.
-  await sessionStorage.storeDeletion(accountId);
+  await sessionStorage.storeDeletion(accountId, origin);
   await releaseAccountDrives(database, accountId);
   await invalidateLocalQueries(queryClient);
 }
@@ -40,7 +42,7 @@ export async function deleteAccount(
     }
     await confirmSuccess(error, () => isAccountDeleted(context, accountId));
   }
-  await removeAccount(context, accountId);
+  await removeAccount(context, accountId, 'requested');
 }
 
 /** Checks the accounts that this phone refers to and has no valid session for. */
@@ -55,7 +57,7 @@ export async function removeDeletedAccounts(
   const otherIds = driveAccountIds.filter(id => id !== account.id);
   for (const accountId of isExpired ? [account.id, ...otherIds] : otherIds) {
     if (await isAccountDeleted(context, accountId)) {
-      await removeAccount(context, accountId);
+      await removeAccount(context, accountId, 'discovered');
     }
   }
 }

@@ -59,9 +59,6 @@ export function createSession(
       invalidateServerQueries(dependencies.queryClient);
     },
 
-    async deleteAccount() {
-      await deleteAccount(context, requireAccountId());
-      await sessionStore.saveState({ isDeletionUnacknowledged: false });
-    },
+    deleteAccount: async () => deleteAccount(context, requireAccountId()),
   };
 }

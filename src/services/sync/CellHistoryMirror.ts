@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { RouteResponse } from '../../../common/api';
+import { countLocalCells } from '../../database/cellQueries';
 import {
   mergeRestoredCells,
   removeRestoredCells,
@@ -27,6 +28,19 @@ export class CellHistoryMirror {
 
   loadState(): Promise<void> {
     return this.store.loadState();
+  }
+
+  /** A new database can replace a damaged one, which leaves the stored version without its cells. */
+  resetVersionIfMapIsEmpty(): Promise<void> {
+    return this.writeMutex.runExclusive(async () => {
+      const { accountId } = this.store.getState();
+      if (
+        accountId !== null &&
+        (await countLocalCells(this.dependencies.database)) === 0
+      ) {
+        await this.store.saveState(NO_DOWNLOAD);
+      }
+    });
   }
 
   /** Removes the downloaded cells unless they belong to the current account. */

@@ -117,6 +117,10 @@ export function createServerSynchronizer(
     async start() {
       removeSubscriptions();
       await cellHistory.loadState();
+      logRejection(
+        'Checking the cell history version',
+        cellHistory.resetVersionIfMapIsEmpty(),
+      );
       removeOtherAccountCells();
       await (settingsStore.getState().deviceOnly
         ? discardQueuedUploads()

@@ -39,7 +39,7 @@ describe('un-hiding', () => {
 
   it("shows the server's value after a check", async () => {
     server.isUnreachable = false;
-    await pressControl('Check');
+    await pressControl(/Tap to check/);
 
     expect(
       await screen.findByRole('switch', { name: HIDE_PUBLIC }),

@@ -7,6 +7,7 @@ import {
   signInTestDriver,
   type TestDriver,
 } from '../../support/apiTestDrivers';
+import { createTestDatabase } from '../../support/createTestDatabase';
 import { storeRestoredCells } from '../../support/testCells';
 import { InMemoryApiServer } from '../../support/InMemoryApiServer';
 import {
@@ -110,6 +111,15 @@ describe("another phone's drive", () => {
 });
 
 describe('the downloaded cells', () => {
+  it('are downloaded again into a new database', async () => {
+    await startIdleServices(device);
+    device.database = await createTestDatabase();
+
+    await startIdleServices(device);
+
+    expect(await countCells()).toBe(3);
+  });
+
   it('are removed by a sign-out while offline', async () => {
     const { session } = await startIdleServices(device);
     server.isUnreachable = true;

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
+import { ActivityIndicator } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
+import { colors } from '../../../shared/constants/theme';
 import {
   useServerAccess,
   useVisibility,
@@ -26,14 +27,13 @@ export function HidePublicRow() {
         title={t('hidePublic.title')}
         subtitle={t('hidePublic.unconfirmed')}
         trailing={
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('hidePublic.check')}
-            isLoading={refreshAction.isPending}
-            onPress={refreshAction.run}
-          />
+          refreshAction.isPending ? (
+            <ActivityIndicator color={colors.accent} />
+          ) : (
+            <Icon name="refresh" color="accent" />
+          )
         }
+        onPress={refreshAction.run}
       />
     );
   }
