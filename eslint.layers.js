@@ -40,6 +40,7 @@ const FEATURES = [
   'places',
   'territory',
   'friends',
+  'safety',
   'garage',
   'trophies',
   'recording',

@@ -22,6 +22,7 @@ import {
 import { OnboardingScreen } from '../features/onboarding';
 import { PlaceScreen, PlacesScreen } from '../features/places';
 import { ReplayScreen } from '../features/replay';
+import { BlockedDriversScreen } from '../features/safety';
 import {
   AboutScreen,
   LicensesScreen,
@@ -90,6 +91,7 @@ export function RootNavigator() {
         <Stack.Screen name="Garage" component={GarageScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="BlockedDrivers" component={BlockedDriversScreen} />
         <Stack.Screen name="Places" component={PlacesScreen} />
         <Stack.Screen name="Place" component={PlaceScreen} />
         <Stack.Screen name="Transfer" component={TransferScreen} />

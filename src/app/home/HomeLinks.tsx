@@ -14,6 +14,8 @@ interface HomeLinkProps {
   requestCount?: number;
 }
 
+const MAX_BADGE_COUNT = 99;
+
 function HomeLink({ routeName, icon, requestCount = 0 }: HomeLinkProps) {
   const { t } = useTranslation('drives');
   const navigation = useAppNavigation();
@@ -36,7 +38,9 @@ function HomeLink({ routeName, icon, requestCount = 0 }: HomeLinkProps) {
       {requestCount > 0 && (
         <View style={styles.badge}>
           <Text variant="small" color="textOnAccent" allowFontScaling={false}>
-            {requestCount}
+            {requestCount > MAX_BADGE_COUNT
+              ? `${MAX_BADGE_COUNT}+`
+              : requestCount}
           </Text>
         </View>
       )}

@@ -1,3 +1,4 @@
+export { DriverDetailsButton } from './components/DriverDetailsButton';
 export { useFriendRequestCount } from './hooks/friendQueries';
 export { useDriverDetails } from './hooks/useDriverDetails';
 export { FriendsScreen } from './screens/FriendsScreen';

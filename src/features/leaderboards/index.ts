@@ -5,6 +5,5 @@ export {
 export { EmptyBoardState } from './components/EmptyBoardState';
 export { PinnedOwnRow } from './components/PinnedOwnRow';
 export { RankedDriverRow } from './components/RankedDriverRow';
-export { usePagedRows } from './hooks/usePagedRows';
 export { CityStandingsScreen } from './screens/CityStandingsScreen';
 export { LeaderboardsScreen } from './screens/LeaderboardsScreen';

@@ -7,19 +7,21 @@ import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
 
-interface ConfirmationSheetProps extends Omit<BottomSheetProps, 'children'> {
+interface ConfirmationProps {
   message: string;
   /** Shown below the message. */
   notice?: ReactNode;
   confirmLabel: string;
   onConfirm(): void;
+  onClose(): void;
   isDestructive?: boolean;
   isPending?: boolean;
   /** Why the last attempt failed. A toast would appear behind the sheet. */
   errorMessage?: string | null;
 }
 
-export function ConfirmationSheet({
+/** The content of a `ConfirmationSheet`, for a sheet that has several steps. */
+export function Confirmation({
   message,
   notice,
   confirmLabel,
@@ -27,11 +29,11 @@ export function ConfirmationSheet({
   isDestructive = true,
   isPending,
   errorMessage,
-  ...sheetProps
-}: ConfirmationSheetProps) {
+  onClose,
+}: ConfirmationProps) {
   const { t } = useTranslation();
   return (
-    <BottomSheet {...sheetProps}>
+    <>
       <Text color="textSecondary" style={styles.message}>
         {message}
       </Text>
@@ -43,11 +45,23 @@ export function ConfirmationSheet({
         isLoading={isPending}
         onPress={onConfirm}
       />
-      <Button
-        label={t('cancel')}
-        variant="secondary"
-        onPress={sheetProps.onClose}
-      />
+      <Button label={t('cancel')} variant="secondary" onPress={onClose} />
+    </>
+  );
+}
+
+export function ConfirmationSheet({
+  isVisible,
+  title,
+  ...confirmationProps
+}: ConfirmationProps & Omit<BottomSheetProps, 'children'>) {
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={title}
+      onClose={confirmationProps.onClose}
+    >
+      <Confirmation {...confirmationProps} />
     </BottomSheet>
   );
 }

@@ -6,16 +6,22 @@ import { Touchable } from './Touchable';
 
 interface RowCardProps {
   onPress(): void;
+  isDisabled?: boolean;
   /** Buttons after the pressable content. */
   actions?: ReactNode;
   children: ReactNode;
 }
 
 /** One pressable row of a list. */
-export function RowCard({ onPress, actions, children }: RowCardProps) {
+export function RowCard({
+  onPress,
+  isDisabled,
+  actions,
+  children,
+}: RowCardProps) {
   return (
     <Card style={styles.card}>
-      <Touchable onPress={onPress} style={styles.content}>
+      <Touchable disabled={isDisabled} onPress={onPress} style={styles.content}>
         {children}
       </Touchable>
       {actions}

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import type { Driver } from '../../../common/api';
-import { HexAvatar } from '../components/HexAvatar';
+import type { ListedDriver } from '../../../common/api';
 import { Text } from '../components/Text';
 import { spacing } from '../constants/theme';
+import { DriverAvatar } from './DriverAvatar';
 import { useDriverLabels } from './useDriverLabels';
 
 interface DriverIdentityProps {
-  driver: Driver;
+  driver: ListedDriver;
   /** Replaces the car's name. */
   subtitle?: string;
 }
@@ -18,10 +18,7 @@ export function DriverIdentity({ driver, subtitle }: DriverIdentityProps) {
 
   return (
     <View style={styles.identity}>
-      <HexAvatar
-        name={driver.displayName}
-        color={isOwn ? 'accent' : undefined}
-      />
+      <DriverAvatar driver={driver} color={isOwn ? 'accent' : undefined} />
       <View style={styles.text}>
         <Text variant="row" numberOfLines={1}>
           {name}

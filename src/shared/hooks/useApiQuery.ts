@@ -24,7 +24,11 @@ interface CacheOptions {
 }
 
 type PagedRouteName =
-  'getLeaderboard' | 'getCityStandings' | 'getClubLeaderboard';
+  | 'getLeaderboard'
+  | 'getCityStandings'
+  | 'getClubLeaderboard'
+  | 'listFriendRequests'
+  | 'listBlockedDrivers';
 
 const UNPERSISTED_GC_TIME_MS = 5 * MINUTE_MS;
 
@@ -55,7 +59,7 @@ export function useApiQuery<Name extends RouteName>(
   }: CacheOptions &
     Pick<
       UseQueryOptions<RouteResponse<Name>>,
-      'placeholderData' | 'staleTime'
+      'gcTime' | 'placeholderData' | 'staleTime'
     > = {},
 ) {
   const { apiClient } = useServices();
@@ -70,7 +74,7 @@ export function useApiQuery<Name extends RouteName>(
 /** Like `useApiQuery`, for a route that is paged by `offset`. */
 export function useApiPages<Name extends PagedRouteName>(
   name: Name,
-  request: RouteRequest<Name> & { query: object },
+  request: RouteRequest<Name> & { query: { offset?: number } },
   options?: CacheOptions,
 ) {
   const { apiClient } = useServices();
@@ -83,7 +87,7 @@ export function useApiPages<Name extends PagedRouteName>(
         { ...request, query: { ...request.query, offset: pageParam } },
         { signal },
       ),
-    initialPageParam: 0,
+    initialPageParam: request.query.offset ?? 0,
     getNextPageParam: page =>
       (page as RouteResponse<PagedRouteName>).nextOffset,
   });

@@ -25,6 +25,7 @@ export type RootStackParamList = {
   Garage: undefined;
   DeleteAccount: undefined;
   Settings: undefined;
+  BlockedDrivers: undefined;
   Places: undefined;
   Place: { placeId: string };
   Transfer: undefined;

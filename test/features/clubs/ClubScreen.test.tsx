@@ -108,6 +108,7 @@ describe('club page', () => {
     expect(screen.queryByLabelText(/^Remove/)).toBeNull();
     await pressControl('More actions');
     expect(screen.getAllByLabelText(/ club$/).map(getLabel)).toEqual([
+      'Report club',
       'Leave club',
     ]);
   });

@@ -75,6 +75,24 @@ describe('outgoing requests', () => {
     ).toBeOnTheScreen();
   });
 
+  it('explains the wait after a declined request', async () => {
+    const { platform, ana, bruno } = await setUpDrivers();
+    await ana.sendRequest('sendFriendRequest', {
+      params: { userId: bruno.id },
+    });
+    await bruno.sendRequest('declineFriendRequest', {
+      params: { userId: ana.id },
+    });
+    await openHomeLink(platform, 'Friends');
+    await typeText('Search drivers by name', 'Bruno');
+
+    await pressControl('Add Bruno');
+
+    expect(
+      await screen.findByText(/You can ask again 30 days after/),
+    ).toBeOnTheScreen();
+  });
+
   it('cancels a sent request', async () => {
     const { platform, ana, bruno } = await setUpDrivers();
     await ana.sendRequest('sendFriendRequest', {

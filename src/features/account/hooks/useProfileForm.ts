@@ -48,6 +48,7 @@ export function useProfileForm(initialProfile: Profile | null) {
       () => setIsSaved(true),
       createFieldErrorHandler(form.setError, 'displayName', [
         'display_name_taken',
+        'name_not_allowed',
       ]),
     );
   }

@@ -16,6 +16,7 @@ import {
 } from '../../../shared/hooks/useSession';
 import { useToast } from '../../../shared/hooks/useToast';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { TermsNotice } from '../../safety';
 import { CityField } from '../components/CityField';
 import { LeaderboardPreview } from '../components/LeaderboardPreview';
 import { useProfileForm } from '../hooks/useProfileForm';
@@ -91,6 +92,7 @@ function ProfileForm({ navigation }: ScreenProps<'ProfileForm'>) {
         displayName={displayName.trim()}
         city={cityField.value}
       />
+      {mode === 'create' && <TermsNotice />}
       <DiscardChangesSheet hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Club } from '../../../../common/api';
 import { ServerList } from '../../../shared/game/ServerList';
+import { usePagedRows } from '../../../shared/game/usePagedRows';
 import { getUserId } from '../../../shared/utils/drivers';
 import { useDriverDetails } from '../../friends';
 import {
@@ -10,7 +11,6 @@ import {
   EmptyBoardState,
   PinnedOwnRow,
   RankedDriverRow,
-  usePagedRows,
 } from '../../leaderboards';
 import { useClubLeaderboard } from '../hooks/clubQueries';
 

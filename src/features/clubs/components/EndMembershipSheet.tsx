@@ -17,7 +17,7 @@ export function EndMembershipSheet({
   action,
   onClose,
 }: EndMembershipSheetProps) {
-  const { t } = useTranslation('clubs');
+  const { t } = useTranslation(['clubs', 'territory']);
   const showToast = useToast();
   const closeScreen = useCloseScreen();
   const mutation = useClubMutation(
@@ -37,7 +37,11 @@ export function EndMembershipSheet({
     // The members are in joining order, and the longest-standing one becomes the owner.
     const successor = club.members.find(member => !member.isOwner);
     return successor
-      ? t('leave.ownerMessage', { name: successor.displayName })
+      ? t('leave.ownerMessage', {
+          name: successor.isHidden
+            ? t('territory:cell.hiddenHolder')
+            : successor.displayName,
+        })
       : t('leave.lastMemberMessage');
   }
 

@@ -8,6 +8,7 @@ import { RowCard } from '../../../shared/components/RowCard';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { DriverIdentity } from '../../../shared/game/DriverIdentity';
+import { useDriverLabels } from '../../../shared/game/useDriverLabels';
 
 interface MemberRowProps {
   member: ClubMember;
@@ -22,8 +23,10 @@ export const MemberRow = memo(function MemberRowContent({
   onRemove,
 }: MemberRowProps) {
   const { t } = useTranslation('clubs');
+  const { name } = useDriverLabels(member);
   return (
     <RowCard
+      isDisabled={member.isHidden}
       onPress={() => onPress(member)}
       actions={
         onRemove && (
@@ -31,9 +34,7 @@ export const MemberRow = memo(function MemberRowContent({
             isPlain
             icon="account-remove-outline"
             color="textSecondary"
-            accessibilityLabel={t('removeMember.action', {
-              name: member.displayName,
-            })}
+            accessibilityLabel={t('removeMember.action', { name })}
             onPress={() => onRemove(member)}
           />
         )

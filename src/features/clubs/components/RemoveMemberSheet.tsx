@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import type { Driver } from '../../../../common/api';
+import type { ListedDriver } from '../../../../common/api';
 import { ApiConfirmationSheet } from '../../../shared/components/ApiConfirmationSheet';
+import { useDriverLabels } from '../../../shared/game/useDriverLabels';
 import { useToast } from '../../../shared/hooks/useToast';
 import { useClubMutation } from '../hooks/clubQueries';
 
 interface RemoveMemberSheetProps {
   clubId: string;
-  member: Driver;
+  member: ListedDriver;
   onClose(): void;
 }
 
 export function RemoveMemberSheet({
   clubId,
-  member: { userId, displayName: name },
+  member,
   onClose,
 }: RemoveMemberSheetProps) {
   const { t } = useTranslation('clubs');
+  const { name } = useDriverLabels(member);
   const showToast = useToast();
   const mutation = useClubMutation('removeClubMember', {
     onSuccess: () => showToast(t('removeMember.done', { name })),
@@ -26,7 +28,9 @@ export function RemoveMemberSheet({
       title={t('removeMember.title', { name })}
       message={t('removeMember.message')}
       confirmLabel={t('removeMember.confirm')}
-      onConfirm={() => mutation.mutateAsync({ params: { clubId, userId } })}
+      onConfirm={() =>
+        mutation.mutateAsync({ params: { clubId, userId: member.userId } })
+      }
       onClose={onClose}
     />
   );

@@ -35,7 +35,10 @@ export function RenameClubSheet({
       .mutateAsync({ params: { clubId: club.id }, body })
       .then(
         onClose,
-        createFieldErrorHandler(setError, 'name', ['club_name_taken']),
+        createFieldErrorHandler(setError, 'name', [
+          'club_name_taken',
+          'name_not_allowed',
+        ]),
       ),
   );
   const renameAction = useInlineApiAction(() => submitForm());

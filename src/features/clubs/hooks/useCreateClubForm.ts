@@ -34,7 +34,10 @@ export function useCreateClubForm() {
     mutation
       .mutateAsync({ body: { name, cityId } })
       .catch(
-        createFieldErrorHandler(form.setError, 'name', ['club_name_taken']),
+        createFieldErrorHandler(form.setError, 'name', [
+          'club_name_taken',
+          'name_not_allowed',
+        ]),
       ),
   );
 

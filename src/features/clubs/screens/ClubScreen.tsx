@@ -4,6 +4,7 @@ import type { Club } from '../../../../common/api';
 import { isPermanentRejection } from '../../../services/api/ApiError';
 import { GameScreen } from '../../../shared/game/GameScreen';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { ReportClubSheet } from '../../safety';
 import { ClubContent } from '../components/ClubContent';
 import { ClubStatus } from '../components/ClubStatus';
 import { EndMembershipSheet } from '../components/EndMembershipSheet';
@@ -13,6 +14,7 @@ import { useClub } from '../hooks/clubQueries';
 
 const ACTION_ICONS = {
   rename: 'pencil-outline',
+  report: 'flag-outline',
   leave: 'logout',
   delete: 'trash-can-outline',
 } as const;
@@ -20,15 +22,16 @@ type ClubAction = keyof typeof ACTION_ICONS;
 
 const ACTIONS_BY_ROLE: Record<Club['viewerRole'], ClubAction[]> = {
   owner: ['rename', 'leave', 'delete'],
-  member: ['leave'],
-  none: [],
+  member: ['report', 'leave'],
+  none: ['report'],
 };
 
 export function ClubScreen({ route }: ScreenProps<'Club'>) {
-  const { t } = useTranslation('clubs');
+  const { t } = useTranslation(['clubs', 'safety']);
   const query = useClub(route.params.clubId);
   const club = isPermanentRejection(query.error) ? undefined : query.data;
   const [selectedAction, setSelectedAction] = useState<ClubAction | null>(null);
+  const actions = club ? ACTIONS_BY_ROLE[club.viewerRole] : [];
   const closeSheet = () => setSelectedAction(null);
 
   return (
@@ -40,10 +43,12 @@ export function ClubScreen({ route }: ScreenProps<'Club'>) {
         title: t('gate.title'),
         message: t('gate.message'),
       }}
-      menuItems={ACTIONS_BY_ROLE[club?.viewerRole ?? 'none'].map(action => ({
-        title: t(`${action}.action`),
+      menuItems={actions.map(action => ({
+        title: t(
+          action === 'report' ? 'safety:report.clubAction' : `${action}.action`,
+        ),
         icon: ACTION_ICONS[action],
-        isDestructive: action !== 'rename',
+        isDestructive: action === 'leave' || action === 'delete',
         onPress: () => setSelectedAction(action),
       }))}
       footer={club?.viewerRole === 'none' && <JoinClubFooter club={club} />}
@@ -56,6 +61,9 @@ export function ClubScreen({ route }: ScreenProps<'Club'>) {
             isVisible={selectedAction === 'rename'}
             onClose={closeSheet}
           />
+          {selectedAction === 'report' && (
+            <ReportClubSheet club={club} onClose={closeSheet} />
+          )}
           {(selectedAction === 'leave' || selectedAction === 'delete') && (
             <EndMembershipSheet
               club={club}

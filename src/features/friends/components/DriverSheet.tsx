@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Driver, FriendRelation } from '../../../../common/api';
-import { BottomSheet } from '../../../shared/components/BottomSheet';
 import { Button } from '../../../shared/components/Button';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { HexAvatar } from '../../../shared/components/HexAvatar';
@@ -11,12 +10,12 @@ import { Text } from '../../../shared/components/Text';
 import { radii, sizes, spacing } from '../../../shared/constants/theme';
 import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
 import { formatCarName } from '../../../shared/utils/drivers';
+import { DriverSafetySheet } from '../../safety';
 import {
-  useFriendList,
+  useFriendRelation,
   useFriendRequestUpdate,
   type FriendRequestAction,
 } from '../hooks/friendQueries';
-import { getRelation } from '../utils/friendRelations';
 
 interface DriverSheetProps {
   driver: Driver;
@@ -73,12 +72,12 @@ function RelationDetails({
 
 /** Shows another driver, with the friend request actions that apply. It is visible while mounted. */
 export function DriverSheet({ driver, onClose }: DriverSheetProps) {
-  const friendListQuery = useFriendList({ staleTime: 0 });
+  const relationQuery = useFriendRelation(driver.userId);
   return (
-    <BottomSheet isVisible title={driver.displayName} onClose={onClose}>
+    <DriverSafetySheet driver={driver} onClose={onClose}>
       <ServerQueryView
         isCompact
-        query={friendListQuery}
+        query={relationQuery}
         skeleton={
           <Skeleton style={styles.skeleton}>
             <SkeletonBlock height={AVATAR_SIZE} />
@@ -86,15 +85,15 @@ export function DriverSheet({ driver, onClose }: DriverSheetProps) {
           </Skeleton>
         }
       >
-        {friendList => (
+        {({ relation }) => (
           <RelationDetails
             driver={driver}
-            relation={getRelation(friendList, driver.userId)}
+            relation={relation}
             onClose={onClose}
           />
         )}
       </ServerQueryView>
-    </BottomSheet>
+    </DriverSafetySheet>
   );
 }
 

@@ -1,13 +1,21 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Driver } from '../../../../common/api';
+import { getApiErrorMessage } from '../../../services/api/apiMessages';
+import { Button } from '../../../shared/components/Button';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { MessageState } from '../../../shared/components/MessageState';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { mergePageRows } from '../../../shared/game/mergePageRows';
 import { ServerList } from '../../../shared/game/ServerList';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useProfile } from '../../../shared/hooks/useSession';
-import { useFriendList } from '../hooks/friendQueries';
-import { buildFriendListItems } from '../utils/friendRelations';
+import { getUserId } from '../../../shared/utils/drivers';
+import {
+  useFriendList,
+  useFurtherFriendRequests,
+} from '../hooks/friendQueries';
+import { buildFriendListItems } from '../utils/friendListItems';
 import { FriendRow } from './FriendRow';
 
 interface FriendSectionsProps {
@@ -16,14 +24,51 @@ interface FriendSectionsProps {
 
 /** Lists the incoming requests, the friends and the sent requests. */
 export function FriendSections({ onDriverPress }: FriendSectionsProps) {
-  const { t } = useTranslation('friends');
+  const { t } = useTranslation(['friends', 'leaderboards']);
   const { formatNumber } = useFormatters();
   const profile = useProfile();
   const query = useFriendList({ staleTime: 0 });
-  const items = useMemo(
-    () => (query.data ? buildFriendListItems(query.data) : []),
-    [query.data],
-  );
+  const { pages, error, isFetching, loadNextPage } = useFurtherFriendRequests();
+  const items = useMemo(() => {
+    if (!query.data) {
+      return [];
+    }
+    const firstPage = { rows: query.data.incomingRequests };
+    const requesters = mergePageRows([firstPage, ...(pages ?? [])], getUserId);
+    return buildFriendListItems(query.data, requesters);
+  }, [pages, query.data]);
+
+  function renderItem({ item }: { item: (typeof items)[number] }) {
+    switch (item.type) {
+      case 'heading':
+        return (
+          <SectionHeading
+            title={t(`sections.${item.relation}`)}
+            detail={formatNumber(item.driverCount)}
+          />
+        );
+      case 'driver':
+        return (
+          <FriendRow
+            driver={item.driver}
+            relation={item.relation}
+            onPress={onDriverPress}
+          />
+        );
+      case 'moreRequests':
+        return (
+          <>
+            <ErrorNotice message={error && getApiErrorMessage(error)} />
+            <Button
+              variant="text"
+              label={t('leaderboards:showMore')}
+              isLoading={isFetching}
+              onPress={loadNextPage}
+            />
+          </>
+        );
+    }
+  }
 
   return (
     <ServerList
@@ -31,20 +76,7 @@ export function FriendSections({ onDriverPress }: FriendSectionsProps) {
       items={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
-      renderItem={({ item }) =>
-        item.type === 'heading' ? (
-          <SectionHeading
-            title={t(`sections.${item.relation}`)}
-            detail={formatNumber(item.driverCount)}
-          />
-        ) : (
-          <FriendRow
-            driver={item.driver}
-            relation={item.relation}
-            onPress={onDriverPress}
-          />
-        )
-      }
+      renderItem={renderItem}
     >
       {items.length === 0 && (
         <MessageState

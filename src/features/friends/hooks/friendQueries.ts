@@ -1,21 +1,65 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Driver } from '../../../../common/api';
+import { FRIEND_REQUEST_PAGE_SIZE, type Driver } from '../../../../common/api';
 import type { Period } from '../../../../common/seasons';
 import { hasErrorCode } from '../../../services/api/ApiError';
 import { usePeriodQuery } from '../../../shared/game/usePeriodQuery';
 import { useApiMutation } from '../../../shared/hooks/useApiMutation';
-import { useApiQuery } from '../../../shared/hooks/useApiQuery';
+import {
+  useApiPages,
+  useApiQuery,
+  useServerRefetch,
+} from '../../../shared/hooks/useApiQuery';
 import { useServerAccess } from '../../../shared/hooks/useSession';
 import { useToast } from '../../../shared/hooks/useToast';
 import { computeScore } from '../utils/compareStatistics';
+import { countIncomingRequests } from '../utils/friendListItems';
 
 export function useFriendList(options?: {
   enabled?: boolean;
   staleTime?: number;
 }) {
   return useApiQuery('listFriends', {}, options);
+}
+
+/** The pages of incoming requests after the one in the friend list. None loads before `loadNextPage`. */
+export function useFurtherFriendRequests() {
+  const [isEnabled, setIsEnabled] = useState(false);
+  const refetchAll = useServerRefetch();
+  const { data, error, isFetching, hasNextPage, fetchNextPage } = useApiPages(
+    'listFriendRequests',
+    { query: { offset: FRIEND_REQUEST_PAGE_SIZE } },
+    { enabled: isEnabled, isPersisted: false },
+  );
+
+  function loadNextPage() {
+    if (!isEnabled) {
+      setIsEnabled(true);
+    } else if (hasNextPage) {
+      fetchNextPage();
+    } else {
+      // The first page failed, or the requests have changed since the friend list counted them.
+      refetchAll();
+    }
+  }
+
+  return {
+    // A disabled query is not refetched, so the pages of an earlier visit can be outdated.
+    pages: isEnabled ? data?.pages : undefined,
+    error: isEnabled ? error : null,
+    isFetching,
+    loadNextPage,
+  };
+}
+
+export function useFriendRelation(userId: string) {
+  return useApiQuery(
+    'getFriendRelation',
+    { params: { userId } },
+    { isPersisted: false, staleTime: 0, gcTime: 0 },
+  );
 }
 
 export function useDriverSearch(searchText: string) {
@@ -31,7 +75,9 @@ export function useFriendRequestCount(): number {
   const access = useServerAccess();
   // Re-enabling the query refetches a stale list when the driver returns to the screen.
   const { data: friendList } = useFriendList({ enabled: useIsFocused() });
-  return access === 'ready' ? (friendList?.incomingRequests.length ?? 0) : 0;
+  return access === 'ready' && friendList
+    ? countIncomingRequests(friendList)
+    : 0;
 }
 
 export function useHeadToHead(userId: string, period: Period) {

@@ -4,7 +4,6 @@ import type { Driver } from '../../../../common/api';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useAccount } from '../../../shared/hooks/useSession';
 import { DriverSheet } from '../components/DriverSheet';
-import { getRelation } from '../utils/friendRelations';
 import { useFriendList } from './friendQueries';
 
 /**
@@ -23,7 +22,7 @@ export function useDriverDetails() {
       Keyboard.dismiss();
       if (userId === ownUserId) {
         navigation.navigate('Profile');
-      } else if (friendList && getRelation(friendList, userId) === 'friend') {
+      } else if (friendList?.friends.some(friend => friend.userId === userId)) {
         navigation.navigate('HeadToHead', { userId });
       } else {
         setSheetDriver(driver);

@@ -9,6 +9,7 @@ import { useRefreshControl } from '../../../shared/game/useRefreshControl';
 import { useCloseScreen } from '../../../shared/hooks/useCloseScreen';
 import { useProfile } from '../../../shared/hooks/useSession';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { DriverSafetySheet } from '../../safety';
 import {
   HeadToHeadCard,
   HeadToHeadSkeleton,
@@ -17,16 +18,30 @@ import { RemoveFriendSheet } from '../components/RemoveFriendSheet';
 import { Scoreboard } from '../components/Scoreboard';
 import { useHeadToHead } from '../hooks/friendQueries';
 
+const MENU_ITEMS = [
+  { action: 'report', titleKey: 'safety:report.action', icon: 'flag-outline' },
+  {
+    action: 'remove',
+    titleKey: 'removal.action',
+    icon: 'account-remove-outline',
+  },
+  { action: 'block', titleKey: 'safety:block.action', icon: 'cancel' },
+] as const;
+type FriendAction = (typeof MENU_ITEMS)[number]['action'];
+
 export function HeadToHeadScreen({
   navigation,
   route,
 }: ScreenProps<'HeadToHead'>) {
-  const { t } = useTranslation(['friends', 'leaderboards']);
+  const { t } = useTranslation(['friends', 'leaderboards', 'safety']);
   const profile = useProfile();
   const refreshControl = useRefreshControl();
   const closeScreen = useCloseScreen();
   const [period, setPeriod] = useState<Period>('season');
-  const [isRemovalVisible, setIsRemovalVisible] = useState(false);
+  const [selectedAction, setSelectedAction] = useState<FriendAction | null>(
+    null,
+  );
+  const closeSheet = () => setSelectedAction(null);
   const { query, friend, score, hasFriendshipEnded } = useHeadToHead(
     route.params.userId,
     period,
@@ -43,14 +58,12 @@ export function HeadToHeadScreen({
       }}
       menuItems={
         friend && !hasFriendshipEnded
-          ? [
-              {
-                title: t('removal.action'),
-                icon: 'account-remove-outline',
-                isDestructive: true,
-                onPress: () => setIsRemovalVisible(true),
-              },
-            ]
+          ? MENU_ITEMS.map(({ action, titleKey, icon }) => ({
+              title: t(titleKey),
+              icon,
+              isDestructive: action !== 'report',
+              onPress: () => setSelectedAction(action),
+            }))
           : []
       }
     >
@@ -88,13 +101,22 @@ export function HeadToHeadScreen({
           </ServerQueryView>
         </>
       )}
-      {isRemovalVisible && friend && (
+      {friend && selectedAction === 'remove' && (
         <RemoveFriendSheet
           friend={friend}
           onRemoved={closeScreen}
-          onClose={() => setIsRemovalVisible(false)}
+          onClose={closeSheet}
         />
       )}
+      {friend &&
+        (selectedAction === 'report' || selectedAction === 'block') && (
+          <DriverSafetySheet
+            driver={friend}
+            initialStep={selectedAction}
+            onBlocked={closeScreen}
+            onClose={closeSheet}
+          />
+        )}
     </GameScreen>
   );
 }

@@ -5,7 +5,6 @@ import type {
   LeaderboardMetric,
   LeaderboardRow,
 } from '../../../../common/api';
-import { HexAvatar } from '../../../shared/components/HexAvatar';
 import { HexBadge } from '../../../shared/components/HexBadge';
 import { Icon } from '../../../shared/components/Icon';
 import { NumberText } from '../../../shared/components/NumberText';
@@ -13,6 +12,7 @@ import { Text } from '../../../shared/components/Text';
 import { TintedCard } from '../../../shared/components/TintedCard';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, fonts, radii, spacing } from '../../../shared/constants/theme';
+import { DriverAvatar } from '../../../shared/game/DriverAvatar';
 import { getMedalColor } from '../../../shared/game/scores';
 import { useRowLabels } from '../hooks/useRowLabels';
 
@@ -33,12 +33,16 @@ export function PodiumCard({ row, metric, onPress }: PodiumCardProps) {
   const color = getMedalColor(row.rank) ?? 'textSecondary';
 
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress(row)}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={row.isHidden}
+      onPress={() => onPress(row)}
+    >
       <TintedCard color={color} style={[styles.card, isOwn && styles.ownCard]}>
         <NumberText value={String(row.rank)} size={18} color={color} />
         <View style={styles.avatar}>
-          <HexAvatar
-            name={row.displayName}
+          <DriverAvatar
+            driver={row}
             size={row.rank === 1 ? WINNER_AVATAR_SIZE : AVATAR_SIZE}
             color={color}
           />

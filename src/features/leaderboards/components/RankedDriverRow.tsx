@@ -32,6 +32,7 @@ export const RankedDriverRow = memo(function RankedDriverRowContent({
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      disabled={row.isHidden}
       onPress={() => onPress(row)}
       style={[styles.row, isOwn && styles.ownRow, style]}
     >

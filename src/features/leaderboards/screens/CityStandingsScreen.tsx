@@ -5,10 +5,10 @@ import { SkeletonBlock } from '../../../shared/components/Skeleton';
 import { radii } from '../../../shared/constants/theme';
 import { GameScreen } from '../../../shared/game/GameScreen';
 import { ServerList } from '../../../shared/game/ServerList';
+import { usePagedRows } from '../../../shared/game/usePagedRows';
 import { CityStandingRow } from '../components/CityStandingRow';
 import { CityStandingsSummary } from '../components/CityStandingsSummary';
 import { useCityStandings } from '../hooks/leaderboardQueries';
-import { usePagedRows } from '../hooks/usePagedRows';
 
 function getCityId(standing: CityStanding): string {
   return standing.city.id;

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../../shared/components/Icon';
-import { ListRow } from '../../../shared/components/ListRow';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';
+import { ExternalLinkRow } from './ExternalLinkRow';
 import { SettingsSection } from './SettingsSection';
 
 const DATA_CREDITS = [
@@ -24,11 +23,10 @@ export function DataCreditsSection() {
   return (
     <SettingsSection title={t('credits.title')}>
       {DATA_CREDITS.map(({ key, url }) => (
-        <ListRow
+        <ExternalLinkRow
           key={key}
           title={t(`credits.${key}.title`)}
           subtitle={t(`credits.${key}.attribution`)}
-          trailing={<Icon name="open-in-new" size={18} color="textMuted" />}
           onPress={() => openAction.run(url)}
         />
       ))}

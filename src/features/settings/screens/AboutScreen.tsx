@@ -9,6 +9,7 @@ import { spacing } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { DataCreditsSection } from '../components/DataCreditsSection';
 import { SettingsSection } from '../components/SettingsSection';
+import { SupportSection } from '../components/SupportSection';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const { t } = useTranslation(['settings', 'common']);
@@ -30,7 +31,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
       <SettingsSection>
         <ListRow
           icon="shield-check"
-          title={t('privacy.title')}
+          title={t('privacy.link')}
           onPress={() => navigation.navigate('Privacy')}
         />
         <ListRow
@@ -39,6 +40,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
           onPress={() => navigation.navigate('Licenses')}
         />
       </SettingsSection>
+      <SupportSection />
       <DataCreditsSection />
     </Screen>
   );

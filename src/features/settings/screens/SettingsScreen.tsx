@@ -14,7 +14,7 @@ import { SettingsSection } from '../components/SettingsSection';
 import { SignOutRow } from '../components/SignOutRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { t } = useTranslation(['settings', 'places']);
+  const { t } = useTranslation(['settings', 'places', 'safety']);
   const hasAccount = useSessionStatus() !== 'signedOut';
 
   return (
@@ -26,6 +26,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <SettingsSection title={t('privacy.title')}>
         <DeviceOnlyRow />
         <HidePublicRow />
+        <ListRow
+          icon="account-cancel"
+          title={t('safety:blockedList.title')}
+          onPress={() => navigation.navigate('BlockedDrivers')}
+        />
         <HideParkingRow />
         <ListRow
           icon="map-marker-radius"

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { HexAvatar } from '../../../shared/components/HexAvatar';
+import { DriverAvatar } from '../../../shared/game/DriverAvatar';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { DriverDetailsButton } from '../../friends';
 import { useCellHolder } from '../hooks/seasonQueries';
 import { useClaimTimeFormatter } from '../hooks/useClaimTimeFormatter';
 import { OWNERSHIP_COLORS } from '../utils/cellStyles';
 import { ServerErrorPanel } from './ErrorPanels';
 import { MapPanel } from './MapPanel';
 import { PanelField } from './PanelField';
-import { PANEL_BADGE_SIZE, PanelBadge, PanelHeading } from './PanelHeading';
+import { PANEL_BADGE_SIZE, PanelHeading } from './PanelHeading';
 import { CellSkeletonPanel } from './SkeletonPanels';
 import { UnclaimedCellPanel } from './UnclaimedCellPanel';
 
@@ -42,6 +43,7 @@ export function SeasonCellPanel({ cellId, onClose }: SeasonCellPanelProps) {
   }
 
   const { holder, ownership, claimedAt, seasonId } = cell;
+  const { userId, displayName, car } = holder;
   const color = OWNERSHIP_COLORS[ownership];
   // The server rounds the claim times of other drivers to the hour.
   const timeKey = ownership === 'own' ? 'cell.exactTime' : 'cell.roundedTime';
@@ -59,18 +61,16 @@ export function SeasonCellPanel({ cellId, onClose }: SeasonCellPanelProps) {
     >
       <PanelHeading
         badge={
-          holder.isHidden ? (
-            <PanelBadge icon="incognito" color={color} />
-          ) : (
-            <HexAvatar
-              name={holder.displayName}
-              size={PANEL_BADGE_SIZE}
-              color={color}
-            />
-          )
+          <DriverAvatar driver={holder} size={PANEL_BADGE_SIZE} color={color} />
         }
         label={t(`cell.heldBy.${ownership}`)}
-        title={holder.isHidden ? t('cell.hiddenHolder') : holder.displayName}
+        title={holder.isHidden ? t('cell.hiddenHolder') : displayName}
+        action={
+          userId !== null &&
+          ownership !== 'own' && (
+            <DriverDetailsButton driver={{ userId, displayName, car }} />
+          )
+        }
         onClose={onClose}
       />
     </MapPanel>

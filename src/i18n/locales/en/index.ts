@@ -14,6 +14,7 @@ import permissions from './permissions.json';
 import places from './places.json';
 import recording from './recording.json';
 import replay from './replay.json';
+import safety from './safety.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
 import sync from './sync.json';
@@ -38,6 +39,7 @@ export const en = {
   places,
   recording,
   replay,
+  safety,
   settings,
   sharing,
   sync,

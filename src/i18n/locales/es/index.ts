@@ -15,6 +15,7 @@ import permissions from './permissions.json';
 import places from './places.json';
 import recording from './recording.json';
 import replay from './replay.json';
+import safety from './safety.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
 import sync from './sync.json';
@@ -39,6 +40,7 @@ export const es: typeof en = {
   places,
   recording,
   replay,
+  safety,
   settings,
   sharing,
   sync,

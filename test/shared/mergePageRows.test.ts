@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { mergePageRows } from '../../../src/features/leaderboards/utils/mergePageRows';
+import { mergePageRows } from '../../src/shared/game/mergePageRows';
 
 const rowArbitrary = fc.record({
   key: fc.constantFrom(...'abcdefgh'),

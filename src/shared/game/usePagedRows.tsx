@@ -4,8 +4,8 @@ import type {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { mergePageRows } from '../utils/mergePageRows';
+import { Button } from '../components/Button';
+import { mergePageRows } from './mergePageRows';
 
 /** Returns the loaded rows of `query`, and the list props that load its next page. */
 export function usePagedRows<Row>(
