@@ -232,6 +232,17 @@ describe('a driver who moves to a city before the season ends', () => {
     expect(await getTrophyKinds(hana)).toContain('city_top_area');
   });
 
+  it('wins the city trophy for a drive of the season whose local day is in the month before', async () => {
+    await hana.uploadDrive({
+      cityId: SALTO_ID,
+      claimedAt: '2026-10-01T02:00:00Z',
+      day: '2026-09-30',
+      durationS: 600,
+    });
+    server.currentTime = ROLLOVER_TIME;
+    expect(await getTrophyKinds(hana)).toContain('city_top_area');
+  });
+
   it('does not displace a driver who drove there', async () => {
     const local = await createHolder('local', 1, { cityId: SALTO_ID });
     server.currentTime = ROLLOVER_TIME;

@@ -13,7 +13,7 @@ const QUERY_TIMEOUT_MS = 30 * SECOND_MS;
 /** Above PostgreSQL's default `deadlock_timeout`, so that a deadlock is still reported as one. */
 const LOCK_TIMEOUT_MS = 2 * SECOND_MS;
 /** Releases the locks of an instance that froze or became unreachable during a transaction. */
-const IDLE_TRANSACTION_TIMEOUT_MS = 10 * SECOND_MS;
+const IDLE_TRANSACTION_TIMEOUT_MS = 5 * SECOND_MS;
 
 export const ADVISORY_LOCK_IDS = {
   migration: 1,

@@ -1,7 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { cellClaims, profiles } from '../database/schema';
-import { decodeCellId } from '../database/schema/columns';
 import { bindCellIds } from '../database/sqlFragments';
 import type { AreaChange } from './scoreRepository';
 
@@ -13,6 +12,8 @@ export interface Claim {
   /** Distinct IDs. */
   cellIds: string[];
 }
+
+type SeasonCells = { seasonId: string; cellIds: string[] };
 
 type ClaimResult = {
   claimedCellCount: number;
@@ -89,23 +90,23 @@ export function findClaims(
 export async function deleteUserClaims(
   transaction: Queryable,
   userId: string,
-): Promise<{ seasonId: string; cellIds: string[] }[]> {
-  const { rows } = await transaction.execute<{
-    season_id: string;
-    cell_ids: string[];
-  }>(sql`
+): Promise<SeasonCells[]> {
+  const { rows } = await transaction.execute<SeasonCells>(sql`
     WITH deleted_claims AS (
       DELETE FROM cell_claims WHERE holder_id = ${userId} RETURNING season_id, cell_id
     )
-    SELECT season_id, array_agg(cell_id) AS cell_ids FROM deleted_claims GROUP BY season_id`);
-  // The user's history lists every cell that can name them as its previous holder.
+    SELECT season_id AS "seasonId", json_agg(to_hex(cell_id)) AS "cellIds" FROM deleted_claims GROUP BY season_id`);
+  // The user's history lists every cell that can name them as its previous holder. OFFSET 0 keeps
+  // the join to one index lookup per history row, where the planner would scan every claim.
   await transaction.execute(sql`
     UPDATE cell_claims SET previous_holder_id = NULL, previous_day = NULL
-    FROM cell_history AS history
-    WHERE history.user_id = ${userId} AND previous_holder_id = ${userId}
-      AND (cell_claims.season_id, cell_claims.cell_id) = (history.season_id, history.cell_id)`);
-  return rows.map(row => ({
-    seasonId: row.season_id,
-    cellIds: row.cell_ids.map(decodeCellId),
-  }));
+    WHERE ctid = ANY(ARRAY(
+      SELECT claim.ctid FROM cell_history AS history CROSS JOIN LATERAL (
+        SELECT ctid FROM cell_claims
+        WHERE season_id = history.season_id AND cell_id = history.cell_id AND previous_holder_id = ${userId}
+        OFFSET 0
+      ) AS claim
+      WHERE history.user_id = ${userId}
+    ))`);
+  return rows;
 }

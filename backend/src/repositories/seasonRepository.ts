@@ -1,4 +1,6 @@
 import { and, desc, eq, gt, max, min, sql, type SQL } from 'drizzle-orm';
+import { getSeasonBounds, getUtcDay } from '../../../common/seasons';
+import { DAY_MS } from '../../../common/units';
 import type { Queryable } from '../database/connection';
 import {
   cellClaims,
@@ -57,11 +59,16 @@ export async function insertSeasonResults(
   transaction: Queryable,
   seasonId: string,
 ): Promise<void> {
+  // The bound on `day` lets an index skip each driver's earlier seasons.
+  const firstLocalDay = getUtcDay(
+    getSeasonBounds(seasonId).startsAtMs - DAY_MS,
+  );
   await transaction.execute(sql`
     WITH holders AS MATERIALIZED (
       SELECT user_id, city_id, value, hide_public, EXISTS (
         SELECT FROM drives
         WHERE (drives.user_id, drives.season_id, drives.city_id) = (score.user_id, score.season_id, score.city_id)
+          AND drives.day >= ${firstLocalDay}
       ) AS drove_in_city
       FROM area_scores AS score
       WHERE ${isOnBoard(getHoldingsBoard(seasonId))} AND value > 0
