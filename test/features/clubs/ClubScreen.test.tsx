@@ -77,6 +77,18 @@ describe('club page', () => {
     expect(screen.queryByText('Join club')).toBeNull();
   });
 
+  it('tells a removed member when they can rejoin', async () => {
+    const { ana, bruno, params } = await openClubAs('member');
+    await bruno.sendRequest('removeClubMember', {
+      params: { ...params, userId: ana.id },
+    });
+
+    await pullToRefresh();
+
+    await screen.findByText(/^You can rejoin next season/);
+    expect(screen.queryByText('Join club')).toBeNull();
+  });
+
   it('pins the row of an unranked member', async () => {
     const { platform, bruno } = await openClubAs('member');
     platform.clock.advanceBy(MINUTE_MS);

@@ -64,6 +64,18 @@ it('says that the season ended before sync', async () => {
   expect(await screen.findByText('Season ended before sync')).toBeOnTheScreen();
 });
 
+it('offers no retry for a drive past the daily limit', async () => {
+  phone.server.refusal = {
+    code: 'daily_limit_reached',
+    routeName: 'uploadDrive',
+  };
+  await renderWithDrive();
+  await pressControl(/Coast road/);
+
+  await screen.findByText(/^This drive goes over the limit for one day/);
+  expect(screen.queryByText('Send this drive')).toBeNull();
+});
+
 it('shows the message of another rejection', async () => {
   phone.server.refusal = { code: 'body_too_large', routeName: 'uploadDrive' };
   await renderWithDrive();

@@ -62,7 +62,10 @@ export function DriveSyncCard({ drive }: DriveSyncCardProps) {
         </Text>
       )}
       <PrivateCellNote drive={drive} />
-      <DriveSyncAction driveId={drive.id} status={status} />
+      {/* A day's total never decreases, so sending such a drive again cannot succeed. */}
+      {drive.syncError?.code !== 'daily_limit_reached' && (
+        <DriveSyncAction driveId={drive.id} status={status} />
+      )}
     </Card>
   );
 }
