@@ -2,7 +2,17 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import type { ReceivedMail } from './receivedMail';
+
+export interface ReceivedMail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  /** The sign-in link. */
+  link: string;
+  /** The token in `link`. */
+  token: string;
+}
 
 export type SmtpSink = Awaited<ReturnType<typeof startSmtpSink>>;
 

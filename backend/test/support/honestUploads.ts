@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { cellToLatLng, latLngToCell } from 'h3-js';
+import { cellToLatLng } from 'h3-js';
 import type { DriveUpload } from '../../../common/api';
-import { CELL_RESOLUTION, MAX_CELLS_PER_UPLOAD } from '../../../common/cells';
+import { MAX_CELLS_PER_UPLOAD } from '../../../common/cells';
 import {
   computeDistanceM,
   offsetCoordinate,
@@ -9,6 +9,13 @@ import {
   type Coordinate,
 } from '../../../common/geo';
 import { computeRouteCells } from '../../../src/domain/geometry/computeRouteCells';
+import { ZONE_RADII_M } from '../../../src/domain/places/privacyZones';
+import { selectPublicCellIds } from '../../../src/domain/places/selectPublicCellIds';
+import {
+  ZONE_SIZES,
+  type DrivePlaces,
+  type Place,
+} from '../../../src/shared/types/place';
 
 const MIN_DURATION_S = 120;
 /** A drive starts or ends within this distance of its place. */
@@ -19,16 +26,10 @@ interface Offset {
   distanceM: number;
 }
 
-/** Relative to the position where the drive starts or ends. */
-interface PrivacyZone {
-  radiusM: number;
-  centerOffset: Offset;
-}
-
 export interface Route {
   path: Coordinate[];
-  startZone: PrivacyZone | null;
-  endZone: PrivacyZone | null;
+  places: DrivePlaces;
+  hideParking: boolean;
   speedMps: number;
   /** The share of the path that lies in gaps, which claim cells but add no distance. */
   gapPercent: number;
@@ -61,45 +62,36 @@ export function createOffsetArbitrary(
   });
 }
 
-const zoneArbitrary = fc.option(
-  fc.constantFrom(500, 1500).chain(radiusM =>
-    fc.record({
-      radiusM: fc.constant(radiusM),
-      centerOffset: createOffsetArbitrary(0, PLACE_RADIUS_M + radiusM / 2),
-    }),
-  ),
-);
+/** Generates the place of a drive's end at `position`, with any zone size and any possible centres. */
+function createPlaceArbitrary(position: Coordinate): fc.Arbitrary<Place> {
+  const createCenterArbitrary = (radiusM: number) =>
+    createOffsetArbitrary(0, PLACE_RADIUS_M + radiusM / 2).map(offset =>
+      applyOffset(position, offset),
+    );
+  return fc
+    .record({
+      id: fc.uuid(),
+      zoneSize: fc.constantFrom(...ZONE_SIZES),
+      standardZoneCenter: createCenterArbitrary(ZONE_RADII_M.standard),
+      wideZoneCenter: createCenterArbitrary(ZONE_RADII_M.wide),
+    })
+    .map(fields => ({ ...position, ...fields, name: null, townName: null }));
+}
 
 export function createRouteArbitrary(
   pathArbitrary: fc.Arbitrary<Coordinate[]>,
 ): fc.Arbitrary<Route> {
-  return fc.record({
-    path: pathArbitrary,
-    startZone: zoneArbitrary,
-    endZone: zoneArbitrary,
-    speedMps: fc.integer({ min: 8, max: 70 }),
-    gapPercent: fc.integer({ min: 0, max: 99 }),
-  });
-}
-
-function omitZoneCells(
-  cellIds: string[],
-  position: Coordinate,
-  zone: PrivacyZone | null,
-): string[] {
-  if (!zone) {
-    return cellIds;
-  }
-  const positionCellId = latLngToCell(
-    position.latitude,
-    position.longitude,
-    CELL_RESOLUTION,
-  );
-  const center = applyOffset(position, zone.centerOffset);
-  return cellIds.filter(
-    cellId =>
-      cellId !== positionCellId &&
-      computeDistanceM(center, getCellCenter(cellId)) > zone.radiusM,
+  return pathArbitrary.chain(path =>
+    fc.record({
+      path: fc.constant(path),
+      places: fc.tuple(
+        createPlaceArbitrary(path[0]!),
+        createPlaceArbitrary(path.at(-1)!),
+      ),
+      hideParking: fc.nat(9).map(value => value > 0),
+      speedMps: fc.integer({ min: 8, max: 70 }),
+      gapPercent: fc.integer({ min: 0, max: 99 }),
+    }),
   );
 }
 
@@ -107,15 +99,18 @@ function omitZoneCells(
 export function computeUploadFields(
   route: Route,
 ): Pick<DriveUpload, 'cellIds' | 'distanceM' | 'durationS'> {
-  const { path, startZone, endZone, speedMps, gapPercent } = route;
+  const { path, places, hideParking, speedMps, gapPercent } = route;
   let lengthM = 0;
   for (let index = 1; index < path.length; index++) {
     lengthM += computeDistanceM(path[index - 1]!, path[index]!);
   }
-  const publicCellIds = omitZoneCells(
-    omitZoneCells(computeRouteCells(path), path[0]!, startZone),
-    path.at(-1)!,
-    endZone,
+  const publicCellIds = selectPublicCellIds(
+    {
+      cellIds: computeRouteCells(path),
+      endpoints: [path[0]!, path.at(-1)!],
+      places,
+    },
+    { hideParking },
   );
   return {
     cellIds: publicCellIds.slice(0, MAX_CELLS_PER_UPLOAD).sort(),

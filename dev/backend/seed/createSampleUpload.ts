@@ -32,7 +32,10 @@ const ORIGIN_BOUNDS = {
   north: -34.83,
 };
 
-function findStreetPath(router: StreetRouter, seed: number): Coordinate[] {
+export function findStreetPath(
+  router: StreetRouter,
+  seed: number,
+): Coordinate[] {
   const random = createRandom(seed);
   const origin = {
     latitude: random.sampleUniform(ORIGIN_BOUNDS.south, ORIGIN_BOUNDS.north),

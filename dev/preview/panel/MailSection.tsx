@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { ReceivedMail } from '../../backend/receivedMail';
+import type { ReceivedMail } from '../../backend/smtpSink';
 import { TEST_LOGINS } from '../../backend/testLogins';
 
 interface MailSectionProps {
