@@ -1,6 +1,12 @@
 import { t } from 'i18next';
 import type { Page } from 'playwright-core';
+import { buildDrive } from '../../dev/simulation/buildDrive';
 import { buildRoadTrip } from '../../dev/simulation/buildRoadTrip';
+import {
+  driveStraight,
+  omitFixes,
+  standStill,
+} from '../../dev/simulation/legs';
 import type { StatisticSectionName } from '../../src/features/drives/utils/statisticItems';
 import {
   pressControl,
@@ -28,6 +34,19 @@ export const scenarios: Scenarios = {
       await pressControl(page, t('close'));
     }
     await saveScreenshot(page, 'closed');
+  },
+
+  async captureHaltWithoutFixes(context) {
+    const street = driveStraight({ distanceM: 900, speedKmh: 35 });
+    const halt = omitFixes(standStill({ durationS: 120 }));
+    const page = await openSimulatedDrive(
+      context,
+      buildDrive([street, halt, street]),
+    );
+    await page
+      .getByText(t('driveDetail:gap.haltMessage'))
+      .scrollIntoViewIfNeeded();
+    await context.saveScreenshot(page, 'halt');
   },
 
   async captureMiles(context) {

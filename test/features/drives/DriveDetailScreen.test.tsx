@@ -112,6 +112,8 @@ describe('states', () => {
       { gapDistanceM: 2400, gapDurationS: 180 },
       /about 2.4 km.*left out of distance/,
     ],
+    [{ gapDistanceM: 99, gapDurationS: 90 }, /probably standing still/],
+    [{ gapDistanceM: 100, gapDurationS: 90 }, /about 0.1 km/],
     [{ endReason: 'battery_saver' }, /Cut short by battery saver/],
     [{ needsConfirmation: true }, /Were you driving/],
   ])('shows a notice for %j', async (overrides, expectedText) => {

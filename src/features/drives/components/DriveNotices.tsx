@@ -10,6 +10,9 @@ interface DriveNoticesProps {
   drive: Drive;
 }
 
+/** Two fixes of a standing car can be this far apart. It is shown as 0.1 in both km and mi. */
+const MIN_SHOWN_GAP_DISTANCE_M = 100;
+
 /** Everything that qualifies the numbers of a finished drive. */
 export function DriveNotices({ drive }: DriveNoticesProps) {
   const { t } = useTranslation('driveDetail');
@@ -39,9 +42,13 @@ export function DriveNotices({ drive }: DriveNoticesProps) {
           title={t('gap.title', {
             duration: formatDuration(drive.gapDurationS).text,
           })}
-          message={t('gap.message', {
-            distance: formatDistance(drive.gapDistanceM).text,
-          })}
+          message={
+            drive.gapDistanceM < MIN_SHOWN_GAP_DISTANCE_M
+              ? t('gap.haltMessage')
+              : t('gap.message', {
+                  distance: formatDistance(drive.gapDistanceM).text,
+                })
+          }
         />
       )}
     </>
