@@ -4,6 +4,7 @@ import { reduceSamples } from '../../src/domain/detection/reduceSamples';
 import { computeRouteCells } from '../../src/domain/geometry/computeRouteCells';
 import { computeRouteThumbnail } from '../../src/domain/geometry/computeRouteThumbnail';
 import { analyzeDrive } from '../../src/domain/statistics/analyzeDrive';
+import { MotionAnalyzer } from '../../src/domain/statistics/motion/MotionAnalyzer';
 import { isProbablyNotCar } from '../../src/domain/statistics/transport/isProbablyNotCar';
 import type { SensorSample } from '../../src/shared/types/sensorSample';
 
@@ -13,10 +14,11 @@ export function processSamples(samples: readonly SensorSample[]) {
     event.type === 'samples_buffered' ? [event.samples] : [],
   );
   const trackPoints = batches.flatMap(batch => batch.trackPoints);
-  const motionSamples = batches.flatMap(batch => batch.motionSamples);
   const activitySamples = batches.flatMap(batch => batch.activitySamples);
+  const motionAnalyzer = new MotionAnalyzer(trackPoints);
+  batches.forEach(batch => motionAnalyzer.addSamples(batch.motionSamples));
   return {
-    ...analyzeDrive(trackPoints, motionSamples),
+    ...analyzeDrive(trackPoints, motionAnalyzer.finishAnalysis()),
     detectionEvents: events.filter(event => event.type !== 'samples_buffered'),
     cellIds: computeRouteCells(trackPoints),
     thumbnail: computeRouteThumbnail(trackPoints),

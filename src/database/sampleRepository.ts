@@ -1,5 +1,6 @@
-import { asc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import type { DriveSamples } from '../shared/types/drive';
+import type { MotionSample } from '../shared/types/sensorSample';
 import { logError } from '../shared/utils/logError';
 import { activitySampleSchema } from '../shared/utils/parseSensorSample';
 import type { Queryable } from './createDatabase';
@@ -12,7 +13,10 @@ import {
 } from './seriesCodec';
 
 type RecorderCheckpoint = typeof recorderCheckpoint.$inferSelect;
-type TrackSamples = Omit<DriveSamples, 'motionSamples'>;
+export type TrackSamples = Omit<DriveSamples, 'motionSamples'>;
+
+/** A chunk holds at most 1,000 samples. */
+const MOTION_CHUNKS_PER_PAGE = 10;
 
 const IS_BUFFERED = isNull(sampleChunks.driveId);
 const activitySamplesSchema = activitySampleSchema.array();
@@ -105,18 +109,30 @@ export function getBufferedSamples(database: Queryable): Promise<TrackSamples> {
   return readTrackSamples(database, IS_BUFFERED);
 }
 
-export async function getDriveSamples(
+export function getDriveSamples(
   database: Queryable,
   driveId: string,
-): Promise<DriveSamples> {
-  const condition = eq(sampleChunks.driveId, driveId);
-  return {
-    ...(await readTrackSamples(database, condition)),
-    motionSamples: decodeChunks(
-      await selectChunks(database, 'motionSamples', condition),
-      decodeMotionSamples,
-    ),
-  };
+): Promise<TrackSamples> {
+  return readTrackSamples(database, eq(sampleChunks.driveId, driveId));
+}
+
+/** Passes the drive's motion samples to `onPage` in the order of recording, a few chunks at a time. */
+export async function readMotionSamples(
+  database: Queryable,
+  driveId: string,
+  onPage: (samples: MotionSample[]) => void,
+): Promise<void> {
+  const selectPage = (afterId: number) =>
+    selectChunks(
+      database,
+      'motionSamples',
+      and(eq(sampleChunks.driveId, driveId), gt(sampleChunks.id, afterId))!,
+    ).limit(MOTION_CHUNKS_PER_PAGE);
+  let chunks = await selectPage(0);
+  while (chunks.length > 0) {
+    onPage(decodeChunks(chunks, decodeMotionSamples));
+    chunks = await selectPage(chunks.at(-1)!.id);
+  }
 }
 
 export async function deleteDriveSamples(

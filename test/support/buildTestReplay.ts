@@ -9,7 +9,7 @@ import { buildReplaySources } from '../../src/features/replay/utils/replaySource
 const DRIFT_RADIUS_M = 5;
 
 export function buildTestReplay({ trackPoints }: SimulatedDrive): Replay {
-  const { elevationProfile } = analyzeDrive(trackPoints, []);
+  const { elevationProfile } = analyzeDrive(trackPoints);
   const path = buildReplayPath({
     estimatedStart: null,
     trackPoints,

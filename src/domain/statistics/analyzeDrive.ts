@@ -7,7 +7,6 @@ import type {
   DriveStatistics,
   ElevationPoint,
 } from '../../shared/types/driveStatistics';
-import type { MotionSample } from '../../shared/types/sensorSample';
 import { findPointIndex } from '../geometry/findPointIndex';
 import {
   getTotalDistanceM,
@@ -16,6 +15,10 @@ import {
 import { splitTrack } from '../geometry/splitTrack';
 import { detectDriveEvents, type EventIntervals } from './detectDriveEvents';
 import { analyzeElevation } from './elevation/analyzeElevation';
+import {
+  EMPTY_MOTION_ANALYSIS,
+  type MotionAnalysis,
+} from './motion/analyzeMotionWindow';
 import { computeTopSpeedMps } from './speed/computeTopSpeed';
 import { getTimeInterval, sumDurationsMs } from './timeInterval';
 
@@ -53,18 +56,14 @@ function locateEvents(
   ).sort((a, b) => a.timestampMs - b.timestampMs);
 }
 
-/** The timestamps of `trackPoints` must increase. Either argument may be empty. */
+/** `trackPoints` may be empty, and their timestamps must increase. */
 export function analyzeDrive(
   trackPoints: readonly TrackPoint[],
-  motionSamples: readonly MotionSample[],
+  motion: MotionAnalysis = EMPTY_MOTION_ANALYSIS,
 ): DriveAnalysis {
   const { segments, gaps } = splitTrack(trackPoints);
   const measuredSegments = measureSegments(segments);
-  const intervals = detectDriveEvents(
-    trackPoints,
-    measuredSegments,
-    motionSamples,
-  );
+  const intervals = detectDriveEvents(trackPoints, measuredSegments, motion);
   const elevation = analyzeElevation(measuredSegments);
 
   const distanceM = getTotalDistanceM(measuredSegments);

@@ -1,10 +1,8 @@
 import type { TrackPoint } from '../../shared/types/drive';
-import type { MotionSample } from '../../shared/types/sensorSample';
 import type { MeasuredSegment } from '../geometry/measureSegments';
 import { hasEnoughCoverage } from './hasEnoughCoverage';
 import type { MotionAnalysis } from './motion/analyzeMotionWindow';
 import { BRAKE_DECELERATION_MPS2 } from './motion/detectMotionBrakes';
-import { MotionAnalyzer } from './motion/MotionAnalyzer';
 import {
   detectSpeedDrops,
   selectReportedSpeedRuns,
@@ -51,7 +49,7 @@ function isAdditionalBrake(drop: SpeedDrop, motion: MotionAnalysis): boolean {
 export function detectDriveEvents(
   trackPoints: readonly TrackPoint[],
   segments: readonly MeasuredSegment[],
-  motionSamples: readonly MotionSample[],
+  motion: MotionAnalysis,
 ): EventIntervals {
   const stops = segments.flatMap(({ points }) => detectStops(points));
   const movingMs =
@@ -68,9 +66,6 @@ export function detectDriveEvents(
     ).map(getTimeInterval),
   );
 
-  const analyzer = new MotionAnalyzer(trackPoints);
-  analyzer.addSamples(motionSamples);
-  const motion = analyzer.finishAnalysis();
   const hasMotion = coversMovingTime(motion.steadyIntervals);
   const speedRuns = selectReportedSpeedRuns(trackPoints);
   const hasSpeeds = coversMovingTime(speedRuns.map(getTimeInterval));

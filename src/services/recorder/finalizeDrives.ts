@@ -3,25 +3,29 @@ import { completeDrive } from '../../database/driveCompletion';
 import { listDrivesByStatus } from '../../database/driveQueries';
 import { discardDrive } from '../../database/driveRepository';
 import { getParkingPosition } from '../../database/getParkingPosition';
-import { getDriveSamples } from '../../database/sampleRepository';
+import {
+  getDriveSamples,
+  readMotionSamples,
+  type TrackSamples,
+} from '../../database/sampleRepository';
 import { findDiscardReason } from '../../domain/detection/discardRules';
 import { removeFalseRuns } from '../../domain/detection/removeFalseRuns';
 import { addEstimatedStart } from '../../domain/drives/addEstimatedStart';
 import { isInterruption } from '../../domain/drives/driveEnd';
 import { computeDriveResult } from '../../domain/statistics/computeDriveResult';
-import type { Drive, DriveSamples } from '../../shared/types/drive';
+import { MotionAnalyzer } from '../../domain/statistics/motion/MotionAnalyzer';
+import type { Drive } from '../../shared/types/drive';
 import type { RecorderDependencies } from './recorderDependencies';
 import { notifyInterruption } from './recordingNotifications';
 
 /** The buffer also holds false fixes, and the walking and waiting before and after the drive. */
-function trimSamples(samples: DriveSamples, drive: Drive): DriveSamples {
+function trimSamples(samples: TrackSamples, drive: Drive): TrackSamples {
   const trackStartMs =
     drive.startedAtMs + (drive.estimatedStart?.durationS ?? 0) * SECOND_MS;
   const isInDrive = ({ timestampMs }: { timestampMs: number }) =>
     timestampMs >= trackStartMs && timestampMs <= drive.endedAtMs;
   return {
     trackPoints: removeFalseRuns(samples.trackPoints.filter(isInDrive)),
-    motionSamples: samples.motionSamples.filter(isInDrive),
     activitySamples: samples.activitySamples.filter(isInDrive),
   };
 }
@@ -36,8 +40,13 @@ async function finalizeDrive(
   drive: Drive,
 ): Promise<void> {
   const samples = trimSamples(await getDriveSamples(database, drive.id), drive);
+  const motionAnalyzer = new MotionAnalyzer(samples.trackPoints);
+  await readMotionSamples(database, drive.id, page =>
+    motionAnalyzer.addSamples(page),
+  );
+  const motion = motionAnalyzer.finishAnalysis();
   const result = await addEstimatedStart(
-    await computeDriveResult(samples, drive.startMode, {
+    await computeDriveResult({ ...samples, motion }, drive.startMode, {
       parkingPosition: await getParkingPosition(database, drive.startedAtMs),
       estimatedStart: drive.estimatedStart,
     }),

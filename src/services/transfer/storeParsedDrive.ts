@@ -26,10 +26,7 @@ async function resolveDriveResult({
 }: ParsedDrive): Promise<DriveResult> {
   return exportedResult
     ? { ...exportedResult, route: { ...exportedResult.route, trackPoints } }
-    : computeDriveResult(
-        { trackPoints, motionSamples: [], activitySamples: [] },
-        drive.startMode,
-      );
+    : computeDriveResult({ trackPoints, activitySamples: [] }, drive.startMode);
 }
 
 /**

@@ -127,7 +127,7 @@ describe('analyzeDrive', () => {
             };
           },
         );
-        const { statistics } = analyzeDrive(trackPoints, []);
+        const { statistics } = analyzeDrive(trackPoints);
         const invalidEntries = Object.entries(statistics).filter(
           ([, value]) =>
             value !== null && !(Number.isFinite(value) && value >= 0),

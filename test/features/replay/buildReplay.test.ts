@@ -51,7 +51,7 @@ describe('buildReplay', () => {
         KILOMETER,
       ]),
     );
-    const { statistics } = analyzeDrive(drive.trackPoints, []);
+    const { statistics } = analyzeDrive(drive.trackPoints);
 
     const lastKeyframe = buildTestReplay(drive).keyframes.at(-1)!;
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildDrive } from '../../../../dev/simulation/buildDrive';
+import { analyzeSimulatedMotion } from '../../../../dev/simulation/computeSimulatedResult';
 import {
   createLeg,
   driveCurve,
@@ -9,8 +10,6 @@ import { PHONE_ORIENTATIONS } from '../../../../dev/simulation/phonePose';
 import { createRandom } from '../../../../dev/simulation/random';
 import { addVibration } from '../../../../dev/simulation/sensorNoise';
 import { MotionAnalyzer } from '../../../../src/domain/statistics/motion/MotionAnalyzer';
-import type { TrackPoint } from '../../../../src/shared/types/drive';
-import type { MotionSample } from '../../../../src/shared/types/sensorSample';
 import {
   createBrakeLegs,
   CRUISE,
@@ -32,18 +31,8 @@ function buildAndroidDrive(legs: readonly Leg[]) {
   });
 }
 
-function analyzeBatches(
-  trackPoints: readonly TrackPoint[],
-  batches: readonly MotionSample[][],
-) {
-  const analyzer = new MotionAnalyzer(trackPoints);
-  batches.forEach(batch => analyzer.addSamples(batch));
-  return analyzer.finishAnalysis();
-}
-
 function analyzeAndroidDrive(legs: readonly Leg[]) {
-  const { trackPoints, motionSamples } = buildAndroidDrive(legs);
-  return analyzeBatches(trackPoints, [motionSamples]);
+  return analyzeSimulatedMotion(buildAndroidDrive(legs));
 }
 
 describe('forward axis of a fixed phone', () => {
@@ -87,8 +76,10 @@ describe('forward axis of a fixed phone', () => {
           speedMps: point.speedMps + random.sampleNormal(0.3),
         }));
         expect(
-          analyzeBatches(noisyPoints, [addVibration(motionSamples, random)])
-            .calibratedIntervals,
+          analyzeSimulatedMotion({
+            trackPoints: noisyPoints,
+            motionSamples: addVibration(motionSamples, random),
+          }).calibratedIntervals,
         ).toEqual([]);
       }),
       { seed: 1, numRuns: 30 },
@@ -101,7 +92,7 @@ describe('a drive longer than one window', () => {
   const { trackPoints, motionSamples } = buildAndroidDrive(
     Array.from({ length: STAGE_COUNT }, () => STAGE_LEGS).flat(),
   );
-  const analysis = analyzeBatches(trackPoints, [motionSamples]);
+  const analysis = analyzeSimulatedMotion({ trackPoints, motionSamples });
 
   it.each(['brakes', 'laneChanges'] as const)(
     'has each of its %s once',
@@ -134,12 +125,10 @@ describe('a drive longer than one window', () => {
   it('gives the same result for any division into batches', () => {
     fc.assert(
       fc.property(fc.nat(motionSamples.length), index => {
-        expect(
-          analyzeBatches(trackPoints, [
-            motionSamples.slice(0, index),
-            motionSamples.slice(index),
-          ]),
-        ).toEqual(analysis);
+        const analyzer = new MotionAnalyzer(trackPoints);
+        analyzer.addSamples(motionSamples.slice(0, index));
+        analyzer.addSamples(motionSamples.slice(index));
+        expect(analyzer.finishAnalysis()).toEqual(analysis);
       }),
       { seed: 1, numRuns: 5 },
     );
@@ -152,9 +141,9 @@ describe('a drive longer than one window', () => {
         ...motionSamples[3700]!,
         timestampMs,
       });
-      expect(analyzeBatches(trackPoints, [samples]).brakes).toEqual(
-        analysis.brakes,
-      );
+      expect(
+        analyzeSimulatedMotion({ trackPoints, motionSamples: samples }).brakes,
+      ).toEqual(analysis.brakes);
     },
   );
 });
