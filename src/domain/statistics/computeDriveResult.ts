@@ -26,7 +26,7 @@ async function computeCellsInTasks(
 ): Promise<string[]> {
   const cellIds = new Set<string>();
   for (let index = 0; index < trackPoints.length; index += POINTS_PER_TASK) {
-    if (index > 0) {
+    if (trackPoints.length > POINTS_PER_TASK) {
       await yieldToEventLoop();
     }
     // Consecutive parts share a point, so that the line between them is included.

@@ -40,3 +40,16 @@ export function normalizeVector(vector: Vector3): Vector3 {
   const magnitude = computeMagnitude(vector);
   return magnitude === 0 ? ZERO_VECTOR : scaleVector(vector, 1 / magnitude);
 }
+
+/** `vectors` must not be empty. */
+export function computeMeanVector(vectors: readonly Vector3[]): Vector3 {
+  let sumX = 0;
+  let sumY = 0;
+  let sumZ = 0;
+  for (const vector of vectors) {
+    sumX += vector[0];
+    sumY += vector[1];
+    sumZ += vector[2];
+  }
+  return scaleVector([sumX, sumY, sumZ], 1 / vectors.length);
+}

@@ -7,8 +7,8 @@ import { getTimeInterval, type TimeInterval } from '../timeInterval';
 import {
   addScaledVector,
   computeDotProduct,
+  computeMeanVector,
   normalizeVector,
-  ZERO_VECTOR,
 } from '../vector3';
 
 const FRAME_DURATION_MS = SECOND_MS;
@@ -52,17 +52,15 @@ function createFrame(
     return null;
   }
 
-  const weight = 1 / samples.length;
-  let specificForceMps2 = ZERO_VECTOR;
-  let rotationRateRadS = ZERO_VECTOR;
-  let meanSquaredRotation = 0;
-  for (const sample of samples) {
-    const force = computeSpecificForceMps2(sample);
-    const rotation = sample.rotationRateRadS;
-    specificForceMps2 = addScaledVector(specificForceMps2, force, weight);
-    rotationRateRadS = addScaledVector(rotationRateRadS, rotation, weight);
-    meanSquaredRotation += computeDotProduct(rotation, rotation) * weight;
-  }
+  const specificForceMps2 = computeMeanVector(
+    samples.map(computeSpecificForceMps2),
+  );
+  const rotationRates = samples.map(sample => sample.rotationRateRadS);
+  const rotationRateRadS = computeMeanVector(rotationRates);
+  const squaredRotationSum = rotationRates.reduce(
+    (sum, rate) => sum + computeDotProduct(rate, rate),
+    0,
+  );
   const speedMps = (startSpeedMps + endSpeedMps) / 2;
   const yawRateRadS = computeDotProduct(
     rotationRateRadS,
@@ -75,7 +73,7 @@ function createFrame(
     specificForceMps2,
     rotationRateRadS,
     yawRateRadS,
-    rotationRmsRadS: Math.sqrt(meanSquaredRotation),
+    rotationRmsRadS: Math.sqrt(squaredRotationSum / samples.length),
     speedMps,
     expectedLongitudinalMps2:
       ((endSpeedMps - startSpeedMps) * SECOND_MS) / (endMs - startMs),
