@@ -6,6 +6,7 @@ import type { Detection } from './detectionState';
 import { findInterruptionReason } from './deviceStateRules';
 import { endMovement, resetMovement, startDrive } from './driveTransitions';
 import { createFixFilter } from './fixFilter';
+import { wasVehicleMoving } from './outages';
 import { applyPendingFix } from './runRules';
 import {
   IDLE_CAPTURE_TIMEOUT_MS,
@@ -61,6 +62,7 @@ export function applyCaptureStart(
   detection: Detection,
   sample: CaptureStartedSample,
 ): void {
+  detection.movement.hasCaptureRecovered ||= sample.trigger === 'recovery';
   const elapsedMs = sample.timestampMs - detection.timeMs;
   resetFixFilter(detection);
   applyGeofenceCenter(detection, sample);
@@ -115,4 +117,16 @@ export function applyCaptureStop(
     detection.isStartSuppressed = true;
   }
   detection.isCapturing = false;
+}
+
+/** Stop suppresses the next automatic start only if the car was moving. */
+export function applyUserStop(
+  detection: Detection,
+  sample: CaptureStoppedSample,
+): void {
+  applyPendingFix(detection, sample.timestampMs);
+  detection.timeMs = Math.max(detection.timeMs, sample.timestampMs);
+  const hasRideEnded = detection.movement.rideEndedAtMs !== null;
+  applyCaptureStop(detection, sample);
+  detection.isStartSuppressed &&= wasVehicleMoving(detection) && !hasRideEnded;
 }

@@ -1,10 +1,13 @@
 import type {
-  CaptureStoppedSample,
   LocationSample,
   SensorSample,
 } from '../../shared/types/sensorSample';
 import { applyActivity } from './activityRules';
-import { applyCaptureStart, applyCaptureStop } from './captureRules';
+import {
+  applyCaptureStart,
+  applyCaptureStop,
+  applyUserStop,
+} from './captureRules';
 import { updateCheckBudget } from './checkBudget';
 import {
   getDeliveryTimeMs,
@@ -15,7 +18,6 @@ import {
 import { applyDeviceState } from './deviceStateRules';
 import { bufferSample } from './driveTransitions';
 import { pushFix } from './fixFilter';
-import { wasVehicleMoving } from './outages';
 import { applyFilteredPoint, applyPendingFix } from './runRules';
 import { MAX_TIMESTAMP_SKEW_MS } from './thresholds';
 import { advanceTime } from './timeoutRules';
@@ -31,18 +33,6 @@ function applyFix(detection: Detection, fix: LocationSample): void {
     );
     applyFilteredPoint(detection, point);
   }
-}
-
-/** Stop suppresses the next automatic start only if the car was moving. */
-function applyUserStop(
-  detection: Detection,
-  sample: CaptureStoppedSample,
-): void {
-  applyPendingFix(detection, sample.timestampMs);
-  detection.timeMs = Math.max(detection.timeMs, sample.timestampMs);
-  const hasRideEnded = detection.movement.rideEndedAtMs !== null;
-  applyCaptureStop(detection, sample);
-  detection.isStartSuppressed &&= wasVehicleMoving(detection) && !hasRideEnded;
 }
 
 function applySample(detection: Detection, sample: SensorSample): void {
@@ -64,7 +54,6 @@ function applySample(detection: Detection, sample: SensorSample): void {
       applyDeviceState(detection, sample);
       break;
     case 'capture_started':
-      detection.movement.hasCaptureRecovered ||= sample.trigger === 'recovery';
       applyCaptureStart(detection, sample);
       break;
     case 'capture_stopped':
