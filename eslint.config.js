@@ -24,6 +24,16 @@ module.exports = [
   },
   ...layerConfigs,
   {
+    // A deployed server has only the dependencies of backend/package.json.
+    files: ['backend/src/**/*.ts', 'common/**/*.ts'],
+    rules: {
+      'import-x/no-extraneous-dependencies': [
+        'error',
+        { packageDir: `${__dirname}/backend`, devDependencies: false },
+      ],
+    },
+  },
+  {
     files: ['**/*.ts', '**/*.tsx'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
