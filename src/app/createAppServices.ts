@@ -12,6 +12,7 @@ import {
   createQueryClient,
   invalidateLocalQueries,
 } from '../shared/utils/queryClient';
+import { createCellHistoryStore } from '../store/cellHistoryStore';
 import { createRecordingStore } from '../store/recordingStore';
 import { createSettingsStore } from '../store/settingsStore';
 import { createToastStore } from '../store/toastStore';
@@ -85,6 +86,11 @@ export function createAppServices(platform: PlatformServices): AppServices {
     recorder,
     start: ensureStarted,
     async resetDatabase() {
+      // The account's cells are in the database too, so they must be downloaded again.
+      await createCellHistoryStore(core.keyValueStore).saveState({
+        version: null,
+        partialDownload: null,
+      });
       await core.database.archiveDatabase();
       startPromise = null;
       await ensureStarted();

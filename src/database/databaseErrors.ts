@@ -11,3 +11,8 @@ export function isCorruptionError(error: unknown): boolean {
     String(unwrapQueryError(error)),
   );
 }
+
+/** A full disk can also fail with an I/O error. */
+export function isDiskError(error: unknown): boolean {
+  return /disk is full|disk I\/O error/.test(String(unwrapQueryError(error)));
+}

@@ -1,4 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { HOUR_MS } from '../../common/units';
+import { countLocalCells } from '../../src/database/cellQueries';
+import { createCellIds } from '../support/apiTestDrivers';
+import { createSignedInPlatform } from '../support/createSignedInPlatform';
 import {
   createTestPlatform,
   type TestPlatform,
@@ -84,6 +88,25 @@ describe('a corrupt database', () => {
     expect(
       await screen.findByRole('button', { name: /3\.0 km/ }),
     ).toBeOnTheScreen();
+  });
+
+  it("is refilled with the account's cells", async () => {
+    const { driver, platform } = await createSignedInPlatform();
+    await driver.uploadDrive({ cellIds: createCellIds(3) });
+    platform.clock.advanceBy(HOUR_MS);
+    const waitForCells = () =>
+      waitFor(async () =>
+        expect(await countLocalCells(platform.database)).toBe(3),
+      );
+    await renderApp(platform);
+    await waitForCells();
+    await closeApp();
+    platform.sqlExecutor.corruptFile();
+    await renderApp(platform);
+
+    await confirmReset();
+
+    await waitForCells();
   });
 
   it('shows an error if the file cannot be archived', async () => {

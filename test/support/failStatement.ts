@@ -22,3 +22,16 @@ export function failStatement(
   };
   return restoreExecutor;
 }
+
+/** Makes the transaction that completes a drive fail with `message`. Returns a function that cancels it. */
+export async function failDriveCompletion(
+  executor: SqlExecutor,
+  message: string,
+): Promise<() => Promise<unknown>> {
+  await executor.executeSql(
+    `CREATE TRIGGER fail_completion BEFORE INSERT ON drive_routes
+      BEGIN SELECT RAISE(ABORT, '${message}'); END`,
+    [],
+  );
+  return () => executor.executeSql('DROP TRIGGER fail_completion', []);
+}

@@ -8,6 +8,7 @@ import {
 import {
   isSensorCapturing,
   resumeRecording,
+  retryFinalization,
   startManualDrive,
   stopDrive,
 } from './recorderCommands';
@@ -27,6 +28,8 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     startManualDrive: () => scheduler.runTask(startManualDrive),
     stopDrive: () => scheduler.runTask(stopDrive),
     processPendingSamples: () => scheduler.runTask(runRecordingCycle),
+    retryFinalization: driveId =>
+      scheduler.runTask(() => retryFinalization(context, driveId)),
     hasLastPosition: () => scheduler.runTask(hasLastPosition),
     setInitialPosition: coordinate =>
       scheduler.runTask(() => setInitialPosition(context, coordinate)),

@@ -1,6 +1,7 @@
+import { updateDrive } from '../../database/driveRepository';
 import { loadActiveDrive, setActiveDrive } from './activeDrive';
 import type { RecorderContext } from './recorderContext';
-import { tryRunRecordingCycle } from './runRecordingCycle';
+import { runRecordingCycle, tryRunRecordingCycle } from './runRecordingCycle';
 
 export async function isSensorCapturing({
   driveSensor,
@@ -38,4 +39,13 @@ export async function stopDrive(context: RecorderContext): Promise<void> {
   // The stop is journaled, so the screens unlock even if the database is unwritable.
   await setActiveDrive(context, null);
   await tryRunRecordingCycle(context);
+}
+
+export async function retryFinalization(
+  context: RecorderContext,
+  driveId: string,
+): Promise<void> {
+  await updateDrive(context.database, driveId, { finalizationAttemptCount: 0 });
+  context.hasDriveStatusChanged = true;
+  await runRecordingCycle(context);
 }

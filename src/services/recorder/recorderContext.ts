@@ -18,8 +18,6 @@ export interface RecorderContext extends RecorderDependencies {
   cachedCheckpoint: Checkpoint | null;
   /** True from a drive's start or end until the store is updated and the drive is finalized. */
   hasDriveStatusChanged: boolean;
-  /** The drives whose finalization has failed in this process. */
-  readonly failedDriveIds: Set<string>;
 }
 
 export function createRecorderContext(
@@ -29,6 +27,5 @@ export function createRecorderContext(
     ...dependencies,
     cachedCheckpoint: null,
     hasDriveStatusChanged: true,
-    failedDriveIds: new Set(),
   };
 }

@@ -28,7 +28,7 @@ export async function runRecordingCycle(
     }
     if (context.hasDriveStatusChanged) {
       await loadActiveDrive(context);
-      await finalizeDrives(context, context.failedDriveIds);
+      await finalizeDrives(context);
       context.hasDriveStatusChanged = false;
     }
   } catch (error) {

@@ -8,6 +8,8 @@ export interface Recorder {
   dispose(): Promise<void>;
   startManualDrive(): Promise<void>;
   stopDrive(): Promise<void>;
+  /** Gives a drive whose finalization has failed a new set of attempts. */
+  retryFinalization(driveId: string): Promise<void>;
   /** The last known position is where an estimated start begins. Each accepted fix updates it. */
   hasLastPosition(): Promise<boolean>;
   /** Does nothing if there is a last known position. */

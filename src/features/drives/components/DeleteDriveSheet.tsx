@@ -13,8 +13,8 @@ interface DeleteDriveSheetProps {
   onDeleted?(): void;
 }
 
-function selectMessageKey({ needsConfirmation, syncState }: Drive) {
-  if (needsConfirmation) {
+function selectMessageKey({ needsConfirmation, status, syncState }: Drive) {
+  if (needsConfirmation || status !== 'done') {
     return 'unconfirmedMessage';
   }
   return syncState === 'sent' ? 'syncedMessage' : 'message';

@@ -1,13 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Button } from '../../../shared/components/Button';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Notice } from '../../../shared/components/Notice';
-import { spacing } from '../../../shared/constants/theme';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import type { Drive } from '../../../shared/types/drive';
 import { useDriveMutations } from '../hooks/driveQueries';
-import { DeleteDriveSheet } from './DeleteDriveSheet';
+import { KeepOrDeleteActions } from './KeepOrDeleteActions';
 
 interface DriveConfirmationPromptProps {
   drive: Drive;
@@ -23,8 +19,6 @@ export function DriveConfirmationPrompt({
 }: DriveConfirmationPromptProps) {
   const { t } = useTranslation('drives');
   const { confirmDrive } = useDriveMutations(drive.id);
-  const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
-  const confirmAction = useAsyncAction(confirmDrive);
 
   return (
     <Notice
@@ -34,40 +28,13 @@ export function DriveConfirmationPrompt({
       message={t('confirmation.message')}
       style={style}
     >
-      <View style={styles.actions}>
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('confirmation.confirm')}
-          isLoading={confirmAction.isPending}
-          onPress={confirmAction.run}
-          style={styles.action}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('confirmation.reject')}
-          onPress={() => setIsDeleteSheetVisible(true)}
-          style={styles.action}
-        />
-      </View>
-      {isDeleteSheetVisible && (
-        <DeleteDriveSheet
-          drive={drive}
-          onClose={() => setIsDeleteSheetVisible(false)}
-          onDeleted={onDeleted}
-        />
-      )}
+      <KeepOrDeleteActions
+        drive={drive}
+        keepLabel={t('confirmation.confirm')}
+        deleteLabel={t('confirmation.reject')}
+        onKeep={confirmDrive}
+        onDeleted={onDeleted}
+      />
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
-  action: { flexGrow: 1, paddingHorizontal: spacing.md },
-});

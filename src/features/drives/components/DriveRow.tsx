@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasFinalizationFailed } from '../../../domain/drives/finalizationAttempts';
 import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { NumberText } from '../../../shared/components/NumberText';
@@ -13,6 +14,7 @@ import type { Drive } from '../../../shared/types/drive';
 import { DriveSyncLabel } from '../../sync';
 import { getDriveTitle } from '../utils/getDriveTitle';
 import { DriveConfirmationPrompt } from './DriveConfirmationPrompt';
+import { FinalizationErrorNotice } from './FinalizationErrorNotice';
 import { InterruptionNotice } from './InterruptionNotice';
 import { RouteThumbnailView } from './RouteThumbnailView';
 
@@ -56,7 +58,7 @@ function DriveTimes({ drive }: DriveRowProps) {
       : t('finalizing');
   return (
     <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-      {`${startTime} · ${duration}`}
+      {hasFinalizationFailed(drive) ? startTime : `${startTime} · ${duration}`}
     </Text>
   );
 }
@@ -104,6 +106,13 @@ export const DriveRow = memo(function DriveRowContent({
       {/* The key resets the prompt's state when the list recycles this row. */}
       {drive.needsConfirmation && (
         <DriveConfirmationPrompt
+          key={drive.id}
+          drive={drive}
+          style={styles.notice}
+        />
+      )}
+      {hasFinalizationFailed(drive) && (
+        <FinalizationErrorNotice
           key={drive.id}
           drive={drive}
           style={styles.notice}

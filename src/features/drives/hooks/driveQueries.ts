@@ -90,7 +90,7 @@ export function useDriveContent<Content>(
 
 /** Each function resolves once the screens show the change. */
 export function useDriveMutations(driveId: string) {
-  const { database, queryClient, syncQueue } = useServices();
+  const { database, queryClient, recorder, syncQueue } = useServices();
   return {
     async renameDrive(name: string | null) {
       await renameDrive(database, driveId, name);
@@ -101,6 +101,7 @@ export function useDriveMutations(driveId: string) {
       await invalidateLocalQueries(queryClient);
       await syncQueue.uploadPendingDrives();
     },
+    retryFinalization: () => recorder.retryFinalization(driveId),
     /** `onDeleted` runs while the screens still show the drive. */
     async deleteDrive(onDeleted: () => void) {
       await deleteDrive(database, driveId);

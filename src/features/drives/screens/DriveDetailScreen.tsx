@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { hasFinalizationFailed } from '../../../domain/drives/finalizationAttempts';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Notice } from '../../../shared/components/Notice';
 import { colors, radii, sizes, spacing } from '../../../shared/constants/theme';
@@ -19,6 +20,7 @@ import { DriveNotices } from '../components/DriveNotices';
 import { DriveStatisticSections } from '../components/DriveStatisticSections';
 import { DriveSummary } from '../components/DriveSummary';
 import { DriveUnavailable } from '../components/DriveUnavailable';
+import { FinalizationErrorNotice } from '../components/FinalizationErrorNotice';
 import { RoutePreview } from '../components/RoutePreview';
 import { useRouteMap } from '../hooks/useRouteMap';
 import { getDriveTitle } from '../utils/getDriveTitle';
@@ -41,6 +43,7 @@ export function DriveDetailScreen({
   const paddingBottom = useBottomPadding();
   const isDone = drive?.status === 'done';
   const isFinalizing = drive?.status === 'finalizing';
+  const hasFailed = isFinalizing && hasFinalizationFailed(drive);
 
   if (isError || drive === null) {
     return <DriveUnavailable isError={isError} onRetry={retryLoad} />;
@@ -70,7 +73,13 @@ export function DriveDetailScreen({
           />
           <View style={[styles.panel, { paddingBottom }]}>
             {drive && <DriveHeading drive={drive} />}
-            {isFinalizing && (
+            {hasFailed && (
+              <FinalizationErrorNotice
+                drive={drive}
+                onDeleted={navigation.goBack}
+              />
+            )}
+            {isFinalizing && !hasFailed && (
               <Notice
                 icon="progress-clock"
                 color="accent"
@@ -94,7 +103,7 @@ export function DriveDetailScreen({
                 <DriveSyncCard drive={drive} />
               </>
             ) : (
-              <DriveDetailSkeleton />
+              !hasFailed && <DriveDetailSkeleton />
             )}
           </View>
         </Animated.ScrollView>
