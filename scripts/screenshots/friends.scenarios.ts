@@ -47,6 +47,7 @@ export const scenarios: Scenarios = {
       outgoingRequests: LONG_NAME_DRIVERS.slice(4),
     });
     await saveScreenshot(page, 'long-names');
+    await stubResponse(page, 'getFriendRelation', { relation: 'outgoing' });
     await pressControl(page, /kilometerfresser/);
     await saveScreenshot(page, 'sent-request');
     await pressControl(page, t('close'));
@@ -63,6 +64,21 @@ export const scenarios: Scenarios = {
     await fillField(page, t('friends:search'), 'zeppelin');
     await waitForText(page, t('friends:noResults.title'));
     await saveScreenshot(page, 'search-no-results');
+  },
+
+  async captureRequestPages({ openApp, saveScreenshot }) {
+    const page = await openApp('sample');
+    await stubResponse(page, 'listFriends', {
+      incomingRequests: LONG_NAME_DRIVERS.slice(0, 3),
+      incomingRequestCount: 5000,
+      friends: LONG_NAME_DRIVERS.slice(3),
+      outgoingRequests: [],
+    });
+    await waitForText(page, '99+');
+    await saveScreenshot(page, 'request-badge');
+    await pressControl(page, new RegExp(`^${t('drives:links.Friends')}`));
+    await waitForText(page, t('leaderboards:showMore'));
+    await saveScreenshot(page, 'request-pages');
   },
 
   async captureHeadToHead(context) {

@@ -16,6 +16,7 @@ h1, h2, label, strong { color: ${COLORS.textPrimary}; font-weight: 600 }
 h1 { font-size: clamp(2.125rem, 6vw, 3.25rem); font-weight: 700; line-height: 1.08; text-wrap: balance }
 h2 { font-size: 1.1875rem; line-height: 1.3 }
 a { color: ${COLORS.accent}; text-underline-offset: 3px }
+p a { display: inline-block; max-width: 100% }
 :focus-visible { outline: 2px solid ${COLORS.accent}; outline-offset: 2px }
 
 header, footer { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0 24px; padding: 16px 0 }
@@ -53,7 +54,8 @@ li::before { content: ''; position: absolute; top: .5em; left: 0; width: 10px; h
 
 input, .button { width: 100%; min-height: 52px; font: inherit }
 input { padding: 0 16px; border: 1px solid ${COLORS.textMuted}; border-radius: 12px; background: ${COLORS.background}; color: ${COLORS.textPrimary} }
-input[aria-invalid] { border-color: ${COLORS.error} }
+input:focus-visible { outline-offset: -1px }
+input[aria-invalid] { border-color: ${COLORS.error}; outline-color: ${COLORS.error} }
 label { display: block; margin: 4px 0 6px; font-size: .9375rem }
 .error { margin-top: 6px; color: ${COLORS.error}; font-size: .9375rem }
 .button { display: grid; place-items: center; margin-top: 4px; padding: 8px 24px; border: 0; border-radius: 26px; background: ${COLORS.accent};

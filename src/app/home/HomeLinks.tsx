@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: spacing.xs,
-    right: spacing.sm,
+    right: spacing.xs,
     minWidth: 18,
     height: 18,
     alignItems: 'center',

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import {
+  hasErrorCode,
   isConnectionError,
   isPermanentRejection,
 } from '../../services/api/ApiError';
 import { getApiErrorMessage } from '../../services/api/apiMessages';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useFormatters } from '../hooks/useFormatters';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../hooks/useServices';
@@ -67,6 +69,25 @@ export function StaleDataNotice({
   );
 }
 
+function SuspensionState({ isCompact }: { isCompact?: boolean }) {
+  const { t } = useTranslation('safety');
+  const navigation = useAppNavigation();
+  return (
+    <MessageState
+      icon="account-lock"
+      color="warning"
+      title={t('suspension.title')}
+      message={t('suspension.message')}
+      action={{
+        label: t('support.contact'),
+        variant: 'secondary',
+        onPress: () => navigation.navigate('About'),
+      }}
+      isCompact={isCompact}
+    />
+  );
+}
+
 /** Selects the loading, error, stale or content state of a server query. It adds no container. */
 export function ServerQueryView<Data>({
   query,
@@ -89,6 +110,9 @@ export function ServerQueryView<Data>({
   }
   if (!error) {
     return skeleton;
+  }
+  if (hasErrorCode(error, 'account_suspended')) {
+    return <SuspensionState isCompact={isCompact} />;
   }
   const isOffline = isConnectionError(error);
   return (

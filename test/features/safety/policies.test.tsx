@@ -85,13 +85,14 @@ describe('profile setup', () => {
   });
 });
 
-it('tells a suspended driver how to appeal', async () => {
+it('leads a suspended driver to the contact address', async () => {
   const { server, platform } = await createSignedInPlatform();
   server.refusal = { code: 'account_suspended', routeName: 'getLeaderboard' };
 
   await openHomeLink(platform, 'Leaderboards');
 
-  expect(
-    await screen.findByText(/^Your account is suspended.+To appeal/),
-  ).toBeOnTheScreen();
+  await screen.findByText('Your account is suspended');
+  await pressControl('Contact us');
+
+  expect(await screen.findByText('support@hexmile.test')).toBeOnTheScreen();
 });

@@ -50,3 +50,12 @@ export function setOnline(page: Page, isOnline: boolean): Promise<void> {
     isOnline,
   );
 }
+
+/** Fills the only field of one of the server's web pages, and waits for the page that answers it. */
+export async function submitForm(page: Page, text: string): Promise<void> {
+  await page.getByRole('textbox').fill(text);
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.getByRole('button').click(),
+  ]);
+}

@@ -27,7 +27,7 @@ const en: DocumentText = {
       title: 'What stays on your phone',
       blocks: [
         'To notice and record a drive, the app uses your location and motion sensors, also in the background if you allow it. Routes, GPS positions, places, top speed, elevation, motion data and drive names are stored only on your phone, and are left out of iCloud and Android backups.',
-        'They go elsewhere only when you share a card or export your drives. An export holds your complete routes. You can record without an account.',
+        'They go elsewhere only when you share a card or export your drives. An export holds your complete routes. You can record without an account. The app then contacts us only to show our contact address.',
       ],
     },
     {
@@ -84,7 +84,7 @@ const en: DocumentText = {
         [
           '**Device-only** stops requests to us and for maps, except for a drive you choose to send. Mapbox may still finish counting a map you opened earlier.',
           '**Hide from public leaderboards** shows your name there and on your cells only to friends. Your cells stay on the map, your club’s owner still sees you, and a search for your exact name still finds you.',
-          '**Block** a driver, and you no longer see each other’s names.',
+          '**Block** a driver, and you no longer see each other’s names. Your cells and scores stay visible to them, without your name.',
           '**Export** your drives or **delete your account** in Settings. You can also delete it with the link at the end of this page.',
         ],
       ],
@@ -124,7 +124,7 @@ const es: DocumentText = {
       title: 'Qué se queda en tu teléfono',
       blocks: [
         'Para detectar y grabar un viaje, la app usa tu ubicación y los sensores de movimiento, también en segundo plano si lo permites. Las rutas, posiciones GPS, lugares, velocidad máxima, altitud, datos de movimiento y nombres de viajes se guardan solo en tu teléfono, y no se incluyen en las copias de iCloud ni de Android.',
-        'Solo salen de él cuando compartes una tarjeta o exportas tus viajes. Una exportación contiene tus rutas completas. Puedes grabar sin tener una cuenta.',
+        'Solo salen de él cuando compartes una tarjeta o exportas tus viajes. Una exportación contiene tus rutas completas. Puedes grabar sin tener una cuenta. En ese caso, la app solo se conecta con nosotros para mostrar nuestro correo de contacto.',
       ],
     },
     {
@@ -181,7 +181,7 @@ const es: DocumentText = {
         [
           '**Solo en el dispositivo** detiene las conexiones con nosotros y la descarga de mapas, salvo el viaje que elijas enviar. Mapbox puede terminar de contar un mapa que abriste antes.',
           '**Ocultarme en clasificaciones públicas** hace que solo tus amigos vean tu nombre en ellas y en tus celdas. Tus celdas siguen en el mapa, quien dirige tu club te sigue viendo y se te puede encontrar por tu nombre exacto.',
-          '**Bloquea** a un conductor, y ninguno de los dos verá el nombre del otro.',
+          '**Bloquea** a un conductor, y ninguno de los dos verá el nombre del otro. Seguirá viendo tus celdas y resultados, sin tu nombre.',
           '**Exporta** tus viajes o **elimina tu cuenta** en Ajustes. También puedes eliminarla con el enlace al final de esta página.',
         ],
       ],

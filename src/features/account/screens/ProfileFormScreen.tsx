@@ -87,12 +87,12 @@ function ProfileForm({ navigation }: ScreenProps<'ProfileForm'>) {
         onChange={cityField.onChange}
         onClear={() => cityField.onChange(null)}
       />
+      {mode === 'create' && <TermsNotice />}
       {/* Below the fields, so that the keyboard does not cover them on a small phone. */}
       <LeaderboardPreview
         displayName={displayName.trim()}
         city={cityField.value}
       />
-      {mode === 'create' && <TermsNotice />}
       <DiscardChangesSheet hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
   );

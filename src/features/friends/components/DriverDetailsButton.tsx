@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Driver } from '../../../../common/api';
 import { IconButton } from '../../../shared/components/IconButton';
+import { spacing } from '../../../shared/constants/theme';
 import { useServerAccess } from '../../../shared/hooks/useSession';
 import { useDriverDetails } from '../hooks/useDriverDetails';
 
@@ -20,11 +22,17 @@ export function DriverDetailsButton({ driver }: DriverDetailsButtonProps) {
   return (
     <>
       <IconButton
+        isPlain
         icon="dots-horizontal"
         accessibilityLabel={t('driverDetails', { name: driver.displayName })}
         onPress={() => openDriver(driver)}
+        style={styles.button}
       />
       {driverSheet}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginLeft: -spacing.md, marginRight: -spacing.xs },
+});
