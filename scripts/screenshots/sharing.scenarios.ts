@@ -11,7 +11,11 @@ import { MONTEVIDEO_ENDPOINTS } from '../../dev/simulation/montevideoRoutes';
 import { PHONE_ORIENTATIONS } from '../../dev/simulation/phonePose';
 import { simulateDrive } from '../../dev/simulation/simulateDrive';
 import { loadStreetRouter } from '../../dev/simulation/streets/loadStreetRouter';
-import { pressControl } from '../../test/support/browser/pageActions';
+import { createSettingsStore } from '../../src/store/settingsStore';
+import {
+  pressControl,
+  waitForText,
+} from '../../test/support/browser/pageActions';
 import { saveShareCard } from '../../test/support/browser/saveShareCard';
 import { openSimulatedDrive } from './openSimulatedDrive';
 import type { ScenarioContext, Scenarios } from './scenario';
@@ -75,11 +79,21 @@ export const scenarios: Scenarios = {
     const drive = buildDrive([street, driveCurve({ angleDeg: -90 }), street], {
       headingDeg: 110,
     });
-    await saveCardImages(
-      context,
-      await openSimulatedDrive(context, drive),
-      'short',
+    const page = await openSimulatedDrive(context, drive);
+    await saveCardImages(context, page, 'short');
+    await context.saveScreenshot(page, 'short');
+  },
+
+  async captureZonesOff({ openApp, saveScreenshot }) {
+    const page = await openApp('sample', ({ keyValueStore }) =>
+      createSettingsStore(keyValueStore, 'UY').saveState({
+        hideParking: false,
+      }),
     );
+    await pressControl(page, /Along the Rambla/);
+    await openShareScreen(page);
+    await waitForText(page, t('sharing:privacyNote.shown'));
+    await saveScreenshot(page, 'zones-off');
   },
 
   async captureMotorway(context) {

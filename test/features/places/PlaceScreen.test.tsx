@@ -31,7 +31,7 @@ beforeEach(async () => {
   platform = await createTestPlatform();
   drive = await storeDriveBetween(platform.database, HOME, WORK);
   await openDriveDetail(platform);
-  await pressControl(/End · Standard zone/);
+  await pressControl(/\bEnd\b/);
   await screen.findByText('Privacy zone');
   await waitFor(() => expect(getMapFeatures('territory')).not.toEqual([]));
 });

@@ -60,8 +60,23 @@ it('lists the most visited place first', async () => {
   await openPlaces();
 
   expect((await screen.findAllByTestId('place-row'))[0]).toHaveTextContent(
-    /OfficeToday · Wide zone2visits$/,
+    /OfficeYour top placeWide zone2visits$/,
   );
+});
+
+it('locates a place relative to the most visited one', async () => {
+  const drive = await storeDriveBetween(platform.database, HOME, WORK);
+  await storeDriveBetween(
+    platform.database,
+    HOME,
+    offsetCoordinate(HOME, -300, 4000),
+  );
+  await updatePlace(platform.database, drive.startPlaceId!, { name: 'Home' });
+
+  await openPlaces();
+
+  expect(await screen.findByText('6.0 km E of Home')).toBeOnTheScreen();
+  expect(screen.getByText('4.0 km N of Home')).toBeOnTheScreen();
 });
 
 it('opens the place that is tapped on the map', async () => {

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { ListedPlace } from '../../../shared/types/place';
 import { usePlaceTotals } from '../hooks/placeQueries';
+import { formatRelativePosition } from '../utils/placeLabels';
 import { PlaceRow } from './PlaceRow';
 import { ZonesOffNotice } from './ZonesOffNotice';
 
@@ -19,17 +20,24 @@ interface PlaceListProps {
   onEndReached(): void;
 }
 
+interface ListedPlaceRowProps {
+  place: ListedPlace;
+  topPlace: ListedPlace;
+}
+
 const SCREEN_HEIGHT_FRACTION = 0.42;
 
-function ListedPlaceRow({ place }: { place: ListedPlace }) {
+function ListedPlaceRow({ place, topPlace }: ListedPlaceRowProps) {
   const { t } = useTranslation('places');
-  const { formatNumber, formatRelativeDay } = useFormatters();
-  const { lastVisitDay, visitCount } = place;
+  const { formatDistance, formatNumber } = useFormatters();
+  const { visitCount } = place;
   return (
     <PlaceRow
       place={place}
       caption={
-        lastVisitDay ? formatRelativeDay(lastVisitDay, 'short') : t('noDrives')
+        place.id === topPlace.id
+          ? t('list.mostVisited')
+          : formatRelativePosition(place, topPlace, formatDistance)
       }
       trailing={
         <View style={styles.visits}>
@@ -41,10 +49,6 @@ function ListedPlaceRow({ place }: { place: ListedPlace }) {
       }
     />
   );
-}
-
-function renderPlace({ item }: ListRenderItemInfo<ListedPlace>) {
-  return <ListedPlaceRow place={item} />;
 }
 
 function PlaceListHeader() {
@@ -70,7 +74,9 @@ export function PlaceList({ places, onEndReached }: PlaceListProps) {
       {places ? (
         <FlashList
           data={places}
-          renderItem={renderPlace}
+          renderItem={({ item }) => (
+            <ListedPlaceRow place={item} topPlace={places[0]!} />
+          )}
           CellRendererComponent={ListCell}
           keyExtractor={place => place.id}
           onEndReached={onEndReached}

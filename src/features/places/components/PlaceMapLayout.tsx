@@ -48,7 +48,14 @@ const DRIVEN_CELL_LAYERS: MapLayer[] = [
     id: 'driven-cells-fill',
     type: 'fill',
     color: colors.ownCellColor,
-    opacity: 0.1,
+    opacity: 0.07,
+  },
+  {
+    id: 'driven-cells-outline',
+    type: 'line',
+    color: colors.ownCellColor,
+    opacity: 0.14,
+    width: 0.75,
   },
 ];
 

@@ -7,6 +7,7 @@ import { RenameSheet } from '../../../shared/components/RenameSheet';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { ListedPlace } from '../../../shared/types/place';
 import { usePlaceUpdate } from '../hooks/placeQueries';
 import { getPlaceTitle, NAME_SUGGESTIONS } from '../utils/placeLabels';
@@ -19,13 +20,14 @@ interface PlacePanelProps {
 
 export function PlacePanel({ place }: PlacePanelProps) {
   const { t } = useTranslation('places');
+  const { formatDay } = useFormatters();
   const updatePlace = usePlaceUpdate(place.id);
   const updateAction = useAsyncAction(updatePlace);
   const [isRenaming, setIsRenaming] = useState(false);
   const captionParts = [
-    // The title of an unnamed place includes its town.
-    place.name && place.townName,
     t('visitCount', { count: place.visitCount }),
+    place.lastVisitDay &&
+      t('lastVisit', { day: formatDay(place.lastVisitDay, 'short') }),
   ];
 
   return (

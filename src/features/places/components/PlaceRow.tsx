@@ -8,12 +8,11 @@ import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useSettings } from '../../../shared/hooks/useSettings';
 import type { Place } from '../../../shared/types/place';
-import { getPlaceTitle } from '../utils/placeLabels';
+import { getPlaceTitle, ZONE_COLORS } from '../utils/placeLabels';
 import { PlaceBadge } from './PlaceBadge';
 
 interface PlaceRowProps {
   place: Place;
-  /** Precedes the size of the zone. */
   caption: string;
   trailing: ReactNode;
 }
@@ -37,9 +36,26 @@ export function PlaceRow({ place, caption, trailing }: PlaceRowProps) {
         <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={1.7}>
           {getPlaceTitle(place)}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {`${caption} · ${t(`zone.status.${zoneSize}`)}`}
-        </Text>
+        <View style={styles.captionRow}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.caption}
+          >
+            {caption}
+          </Text>
+          {zoneSize !== 'standard' && (
+            <Text
+              variant="captionStrong"
+              color={ZONE_COLORS[zoneSize]}
+              maxFontSizeMultiplier={1.4}
+            >
+              {t(`zone.status.${zoneSize}`)}
+            </Text>
+          )}
+        </View>
       </View>
       {trailing}
     </Touchable>
@@ -54,4 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
+  captionRow: { flexDirection: 'row', gap: spacing.sm },
+  caption: { flexShrink: 1 },
 });

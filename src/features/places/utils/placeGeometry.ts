@@ -15,9 +15,9 @@ import type { CameraTarget } from '../../../shared/types/map';
 import type { Place } from '../../../shared/types/place';
 
 const OUTLINE_VERTEX_COUNT = 64;
-const OVERVIEW_PLACE_COUNT = 12;
+const OVERVIEW_PLACE_COUNT = 20;
 /** With a more distant place in view, the zones would be too small to see. */
-const MAX_OVERVIEW_DISTANCE_M = 25_000;
+const MAX_OVERVIEW_DISTANCE_M = 7000;
 const MAX_OVERVIEW_ZOOM = 12;
 
 export function computeZoneOutline({

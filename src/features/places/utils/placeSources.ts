@@ -27,8 +27,8 @@ const ZONE_LAYERS: MapLayer[] = [
     id: 'zones-outline',
     type: 'line',
     color: colors.success,
-    opacity: 0.85,
-    width: 1.5,
+    opacity: 0.7,
+    width: 1.25,
   },
 ];
 
@@ -37,7 +37,6 @@ const PLACE_DOT_LAYER: MapLayer = {
   type: 'circle',
   radius: 3,
   color: { property: 'color' },
-  stroke: { color: colors.background, width: 1.5 },
 };
 
 const HIGHLIGHT_LAYERS: MapLayer[] = [

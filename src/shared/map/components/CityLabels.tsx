@@ -21,6 +21,7 @@ import type { MapCamera, MapInsets, MapSource } from '../../types/map';
 import { logRejection } from '../../utils/logError';
 import { layOutCityLabels } from '../utils/cityLabels';
 import { ORNAMENT_HEIGHT } from '../utils/ornamentPosition';
+import { getPositions } from '../utils/svgPaths';
 
 /** The names stay inside the insets. */
 interface CityLabelsProps extends MapInsets {
@@ -54,11 +55,8 @@ export const CityLabels = memo(
     };
     const routePoints = sources
       .flatMap(source => source.features)
-      .flatMap(({ geometry }) =>
-        geometry.type === 'LineString'
-          ? projection.projectPositions(geometry.coordinates)
-          : [],
-      );
+      .filter(feature => feature.geometry.type !== 'Polygon')
+      .flatMap(feature => projection.projectPositions(getPositions(feature)));
 
     return layOutCityLabels(cities, projection, area, routePoints).map(
       ({ city, dot, box }) => (

@@ -21,7 +21,7 @@ export function formatPoint(x: number, y: number): string {
   return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }
 
-function getPositions({ geometry }: MapFeature): Position[] {
+export function getPositions({ geometry }: MapFeature): Position[] {
   switch (geometry.type) {
     case 'Point':
       return [geometry.coordinates];
