@@ -3,10 +3,10 @@ import { MAX_CELLS_PER_UPLOAD } from '../../../common/cells';
 import { getClaimTimeMs } from '../../domain/drives/driveEnd';
 import type { Drive } from '../../shared/types/drive';
 
-/** Returns everything that leaves the phone about `drive`. `routeCellIds` are in route order. */
+/** Returns everything that leaves the phone about `drive`. `publicCellIds` are in route order. */
 export function buildDriveUpload(
   drive: Drive,
-  routeCellIds: readonly string[],
+  publicCellIds: readonly string[],
 ): DriveUpload {
   return {
     id: drive.id,
@@ -16,6 +16,6 @@ export function buildDriveUpload(
     durationS: Math.round(drive.durationS),
     cityId: drive.cityId,
     // Sorting hides the direction of travel.
-    cellIds: routeCellIds.slice(0, MAX_CELLS_PER_UPLOAD).sort(),
+    cellIds: publicCellIds.slice(0, MAX_CELLS_PER_UPLOAD).sort(),
   };
 }

@@ -15,6 +15,8 @@ import type { CameraTarget } from '../../../shared/types/map';
 import type { Place } from '../../../shared/types/place';
 
 const OUTLINE_VERTEX_COUNT = 64;
+/** Leaves room around a zone for the cells on its edge. */
+const ZONE_VIEW_FACTOR = 1.3;
 const OVERVIEW_PLACE_COUNT = 20;
 /** With a more distant place in view, the zones would be too small to see. */
 const MAX_OVERVIEW_DISTANCE_M = 7000;
@@ -39,9 +41,10 @@ export function createZoneTarget(
   place: Coordinate,
   zone: PrivacyZone = { center: place, radiusM: ZONE_RADII_M.standard },
 ): CameraTarget {
+  const radiusM = zone.radiusM * ZONE_VIEW_FACTOR;
   return {
-    bounds: computeBounds(computeZoneOutline(zone))!,
-    padding: spacing.xxl + spacing.lg,
+    bounds: computeBounds(computeZoneOutline({ ...zone, radiusM }))!,
+    padding: 0,
   };
 }
 
@@ -58,7 +61,7 @@ export function createOverviewTarget(
   return (
     bounds && {
       bounds,
-      padding: sizes.touchTarget,
+      padding: spacing.xl,
       maxZoom: MAX_OVERVIEW_ZOOM,
     }
   );
