@@ -45,7 +45,7 @@ const runTrackerSchema: z.ZodType<RunTracker> = z.object({
       movingDistanceM: z.number(),
       stationaryS: z.number(),
       lowestErrorM: z.number(),
-      usualIntervalS: z.number().nullable(),
+      usualIntervalS: z.number(),
     }),
   ),
   acceptedRunStartMs: eventTimeMs,

@@ -13,7 +13,7 @@ const MAX_INTERVAL_GROWTH = 1.5;
 const POSITION_TOLERANCE_M = 50;
 /** How much each second between two points can add to the mean speed between them. */
 const MAX_MEAN_SPEED_GAIN_MPS2 = 0.4;
-/** The speed of a run's first point counts as movement for this long. */
+/** The speed of a run's first point is taken to last this long. */
 const FIRST_POINT_DURATION_S = 2;
 
 export interface FixRun {
@@ -25,8 +25,8 @@ export interface FixRun {
   /** The time with a reported speed below STATIONARY_SPEED_MPS. */
   stationaryS: number;
   lowestErrorM: number;
-  /** Continues from the previous run. Null for the first point of a track. */
-  usualIntervalS: number | null;
+  /** Continues from the previous run. */
+  usualIntervalS: number;
 }
 
 /** Returns the distance between two points that needs no movement to explain it. */
@@ -62,13 +62,17 @@ function computeMaxStepM(
   return getJumpToleranceM(from, to) + (isPause ? 0 : maxSpeedMps * intervalS);
 }
 
-function createRun(point: TrackPoint, usualIntervalS: number | null): FixRun {
+function isStationary(point: TrackPoint): boolean {
+  return !point.isSpeedDerived && point.speedMps < STATIONARY_SPEED_MPS;
+}
+
+function createRun(point: TrackPoint, usualIntervalS: number): FixRun {
   return {
     firstPoint: point,
     lastPoint: point,
     lastMovingPoint: null,
     movingDistanceM: point.speedMps * FIRST_POINT_DURATION_S,
-    stationaryS: 0,
+    stationaryS: isStationary(point) ? FIRST_POINT_DURATION_S : 0,
     lowestErrorM: getPositionErrorM(point),
     usualIntervalS,
   };
@@ -79,21 +83,19 @@ function extendOrCreateRun(run: FixRun, point: TrackPoint): FixRun {
   const stepM = computeDistanceM(run.lastPoint, point);
   const usualIntervalS = Math.min(
     intervalS,
-    MAX_INTERVAL_GROWTH * (run.usualIntervalS ?? intervalS),
+    MAX_INTERVAL_GROWTH * run.usualIntervalS,
   );
   if (stepM > computeMaxStepM(run.lastPoint, point, usualIntervalS)) {
     return createRun(point, usualIntervalS);
   }
   const movedM = Math.min(stepM, point.speedMps * intervalS);
   const isMoving = movedM >= STATIONARY_SPEED_MPS * intervalS;
-  const isStationary =
-    !point.isSpeedDerived && point.speedMps < STATIONARY_SPEED_MPS;
   return {
     firstPoint: run.firstPoint,
     lastPoint: point,
     lastMovingPoint: isMoving ? point : run.lastMovingPoint,
     movingDistanceM: run.movingDistanceM + (isMoving ? movedM : 0),
-    stationaryS: run.stationaryS + (isStationary ? intervalS : 0),
+    stationaryS: run.stationaryS + (isStationary(point) ? intervalS : 0),
     lowestErrorM: Math.min(run.lowestErrorM, getPositionErrorM(point)),
     usualIntervalS,
   };
@@ -102,12 +104,17 @@ function extendOrCreateRun(run: FixRun, point: TrackPoint): FixRun {
 /**
  * Extends the last of `runs` by `point`, or appends a new run, and returns that run. It changes
  * the array but none of its elements. `point` must be later than all points of `runs`.
+ * `expectedIntervalS` is the initial `usualIntervalS` of the first run.
  */
-export function addPointToRuns(runs: FixRun[], point: TrackPoint): FixRun {
+export function addPointToRuns(
+  runs: FixRun[],
+  point: TrackPoint,
+  expectedIntervalS: number,
+): FixRun {
   const lastRun = runs[runs.length - 1];
   const run = lastRun
     ? extendOrCreateRun(lastRun, point)
-    : createRun(point, null);
+    : createRun(point, expectedIntervalS);
   if (run.firstPoint !== point) {
     runs.pop();
   }

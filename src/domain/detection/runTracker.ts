@@ -4,6 +4,7 @@ import type { TrackPoint } from '../../shared/types/drive';
 import { addPointToRuns, type FixRun } from './fixRuns';
 import { selectTrueRuns } from './selectTrueRuns';
 
+const SENSOR_INTERVAL_S = 1;
 /** The tracker stores this many true runs, and as many false ones. */
 const MAX_RUN_COUNT = 5;
 const MAX_PAST_MOVEMENT_DISTANCE_M = 50;
@@ -69,7 +70,7 @@ export function trackRuns(
   const tracker = wasClockSetBack
     ? createRunTracker()
     : { ...previous, runs: [...previous.runs] };
-  const run = addPointToRuns(tracker.runs, point);
+  const run = addPointToRuns(tracker.runs, point, SENSOR_INTERVAL_S);
   if (isLastRunAccepted(tracker)) {
     return { tracker, acceptance: null };
   }

@@ -3,12 +3,8 @@ import { offsetCoordinate } from '../../../common/geo';
 import { convertKmhToMps, HOUR_MS } from '../../../common/units';
 import { createLeg, omitFixes } from '../../../dev/simulation/legs';
 import { createRandom } from '../../../dev/simulation/random';
-import {
-  createFixFilter,
-  flushFix,
-  pushFix,
-} from '../../../src/domain/detection/fixFilter';
 import type { LocationSample } from '../../../src/shared/types/sensorSample';
+import { filterFixes, listTimestamps } from '../../support/filteredFixes';
 import {
   buildFixes,
   getTimestampMs,
@@ -16,18 +12,6 @@ import {
 } from '../../support/recordingScenarios';
 
 const FIXES = buildFixes([holdSpeed(100, 30)]);
-
-function filterFixes(fixes: readonly LocationSample[]) {
-  const filter = createFixFilter();
-  const points = fixes.flatMap(fix => pushFix(filter, fix));
-  return [...points, flushFix(filter, Infinity)].filter(
-    point => point !== null,
-  );
-}
-
-function listTimestamps(points: { timestampMs: number }[]): number[] {
-  return points.map(point => point.timestampMs);
-}
 
 function changeFix(
   fixes: LocationSample[],
