@@ -1,3 +1,4 @@
+import { addFalseRun } from '../../dev/simulation/addFalseRun';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import {
   changeSpeed,
@@ -48,7 +49,13 @@ export function createSampleSets(): SensorSample[][] {
   const cityDrive = createCityDrive();
   return [
     cityDrive,
-    cityDrive.map(removeOptionalFields),
+    addFalseRun(cityDrive, {
+      kind: 'offset',
+      startMs: START_MS + 200_000,
+      durationS: 30,
+      eastM: 0,
+      northM: 2000,
+    }).map(removeOptionalFields),
     createTrainRideAcrossAntimeridian(),
   ].map(samples => [
     { type: 'capture_started', timestampMs: START_MS, trigger: 'automatic' },

@@ -1,6 +1,7 @@
 // The code under test of checkOnHermes.ts, which runs it on both JavaScript engines.
 import { createDetectionState } from '../../src/domain/detection/detectionState';
 import { reduceSamples } from '../../src/domain/detection/reduceSamples';
+import { removeFalseRuns } from '../../src/domain/detection/removeFalseRuns';
 import { computeRouteCells } from '../../src/domain/geometry/computeRouteCells';
 import { computeRouteThumbnail } from '../../src/domain/geometry/computeRouteThumbnail';
 import { analyzeDrive } from '../../src/domain/statistics/analyzeDrive';
@@ -13,7 +14,9 @@ export function processSamples(samples: readonly SensorSample[]) {
   const batches = events.flatMap(event =>
     event.type === 'samples_buffered' ? [event.samples] : [],
   );
-  const trackPoints = batches.flatMap(batch => batch.trackPoints);
+  const trackPoints = removeFalseRuns(
+    batches.flatMap(batch => batch.trackPoints),
+  );
   const activitySamples = batches.flatMap(batch => batch.activitySamples);
   const motionAnalyzer = new MotionAnalyzer(trackPoints);
   batches.forEach(batch => motionAnalyzer.addSamples(batch.motionSamples));

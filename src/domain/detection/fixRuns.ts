@@ -13,6 +13,7 @@ const MAX_INTERVAL_GROWTH = 1.5;
 const POSITION_TOLERANCE_M = 50;
 /** How much each second between two points can add to the mean speed between them. */
 const MAX_MEAN_SPEED_GAIN_MPS2 = 0.4;
+const MAX_DERIVED_SPEED_GAIN_MPS = 10;
 /** The speed of a run's first point is taken to last this long. */
 const FIRST_POINT_DURATION_S = 2;
 
@@ -43,7 +44,11 @@ export function getArrivalSpeedMps(from: TrackPoint, to: TrackPoint): number {
     return to.speedMps;
   }
   const reachableSpeedMps =
-    from.speedMps + MAX_MEAN_SPEED_GAIN_MPS2 * getElapsedS(from, to);
+    from.speedMps +
+    Math.min(
+      MAX_DERIVED_SPEED_GAIN_MPS,
+      MAX_MEAN_SPEED_GAIN_MPS2 * getElapsedS(from, to),
+    );
   return from.isSpeedDerived ? Math.min(to.speedMps, reachableSpeedMps) : 0;
 }
 
