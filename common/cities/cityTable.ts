@@ -42,13 +42,6 @@ export async function loadCityTable(): Promise<CityTable> {
   return cachedTable;
 }
 
-export function readCoordinate(table: CityTable, index: number): Coordinate {
-  return {
-    latitude: table.latitudeUnits[index]! / UNITS_PER_DEGREE,
-    longitude: table.longitudeUnits[index]! / UNITS_PER_DEGREE,
-  };
-}
-
 export function readCity(table: CityTable, index: number): City {
   const [countryCode, regionCode] = table.divisionCodes[index]!.split('-');
   return {
@@ -57,6 +50,7 @@ export function readCity(table: CityTable, index: number): City {
     regionCode: regionCode ?? null,
     countryCode: countryCode!,
     population: table.populations[index]!,
-    ...readCoordinate(table, index),
+    latitude: table.latitudeUnits[index]! / UNITS_PER_DEGREE,
+    longitude: table.longitudeUnits[index]! / UNITS_PER_DEGREE,
   };
 }

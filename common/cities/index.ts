@@ -1,5 +1,6 @@
 export {
   findCityById,
+  findEnclosingCities,
   findLargestCitiesInBounds,
   findStartCity,
 } from './cityLookup';

@@ -4,7 +4,7 @@ import { initializeI18n, resolveLocale } from '../i18n';
 import type { AppServices, CoreServices } from '../services/appServices';
 import { canMonitor } from '../services/permissions/canMonitor';
 import { createPermissionServices } from '../services/permissions/createPermissionServices';
-import { createPlaceBackfill } from '../services/places/createPlaceBackfill';
+import { createIndexBackfill } from '../services/history/createIndexBackfill';
 import { createPositionTracker } from '../services/recorder/createPositionTracker';
 import { createRecorder } from '../services/recorder/createRecorder';
 import type { PlatformServices } from '../shared/types/platformServices';
@@ -41,7 +41,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
   const core = createCoreServices(platform);
   const accountServices = createAccountServices(core);
   const permissionServices = createPermissionServices(core);
-  const placeBackfill = createPlaceBackfill(core);
+  const indexBackfill = createIndexBackfill(core);
   const recorder = createRecorder({
     ...core,
     hasDetectionPermissions: () =>
@@ -67,7 +67,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
     // The recorder reads the settings and the account ID, so it starts after them.
     await recorder.start();
     await positionTracker.start();
-    await placeBackfill.start();
+    await indexBackfill.start();
   }
 
   let startPromise: Promise<void> | null = null;
@@ -103,7 +103,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
       await Promise.all([
         accountServices.dispose(),
         permissionServices.dispose(),
-        placeBackfill.dispose(),
+        indexBackfill.dispose(),
       ]);
       core.queryClient.clear();
     },

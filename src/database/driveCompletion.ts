@@ -1,11 +1,11 @@
-// The transactions that make a drive count: each one writes its cells, places and totals together.
+// The transactions that make a drive count: each one writes its cells, index and totals together.
 import { eq } from 'drizzle-orm';
 import type { Drive, DriveResult } from '../shared/types/drive';
 import { claimCells } from './cellRepository';
 import type { Database, Queryable } from './createDatabase';
+import { indexDrive } from './driveIndexing';
 import { getDrive, getDriveCells } from './driveQueries';
 import { insertDrive, updateDrive, type NewDrive } from './driveRepository';
-import { assignDrivePlaces } from './placeAssignment';
 import { deleteDriveSamples } from './sampleRepository';
 import { driveRoutes } from './schema';
 import { encodeElevationProfile, encodeTrackPoints } from './seriesCodec';
@@ -52,7 +52,7 @@ async function writeDriveResult(
     cellCount: route.cellIds.length,
     newCellCount: newCellIds.length,
   });
-  await assignDrivePlaces(transaction, drive.id, route.trackPoints);
+  await indexDrive(transaction, drive.id, route.trackPoints);
   await refreshLifetimeTotals(transaction);
 }
 

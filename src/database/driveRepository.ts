@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Drive, DriveSync } from '../shared/types/drive';
 import { getLocalDay } from '../shared/utils/localDay';
+import { buildDriveSearchKey } from './buildDriveSearchKey';
 import type { Database, Queryable } from './createDatabase';
-import { driveRoutes, drives } from './schema';
+import { driveRoutes, drives, driveTowns } from './schema';
 import { deleteDriveSamples } from './sampleRepository';
 import { refreshLifetimeTotals } from './totalsRepository';
 
@@ -28,11 +29,21 @@ export async function updateDrive(
 
 /** A null or blank `name` removes the name. */
 export function renameDrive(
-  database: Queryable,
+  database: Database,
   driveId: string,
   name: string | null,
 ): Promise<void> {
-  return updateDrive(database, driveId, { name: name?.trim() || null });
+  return database.runTransaction(async transaction => {
+    const searchKey = await buildDriveSearchKey(transaction, driveId, name);
+    await transaction
+      .update(drives)
+      .set({
+        name: name?.trim() || null,
+        // A null key marks a drive that awaits indexing.
+        searchKey: sql`iif(search_key IS NULL, NULL, ${searchKey})`,
+      })
+      .where(eq(drives.id, driveId));
+  });
 }
 
 export function updateDriveSync(
@@ -58,7 +69,7 @@ export function discardDrive(
   });
 }
 
-/** Deletes the drive with its route and samples. Its cells stay on the all-time map. */
+/** Deletes the drive with its route, towns and samples. Its cells stay on the all-time map. */
 export function deleteDrive(
   database: Database,
   driveId: string,
@@ -68,6 +79,7 @@ export function deleteDrive(
     await transaction
       .delete(driveRoutes)
       .where(eq(driveRoutes.driveId, driveId));
+    await transaction.delete(driveTowns).where(eq(driveTowns.driveId, driveId));
     await deleteDriveSamples(transaction, driveId);
     await refreshLifetimeTotals(transaction);
   });

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, isNull, sql } from 'drizzle-orm';
+import { between, eq } from 'drizzle-orm';
 import { findStartCity } from '../../common/cities';
 import { METERS_PER_LATITUDE_DEGREE, type Coordinate } from '../../common/geo';
 import { createPlace } from '../domain/places/createPlace';
@@ -110,17 +110,4 @@ export function resolveDrivePlaces(
     await assignDrivePlaces(transaction, driveId, route.trackPoints);
     return getAssignedPlaces(transaction, driveId);
   });
-}
-
-/** Returns the IDs of the done drives that have no places yet, newest first. */
-export async function listDriveIdsWithoutPlaces(
-  database: Queryable,
-): Promise<string[]> {
-  const rows = await database
-    .select({ id: drives.id })
-    .from(drives)
-    // The unary plus excludes the status index, which would visit every drive at each launch.
-    .where(and(isNull(drives.startPlaceId), sql`+status = 'done'`))
-    .orderBy(desc(drives.startedAtMs));
-  return rows.map(row => row.id);
 }

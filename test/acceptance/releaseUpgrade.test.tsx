@@ -5,16 +5,15 @@ import { SECOND_MS } from '../../common/units';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
 import { createAppServices } from '../../src/app/createAppServices';
+import { listUnindexedDriveIds } from '../../src/database/driveIndexing';
 import {
   getDriveRoute,
   listDrivesByStatus,
 } from '../../src/database/driveQueries';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
-import {
-  listDriveIdsWithoutPlaces,
-  resolveDrivePlaces,
-} from '../../src/database/placeAssignment';
+import { resolveDrivePlaces } from '../../src/database/placeAssignment';
 import { getPlace } from '../../src/database/placeRepository';
+import { driveTowns } from '../../src/database/schema';
 import {
   createReleasedPlatform,
   readReleaseFixture,
@@ -36,6 +35,14 @@ async function launchAndStopRecording() {
   const services = await renderApp(platform);
   await pressControl('Stop');
   return { platform, services };
+}
+
+async function launchAndIndexDrives() {
+  const { database } = (await launchAndStopRecording()).services;
+  await waitFor(async () =>
+    expect(await listUnindexedDriveIds(database)).toEqual([]),
+  );
+  return database;
 }
 
 it.each([
@@ -115,17 +122,36 @@ it('continues the drive that was recording', async () => {
 });
 
 it('gives each drive a place within 150 m of its end', async () => {
-  const { database } = (await launchAndStopRecording()).services;
-
-  await waitFor(async () =>
-    expect(await listDriveIdsWithoutPlaces(database)).toEqual([]),
-  );
+  const database = await launchAndIndexDrives();
 
   for (const drive of await listDrivesByStatus(database, 'done')) {
     const { trackPoints } = (await getDriveRoute(database, drive.id))!;
     const endPlace = (await getPlace(database, drive.endPlaceId!))!;
     expect(computeDistanceM(endPlace, trackPoints.at(-1)!)).toBeLessThan(150);
   }
+});
+
+it('gives each drive its town, entered at its start', async () => {
+  const database = await launchAndIndexDrives();
+
+  const towns = await database.select().from(driveTowns);
+
+  for (const drive of await listDrivesByStatus(database, 'done')) {
+    expect(towns).toContainEqual({
+      driveId: drive.id,
+      cityId: '3441575',
+      name: 'Montevideo',
+      enteredAtMs: drive.startedAtMs,
+    });
+  }
+});
+
+it('gives a drive the search key of its name and town', async () => {
+  const database = await launchAndIndexDrives();
+
+  const [drive] = await listDrivesByStatus(database, 'done');
+
+  expect(drive!.searchKey).toBe('cafe run montevideo');
 });
 
 it("leaves the zones out of the pending drive's first upload", async () => {

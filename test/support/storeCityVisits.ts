@@ -2,8 +2,8 @@ import { offsetCoordinate, type Coordinate } from '../../common/geo';
 import { HOUR_MS } from '../../common/units';
 import { createRandom } from '../../dev/simulation/random';
 import type { Database } from '../../src/database/createDatabase';
+import { indexDrive } from '../../src/database/driveIndexing';
 import { insertDrive } from '../../src/database/driveRepository';
-import { assignDrivePlaces } from '../../src/database/placeAssignment';
 import { createTestDrive, createTestRoute } from './createTestDrive';
 import { HOME } from './testPlaces';
 
@@ -29,7 +29,7 @@ export function planCityVisits(driveCount: number): Coordinate[][] {
   });
 }
 
-/** Stores the drives of `planCityVisits` with their places, but without routes, cells or totals. */
+/** Stores the drives of `planCityVisits` with their index, but without routes, cells or totals. */
 export function storeCityVisits(
   database: Database,
   driveCount: number,
@@ -41,7 +41,7 @@ export function storeCityVisits(
         startedAtMs: Date.now() - (driveCount - index) * DRIVE_INTERVAL_MS,
       });
       await insertDrive(transaction, drive);
-      await assignDrivePlaces(
+      await indexDrive(
         transaction,
         drive.id,
         endpoints.map(endpoint => ({ ...point, ...endpoint })),

@@ -1,5 +1,6 @@
 import type { Coordinate } from '../../../common/geo';
-import type { DriveRoute } from '../../shared/types/drive';
+import { SECOND_MS } from '../../../common/units';
+import type { DriveRoute, TrackPoint } from '../../shared/types/drive';
 
 export type RouteLine = Pick<DriveRoute, 'estimatedStart' | 'trackPoints'>;
 
@@ -17,4 +18,17 @@ export function listEstimatedLines({
   trackPoints: [firstPoint],
 }: RouteLine): Coordinate[][] {
   return estimatedStart && firstPoint ? [[estimatedStart, firstPoint]] : [];
+}
+
+/** Returns the first track point, moved to the position and the time of the estimated start. */
+export function getEstimatedStartPoint({
+  estimatedStart,
+  trackPoints: [firstPoint],
+}: RouteLine): TrackPoint | null {
+  if (!estimatedStart || !firstPoint) {
+    return null;
+  }
+  const { latitude, longitude, durationS } = estimatedStart;
+  const timestampMs = firstPoint.timestampMs - durationS * SECOND_MS;
+  return { ...firstPoint, latitude, longitude, timestampMs };
 }

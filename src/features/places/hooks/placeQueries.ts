@@ -5,10 +5,8 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import type { Bounds } from '../../../../common/geo';
-import {
-  listDriveIdsWithoutPlaces,
-  resolveDrivePlaces,
-} from '../../../database/placeAssignment';
+import { listUnindexedDriveIds } from '../../../database/driveIndexing';
+import { resolveDrivePlaces } from '../../../database/placeAssignment';
 import {
   countPlaces,
   getPlace,
@@ -45,7 +43,7 @@ export function usePlaceTotals() {
     queryKey: [LOCAL_QUERY_KEY, 'placeTotals'],
     queryFn: async () => ({
       placeCount: await countPlaces(database),
-      isBackfillPending: (await listDriveIdsWithoutPlaces(database)).length > 0,
+      isBackfillPending: (await listUnindexedDriveIds(database)).length > 0,
     }),
     gcTime: 0,
   });

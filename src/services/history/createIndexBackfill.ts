@@ -1,32 +1,32 @@
 import {
-  listDriveIdsWithoutPlaces,
-  resolveDrivePlaces,
-} from '../../database/placeAssignment';
+  backfillDriveIndex,
+  listUnindexedDriveIds,
+} from '../../database/driveIndexing';
 import { logError } from '../../shared/utils/logError';
 import { invalidateLocalQueries } from '../../shared/utils/queryClient';
 import { yieldToEventLoop } from '../../shared/utils/yieldToEventLoop';
 import type { CoreServices, ServiceLifecycle } from '../appServices';
 
 /**
- * Assigns places to the drives that a release without places stored. `start` does not wait for it.
+ * Indexes the drives that an earlier release stored. `start` does not wait for it.
  * Each drive has its own transaction, so one route is in memory and the next launch resumes.
  */
-export function createPlaceBackfill({
+export function createIndexBackfill({
   database,
   queryClient,
 }: Pick<CoreServices, 'database' | 'queryClient'>): ServiceLifecycle {
   let isDisposed = false;
   let backfillPromise = Promise.resolve();
 
-  async function assignMissingPlaces() {
-    const driveIds = await listDriveIdsWithoutPlaces(database);
+  async function indexStoredDrives() {
+    const driveIds = await listUnindexedDriveIds(database);
     for (const driveId of driveIds) {
       await yieldToEventLoop();
       if (isDisposed) {
         return;
       }
-      await resolveDrivePlaces(database, driveId).catch(error =>
-        logError(`Assigning the places of drive ${driveId}`, error),
+      await backfillDriveIndex(database, driveId).catch(error =>
+        logError(`Indexing drive ${driveId}`, error),
       );
     }
     if (driveIds.length > 0) {
@@ -36,8 +36,8 @@ export function createPlaceBackfill({
 
   return {
     async start() {
-      backfillPromise = assignMissingPlaces().catch(error =>
-        logError('Listing the drives without places', error),
+      backfillPromise = indexStoredDrives().catch(error =>
+        logError('Listing the unindexed drives', error),
       );
     },
     dispose() {

@@ -1,9 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { HOUR_MS } from '../../../common/units';
-import { listDriveIdsWithoutPlaces } from '../../../src/database/placeAssignment';
+import { listUnindexedDriveIds } from '../../../src/database/driveIndexing';
+import { getDrive } from '../../../src/database/driveQueries';
+import { renameDrive } from '../../../src/database/driveRepository';
 import { listPlaces } from '../../../src/database/placeRepository';
 import { driveRoutes } from '../../../src/database/schema';
-import { createPlaceBackfill } from '../../../src/services/places/createPlaceBackfill';
+import { createIndexBackfill } from '../../../src/services/history/createIndexBackfill';
 import { createQueryClient } from '../../../src/shared/utils/queryClient';
 import {
   createTestDatabase,
@@ -22,7 +24,7 @@ const NOON_MS = Date.UTC(2027, 0, 8, 12);
 let database: TestDatabase;
 
 async function startBackfill() {
-  const backfill = createPlaceBackfill({
+  const backfill = createIndexBackfill({
     database,
     queryClient: createQueryClient(),
   });
@@ -55,7 +57,7 @@ afterEach(() => {
 it('resolves start before it reads a route', async () => {
   await startBackfill();
 
-  expect(await listDriveIdsWithoutPlaces(database)).toEqual(DRIVE_IDS);
+  expect(await listUnindexedDriveIds(database)).toEqual(DRIVE_IDS);
 });
 
 it('assigns shared places to all drives', async () => {
@@ -68,13 +70,21 @@ it('assigns shared places to all drives', async () => {
   ]);
 });
 
+it('indexes a drive that is renamed while it waits', async () => {
+  await renameDrive(database, 'oldest', 'Café');
+
+  await startBackfill();
+  await jest.runAllTimersAsync();
+
+  expect(await getDrive(database, 'oldest')).toMatchObject({
+    searchKey: 'cafe montevideo',
+  });
+});
+
 it('stops at dispose', async () => {
   await runInterruptedBackfill();
 
-  expect(await listDriveIdsWithoutPlaces(database)).toEqual([
-    'middle',
-    'oldest',
-  ]);
+  expect(await listUnindexedDriveIds(database)).toEqual(['middle', 'oldest']);
 });
 
 it('resumes with the places of the interrupted run', async () => {
@@ -99,5 +109,5 @@ it('continues after a drive whose route is corrupt', async () => {
   await startBackfill();
   await jest.runAllTimersAsync();
 
-  expect(await listDriveIdsWithoutPlaces(database)).toEqual(['middle']);
+  expect(await listUnindexedDriveIds(database)).toEqual(['middle']);
 });
