@@ -10,6 +10,7 @@ import { deleteDriveSamples } from './sampleRepository';
 import { driveRoutes } from './schema';
 import { encodeElevationProfile, encodeTrackPoints } from './seriesCodec';
 import { refreshLifetimeTotals } from './totalsRepository';
+import { joinEnclosingTrip } from './tripRepository';
 
 function claimDriveCells(
   transaction: Queryable,
@@ -29,7 +30,7 @@ function claimDriveCells(
 
 async function writeDriveResult(
   transaction: Queryable,
-  drive: Pick<Drive, 'id' | 'endedAtMs'>,
+  drive: Pick<Drive, 'id' | 'startedAtMs' | 'endedAtMs'>,
   { summary, route, originalNewCellIds }: DriveResult,
 ): Promise<void> {
   const addedCellIds = summary.needsConfirmation
@@ -53,6 +54,9 @@ async function writeDriveResult(
     newCellCount: newCellIds.length,
   });
   await indexDrive(transaction, drive.id, route.trackPoints);
+  if (!summary.needsConfirmation) {
+    await joinEnclosingTrip(transaction, drive);
+  }
   await refreshLifetimeTotals(transaction);
 }
 
@@ -107,6 +111,7 @@ export function confirmDrive(
       needsConfirmation: false,
       newCellCount: newCellIds.length,
     });
+    await joinEnclosingTrip(transaction, drive);
     await refreshLifetimeTotals(transaction);
   });
 }

@@ -6,6 +6,7 @@ import type { Database, Queryable } from './createDatabase';
 import { driveRoutes, drives, driveTowns } from './schema';
 import { deleteDriveSamples } from './sampleRepository';
 import { refreshLifetimeTotals } from './totalsRepository';
+import { refreshTrip } from './tripRepository';
 
 /** Omitted fields are zero, false, null or empty, and `syncState` is `skipped`. */
 export type NewDrive = Omit<typeof drives.$inferInsert, 'day'>;
@@ -75,7 +76,13 @@ export function deleteDrive(
   driveId: string,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    await transaction.delete(drives).where(eq(drives.id, driveId));
+    const [drive] = await transaction
+      .delete(drives)
+      .where(eq(drives.id, driveId))
+      .returning({ tripId: drives.tripId });
+    if (drive?.tripId) {
+      await refreshTrip(transaction, drive.tripId);
+    }
     await transaction
       .delete(driveRoutes)
       .where(eq(driveRoutes.driveId, driveId));
