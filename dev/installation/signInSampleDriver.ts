@@ -15,7 +15,12 @@ export async function signInSampleDriver(
   backend: DevelopmentBackend,
 ): Promise<void> {
   const { database } = installation;
-  const drives = await listDrivesByStatus(database, 'done');
+  const seasonId = getSeasonId(Date.now());
+  const allDrives = await listDrivesByStatus(database, 'done');
+  // The server rejects the drives of earlier seasons.
+  const drives = allDrives.filter(
+    drive => getSeasonId(drive.endedAtMs) === seasonId,
+  );
   const uploads = await Promise.all(
     drives.map(drive =>
       prepareDriveUpload(database, drive, { hideParking: true }),
@@ -32,12 +37,13 @@ export async function signInSampleDriver(
   const results = await backend.seedDriveUploads(SAMPLE_DRIVER_EMAIL, bodies);
   const session = await backend.createTestSession(SAMPLE_DRIVER_EMAIL);
 
-  for (const [index, drive] of drives.entries()) {
+  for (const drive of allDrives) {
+    const index = drives.indexOf(drive);
     await updateDriveSync(database, drive.id, {
       syncState: 'sent',
       syncAccountId: session.account.id,
       takenOverCellCount: results[index]?.takenOverCellCount ?? 0,
-      privateCellCount: uploads[index]!.privateCellCount,
+      privateCellCount: uploads[index]?.privateCellCount ?? null,
     });
   }
   await storeSession(installation, session);
@@ -45,6 +51,6 @@ export async function signInSampleDriver(
   await markRecapSeen(
     installation.keyValueStore,
     session.account.id,
-    getPreviousSeasonId(getSeasonId(Date.now())),
+    getPreviousSeasonId(seasonId),
   );
 }

@@ -9,6 +9,9 @@ const INLAND_HEIGHT_M = 42;
 /** The distance from the shore at which the terrain reaches 63% of its inland height. */
 const COASTAL_SLOPE_LENGTH_M = 1900;
 
+const SIERRA_CENTER = { latitude: -34.3, longitude: -54.95 };
+const SIERRA_RADIUS_M = 60_000;
+
 const SHORE_POINTS: readonly Coordinate[] = [
   { latitude: -34.9, longitude: -56.26 },
   { latitude: -34.875, longitude: -56.23 },
@@ -23,6 +26,12 @@ const SHORE_POINTS: readonly Coordinate[] = [
   { latitude: -34.87, longitude: -56.015 },
 ];
 
+function computeSierraHeightM(coordinate: Coordinate): number {
+  const distanceM = computeDistanceM(SIERRA_CENTER, coordinate);
+  const peakHeightM = 270 + 45 * Math.sin(distanceM / 1700);
+  return peakHeightM * Math.max(0, 1 - distanceM / SIERRA_RADIUS_M);
+}
+
 /** Returns a synthetic altitude: low at the shore, with hills inland. The base map has none. */
 export function computeTerrainAltitudeM(coordinate: Coordinate): number {
   const shoreDistanceM = Math.min(
@@ -34,6 +43,7 @@ export function computeTerrainAltitudeM(coordinate: Coordinate): number {
     13 * Math.sin(x / 640 + y / 1100) + 9 * Math.sin(y / 430 - x / 1500);
   return (
     SHORE_ALTITUDE_M +
+    computeSierraHeightM(coordinate) +
     (INLAND_HEIGHT_M + hillHeightM) *
       (1 - Math.exp(-((shoreDistanceM / COASTAL_SLOPE_LENGTH_M) ** 2)))
   );

@@ -1,8 +1,11 @@
+import { convertKmhToMps } from '../../../common/units';
 import type { Random } from '../random';
 import type { RoadSection } from './computeRoadSections';
 
 /** Long enough to brake hard from a speed that both brake rules detect. */
 const MIN_BLOCK_LENGTH_M = 90;
+/** A faster road is a highway, which has no traffic lights. */
+const MAX_STREET_SPEED_MPS = convertKmhToMps(90);
 const STOP_PROBABILITY_PER_BLOCK = 0.14;
 const HARD_BRAKING_PROBABILITY = 0.55;
 const MIN_STOP_DURATION_S = 8;
@@ -20,7 +23,9 @@ export function addTrafficStops(
 ): TrafficSection[] {
   return sections.flatMap((section, sectionIndex) => {
     const canStop =
-      section.curvatureRadPerM === 0 && sectionIndex < sections.length - 1;
+      section.curvatureRadPerM === 0 &&
+      section.maxSpeedMps <= MAX_STREET_SPEED_MPS &&
+      sectionIndex < sections.length - 1;
     const blockCount = canStop
       ? Math.floor(section.lengthM / MIN_BLOCK_LENGTH_M)
       : 0;
