@@ -27,8 +27,9 @@ function listFixOffsetsS({ durationS, hasFixes }: Leg): number[] {
 }
 
 /**
- * Builds a noise-free drive that starts with an `in_vehicle` label. Speed changes instantly
- * between legs. The fix at a boundary has the lower speed, so a stop lasts its whole `durationS`.
+ * Builds a noise-free drive that starts with an `in_vehicle` activity sample. Speed changes
+ * instantly between legs. The fix at a boundary has the lower speed, so a stop lasts its whole
+ * `durationS`.
  */
 export function buildDrive(
   legs: readonly Leg[],

@@ -24,8 +24,8 @@ import { computeTrajectory, sampleTrajectory } from './trajectory';
 const FIX_RATE_HZ = 1;
 /** Longer than the 3 minutes that end an automatic drive. */
 export const DEFAULT_PARKING_DURATION_S = 240;
-const MIN_LABEL_DELAY_S = 25;
-const MAX_LABEL_DELAY_S = 55;
+const MIN_ACTIVITY_DELAY_S = 25;
+const MAX_ACTIVITY_DELAY_S = 55;
 
 interface SimulateDriveOptions extends MotionOptions {
   /** A result of `StreetRouter.findRoute`. */
@@ -37,12 +37,12 @@ interface SimulateDriveOptions extends MotionOptions {
 }
 
 /** The activity recognizer reports a transition well after it happened. */
-function createDelayedLabel(
+function createDelayedActivitySample(
   activity: ActivitySample['activity'],
   transitionMs: number,
   random: Random,
 ): ActivitySample {
-  const delayS = random.sampleUniform(MIN_LABEL_DELAY_S, MAX_LABEL_DELAY_S);
+  const delayS = random.sampleUniform(MIN_ACTIVITY_DELAY_S, MAX_ACTIVITY_DELAY_S);
   return {
     type: 'activity',
     timestampMs: computeTimestampMs(transitionMs, delayS),
@@ -86,9 +86,9 @@ export function simulateDrive(
   const fixes = addGpsNoise(states, random).map(state =>
     createTrackPoint(state, origin, startMs),
   );
-  const labels = [
-    createDelayedLabel('in_vehicle', startMs, random),
-    createDelayedLabel('still', endMs, random),
+  const activitySamples = [
+    createDelayedActivitySample('in_vehicle', startMs, random),
+    createDelayedActivitySample('still', endMs, random),
   ];
   const motionSamples = addVibration(
     simulateMotion(trajectory, startMs, {
@@ -98,7 +98,7 @@ export function simulateDrive(
     random,
   );
   return {
-    samples: mergeSamples(fixes, [...labels, ...motionSamples]),
+    samples: mergeSamples(fixes, [...activitySamples, ...motionSamples]),
     trackPoints: fixes.filter(fix => fix.timestampMs <= endMs),
     motionSamples,
     endMs,

@@ -13,7 +13,7 @@ function expectCloseVector(expected: readonly number[]) {
 }
 
 describe('buildDrive', () => {
-  it('emits an in_vehicle label and then one fix per second', () => {
+  it('emits an in_vehicle activity sample and then one fix per second', () => {
     const legs = [
       driveStraight({ distanceM: 5000, speedKmh: 50 }),
       standStill({ durationS: 240 }),

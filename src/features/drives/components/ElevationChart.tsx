@@ -140,5 +140,5 @@ export function ElevationChart({
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT },
-  hint: { position: 'absolute', top: 0, right: 0 },
+  hint: { position: 'absolute', top: 0, alignSelf: 'center' },
 });
