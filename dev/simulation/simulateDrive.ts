@@ -42,7 +42,10 @@ function createDelayedActivitySample(
   transitionMs: number,
   random: Random,
 ): ActivitySample {
-  const delayS = random.sampleUniform(MIN_ACTIVITY_DELAY_S, MAX_ACTIVITY_DELAY_S);
+  const delayS = random.sampleUniform(
+    MIN_ACTIVITY_DELAY_S,
+    MAX_ACTIVITY_DELAY_S,
+  );
   return {
     type: 'activity',
     timestampMs: computeTimestampMs(transitionMs, delayS),

@@ -16,7 +16,7 @@ import type { VehicleState } from './trajectory';
 export interface SimulatedDrive {
   /** Everything that the phone records, in chronological order: the recorder's input. */
   samples: SensorSample[];
-  /** The fixes up to `endMs`. With `motionSamples`, they are the input of `analyzeDrive`. */
+  /** The fixes up to `endMs`. With `motionSamples`, they are the input of `analyzeSimulatedDrive`. */
   trackPoints: TrackPoint[];
   motionSamples: MotionSample[];
   /** The timestamp of the last track point. */
