@@ -24,9 +24,11 @@ export function listCardCoordinates({
   newCells,
   repeatedCells,
   elevationProfile,
+  towns,
 }: CardRoute): Coordinate[] {
   return [
     ...[lines, gaps, newCells, repeatedCells].flat().flatMap(sampleFeature),
     ...(elevationProfile ?? []),
+    ...towns,
   ];
 }

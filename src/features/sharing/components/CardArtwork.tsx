@@ -1,14 +1,14 @@
 import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { colors } from '../../../shared/constants/theme';
 import type { MapInsets } from '../../../shared/types/map';
 import type { CardRoute } from '../utils/buildCardRoute';
-import { CARD_SIZE, type CardVariant } from '../utils/cardLayout';
-import { CARD_VIEW_SIZE } from '../utils/cardUnits';
+import type { CardVariant } from '../utils/cardLayout';
 import { projectCardRoute } from '../utils/projectCardRoute';
+import { CardCanvas } from './CardFrame';
 import { CardGlow } from './CardGlow';
 import { CardRouteLine } from './CardRouteLine';
+import { CardTownLabels } from './CardTownLabels';
 
 interface CardArtworkProps {
   route: CardRoute;
@@ -25,11 +25,8 @@ export function CardArtwork({ route, variant, insetsPx }: CardArtworkProps) {
   const drawing = projectCardRoute(route, variant, insetsPx);
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <Svg
-        {...CARD_VIEW_SIZE}
-        viewBox={`0 0 ${CARD_SIZE.widthPx} ${CARD_SIZE.heightPx}`}
-      >
+    <>
+      <CardCanvas>
         <CardGlow insetsPx={insetsPx} />
         {drawing && (
           <>
@@ -67,7 +64,8 @@ export function CardArtwork({ route, variant, insetsPx }: CardArtworkProps) {
             />
           </>
         )}
-      </Svg>
-    </View>
+      </CardCanvas>
+      {drawing && <CardTownLabels labels={drawing.labels} />}
+    </>
   );
 }

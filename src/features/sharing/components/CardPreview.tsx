@@ -6,7 +6,7 @@ import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import { CARD_VIEW_SIZE } from '../utils/cardUnits';
 
 interface CardPreviewProps {
-  /** A `ShareCard`. A skeleton is shown without it. */
+  /** A view of CARD_VIEW_SIZE. A skeleton is shown without it. */
   children: ReactNode;
 }
 

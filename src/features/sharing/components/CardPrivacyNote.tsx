@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { spacing, typography } from '../../../shared/constants/theme';
-import type { DriveCard } from '../hooks/cardQueries';
 
 interface CardPrivacyNoteProps {
   /** The note is blank without it. */
-  card: DriveCard | null | undefined;
+  note: PrivacyNoteName | null | undefined;
 }
 
 const NOTE_ICONS = {
@@ -16,17 +15,11 @@ const NOTE_ICONS = {
   shown: { name: 'shield-off-outline', color: 'warning' },
 } as const;
 
-function selectNote(card: DriveCard): keyof typeof NOTE_ICONS {
-  if (card.route.isMiddleThird) {
-    return 'middleThird';
-  }
-  return card.hasUnprotectedPlace ? 'shown' : 'hidden';
-}
+export type PrivacyNoteName = keyof typeof NOTE_ICONS;
 
-/** Says whether the card shows the ends of the drive. */
-export function CardPrivacyNote({ card }: CardPrivacyNoteProps) {
+/** Says whether the card shows where the driver parks. */
+export function CardPrivacyNote({ note }: CardPrivacyNoteProps) {
   const { t } = useTranslation('sharing');
-  const note = card && selectNote(card);
   return (
     <View style={styles.row}>
       {note && (

@@ -1,3 +1,4 @@
+import type { City } from '../../../../common/cities';
 import {
   computeBounds,
   type Bounds,
@@ -15,6 +16,7 @@ import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { buildCardCells, type CardCells } from './cardCells';
 import { CARD_CONTENT_WIDTH_PX } from './cardLayout';
 import { selectVisibleRoute, type VisibleRoute } from './selectVisibleRoute';
+import { findCardTowns } from './townLabels';
 
 /** The visible part of a route. A card receives nothing else of it. */
 export interface CardRoute
@@ -25,6 +27,8 @@ export interface CardRoute
   lineVertices: Coordinate[];
   /** Null if too few points remain for a chart. */
   elevationProfile: ElevationPoint[] | null;
+  /** The towns that may receive a label. */
+  towns: City[];
 }
 
 /** Removes GPS noise, which the card of a short drive would magnify. */
@@ -55,12 +59,21 @@ export async function buildCardRoute(
   const simplifiedPaths = linePaths.map(path => simplifyPath(path, toleranceM));
 
   await yieldToEventLoop();
-  // The grid is fixed to the world, so cells would locate the middle third.
+  const lineVertices = [...simplifiedPaths, ...gapPaths].flat();
+  const visibleBounds = computeBounds(lineVertices);
+  // Towns and the grid are fixed to the world, so either would locate the middle third.
+  const towns =
+    visibleBounds && !isMiddleThird
+      ? await findCardTowns(visibleBounds, zones)
+      : [];
   const cellIds = isMiddleThird ? [] : route.cellIds;
+
+  await yieldToEventLoop();
   return {
     lines: simplifiedPaths.map(buildLineFeature),
     gaps: gapPaths.map(buildLineFeature),
-    lineVertices: [...simplifiedPaths, ...gapPaths].flat(),
+    lineVertices,
+    towns,
     elevationProfile:
       elevationProfile.length < MIN_PROFILE_POINT_COUNT
         ? null

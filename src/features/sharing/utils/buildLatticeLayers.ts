@@ -1,12 +1,10 @@
-import {
-  interpolatePoint,
-  type Point,
-} from '../../../domain/geometry/mercator';
+import type { Point } from '../../../domain/geometry/mercator';
 import { colors } from '../../../shared/constants/theme';
 import type { MapInsets } from '../../../shared/types/map';
 import { createHexagonPath } from '../../../shared/utils/hexagonPath';
 import { clamp } from '../../../shared/utils/numbers';
 import { CARD_SIZE } from './cardLayout';
+import { computeMinDistancePx, sampleLines } from './sampleLines';
 
 const RADIUS_PX = 52;
 const INSET_PX = 4;
@@ -23,32 +21,13 @@ const MIN_ACCENT_BRIGHTNESS = 0.3;
 const MAX_FILL_OPACITY = 0.2;
 const MAX_STROKE_OPACITY = 0.3;
 
-/** Returns at most MAX_SAMPLE_COUNT points that are spread along `lines`. */
-function sampleLines(lines: readonly Point[][]): Point[] {
-  const samples = lines.flatMap(line =>
-    line.slice(1).flatMap((to, index) => {
-      const from = line[index]!;
-      const stepCount = Math.ceil(
-        Math.hypot(to.x - from.x, to.y - from.y) / RADIUS_PX,
-      );
-      return Array.from({ length: stepCount }, (_, step) =>
-        interpolatePoint(from, to, (step + 0.5) / stepCount),
-      );
-    }),
-  );
-  const stride = Math.ceil(samples.length / MAX_SAMPLE_COUNT);
-  return samples.filter((_, index) => index % stride === 0);
-}
-
 /** Returns a value in [0, 1]. */
 function computeBrightness(
   center: Point,
   samples: readonly Point[],
   insetsPx: MapInsets,
 ): number {
-  const distancePx = Math.min(
-    ...samples.map(({ x, y }) => Math.hypot(x - center.x, y - center.y)),
-  );
+  const distancePx = computeMinDistancePx(center, samples);
   const falloff = 1 / (1 + (distancePx / HALF_BRIGHTNESS_DISTANCE_PX) ** 2);
   const overflowPx = Math.max(
     insetsPx.top - center.y,
@@ -68,7 +47,7 @@ export function buildLatticeLayers(
   lines: readonly Point[][],
   insetsPx: MapInsets,
 ) {
-  const samples = sampleLines(lines);
+  const samples = sampleLines(lines, RADIUS_PX, MAX_SAMPLE_COUNT);
   const pathsByBrightness = new Map<number, string>();
   for (let row = 0; row * ROW_STEP_PX < CARD_SIZE.heightPx; row++) {
     for (

@@ -1,4 +1,5 @@
 // All lengths are pixels of the saved image.
+import type { Box } from '../../../shared/map/utils/cityLabels';
 import type { MapInsets } from '../../../shared/types/map';
 import type { ImageSize } from '../../../shared/types/sharing';
 
@@ -25,6 +26,21 @@ export const BLOCK_HEIGHTS_PX = {
 export const LINE_HEIGHT_FACTOR = 1.2;
 export const STATISTIC_COLUMN_COUNT = 4;
 const ROUTE_SPACING_PX = 56;
+
+/** Returns the part of the card that is inside `insetsPx`. */
+export function convertInsetsToBox({
+  top,
+  right,
+  bottom,
+  left,
+}: MapInsets): Box {
+  return {
+    top,
+    right: CARD_SIZE.widthPx - right,
+    bottom: CARD_SIZE.heightPx - bottom,
+    left,
+  };
+}
 
 interface CardBlocks {
   variant: CardVariant;

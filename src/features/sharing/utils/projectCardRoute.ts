@@ -14,6 +14,7 @@ import type { CardRoute } from './buildCardRoute';
 import { buildLatticeLayers } from './buildLatticeLayers';
 import { buildRoundedPath } from './buildRoundedPath';
 import { CARD_SIZE, type CardVariant } from './cardLayout';
+import { layOutRouteLabels } from './townLabels';
 
 /** About 0.25 m per pixel, at which the visible third of a 600 m drive fills the card. */
 const MAX_ZOOM = 18;
@@ -93,6 +94,12 @@ export function projectCardRoute(
     latticeLayers: hasCells
       ? []
       : buildLatticeLayers([...lines, ...gaps], insetsPx),
+    labels: layOutRouteLabels(
+      route.towns,
+      [...lines, ...gaps],
+      projection,
+      insetsPx,
+    ),
     gradientAxis: {
       x1: bottomLeft.x,
       y1: bottomLeft.y,

@@ -26,7 +26,7 @@ const CHARACTER_WIDTHS_EM: [pattern: RegExp, widthEm: number][] = [
 const DEFAULT_WIDTH_EM = 1.15;
 
 /** Slightly overestimates. React Native cannot measure text before it is laid out. */
-function estimateWidthEm(text: string): number {
+export function estimateWidthEm(text: string): number {
   let totalWidthEm = 0;
   for (const character of text) {
     const match = CHARACTER_WIDTHS_EM.find(([pattern]) =>
