@@ -1,5 +1,8 @@
-import { cellToLatLng } from 'h3-js';
-import { MAX_PRIVACY_ZONE_RADIUS_M } from '../../../common/cells';
+import { cellToLatLng, gridDisk, latLngToCell } from 'h3-js';
+import {
+  CELL_RESOLUTION,
+  MAX_PRIVACY_ZONE_RADIUS_M,
+} from '../../../common/cells';
 import { computeDistanceM, type Coordinate } from '../../../common/geo';
 import {
   ZONE_SIZES,
@@ -17,6 +20,9 @@ export interface PrivacyZone {
 export type ZoneSettings = Pick<Settings, 'hideParking'>;
 
 export const ZONE_RADII_M = { standard: 500, wide: MAX_PRIVACY_ZONE_RADIUS_M };
+
+/** Each ring of cells adds more than this to the radius of a disk, even beside a pentagon. */
+const MIN_RING_WIDTH_M = 150;
 
 /** Returns `off` if `hideParking` is false, and the most private size if the stored one is corrupt. */
 export function getEffectiveZoneSize(
@@ -67,4 +73,13 @@ export function isCellOutsideZones(
 ): boolean {
   const [latitude, longitude] = cellToLatLng(cellId);
   return isOutsideZones({ latitude, longitude }, zones, marginM);
+}
+
+/** Returns the cells whose centre is in `zone`. */
+export function listZoneCellIds(zone: PrivacyZone): string[] {
+  const { latitude, longitude } = zone.center;
+  return gridDisk(
+    latLngToCell(latitude, longitude, CELL_RESOLUTION),
+    Math.ceil(zone.radiusM / MIN_RING_WIDTH_M),
+  ).filter(cellId => !isCellOutsideZones(cellId, [zone]));
 }

@@ -3,8 +3,8 @@ import { CELL_RESOLUTION } from '../../../common/cells';
 import type { DrivePlaces } from '../../shared/types/place';
 import type { DriveEndpoints } from './driveEndpoints';
 import {
-  isCellOutsideZones,
   listPrivacyZones,
+  listZoneCellIds,
   type ZoneSettings,
 } from './privacyZones';
 
@@ -19,14 +19,14 @@ export function selectPublicCellIds(
   { cellIds, endpoints, places }: DriveGeometry,
   settings: ZoneSettings,
 ): string[] {
-  const zones = listPrivacyZones(places, settings);
+  const zoneCellIds = listPrivacyZones(places, settings).flatMap(
+    listZoneCellIds,
+  );
   // The last entry of `cellIds` is not the last cell if the drive ends in one that it crossed before.
   const parkingCellIds = (settings.hideParking ? endpoints : []).map(
     ({ latitude, longitude }) =>
       latLngToCell(latitude, longitude, CELL_RESOLUTION),
   );
-  return cellIds.filter(
-    cellId =>
-      !parkingCellIds.includes(cellId) && isCellOutsideZones(cellId, zones),
-  );
+  const privateIds = new Set([...zoneCellIds, ...parkingCellIds]);
+  return cellIds.filter(cellId => !privateIds.has(cellId));
 }

@@ -1,8 +1,7 @@
-import { polygonToCells } from 'h3-js';
-import { CELL_RESOLUTION } from '../../../../common/cells';
 import {
   getEffectiveZoneSize,
   listPrivacyZones,
+  listZoneCellIds,
   type PrivacyZone,
   type ZoneSettings,
 } from '../../../domain/places/privacyZones';
@@ -95,12 +94,7 @@ export function buildPlaceSources(
 
 /** Builds the cells whose centre is in one of `zones`. */
 export function buildZoneCellSource(zones: readonly PrivacyZone[]): MapSource {
-  const cellIds = zones.flatMap(zone =>
-    polygonToCells(
-      computeZoneOutline(zone).map(point => [point.latitude, point.longitude]),
-      CELL_RESOLUTION,
-    ),
-  );
+  const cellIds = zones.flatMap(listZoneCellIds);
   return buildCellSource(
     'zone-cells',
     cellIds.map(cellId => ({ cellId, ...ZONE_CELL_STYLE })),
