@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { latLngToCell } from 'h3-js';
 import { CELL_RESOLUTION } from '../../../common/cells';
 import { computeDistanceM } from '../../../common/geo';
@@ -83,6 +84,27 @@ it.each([
     expect(drive.estimatedStart !== null).toBe(hasEstimatedStart);
   },
 );
+
+it('never starts a drive before the previous one ended', async () => {
+  const options = fc.record({
+    offsetM: fc.nat(6000),
+    firstFixS: fc.integer({ min: 391, max: 1200 }),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(options, async lateDriveOptions => {
+      const { drive } = await recordLateDrive(
+        await startParkedRecorder(),
+        lateDriveOptions,
+      );
+
+      expect(drive.startedAtMs).toBeGreaterThanOrEqual(
+        PARKING_POINT.timestampMs,
+      );
+    }),
+    { seed: 1, numRuns: 15 },
+  );
+});
 
 it('keeps a drive that is long enough only with the line', async () => {
   const { drive } = await recordLateDrive(await startParkedRecorder(), {
