@@ -13,7 +13,7 @@ import {
 
 const BUS_PROFILE: StationProfile = {
   minDwellMs: 10 * SECOND_MS,
-  maxAccelerationMps2: 1.8,
+  maxAccelerationMps2: 1.5,
 };
 const MIN_STOP_COUNT = 3;
 /** Every long drive has a few stops that match BUS_PROFILE. */

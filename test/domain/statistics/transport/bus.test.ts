@@ -33,8 +33,8 @@ describe('isProbablyNotCar for buses', () => {
     { options: { stopCount: 3 }, expected: true },
     { options: { stopCount: 2 }, expected: false },
     { options: { dwellS: 5 }, expected: false },
-    { options: { accelerationMps2: 1.7 }, expected: true },
-    { options: { accelerationMps2: 2 }, expected: false },
+    { options: { accelerationMps2: 1.4 }, expected: true },
+    { options: { accelerationMps2: 1.6 }, expected: false },
     { options: { distanceM: 200 }, expected: false },
     { options: { distanceM: 4000 }, expected: false },
   ])(
