@@ -1,5 +1,11 @@
 import { count, eq, gte, sql, type SQL } from 'drizzle-orm';
-import { cellToCenterChild, cellToChildrenSize, childPosToCell } from 'h3-js';
+import {
+  cellToCenterChild,
+  cellToChildrenSize,
+  childPosToCell,
+  getRes0Cells,
+  getResolution,
+} from 'h3-js';
 import { CELL_RESOLUTION } from '../../common/cells';
 import type { LocalCell } from './cellRepository';
 import type { Queryable } from './createDatabase';
@@ -81,22 +87,32 @@ export async function countDescendants(
 }
 
 /**
- * Returns cells that together contain every held cell, at the finest resolution that needs at most
- * `maxCount` of them, or else at resolution 0.
+ * Returns cells that together contain every held cell under `ancestorIds`, at the finest resolution
+ * that needs at most `maxCount` of them. `ancestorIds` have one resolution, and at most `maxCount`
+ * of them contain held cells.
  */
-export async function listCoveringCellIds(
+export async function listCoveringCells(
   database: Queryable,
   maxCount: number,
-): Promise<string[]> {
-  for (let resolution = CELL_RESOLUTION; ; resolution--) {
-    const rows = await database.values<[string]>(sql`
-      SELECT cell_id FROM ${getCellTable(resolution)}
-      WHERE ${hasResolution(resolution)}
-      LIMIT ${resolution === 0 ? -1 : maxCount + 1}`);
-    if (rows.length <= maxCount || resolution === 0) {
-      return rows.map(([cellId]) => cellId);
+  ancestorIds: readonly string[] = getRes0Cells(),
+): Promise<CellRollup[]> {
+  let coveringRows: [string, number][] = [];
+  for (
+    let resolution = getResolution(ancestorIds[0]!);
+    resolution <= CELL_RESOLUTION;
+    resolution++
+  ) {
+    const rows = await database.values<[string, number]>(sql`
+      SELECT cell_id, ${resolution === CELL_RESOLUTION ? 1 : cellRollups.cellCount}
+      FROM ${selectDescendantRanges(ancestorIds, resolution)}
+      CROSS JOIN ${getCellTable(resolution)}
+      WHERE ${IS_IN_RANGE} LIMIT ${maxCount + 1}`);
+    if (rows.length > maxCount) {
+      break;
     }
+    coveringRows = rows;
   }
+  return coveringRows.map(([cellId, cellCount]) => ({ cellId, cellCount }));
 }
 
 export async function getLocalCell(

@@ -5,7 +5,7 @@ import {
   countLocalCells,
   getLocalCell,
   listCellRollups,
-  listCoveringCellIds,
+  listCoveringCells,
   listLocalCells,
 } from '../../src/database/cellQueries';
 import { mergeRestoredCells } from '../../src/database/cellRepository';
@@ -104,8 +104,8 @@ it.each([9, 7])(
     const expectedIds = listParentIds(cellIds, resolution);
     await restoreCells(cellIds);
 
-    expect(
-      (await listCoveringCellIds(database, expectedIds.length)).sort(),
-    ).toEqual(expectedIds);
+    const cells = await listCoveringCells(database, expectedIds.length);
+
+    expect(cells.map(cell => cell.cellId).sort()).toEqual(expectedIds);
   },
 );

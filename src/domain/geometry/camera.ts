@@ -97,16 +97,17 @@ function fitBounds(
     width / (bottomRight.x - topLeft.x),
     height / (bottomRight.y - topLeft.y),
   );
+  const zoom = computeZoomForWorldSize(worldSize);
+  const [nextBounds, ...fallbackBounds] = target.fallbackBounds ?? [];
+  if (zoom < MIN_ZOOM && nextBounds) {
+    return fitBounds({ ...target, bounds: nextBounds, fallbackBounds }, size);
+  }
   return {
     center: unprojectFromWorld({
       x: (topLeft.x + bottomRight.x) / 2,
       y: (topLeft.y + bottomRight.y) / 2,
     }),
-    zoom: clamp(
-      computeZoomForWorldSize(worldSize),
-      MIN_ZOOM,
-      target.maxZoom ?? DEFAULT_MAX_FIT_ZOOM,
-    ),
+    zoom: clamp(zoom, MIN_ZOOM, target.maxZoom ?? DEFAULT_MAX_FIT_ZOOM),
   };
 }
 

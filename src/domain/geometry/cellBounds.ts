@@ -8,9 +8,6 @@ import {
 /** More cells would not move the bounds visibly. */
 export const MAX_BOUNDS_CELL_COUNT = 150;
 
-/** The width of a phone's view at the minimum zoom. */
-const MAX_LONGITUDE_SPAN_DEG = 60;
-
 /** Keeps evenly spaced entries of `cellIds`, including the first and the last. */
 function sampleCellIds(cellIds: readonly string[]): string[] {
   const stride = Math.ceil(cellIds.length / MAX_BOUNDS_CELL_COUNT);
@@ -19,27 +16,21 @@ function sampleCellIds(cellIds: readonly string[]): string[] {
   );
 }
 
-/** Returns the largest subset of `outlines` that spans at most MAX_LONGITUDE_SPAN_DEG. */
-function selectLargestCluster(outlines: Coordinate[][]): Coordinate[][] {
-  const longitudes = outlines.map(outline => outline[0]!.longitude);
-  return longitudes
-    .map(west =>
-      outlines.filter(
-        (_, index) =>
-          (longitudes[index]! - west + 360) % 360 <= MAX_LONGITUDE_SPAN_DEG,
-      ),
-    )
-    .reduce(
-      (largest, cluster) =>
-        cluster.length > largest.length ? cluster : largest,
-      [],
-    );
+/** Orders `outlines` from west to east, starting after the widest gap between their longitudes. */
+function sortEastwards(outlines: Coordinate[][]): Coordinate[][] {
+  const getLongitude = (outline: Coordinate[]) => outline[0]!.longitude;
+  const sorted = [...outlines].sort(
+    (a, b) => getLongitude(a) - getLongitude(b),
+  );
+  const gapsDeg = sorted.map(
+    (outline, index) =>
+      (getLongitude(outline) - getLongitude(sorted.at(index - 1)!) + 360) % 360,
+  );
+  const startIndex = gapsDeg.indexOf(Math.max(...gapsDeg));
+  return [...sorted.slice(startIndex), ...sorted.slice(0, startIndex)];
 }
 
-/**
- * Returns the bounds of cells of any resolution, or null if `cellIds` is empty. If they are too far
- * apart for one view, whose centre could then be empty, it returns those of the largest cluster.
- */
+/** Returns the narrowest bounds of cells of any resolution, or null if `cellIds` is empty. */
 export function computeCellBounds(cellIds: readonly string[]): Bounds | null {
   const outlines = sampleCellIds(cellIds).map(cellId =>
     cellToBoundary(cellId).map(([latitude, longitude]) => ({
@@ -47,5 +38,5 @@ export function computeCellBounds(cellIds: readonly string[]): Bounds | null {
       longitude,
     })),
   );
-  return computeBounds(selectLargestCluster(outlines).flat());
+  return computeBounds(sortEastwards(outlines).flat());
 }

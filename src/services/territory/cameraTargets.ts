@@ -1,5 +1,6 @@
 import { findCityById } from '../../../common/cities';
-import { listCoveringCellIds } from '../../database/cellQueries';
+import type { Bounds } from '../../../common/geo';
+import { listCoveringCells } from '../../database/cellQueries';
 import type { Queryable } from '../../database/createDatabase';
 import { getDriveCells, listRecentDrives } from '../../database/driveQueries';
 import { MIN_ZOOM } from '../../domain/geometry/camera';
@@ -7,6 +8,11 @@ import {
   computeCellBounds,
   MAX_BOUNDS_CELL_COUNT,
 } from '../../domain/geometry/cellBounds';
+import {
+  groupTerritories,
+  sortByCellCount,
+  type WeightedCell,
+} from '../../domain/geometry/territories';
 import { spacing } from '../../shared/constants/theme';
 import type { CameraTarget } from '../../shared/types/map';
 
@@ -21,6 +27,8 @@ export const WORLD_TARGET: CameraTarget = {
   zoom: MIN_ZOOM,
 };
 
+const FIT_OPTIONS = { padding: spacing.md, maxZoom: DISTRICT_ZOOM };
+
 /** About 7 km of route. */
 const SECTION_CELL_COUNT = 32;
 /** About 35 km of route. A section of a longer drive would show a single rural road. */
@@ -34,19 +42,34 @@ function selectMiddleSection(cellIds: string[]): string[] {
   return cellIds.slice(startIndex, startIndex + SECTION_CELL_COUNT);
 }
 
-/** Returns null if `cellIds` is empty. */
-function createCellTarget(cellIds: readonly string[]): CameraTarget | null {
-  const bounds = computeCellBounds(cellIds);
-  return bounds && { bounds, padding: spacing.md, maxZoom: DISTRICT_ZOOM };
+/** `cells` must not be empty. */
+function computeCoveringBounds(cells: readonly WeightedCell[]): Bounds {
+  return computeCellBounds(cells.map(cell => cell.cellId))!;
 }
 
-/** Fits every held cell. Returns null if there is none. */
+/**
+ * Fits every held cell. A view that is too small for that shows the territory with the most cells,
+ * or else its densest part. Returns null if no cell is held.
+ */
 export async function readTerritoryTarget(
   database: Queryable,
 ): Promise<CameraTarget | null> {
-  return createCellTarget(
-    await listCoveringCellIds(database, MAX_BOUNDS_CELL_COUNT),
+  const cells = await listCoveringCells(database, MAX_BOUNDS_CELL_COUNT);
+  const [largestTerritory] = groupTerritories(cells);
+  if (!largestTerritory) {
+    return null;
+  }
+  const territoryCells = await listCoveringCells(
+    database,
+    MAX_BOUNDS_CELL_COUNT,
+    largestTerritory.cellIds,
   );
+  const densestCells = sortByCellCount(territoryCells).slice(0, 1);
+  return {
+    ...FIT_OPTIONS,
+    bounds: computeCoveringBounds(cells),
+    fallbackBounds: [territoryCells, densestCells].map(computeCoveringBounds),
+  };
 }
 
 async function readLatestDriveTarget(
@@ -58,7 +81,10 @@ async function readLatestDriveTarget(
   const cellIds = cells?.cellIds ?? [];
   const isCropped =
     fitMode === 'cells' && cellIds.length <= MAX_CROPPED_CELL_COUNT;
-  return createCellTarget(isCropped ? selectMiddleSection(cellIds) : cellIds);
+  const bounds = computeCellBounds(
+    isCropped ? selectMiddleSection(cellIds) : cellIds,
+  );
+  return bounds && { ...FIT_OPTIONS, bounds };
 }
 
 async function readCityTarget(

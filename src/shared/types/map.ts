@@ -66,7 +66,13 @@ export interface MapCamera {
 /** Centres a coordinate in, or fits bounds to, the area inside the map's insets. `camera` is used as is. */
 export type CameraTarget =
   | { center: Coordinate; zoom: number }
-  | { bounds: Bounds; padding?: number; maxZoom?: number }
+  | {
+      bounds: Bounds;
+      padding?: number;
+      maxZoom?: number;
+      /** If `bounds` does not fit at the minimum zoom: the first of these that does, or else the last. */
+      fallbackBounds?: Bounds[];
+    }
   | { camera: MapCamera };
 
 export interface CameraTransition {

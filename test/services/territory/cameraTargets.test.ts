@@ -1,10 +1,17 @@
-import { offsetCoordinate } from '../../../common/geo';
+import { offsetCoordinate, type Coordinate } from '../../../common/geo';
 import type { Database } from '../../../src/database/createDatabase';
+import {
+  createProjection,
+  resolveCamera,
+} from '../../../src/domain/geometry/camera';
 import { computeRouteCells } from '../../../src/domain/geometry/computeRouteCells';
-import { readDefaultTarget } from '../../../src/services/territory/cameraTargets';
+import {
+  readDefaultTarget,
+  readTerritoryTarget,
+} from '../../../src/services/territory/cameraTargets';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { storeTestDrive } from '../../support/createTestDrive';
-import { storeCells } from '../../support/testCells';
+import { createCellDisk, storeCells } from '../../support/testCells';
 
 const ORIGIN = { latitude: -34.9, longitude: -56.17 };
 
@@ -62,5 +69,77 @@ describe('readDefaultTarget', () => {
     expect(await readDefaultTarget(database, 'drive', null)).toMatchObject(
       createExpectedTarget(0, 5),
     );
+  });
+});
+
+describe('readTerritoryTarget', () => {
+  const CITIES = {
+    home: ORIGIN,
+    lima: { latitude: -12, longitude: -77 },
+    boston: { latitude: 42.4, longitude: -71.1 },
+    sydney: { latitude: -33.9, longitude: 151.2 },
+  };
+
+  function storeRoad(start: Coordinate, distanceKm: number) {
+    const end = offsetCoordinate(start, 0, distanceKm * 1000);
+    return storeCells(database, computeRouteCells([start, end]));
+  }
+
+  async function fitTerritory(height = 320) {
+    const size = { width: 360, height };
+    const camera = resolveCamera((await readTerritoryTarget(database))!, size);
+    const visibleNames = Object.entries(CITIES).flatMap(([name, city]) => {
+      const { x, y } = createProjection(camera, size).project(city);
+      return x > 0 && x < size.width && y > 0 && y < height ? name : [];
+    });
+    return { zoom: camera.zoom, visibleNames };
+  }
+
+  it('returns null without cells', async () => {
+    expect(await readTerritoryTarget(database)).toBeNull();
+  });
+
+  describe('with a home city of 2,000 cells', () => {
+    beforeEach(() => storeCells(database, createCellDisk(ORIGIN, 2000)));
+
+    it('shows every territory if all fit', async () => {
+      await storeRoad(CITIES.lima, 50);
+
+      expect((await fitTerritory()).visibleNames).toEqual(['home', 'lima']);
+    });
+
+    it('prefers the city to a longer trip with fewer cells on another continent', async () => {
+      await storeRoad(CITIES.sydney, 400);
+
+      expect((await fitTerritory()).visibleNames).toEqual(['home']);
+    });
+
+    it('fills the view with the largest territory', async () => {
+      const { zoom: expectedZoom } = await fitTerritory();
+      await storeRoad(CITIES.sydney, 400);
+
+      expect((await fitTerritory()).zoom).toBeCloseTo(expectedZoom);
+    });
+
+    it.each([
+      { height: 600, expectedNames: ['home', 'lima', 'boston'] },
+      { height: 320, expectedNames: ['home'] },
+    ])(
+      'shows $expectedNames in a view of height $height',
+      async ({ height, expectedNames }) => {
+        await storeRoad(CITIES.lima, 50);
+        await storeRoad(CITIES.boston, 50);
+
+        expect((await fitTerritory(height)).visibleNames).toEqual(
+          expectedNames,
+        );
+      },
+    );
+
+    it('shows the densest part of a territory that is larger than the view', async () => {
+      await storeRoad(ORIGIN, 2500);
+
+      expect((await fitTerritory(100)).visibleNames).toEqual(['home']);
+    });
   });
 });
