@@ -58,13 +58,18 @@ async function goBack(page: Page, screenCount = 1): Promise<void> {
 async function driveThroughCrossing(
   page: Page,
   distanceM: number,
+  headingDeg: 0 | 90,
 ): Promise<void> {
+  const origin =
+    headingDeg === 0
+      ? offsetCoordinate(CROSSING, 0, -distanceM / 2)
+      : offsetCoordinate(CROSSING, -distanceM / 2, 0);
   const { samples } = buildDrive(
     [
       driveStraight({ distanceM, speedKmh: 50 }),
       standStill({ durationS: 240 }),
     ],
-    { origin: offsetCoordinate(CROSSING, -distanceM / 2, 0), headingDeg: 90 },
+    { origin, headingDeg },
   );
   const [uploadResponse] = await Promise.all([
     page.waitForResponse(/\/drives$/),
@@ -135,8 +140,8 @@ it('shows a friendship, a club and a cell takeover on the phones of both drivers
   await createFriendship(ana, bruno);
   await createSharedClub(ana, bruno);
 
-  await driveThroughCrossing(ana, 2000);
-  await driveThroughCrossing(bruno, 4000);
+  await driveThroughCrossing(ana, 2000, 0);
+  await driveThroughCrossing(bruno, 4000, 90);
 
   const [anaPanel, brunoPanel] = await Promise.all(
     [ana, bruno].map(readCrossingCellPanel),
