@@ -1,3 +1,4 @@
+import { DEFAULT_GAP_THRESHOLD_MS } from '../../src/domain/geometry/splitTrack';
 import { analyzeDrive } from '../../src/domain/statistics/analyzeDrive';
 import { computeDriveResult } from '../../src/domain/statistics/computeDriveResult';
 import { MotionAnalyzer } from '../../src/domain/statistics/motion/MotionAnalyzer';
@@ -26,5 +27,12 @@ export async function computeSimulatedResult(drive: SimulatedSensors) {
     },
     'manual',
   );
-  return { summary, route: { ...route, estimatedStart: null } };
+  return {
+    summary,
+    route: {
+      ...route,
+      estimatedStart: null,
+      gapThresholdMs: DEFAULT_GAP_THRESHOLD_MS,
+    },
+  };
 }

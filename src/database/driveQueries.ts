@@ -108,6 +108,7 @@ export async function getDriveRoute(
     .select({
       ...getTableColumns(driveRoutes),
       estimatedStart: drives.estimatedStart,
+      gapThresholdMs: drives.gapThresholdMs,
     })
     .from(driveRoutes)
     .innerJoin(drives, eq(drives.id, driveRoutes.driveId))
@@ -115,6 +116,7 @@ export async function getDriveRoute(
   return row
     ? {
         estimatedStart: row.estimatedStart,
+        gapThresholdMs: row.gapThresholdMs,
         trackPoints: decodeTrackPoints(row.trackPoints),
         cellIds: row.cellIds,
         newCellIds: row.newCellIds,

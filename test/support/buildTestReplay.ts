@@ -1,6 +1,7 @@
 import { offsetCoordinate } from '../../common/geo';
 import type { SimulatedDrive } from '../../dev/simulation/simulatedDrive';
 import { computeRouteCells } from '../../src/domain/geometry/computeRouteCells';
+import { DEFAULT_GAP_THRESHOLD_MS } from '../../src/domain/geometry/splitTrack';
 import { analyzeDrive } from '../../src/domain/statistics/analyzeDrive';
 import type { Replay } from '../../src/features/replay/utils/buildReplay';
 import { buildReplayPath } from '../../src/features/replay/utils/replayPath';
@@ -12,6 +13,7 @@ export function buildTestReplay({ trackPoints }: SimulatedDrive): Replay {
   const { elevationProfile } = analyzeDrive(trackPoints);
   const path = buildReplayPath({
     estimatedStart: null,
+    gapThresholdMs: DEFAULT_GAP_THRESHOLD_MS,
     trackPoints,
     elevationProfile,
   });

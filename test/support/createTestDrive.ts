@@ -5,6 +5,7 @@ import { offsetCoordinate, type Coordinate } from '../../common/geo';
 import { SECOND_MS } from '../../common/units';
 import type { Database } from '../../src/database/createDatabase';
 import { insertCompletedDrive } from '../../src/database/driveCompletion';
+import { DEFAULT_GAP_THRESHOLD_MS } from '../../src/domain/geometry/splitTrack';
 import type {
   Drive,
   DriveRoute,
@@ -71,7 +72,7 @@ export function createTestDrive(overrides: Partial<Drive> = {}): Drive {
     estimatedStart: null,
     claimedAtMs: null,
     finalizationAttemptCount: 0,
-    gapThresholdMs: 60 * SECOND_MS,
+    gapThresholdMs: DEFAULT_GAP_THRESHOLD_MS,
     startPlaceId: null,
     endPlaceId: null,
     searchKey: null,
@@ -115,6 +116,7 @@ export function createTestRoute(
   ];
   return {
     estimatedStart: null,
+    gapThresholdMs: DEFAULT_GAP_THRESHOLD_MS,
     trackPoints,
     cellIds,
     newCellIds: cellIds,

@@ -1,9 +1,15 @@
 import { SECOND_MS } from '../../../common/units';
-import type { TrackPoint } from '../../shared/types/drive';
+import type { DriveRoute, TrackPoint } from '../../shared/types/drive';
 import { splitRuns } from '../statistics/splitRuns';
 
-/** Consecutive track points that are further apart in time than this enclose a gap. */
-const GAP_THRESHOLD_MS = 60 * SECOND_MS;
+/** The `gapThresholdMs` of every recorded drive. That of an imported track can be longer. */
+export const DEFAULT_GAP_THRESHOLD_MS = 60 * SECOND_MS;
+
+/** Determines which parts of a route were measured. */
+export type RouteTrack = Pick<
+  DriveRoute,
+  'estimatedStart' | 'gapThresholdMs' | 'trackPoints'
+>;
 
 export interface TrackGap {
   from: TrackPoint;
@@ -17,12 +23,21 @@ export interface SplitTrack {
   gaps: TrackGap[];
 }
 
-export function isGap(from: TrackPoint, to: TrackPoint): boolean {
-  return to.timestampMs - from.timestampMs > GAP_THRESHOLD_MS;
+export function isGap(
+  from: TrackPoint,
+  to: TrackPoint,
+  gapThresholdMs = DEFAULT_GAP_THRESHOLD_MS,
+): boolean {
+  return to.timestampMs - from.timestampMs > gapThresholdMs;
 }
 
-export function splitTrack(trackPoints: readonly TrackPoint[]): SplitTrack {
-  const segments = splitRuns(trackPoints, isGap);
+export function splitTrack(
+  trackPoints: readonly TrackPoint[],
+  gapThresholdMs: number,
+): SplitTrack {
+  const segments = splitRuns(trackPoints, (from, to) =>
+    isGap(from, to, gapThresholdMs),
+  );
   const gaps = segments.slice(1).map((segment, index) => {
     const previousSegment = segments[index]!;
     return {

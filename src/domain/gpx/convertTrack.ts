@@ -11,7 +11,7 @@ import {
   getTotalDistanceM,
   measureSegments,
 } from '../geometry/measureSegments';
-import { splitTrack } from '../geometry/splitTrack';
+import { DEFAULT_GAP_THRESHOLD_MS, splitTrack } from '../geometry/splitTrack';
 import { splitRuns } from '../statistics/splitRuns';
 import { getDurationMs, getTimeInterval } from '../statistics/timeInterval';
 import { cleanTrackPoints, fillInitialSpeeds } from './cleanTrackPoints';
@@ -40,7 +40,7 @@ function findSkipReason(
   ) {
     return 'implausibleDate';
   }
-  const { segments, gaps } = splitTrack(trackPoints);
+  const { segments, gaps } = splitTrack(trackPoints, DEFAULT_GAP_THRESHOLD_MS);
   const distanceM = getTotalDistanceM(measureSegments(segments));
   const durationS = getDurationMs(interval) / SECOND_MS;
   if (!findDiscardReason({ distanceM, durationS })) {

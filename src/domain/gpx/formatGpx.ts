@@ -72,7 +72,8 @@ export function* formatTrack(
   route: DriveRoute,
 ): Generator<string> {
   yield formatTrackHeader(drive, route);
-  for (const points of splitTrack(route.trackPoints).segments) {
+  for (const points of splitTrack(route.trackPoints, route.gapThresholdMs)
+    .segments) {
     yield '<trkseg>\n';
     for (let index = 0; index < points.length; index += POINTS_PER_CHUNK) {
       yield points

@@ -12,9 +12,10 @@ import {
   getTotalDistanceM,
   measureSegments,
 } from '../geometry/measureSegments';
-import { splitTrack } from '../geometry/splitTrack';
+import { DEFAULT_GAP_THRESHOLD_MS, splitTrack } from '../geometry/splitTrack';
 import { detectDriveEvents, type EventIntervals } from './detectDriveEvents';
 import { analyzeElevation } from './elevation/analyzeElevation';
+import { isSparseTrack } from './isSparseTrack';
 import {
   EMPTY_MOTION_ANALYSIS,
   type MotionAnalysis,
@@ -29,6 +30,14 @@ const EVENT_TYPES: readonly DriveEventType[] = [
   'lane_change',
   'stop',
 ];
+
+const SPARSE_TRACK_STATISTICS = {
+  stops: null,
+  stoppedS: null,
+  topSpeedMps: null,
+  maxClimbPct: null,
+  maxDescentPct: null,
+};
 
 interface DriveAnalysis {
   statistics: DriveStatistics;
@@ -60,8 +69,9 @@ function locateEvents(
 export function analyzeDrive(
   trackPoints: readonly TrackPoint[],
   motion: MotionAnalysis = EMPTY_MOTION_ANALYSIS,
+  gapThresholdMs = DEFAULT_GAP_THRESHOLD_MS,
 ): DriveAnalysis {
-  const { segments, gaps } = splitTrack(trackPoints);
+  const { segments, gaps } = splitTrack(trackPoints, gapThresholdMs);
   const measuredSegments = measureSegments(segments);
   const intervals = detectDriveEvents(trackPoints, measuredSegments, motion);
   const elevation = analyzeElevation(measuredSegments);
@@ -75,6 +85,7 @@ export function analyzeDrive(
   const measuredS = convertToWholeSeconds(measuredMs);
   const stoppedS = convertToWholeSeconds(sumDurationsMs(intervals.stop));
   const movingS = measuredS - stoppedS;
+  const isSparse = isSparseTrack(measuredSegments);
 
   return {
     statistics: {
@@ -95,8 +106,12 @@ export function analyzeDrive(
         0,
       ),
       gapDurationS: durationS - measuredS,
+      ...(isSparse && SPARSE_TRACK_STATISTICS),
     },
-    events: locateEvents(trackPoints, intervals),
+    events: locateEvents(
+      trackPoints,
+      isSparse ? { ...intervals, stop: [] } : intervals,
+    ),
     elevationProfile: elevation.profile,
   };
 }

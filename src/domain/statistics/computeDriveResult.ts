@@ -19,6 +19,8 @@ const POINTS_PER_TASK = 3600;
 interface DriveMeasurements extends Omit<DriveSamples, 'motionSamples'> {
   /** The result of a MotionAnalyzer. Without it, brakes come from GPS speed. */
   motion?: MotionAnalysis;
+  /** Defaults to that of a recorded drive. */
+  gapThresholdMs?: number;
 }
 
 async function computeCellsInTasks(
@@ -38,7 +40,7 @@ async function computeCellsInTasks(
 
 /** Computes everything that a done drive stores. `trackPoints` span exactly the drive. */
 export async function computeDriveResult(
-  { trackPoints, activitySamples, motion }: DriveMeasurements,
+  { trackPoints, activitySamples, motion, gapThresholdMs }: DriveMeasurements,
   startMode: StartMode,
   origin?: DriveOrigin,
 ): Promise<DriveResult> {
@@ -47,6 +49,7 @@ export async function computeDriveResult(
   const { statistics, events, elevationProfile } = analyzeDrive(
     trackPoints,
     motion,
+    gapThresholdMs,
   );
   return {
     summary: {
@@ -56,6 +59,7 @@ export async function computeDriveResult(
         activitySamples,
         startMode,
         origin,
+        gapThresholdMs,
       ),
       startPlace: city?.name ?? null,
       cityId: city?.id ?? null,

@@ -95,7 +95,10 @@ export interface Drive extends DriveStatistics, DriveSync {
 }
 
 /** The large per-drive data, which lists never load. */
-export interface DriveRoute extends Pick<Drive, 'estimatedStart'> {
+export interface DriveRoute extends Pick<
+  Drive,
+  'estimatedStart' | 'gapThresholdMs'
+> {
   trackPoints: TrackPoint[];
   /** Distinct cells in the order of first entry. */
   cellIds: string[];
@@ -117,7 +120,7 @@ export interface DriveResult {
   summary: DriveStatistics &
     Pick<Drive, 'needsConfirmation' | 'startPlace' | 'cityId' | 'thumbnail'> &
     Partial<Pick<Drive, 'estimatedStart'>>;
-  route: Omit<DriveRoute, 'estimatedStart' | 'newCellIds'>;
+  route: Omit<DriveRoute, 'estimatedStart' | 'gapThresholdMs' | 'newCellIds'>;
   /**
    * The cells that were new on the phone that recorded an imported drive. This phone's map may
    * already hold them from the server's history.

@@ -166,12 +166,15 @@ describe('splitTrack', () => {
 
   it('keeps points that are 60 s apart in one segment', () => {
     const points = createTrack(60);
-    expect(splitTrack(points)).toEqual({ segments: [points], gaps: [] });
+    expect(splitTrack(points, 60_000)).toEqual({
+      segments: [points],
+      gaps: [],
+    });
   });
 
   it('splits at points that are more than 60 s apart', () => {
     const points = createTrack(60.001);
-    expect(splitTrack(points)).toEqual({
+    expect(splitTrack(points, 60_000)).toEqual({
       segments: [points.slice(0, 3), points.slice(3)],
       gaps: [{ from: points[2], to: points[3] }],
     });

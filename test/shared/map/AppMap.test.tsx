@@ -31,7 +31,7 @@ import { TestProviders } from '../../support/TestProviders';
 type AppMapProps = Partial<ComponentProps<typeof AppMap>>;
 
 const CENTER = { latitude: -34.9, longitude: -56.19 };
-const SOURCES = buildRouteSources(createTestRoute().trackPoints);
+const SOURCES = buildRouteSources(createTestRoute());
 const PANEL_INSETS = { ...NO_INSETS, bottom: 200 };
 
 let platform: TestPlatform;

@@ -13,6 +13,7 @@ import {
   buildRouteCellSource,
   buildRouteSources,
 } from '../../../src/shared/map/utils/routeSources';
+import type { TrackPoint } from '../../../src/shared/types/drive';
 import type { MapFeature } from '../../../src/shared/types/map';
 
 const KILOMETER = driveStraight({ distanceM: 1000, speedKmh: 50 });
@@ -27,6 +28,11 @@ function computeWidthDeg(feature: MapFeature): number {
 }
 
 describe('buildRouteSources', () => {
+  const buildTrackSources = (
+    trackPoints: TrackPoint[],
+    gapThresholdMs = 60_000,
+  ) => buildRouteSources({ estimatedStart: null, gapThresholdMs, trackPoints });
+
   it('joins two segments with a dashed gap', () => {
     const { trackPoints } = buildDrive([
       KILOMETER,
@@ -34,7 +40,7 @@ describe('buildRouteSources', () => {
       KILOMETER,
     ]);
 
-    const [gaps, route] = buildRouteSources(trackPoints);
+    const [gaps, route] = buildTrackSources(trackPoints);
 
     const [firstSegment, secondSegment] = route!.features.map(listLongitudes);
     expect(gaps!.features.map(listLongitudes)).toEqual([
@@ -43,13 +49,22 @@ describe('buildRouteSources', () => {
     expect(gaps!.layers[0]).toHaveProperty('dashPattern');
   });
 
+  it('draws an interval within gapThresholdMs as part of the line', () => {
+    const { trackPoints } = buildDrive([KILOMETER, omitFixes(KILOMETER)]);
+
+    const [gaps, route] = buildTrackSources(trackPoints, 240_000);
+
+    expect(gaps!.features).toEqual([]);
+    expect(route!.features).toHaveLength(1);
+  });
+
   it('marks the first and the last point', () => {
     const { trackPoints } = buildDrive([
       KILOMETER,
       driveCurve({ angleDeg: 90 }),
     ]);
 
-    const endpoints = buildRouteSources(trackPoints)
+    const endpoints = buildTrackSources(trackPoints)
       .slice(2)
       .flatMap(source => source.features);
 
@@ -62,7 +77,7 @@ describe('buildRouteSources', () => {
   it('keeps under a tenth of the points of a long drive', () => {
     const { trackPoints } = buildRoadTrip(300);
 
-    const [, route] = buildRouteSources(trackPoints);
+    const [, route] = buildTrackSources(trackPoints);
 
     expect(listLongitudes(route!.features[0]!).length).toBeLessThan(
       trackPoints.length / 10,
@@ -72,7 +87,7 @@ describe('buildRouteSources', () => {
   it('keeps a route continuous across the antimeridian', () => {
     const origin = { latitude: -16.8, longitude: 179.995 };
 
-    const [, route] = buildRouteSources(
+    const [, route] = buildTrackSources(
       buildDrive([KILOMETER], { origin, headingDeg: 90 }).trackPoints,
     );
 
@@ -80,7 +95,7 @@ describe('buildRouteSources', () => {
   });
 
   it('has no features for an empty track', () => {
-    expect(buildRouteSources([]).flatMap(source => source.features)).toEqual(
+    expect(buildTrackSources([]).flatMap(source => source.features)).toEqual(
       [],
     );
   });

@@ -3,6 +3,7 @@ import type { ElevationPoint } from '../../../shared/types/driveStatistics';
 import type { MeasuredSegment } from '../../geometry/measureSegments';
 import { isGap } from '../../geometry/splitTrack';
 import { applyMedianFilter } from '../applyMedianFilter';
+import { isSparseTrack } from '../isSparseTrack';
 import { splitRuns } from '../splitRuns';
 
 const MAX_STEP_GRADE = 0.3;
@@ -52,12 +53,15 @@ function isSteepApproach(
 }
 
 function filterRun(
-  { points, distancesM }: MeasuredSegment,
+  segment: MeasuredSegment,
   indexes: readonly number[],
 ): FilteredAltitude[] {
-  const altitudesM = applyMedianFilter(
-    indexes.map(index => points[index]!.altitudeM!),
-  );
+  const { points, distancesM } = segment;
+  const measuredAltitudesM = indexes.map(index => points[index]!.altitudeM!);
+  // In a sparse track, the window of the median spans whole hills.
+  const altitudesM = isSparseTrack([segment])
+    ? measuredAltitudesM
+    : applyMedianFilter(measuredAltitudesM);
   const convergenceEndM = distancesM[indexes[0]!]! + CONVERGENCE_DISTANCE_M;
   let run: FilteredAltitude[] = [];
   let previous: FilteredAltitude | null = null;
@@ -111,7 +115,9 @@ export function filterAltitudes(
   const indexes = points
     .map((_, index) => index)
     .filter(index => hasAltitude(points, index));
-  return splitRuns(indexes, (from, to) => isGap(points[from]!, points[to]!))
+  const enclosesMissingAltitudes = (fromIndex: number, toIndex: number) =>
+    toIndex > fromIndex + 1 && isGap(points[fromIndex]!, points[toIndex]!);
+  return splitRuns(indexes, enclosesMissingAltitudes)
     .map(runIndexes => filterRun(segment, runIndexes))
     .filter(run => run.length > 1);
 }

@@ -1,6 +1,9 @@
 import type { StartMode, TrackPoint } from '../../../shared/types/drive';
 import type { ActivitySample } from '../../../shared/types/sensorSample';
-import { splitTrack } from '../../geometry/splitTrack';
+import {
+  DEFAULT_GAP_THRESHOLD_MS,
+  splitTrack,
+} from '../../geometry/splitTrack';
 import { computeTopSpeedMps } from '../speed/computeTopSpeed';
 import { getTimeInterval } from '../timeInterval';
 import { isProbablyAircraft } from './isProbablyAircraft';
@@ -23,8 +26,9 @@ export function isProbablyNotCar(
   activitySamples: readonly ActivitySample[],
   startMode: StartMode = 'auto',
   origin: DriveOrigin = UNKNOWN_ORIGIN,
+  gapThresholdMs = DEFAULT_GAP_THRESHOLD_MS,
 ): boolean {
-  const track = splitTrack(trackPoints);
+  const track = splitTrack(trackPoints, gapThresholdMs);
   const topSpeedMps = computeTopSpeedMps(track.segments);
   if (topSpeedMps === null) {
     return false;

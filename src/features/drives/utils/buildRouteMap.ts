@@ -22,7 +22,7 @@ const BOTTOM_MARGIN_FRACTION = 0.2;
 
 /** Runs each step in its own task, so that a long route does not delay touches. */
 export async function buildRouteMap(route: DriveRoute): Promise<RouteMap> {
-  const { trackPoints, estimatedStart, events, elevationProfile } = route;
+  const { events, elevationProfile } = route;
   await yieldToEventLoop();
   const bounds = computeBounds(getRoutePath(route));
   if (!bounds) {
@@ -30,7 +30,7 @@ export async function buildRouteMap(route: DriveRoute): Promise<RouteMap> {
   }
   const south =
     bounds.south - BOTTOM_MARGIN_FRACTION * (bounds.north - bounds.south);
-  const lineSources = buildRouteSources(trackPoints, estimatedStart);
+  const lineSources = buildRouteSources(route);
   await yieldToEventLoop();
   return {
     sources: [buildRouteCellSource(route), ...lineSources],

@@ -1,6 +1,6 @@
 import { interpolateCoordinate, type Coordinate } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
-import type { RouteLine } from '../../../domain/geometry/routePath';
+import type { RouteTrack } from '../../../domain/geometry/splitTrack';
 import type { TrackPoint } from '../../../shared/types/drive';
 import { interpolateNumber } from '../../../shared/utils/numbers';
 import { LAST_KEYFRAME_INDEX } from './replayTiming';
@@ -51,7 +51,7 @@ function sampleStep(
  * Samples a track of at least 2 points at equal intervals of replay time. Every drive gets the same
  * number of keyframes, so the cost of playing one does not depend on its length.
  */
-export function buildKeyframes(route: RouteLine): Keyframe[] {
+export function buildKeyframes(route: RouteTrack): Keyframe[] {
   const steps = buildTimelineSteps(route);
   const weights = computeStepWeights(steps);
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);

@@ -1,4 +1,5 @@
 import { computeBounds, type Bounds } from '../../../../common/geo';
+import type { RouteTrack } from '../../../domain/geometry/splitTrack';
 import type { DriveRoute } from '../../../shared/types/drive';
 import { buildCameraPath, type ChaseCamera } from './cameraPath';
 import { buildKeyframes, type Keyframe } from './keyframes';
@@ -16,16 +17,11 @@ export interface ReplayPath {
   bounds: Bounds;
 }
 
-/** `trackPoints` needs at least 2 entries. */
-export function buildReplayPath({
-  estimatedStart,
-  trackPoints,
-  elevationProfile,
-}: Pick<
-  DriveRoute,
-  'estimatedStart' | 'trackPoints' | 'elevationProfile'
->): ReplayPath {
-  const keyframes = buildKeyframes({ estimatedStart, trackPoints });
+/** `route.trackPoints` needs at least 2 entries. */
+export function buildReplayPath(
+  route: RouteTrack & Pick<DriveRoute, 'elevationProfile'>,
+): ReplayPath {
+  const keyframes = buildKeyframes(route);
   const coordinates = keyframes.map(keyframe => keyframe.coordinate);
   const worldPath = projectPathToWorld(coordinates);
   const totalLength = worldPath.lengths.at(-1)!;
@@ -35,7 +31,7 @@ export function buildReplayPath({
     routeFractions: worldPath.lengths.map(length =>
       totalLength > 0 ? length / totalLength : 0,
     ),
-    altitudesM: sampleAltitudes(elevationProfile, keyframes),
+    altitudesM: sampleAltitudes(route.elevationProfile, keyframes),
     bounds: computeBounds(coordinates)!,
   };
 }

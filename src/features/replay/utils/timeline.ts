@@ -1,8 +1,10 @@
 import { computeDistanceM } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
 import { measureSegments } from '../../../domain/geometry/measureSegments';
-import type { RouteLine } from '../../../domain/geometry/routePath';
-import { splitTrack } from '../../../domain/geometry/splitTrack';
+import {
+  splitTrack,
+  type RouteTrack,
+} from '../../../domain/geometry/splitTrack';
 import type { EstimatedStart, TrackPoint } from '../../../shared/types/drive';
 
 /** Slower movement is paced like this speed, so that a traffic jam does not fill the replay. */
@@ -33,9 +35,10 @@ function buildEstimatedStep(
 
 export function buildTimelineSteps({
   estimatedStart,
+  gapThresholdMs,
   trackPoints,
-}: RouteLine): TimelineStep[] {
-  const { segments, gaps } = splitTrack(trackPoints);
+}: RouteTrack): TimelineStep[] {
+  const { segments, gaps } = splitTrack(trackPoints, gapThresholdMs);
   const steps = estimatedStart
     ? [buildEstimatedStep(estimatedStart, trackPoints[0]!)]
     : [];

@@ -1,7 +1,6 @@
 import Svg from 'react-native-svg';
 import { AreaSeries } from '../../../shared/components/AreaSeries';
 import type { ElevationPoint } from '../../../shared/types/driveStatistics';
-import { applyMovingAverage } from '../../../shared/utils/applyMovingAverage';
 import {
   computeProfileDomain,
   createProfileProjection,
@@ -20,19 +19,10 @@ const FRAME_PX = {
   width: CARD_CONTENT_WIDTH_PX - LINE_WIDTH_PX,
   height: 104,
 };
-const SMOOTHING_RADIUS = 2;
 
 export function CardProfile({ profile }: CardProfileProps) {
-  const altitudesM = applyMovingAverage(
-    profile.map(point => point.altitudeM),
-    SMOOTHING_RADIUS,
-  );
-  const points = profile.map(({ distanceM }, index) => ({
-    distanceM,
-    altitudeM: altitudesM[index]!,
-  }));
   const { projectPoint } = createProfileProjection(
-    computeProfileDomain(points),
+    computeProfileDomain(profile),
     FRAME_PX,
   );
 
@@ -43,7 +33,7 @@ export function CardProfile({ profile }: CardProfileProps) {
       viewBox={`0 0 ${CARD_CONTENT_WIDTH_PX} ${BLOCK_HEIGHTS_PX.profile}`}
     >
       <AreaSeries
-        points={points.map(projectPoint)}
+        points={profile.map(projectPoint)}
         baselineY={BLOCK_HEIGHTS_PX.profile}
         lineWidth={LINE_WIDTH_PX}
       />

@@ -42,8 +42,8 @@ export async function selectVisibleRoute(
   route: DriveRoute,
   zones: readonly PrivacyZone[],
 ): Promise<VisibleRoute> {
-  const { trackPoints, elevationProfile } = route;
-  const { segments, gaps } = splitTrack(trackPoints);
+  const { trackPoints, gapThresholdMs, elevationProfile } = route;
+  const { segments, gaps } = splitTrack(trackPoints, gapThresholdMs);
   const measuredSegments = measureSegments(segments);
   const totalDistanceM = getTotalDistanceM(measuredSegments);
   const paths = measuredSegments.map(({ points, distancesM }) =>

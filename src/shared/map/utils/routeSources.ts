@@ -11,9 +11,12 @@ import {
   selectToleranceM,
   simplifyPath,
 } from '../../../domain/geometry/simplifyPath';
-import { splitTrack } from '../../../domain/geometry/splitTrack';
+import {
+  splitTrack,
+  type RouteTrack,
+} from '../../../domain/geometry/splitTrack';
 import { colors } from '../../constants/theme';
-import type { DriveRoute, EstimatedStart, TrackPoint } from '../../types/drive';
+import type { DriveRoute } from '../../types/drive';
 import type { LineLayer, MapSource } from '../../types/map';
 import { buildCellSource } from './cellSource';
 import { buildLineFeature, buildPointFeature } from './mapFeatures';
@@ -79,12 +82,9 @@ export function buildEndpointSources(path: readonly Coordinate[]): MapSource[] {
 }
 
 /** Builds the dashed estimated start and GPS gaps, the route line and its endpoints, in that order. */
-export function buildRouteSources(
-  trackPoints: TrackPoint[],
-  estimatedStart: EstimatedStart | null = null,
-): MapSource[] {
-  const route = { trackPoints, estimatedStart };
-  const { segments, gaps } = splitTrack(trackPoints);
+export function buildRouteSources(route: RouteTrack): MapSource[] {
+  const { trackPoints, gapThresholdMs } = route;
+  const { segments, gaps } = splitTrack(trackPoints, gapThresholdMs);
   const toleranceM = selectToleranceM(trackPoints.length);
   const gapSource: MapSource = {
     id: 'route-gaps',
