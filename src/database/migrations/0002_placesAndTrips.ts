@@ -58,5 +58,15 @@ export const PLACES_AND_TRIPS_MIGRATION = [
   'ALTER TABLE local_cells ADD COLUMN last_driven_at_ms INTEGER',
   `UPDATE local_cells SET first_driven_at_ms = first_held_at_ms, last_driven_at_ms = last_claimed_at_ms
     WHERE drive_count > 0`,
+  // Schema 1 merged an account's times into those columns. A cell's stored drives give its own.
+  `UPDATE local_cells SET first_driven_at_ms = driven.first_ms, last_driven_at_ms = driven.last_ms
+    FROM (
+      SELECT value, min(ended_at_ms) AS first_ms, max(ended_at_ms) AS last_ms, count(*) AS stored_count
+      FROM drives JOIN drive_routes ON drive_id = drives.id, json_each(cell_ids)
+      WHERE NOT needs_confirmation GROUP BY value
+    ) AS driven
+    WHERE cell_id = driven.value AND drive_count = driven.stored_count`,
+  // Schema 1 also stored this reason for a car that had parked indoors, which was not cut short.
+  "UPDATE drives SET end_reason = NULL WHERE end_reason = 'signal_lost'",
   'ALTER TABLE recorder_checkpoint ADD COLUMN journal_id TEXT',
 ];
