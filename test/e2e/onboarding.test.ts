@@ -1,12 +1,21 @@
+import { SECOND_MS } from '../../common/units';
 import { createInstallation } from '../../dev/installation/createInstallation';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
 import {
+  locateControl,
   pressControl,
   recordSamples,
   waitForText,
 } from '../support/browser/pageActions';
 import { setUpBrowserEnvironment } from '../support/browser/setUpBrowserEnvironment';
+
+const PERMISSION_BUTTONS = [
+  'Allow location',
+  'Allow in the background',
+  'Allow motion',
+  'Allow notifications',
+];
 
 const getEnvironment = setUpBrowserEnvironment();
 
@@ -24,10 +33,7 @@ it('records a drive automatically after onboarding on a fresh install', async ()
   for (const button of [
     'Continue',
     'Continue',
-    'Allow location',
-    'Allow in the background',
-    'Allow motion',
-    'Allow notifications',
+    ...PERMISSION_BUTTONS,
     'Continue on this device',
   ]) {
     await pressControl(page, button);
@@ -46,4 +52,45 @@ it('records a drive automatically after onboarding on a fresh install', async ()
   expect(await driveRows.allInnerTexts()).toEqual([
     expect.stringContaining('5.0 km'),
   ]);
+});
+
+it('starts no recording on a double tap of the last button', async () => {
+  const page = await getEnvironment().openApp(await createInstallation());
+  for (const button of [
+    'Continue',
+    'Continue',
+    'Continue',
+    ...PERMISSION_BUTTONS,
+  ]) {
+    await pressControl(page, button);
+  }
+  const box = (await locateControl(
+    page,
+    'Continue on this device',
+  ).boundingBox())!;
+  // The protocol sets each event's time, which a busy machine would otherwise delay.
+  const session = await page.context().newCDPSession(page);
+  const tapButton = async (timestampMs: number) => {
+    for (const type of ['mousePressed', 'mouseReleased'] as const) {
+      await session.send('Input.dispatchMouseEvent', {
+        type,
+        x: box.x + box.width / 2,
+        y: box.y + box.height / 2,
+        button: 'left',
+        clickCount: 1,
+        timestamp: timestampMs / SECOND_MS,
+      });
+    }
+  };
+  const getPressCount = () =>
+    page.evaluate(() => window.hexmilePreview.platform.haptics.feedbackCount);
+  const firstTapMs = Date.now();
+
+  await tapButton(firstTapMs);
+  await locateControl(page, 'Start recording').waitFor();
+  const expectedPressCount = await getPressCount();
+  await tapButton(firstTapMs + 200);
+
+  expect(await getPressCount()).toBe(expectedPressCount);
+  expect(await locateControl(page, 'Stop').count()).toBe(0);
 });

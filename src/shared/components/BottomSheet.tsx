@@ -21,6 +21,7 @@ import {
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useIsRecording } from '../hooks/useIsRecording';
 import { useSpringValue } from '../hooks/useSpringValue';
+import { ignoreSecondTap } from '../utils/doubleTap';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -100,7 +101,7 @@ export function BottomSheet({ isVisible, ...panelProps }: BottomSheetProps) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={panelProps.onClose}
+          onPress={ignoreSecondTap(panelProps.onClose)}
           style={styles.backdrop}
         />
         <SheetPanel {...panelProps} />

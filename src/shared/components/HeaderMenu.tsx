@@ -12,6 +12,7 @@ import {
 } from '../constants/theme';
 import { useServices } from '../hooks/useServices';
 import { useSpringValue } from '../hooks/useSpringValue';
+import { ignoreSecondTap } from '../utils/doubleTap';
 
 interface HeaderMenuProps {
   onClose(): void;
@@ -40,7 +41,7 @@ export function HeaderMenu({ onClose, children }: HeaderMenuProps) {
       <Pressable
         role="button"
         aria-label={t('close')}
-        onPress={onClose}
+        onPress={ignoreSecondTap(onClose)}
         style={styles.backdrop}
       />
       <Animated.View

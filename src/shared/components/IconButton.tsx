@@ -1,9 +1,9 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, type ColorName } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'isRepeatable'> {
   icon: IconName;
   accessibilityLabel: string;
   onPress(): void;
@@ -19,12 +19,14 @@ export function IconButton({
   onPress,
   color,
   isPlain = false,
+  isRepeatable,
   style,
 }: IconButtonProps) {
   return (
     <Touchable
       aria-label={accessibilityLabel}
       onPress={onPress}
+      isRepeatable={isRepeatable}
       style={[styles.button, !isPlain && styles.circle, style]}
     >
       <Icon name={icon} color={color} />

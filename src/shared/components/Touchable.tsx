@@ -9,21 +9,25 @@ import {
 } from 'react-native';
 import { useServices } from '../hooks/useServices';
 import { useSpringValue } from '../hooks/useSpringValue';
+import { ignoreSecondTap } from '../utils/doubleTap';
 
 export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPress'
 > {
   onPress(): void;
+  /** Accepts taps in quick succession, as a stepper does. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** The base of every control: press feedback, and haptics unless a drive is recording. */
+/** The base of every control: press feedback, one press per double tap, and haptics unless a drive is recording. */
 export function Touchable({
   onPress,
+  isRepeatable,
   style,
   ...pressableProps
 }: TouchableProps) {
@@ -42,7 +46,7 @@ export function Touchable({
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPress={handlePress}
+      onPress={ignoreSecondTap(handlePress, isRepeatable)}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[style, isPressed && styles.pressed, { transform: [{ scale }] }]}

@@ -1,5 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 import type { SensorSample } from '../../../src/shared/types/sensorSample';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/shared/utils/doubleTap';
 
 type ControlRole = 'button' | 'tab' | 'radio' | 'switch';
 
@@ -12,12 +13,14 @@ export function locateControl(
   return page.locator('body').getByRole(role, { name, exact: true }).first();
 }
 
-export function pressControl(
+/** Waits afterwards, so that the next click is not the second tap of a double tap. */
+export async function pressControl(
   page: Page,
   name: string | RegExp,
   role?: ControlRole,
 ): Promise<void> {
-  return locateControl(page, name, role).click();
+  await locateControl(page, name, role).click();
+  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 /** Locates visible text of the app. Covered screens stay in the DOM and are ignored. */

@@ -59,11 +59,13 @@ export function EventStepper({
         </Text>
       </View>
       <IconButton
+        isRepeatable
         icon="chevron-left"
         accessibilityLabel={t('stepper.previous')}
         onPress={() => selectIndex((selectedIndex ?? 0) - 1)}
       />
       <IconButton
+        isRepeatable
         icon="chevron-right"
         accessibilityLabel={t('stepper.next')}
         onPress={() => selectIndex((selectedIndex ?? -1) + 1)}
