@@ -1,7 +1,7 @@
 import { PNG } from 'pngjs';
 import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
 import { createInstallation } from '../../dev/installation/createInstallation';
-import { pressControl } from '../support/browser/pageActions';
+import { locateControl, pressControl } from '../support/browser/pageActions';
 import { saveShareCard } from '../support/browser/saveShareCard';
 import { setUpBrowserEnvironment } from '../support/browser/setUpBrowserEnvironment';
 import { storeTestDrive } from '../support/createTestDrive';
@@ -25,7 +25,7 @@ function countHighPixels(
   return pixelCount;
 }
 
-it('saves both cards as opaque 1080 × 1920 PNG files with a title, a route and numbers', async () => {
+async function openShareScreen() {
   const installation = await createInstallation();
   await completeOnboarding(installation);
   await storeTestDrive(installation.database);
@@ -35,6 +35,11 @@ it('saves both cards as opaque 1080 × 1920 PNG files with a title, a route and 
   });
   await pressControl(page, /Morning drive/);
   await pressControl(page, 'Share');
+  return page;
+}
+
+it('saves both cards as opaque 1080 × 1920 PNG files with a title, a route and numbers', async () => {
+  const page = await openShareScreen();
 
   const simpleFile = await saveShareCard(page, 'Simple', 'Save image');
   const detailedFile = await saveShareCard(page, 'Detailed', 'Save image');
@@ -50,4 +55,14 @@ it('saves both cards as opaque 1080 × 1920 PNG files with a title, a route and 
     expect(countHighPixels(image, 'green', 400, 1000)).toBeGreaterThan(3000);
     expect(countHighPixels(image, 'green', 1500, 1820)).toBeGreaterThan(3000);
   }
+});
+
+it('shows the toast above the card switch', async () => {
+  const page = await openShareScreen();
+  const switchBox = (await locateControl(page, 'Simple', 'tab').boundingBox())!;
+
+  await pressControl(page, 'Save image');
+
+  const toastBox = (await page.getByRole('alert').boundingBox())!;
+  expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(switchBox.y);
 });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Toast } from '../../store/toastStore';
@@ -13,7 +13,6 @@ import {
 import { useServices } from '../hooks/useServices';
 import { useSpringValue } from '../hooks/useSpringValue';
 import { Icon } from './Icon';
-import { SCREEN_HEADER_HEIGHT } from './ScreenHeader';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4500;
@@ -24,6 +23,7 @@ const TONE_ICONS = {
   info: { name: 'information', color: 'accent' },
 } as const;
 
+/** Covers the screen's title, the one place that holds no control on most screens. */
 function ToastView({ message, tone }: Toast) {
   const insets = useSafeAreaInsets();
   const opacity = useSpringValue(1, 0);
@@ -35,18 +35,20 @@ function ToastView({ message, tone }: Toast) {
       role="alert"
       aria-label={message}
       style={[
-        styles.toast,
+        styles.container,
         {
-          top: insets.top + SCREEN_HEADER_HEIGHT,
+          top: insets.top + spacing.sm,
           opacity,
           transform: [{ translateY }],
         },
       ]}
     >
-      <Icon {...TONE_ICONS[tone]} />
-      <Text variant="control" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.toast}>
+        <Icon {...TONE_ICONS[tone]} size={20} />
+        <Text variant="control" style={styles.message}>
+          {message}
+        </Text>
+      </View>
     </Animated.View>
   );
 }
@@ -71,20 +73,26 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  container: {
     position: 'absolute',
     left: sizes.screenMargin,
     right: sizes.screenMargin,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.surfaceRaised,
-    borderRadius: radii.card,
+    borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.border,
     boxShadow: `0 8px 24px ${applyOpacity(colors.background, 0.7)}`,
-    pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });
