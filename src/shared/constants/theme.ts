@@ -26,11 +26,11 @@ export const colors = {
 export type ColorName = keyof typeof colors;
 
 export const mapColors = {
-  land: '#0D1629',
-  water: '#050A16',
-  park: '#0E2230',
-  minorRoad: '#1A2743',
-  majorRoad: '#2A3B60',
+  land: '#131F38',
+  water: '#040814',
+  park: '#12303A',
+  minorRoad: '#2C3E63',
+  majorRoad: '#4A618F',
   sky: '#0B1B3A',
   horizon: '#2B5C8F',
 } as const;
