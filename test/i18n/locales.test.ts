@@ -15,3 +15,13 @@ function listSignatures(messages: object, keyPrefix = ''): string[] {
 it('defines the same keys and placeholders in Spanish as in English', () => {
   expect(listSignatures(es)).toEqual(listSignatures(en));
 });
+
+it.each([
+  ['English', en, /hexagon\w*( \w+){0,2}/gi, 'hexagons called cells'],
+  ['Spanish', es, /hexágono\w*( \w+){0,2}/gi, 'hexágonos llamados celdas'],
+])(
+  'mentions hexagons in %s only to define cells',
+  (_language, messages, pattern, definition) => {
+    expect(JSON.stringify(messages).match(pattern)).toEqual([definition]);
+  },
+);

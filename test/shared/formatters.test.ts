@@ -7,6 +7,7 @@ import { createDateFormatters } from '../../src/shared/utils/dateFormatters';
 import {
   createQuantityFormatters,
   formatElapsedTime,
+  formatPreciseDuration,
 } from '../../src/shared/utils/quantityFormatters';
 
 beforeAll(() => initializeI18n('en-IE'));
@@ -56,6 +57,16 @@ describe('quantity formatters', () => {
     [90_300, '25:05', 'h'],
   ])('formats durationS %d as %s %s', (durationS, value, unit) => {
     expect(metric.formatDuration(durationS)).toMatchObject({ value, unit });
+  });
+
+  it.each([
+    [0, '0', 's'],
+    [59, '59', 's'],
+    [60, '1:00', 'min'],
+    [3599, '59:59', 'min'],
+    [3600, '1:00', 'h'],
+  ])('formats durationS %d precisely as %s %s', (durationS, value, unit) => {
+    expect(formatPreciseDuration(durationS)).toMatchObject({ value, unit });
   });
 
   it('formats an elapsed time that parses back to durationS', () => {

@@ -70,6 +70,16 @@ function formatDuration(durationS: number): Quantity {
       );
 }
 
+/** Returns whole seconds, M:SS from one minute, or H:MM from one hour. */
+export function formatPreciseDuration(durationS: number): Quantity {
+  if (durationS < 60) {
+    return createQuantity(String(Math.floor(durationS)), 's');
+  }
+  return durationS < SECONDS_PER_HOUR
+    ? createQuantity(formatElapsedTime(durationS), 'min')
+    : formatDuration(durationS);
+}
+
 export function createQuantityFormatters(locale: string, units: Units) {
   const {
     metersPerDistanceUnit,

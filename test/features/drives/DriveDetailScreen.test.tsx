@@ -79,7 +79,7 @@ describe('statistics', () => {
       'Average speed, 45 km/h',
       'Top speed, 72 km/h',
       'Stops, 3',
-      'Stopped time, 1:35',
+      'Stopped time, 1:35 min',
       'Left turns, 1',
       'Right turns, 2',
       'Brake presses, 4',

@@ -5,7 +5,7 @@ import type {
   DriveEventType,
   DriveStatistics,
 } from '../../../shared/types/driveStatistics';
-import { formatElapsedTime } from '../../../shared/utils/quantityFormatters';
+import { formatPreciseDuration } from '../../../shared/utils/quantityFormatters';
 import { EVENT_TYPES } from './eventTypes';
 
 export type StatisticSectionName = 'elevation' | 'pace' | 'handling';
@@ -67,9 +67,7 @@ export function buildStatisticItems(
       buildItem('avgSpeedMps', 'speedometer-medium', formatSpeed),
       buildItem('topSpeedMps', 'speedometer', formatSpeed),
       buildEventItem('stop'),
-      buildItem('stoppedS', 'timer-pause-outline', durationS => ({
-        value: formatElapsedTime(durationS),
-      })),
+      buildItem('stoppedS', 'timer-pause-outline', formatPreciseDuration),
     ],
     handling: [
       buildEventItem('left_turn'),
