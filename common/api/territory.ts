@@ -74,6 +74,8 @@ export const territoryRoutes = {
     response: z.object({
       seasonId: z.string(),
       cells: z.array(territoryCellSchema),
+      /** The cells, at the resolution of `cells`, that are or contain one of the driver's lost cells. */
+      lostCellIds: z.array(z.string()).default([]),
     }),
   },
   getCellHolders: {

@@ -66,6 +66,10 @@ function isInView(view: BoardView): SQL {
   return sql`${isOnBoard(view.board)} AND ${isInScope(view)}`;
 }
 
+function isListed(view: BoardView): SQL {
+  return sql`${isInView(view)} AND value > 0 AND (NOT hide_public OR ${isKnownUser(view)})`;
+}
+
 export async function listBoardEntries(
   database: Queryable,
   view: BoardView,
@@ -78,7 +82,7 @@ export async function listBoardEntries(
     FROM (
       SELECT user_id, value, rank() OVER (ORDER BY value DESC ROWS UNBOUNDED PRECEDING)
       FROM ${getScoreTable(view.board)}
-      WHERE ${isInView(view)} AND value > 0 AND (NOT hide_public OR ${isKnownUser(view)})
+      WHERE ${isListed(view)}
       ORDER BY value DESC, user_id
       OFFSET ${offset} LIMIT ${maxCount}
     ) AS page
@@ -106,6 +110,28 @@ export async function findBoardRank(
     SELECT value::float8, (1 + ${countHigherScores(view)})::integer AS rank
     FROM ${getScoreTable(view.board)} AS own_score
     WHERE ${isInView(view)} AND value > 0 AND user_id = ${userId}`);
+  return rows[0] ?? null;
+}
+
+/** Returns the nearest entry with a higher value, or at rank 1 the best of the other entries. */
+export async function findRivalEntry(
+  database: Queryable,
+  view: BoardView,
+  { userId, rank, value }: Pick<BoardEntry, 'userId' | 'rank' | 'value'>,
+): Promise<Omit<BoardEntry, 'rank'> | null> {
+  // Among tied drivers, each order selects the one whose row on the board is nearest.
+  const [condition, order] =
+    rank === 1
+      ? [sql`user_id <> ${userId}`, sql`value DESC, user_id`]
+      : [sql`value > ${value}`, sql`value, user_id DESC`];
+  const { rows } = await database.execute<Omit<BoardEntry, 'rank'>>(sql`
+    SELECT user_id AS "userId", display_name AS "displayName", car_model_id AS "carModelId", value::float8
+    FROM (
+      SELECT user_id, value FROM ${getScoreTable(view.board)}
+      WHERE ${isListed(view)} AND ${condition}
+      ORDER BY ${order} LIMIT 1
+    ) AS rival
+    JOIN profiles USING (user_id)`);
   return rows[0] ?? null;
 }
 

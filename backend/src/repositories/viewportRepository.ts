@@ -9,6 +9,7 @@ import {
   isDescendant,
   selectAncestor,
 } from '../database/sqlFragments';
+import { IS_LOST_CELL } from './holdingsRepository';
 
 /** A finer cell covers at most 7 claims, which are counted on each read instead. */
 const MAX_ROLLUP_RESOLUTION = 7;
@@ -43,7 +44,7 @@ export async function adjustRollups(
 /** Returns a FROM item with the season's rows of `table` at `resolution` under the parents. */
 function scanViewport(
   { seasonId, parentIds }: Viewport,
-  table: 'cell_claims' | 'cell_rollups',
+  table: 'cell_claims' | 'cell_history' | 'cell_rollups',
   resolution: number,
   condition: SQL = sql`true`,
 ): SQL {
@@ -59,12 +60,16 @@ function scanViewport(
   ) AS viewport_rows`;
 }
 
+function getResultResolution({ parentIds }: Viewport): number {
+  return getResolution(parentIds[0]!) + VIEWPORT_PARENT_DEPTH;
+}
+
 export async function countViewportClaims(
   database: Queryable,
   viewport: Viewport,
 ): Promise<TerritoryCell[]> {
-  const { parentIds, viewerId, clubmateIds } = viewport;
-  const resolution = getResolution(parentIds[0]!) + VIEWPORT_PARENT_DEPTH;
+  const { viewerId, clubmateIds } = viewport;
+  const resolution = getResultResolution(viewport);
   const ancestorId = selectAncestor(sql`cell_id`, resolution);
   const totals =
     resolution > MAX_ROLLUP_RESOLUTION
@@ -87,4 +92,21 @@ export async function countViewportClaims(
       GROUP BY 1
     ) AS member_counts USING (cell_id)`);
   return rows;
+}
+
+/** Returns the viewer's lost cells, or their distinct ancestors in a zoomed-out viewport. */
+export async function listViewportLosses(
+  database: Queryable,
+  viewport: Viewport,
+): Promise<string[]> {
+  const ancestorId = selectAncestor(
+    sql`cell_id`,
+    getResultResolution(viewport),
+  );
+  const isLost = sql`user_id = ${viewport.viewerId} AND ${IS_LOST_CELL}`;
+  const { rows } = await database.execute<{ cellId: string }>(sql`
+    SELECT DISTINCT to_hex(${ancestorId}) AS "cellId"
+    FROM ${scanViewport(viewport, 'cell_history', CELL_RESOLUTION, isLost)}
+    ORDER BY 1`);
+  return rows.map(row => row.cellId);
 }

@@ -8,11 +8,8 @@ import { listCellHistory } from '../services/cellHistoryService';
 import { getCityStandings } from '../services/cityStandingsService';
 import { uploadDrive } from '../services/driveService';
 import { getLeaderboard } from '../services/leaderboardService';
-import {
-  findSeasonRecap,
-  getSeasonSummary,
-  listTrophies,
-} from '../services/seasonService';
+import { findSeasonRecap, listTrophies } from '../services/seasonService';
+import { getSeasonSummary } from '../services/seasonSummaryService';
 import { getCellHolders, getTerritory } from '../services/territoryService';
 import type { RouteHandlers } from './routeHandler';
 
@@ -33,7 +30,7 @@ export const territoryHandlers: RouteHandlers<keyof typeof territoryRoutes> = {
 
 export const seasonHandlers: RouteHandlers<keyof typeof seasonRoutes> = {
   getSeason: (context, { session }) =>
-    getSeasonSummary(context, session.userId),
+    getSeasonSummary(context, session.userId, session.profile?.cityId),
   getSeasonRecap: async (context, { session }) => ({
     recap: await findSeasonRecap(context, session.userId),
   }),

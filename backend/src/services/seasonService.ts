@@ -1,11 +1,11 @@
-import type { SeasonRecap, SeasonSummary, Trophy } from '../../../common/api';
+import type { SeasonRecap, Trophy } from '../../../common/api';
 import { computeAreaM2 } from '../../../common/cells';
 import { getPreviousSeasonId, getSeasonBounds } from '../../../common/seasons';
 import { findCitySummary } from '../catalog/cityCatalog';
 import { runExclusiveTransaction } from '../database/transactions';
-import { getHoldingsBoard, selectSeason } from '../repositories/boards';
+import { selectSeason } from '../repositories/boards';
 import { getDriveTotals } from '../repositories/driveRepository';
-import { getScore, refreshTrophyScores } from '../repositories/scoreRepository';
+import { refreshTrophyScores } from '../repositories/scoreRepository';
 import {
   findFirstOpenSeasonId,
   findSeasonResult,
@@ -45,26 +45,6 @@ export async function closeEndedSeasons(
     await closeSeason(context, seasonId);
     seasonId = await findFirstOpenSeasonId(context.database);
   }
-}
-
-export async function getSeasonSummary(
-  context: ServiceContext,
-  userId: string,
-): Promise<SeasonSummary> {
-  const seasonId = getCurrentSeasonId(context);
-  const { startsAtMs, endsAtMs } = getSeasonBounds(seasonId);
-  const cellCount = await getScore(
-    context.database,
-    userId,
-    getHoldingsBoard(seasonId),
-  );
-  return {
-    seasonId,
-    startsAt: new Date(startsAtMs).toISOString(),
-    endsAt: new Date(endsAtMs).toISOString(),
-    cellCount,
-    areaM2: computeAreaM2(cellCount),
-  };
 }
 
 export async function listTrophies(

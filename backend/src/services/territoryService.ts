@@ -8,7 +8,10 @@ import { findBlockedUserIds } from '../repositories/blockRepository';
 import { findClaims } from '../repositories/claimRepository';
 import { listClubmateIds } from '../repositories/clubMemberRepository';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
-import { countViewportClaims } from '../repositories/viewportRepository';
+import {
+  countViewportClaims,
+  listViewportLosses,
+} from '../repositories/viewportRepository';
 import { toDriver } from './responseMappers';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
@@ -29,13 +32,17 @@ export async function getTerritory(
   parentIds: string[],
 ): Promise<RouteResponse<'getTerritory'>> {
   const seasonId = getCurrentSeasonId(context);
-  const cells = await countViewportClaims(context.database, {
+  const viewport = {
     seasonId,
     parentIds: [...new Set(parentIds)],
     viewerId,
     clubmateIds: await listClubmateIds(context.database, viewerId),
-  });
-  return { seasonId, cells };
+  };
+  const [cells, lostCellIds] = await Promise.all([
+    countViewportClaims(context.database, viewport),
+    listViewportLosses(context.database, viewport),
+  ]);
+  return { seasonId, cells, lostCellIds };
 }
 
 export async function getCellHolders(

@@ -53,6 +53,7 @@ describe('the season map', () => {
     const countNames = ['ownCount', 'clubCount', 'otherCount'];
     server.fixtures.getTerritory = {
       seasonId: '2027-01',
+      lostCellIds: [],
       cells: CELL_IDS.map((cellId, index) => ({
         cellId,
         ownCount: 0,

@@ -1,18 +1,40 @@
 import { cellToParent, getResolution } from 'h3-js';
 import {
   CELL_HISTORY_PAGE_SIZE,
+  type Account,
   type HistoryCell,
   type TerritoryCell,
 } from '../../../common/api';
 import { computeAreaM2, VIEWPORT_PARENT_DEPTH } from '../../../common/cells';
 import { getSeasonBounds, getSeasonId } from '../../../common/seasons';
 import { resolveHomeCity } from './accountHandlers';
-import { assertOrReject, type RouteHandlers } from './serverState';
+import {
+  assertOrReject,
+  type RouteHandlers,
+  type ServerState,
+} from './serverState';
 
 const NO_CLAIMS = { ownCount: 0, clubCount: 0, otherCount: 0 };
 
 function floorToHour(timestamp: string): string {
   return new Date(new Date(timestamp).setUTCMinutes(0, 0, 0)).toISOString();
+}
+
+function listLostCellIds(state: ServerState, viewer: Account): string[] {
+  const claimedIds = new Set(
+    state
+      .listDrives(viewer)
+      .filter(drive => drive.result.seasonId === state.getSeasonId())
+      .flatMap(drive => drive.cellIds),
+  );
+  return state
+    .listClaims()
+    .filter(
+      ({ cellId, drive }) =>
+        drive.uploader !== viewer && claimedIds.has(cellId),
+    )
+    .map(claim => claim.cellId)
+    .sort();
 }
 
 /** No driver is hidden, ranked or in a club. */
@@ -72,7 +94,14 @@ export const territoryHandlers: RouteHandlers = {
         cells.set(cellId, cell);
       }
     }
-    return { seasonId: state.getSeasonId(), cells: [...cells.values()] };
+    const lostCellIds = listLostCellIds(state, viewer)
+      .filter(cellId => parentIds.includes(cellToParent(cellId, resolution)))
+      .map(cellId => cellToParent(cellId, resolution + VIEWPORT_PARENT_DEPTH));
+    return {
+      seasonId: state.getSeasonId(),
+      cells: [...cells.values()],
+      lostCellIds: [...new Set(lostCellIds)],
+    };
   },
 
   getCellHolders: (state, { query, viewer }) => ({
@@ -114,12 +143,15 @@ export const territoryHandlers: RouteHandlers = {
     const cellCount = state
       .listClaims()
       .filter(({ drive }) => drive.uploader === viewer).length;
+    const lostCellIds = listLostCellIds(state, viewer);
     return {
       seasonId: state.getSeasonId(),
       startsAt: new Date(startsAtMs).toISOString(),
       endsAt: new Date(endsAtMs).toISOString(),
       cellCount,
       areaM2: computeAreaM2(cellCount),
+      cityRanking: null,
+      lostCells: { cellCount: lostCellIds.length, cellIds: lostCellIds },
     };
   },
 

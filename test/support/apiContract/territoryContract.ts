@@ -118,6 +118,20 @@ export function describeTerritoryContract(
       expect(await ana.sendRequest('getSeason', {})).toMatchObject(expected);
     });
 
+    it('lists a lost cell in the season and under its parent', async () => {
+      await ana.uploadDrive();
+      await bruno.uploadDrive({ cellIds: [cellId] });
+
+      expect(await ana.sendRequest('getSeason', {})).toMatchObject({
+        lostCells: { cellCount: 1, cellIds: [cellId] },
+      });
+      expect(
+        await ana.sendRequest('getTerritory', {
+          query: { parentIds: cellToParent(cellId, MAX_PARENT_RESOLUTION) },
+        }),
+      ).toMatchObject({ lostCellIds: [cellId] });
+    });
+
     it('keeps a lost cell in the history', async () => {
       await ana.uploadDrive({ cellIds: [cellId] });
       getServer().clock.advanceBy(MINUTE_MS);
