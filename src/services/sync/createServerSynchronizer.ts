@@ -11,6 +11,7 @@ import {
 } from '../../store/sessionStore';
 import { logUnexpectedError } from '../api/ApiError';
 import type { ServerCache } from '../api/createServerCache';
+import { invalidateOnContradiction } from '../api/invalidateOnContradiction';
 import { invalidateServerQueries } from '../api/serverQueries';
 import type {
   AccountDependencies,
@@ -127,6 +128,7 @@ export function createServerSynchronizer(
         : serverCache.restoreQueries());
       subscriptions = [
         serverCache.saveOnChange(),
+        invalidateOnContradiction(queryClient),
         settingsStore.subscribe(handleSettingsChange),
         sessionStore.subscribe(handleSessionChange),
         networkStatus.onChange(isOnline => isOnline && synchronizeWithServer()),

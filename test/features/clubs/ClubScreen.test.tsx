@@ -174,7 +174,9 @@ describe('club page of the owner', () => {
 
     await selectMenuItem('Leave club');
 
-    expect(screen.getByText(/^Bruno becomes the owner/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Bruno becomes the owner/),
+    ).toBeOnTheScreen();
   });
 
   it('shows the error of a failed deletion, and deletes the club on retry', async () => {

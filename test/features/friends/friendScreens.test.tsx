@@ -223,7 +223,7 @@ describe('head-to-head', () => {
 
     await selectMenuItem('Remove friend');
 
-    expect(screen.getByRole('button', { name: 'Remove' })).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Remove' });
     expect(server.listRequests('removeFriend')).toEqual([]);
   });
 

@@ -20,7 +20,14 @@ interface ClubMembersProps {
 export function ClubMembers({ club, ...listProps }: ClubMembersProps) {
   const { t } = useTranslation('clubs');
   const { openDriver, driverSheet } = useDriverDetails();
-  const [memberToRemove, setMemberToRemove] = useState<Driver | null>(null);
+  const [selectedMember, setSelectedMember] = useState<Driver | null>(null);
+  const memberToRemove = club.members.find(
+    member => member.userId === selectedMember?.userId,
+  );
+  // The member has left in the meantime.
+  if (selectedMember && !memberToRemove) {
+    setSelectedMember(null);
+  }
   const hiddenMemberCount = club.memberCount - club.members.length;
 
   return (
@@ -35,7 +42,7 @@ export function ClubMembers({ club, ...listProps }: ClubMembersProps) {
             onPress={openDriver}
             onRemove={
               club.viewerRole === 'owner' && !item.isOwner
-                ? setMemberToRemove
+                ? setSelectedMember
                 : undefined
             }
           />
@@ -59,7 +66,8 @@ export function ClubMembers({ club, ...listProps }: ClubMembersProps) {
         <RemoveMemberSheet
           clubId={club.id}
           member={memberToRemove}
-          onClose={() => setMemberToRemove(null)}
+          query={listProps.query}
+          onClose={() => setSelectedMember(null)}
         />
       )}
     </>

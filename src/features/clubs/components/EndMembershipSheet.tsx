@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 import type { Club } from '../../../../common/api';
 import { ApiConfirmationSheet } from '../../../shared/components/ApiConfirmationSheet';
 import { useCloseScreen } from '../../../shared/hooks/useCloseScreen';
+import type { RefetchableQuery } from '../../../shared/hooks/useRefetchOnMount';
 import { useToast } from '../../../shared/hooks/useToast';
 import { useClubMutation } from '../hooks/clubQueries';
 
 interface EndMembershipSheetProps {
   club: Club;
+  /** The query that returned `club`. */
+  query: RefetchableQuery;
   action: 'leave' | 'delete';
   onClose(): void;
 }
@@ -14,6 +17,7 @@ interface EndMembershipSheetProps {
 /** Confirms leaving or deleting `club`, and then closes its screen. */
 export function EndMembershipSheet({
   club,
+  query,
   action,
   onClose,
 }: EndMembershipSheetProps) {
@@ -47,6 +51,7 @@ export function EndMembershipSheet({
 
   return (
     <ApiConfirmationSheet
+      query={query}
       title={t(`${action}.title`, { name: club.name })}
       message={getMessage()}
       confirmLabel={t(`${action}.confirm`)}

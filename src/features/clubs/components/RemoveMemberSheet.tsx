@@ -2,18 +2,22 @@ import { useTranslation } from 'react-i18next';
 import type { ListedDriver } from '../../../../common/api';
 import { ApiConfirmationSheet } from '../../../shared/components/ApiConfirmationSheet';
 import { useDriverLabels } from '../../../shared/game/useDriverLabels';
+import type { RefetchableQuery } from '../../../shared/hooks/useRefetchOnMount';
 import { useToast } from '../../../shared/hooks/useToast';
 import { useClubMutation } from '../hooks/clubQueries';
 
 interface RemoveMemberSheetProps {
   clubId: string;
   member: ListedDriver;
+  /** The query that returned `member`. */
+  query: RefetchableQuery;
   onClose(): void;
 }
 
 export function RemoveMemberSheet({
   clubId,
   member,
+  query,
   onClose,
 }: RemoveMemberSheetProps) {
   const { t } = useTranslation('clubs');
@@ -25,6 +29,7 @@ export function RemoveMemberSheet({
 
   return (
     <ApiConfirmationSheet
+      query={query}
       title={t('removeMember.title', { name })}
       message={t('removeMember.message')}
       confirmLabel={t('removeMember.confirm')}

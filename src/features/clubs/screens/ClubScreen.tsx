@@ -33,6 +33,10 @@ export function ClubScreen({ route }: ScreenProps<'Club'>) {
   const [selectedAction, setSelectedAction] = useState<ClubAction | null>(null);
   const actions = club ? ACTIONS_BY_ROLE[club.viewerRole] : [];
   const closeSheet = () => setSelectedAction(null);
+  // The driver's role has changed in the meantime.
+  if (selectedAction && !actions.includes(selectedAction)) {
+    closeSheet();
+  }
 
   return (
     <GameScreen
@@ -67,6 +71,7 @@ export function ClubScreen({ route }: ScreenProps<'Club'>) {
           {(selectedAction === 'leave' || selectedAction === 'delete') && (
             <EndMembershipSheet
               club={club}
+              query={query}
               action={selectedAction}
               onClose={closeSheet}
             />

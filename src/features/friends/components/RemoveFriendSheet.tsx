@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import type { Driver } from '../../../../common/api';
 import { ApiConfirmationSheet } from '../../../shared/components/ApiConfirmationSheet';
+import type { RefetchableQuery } from '../../../shared/hooks/useRefetchOnMount';
 import { useToast } from '../../../shared/hooks/useToast';
 import { useFriendRemoval } from '../hooks/friendQueries';
 
 interface RemoveFriendSheetProps {
   friend: Driver;
+  /** A query that fails once the friendship has ended. */
+  query: RefetchableQuery;
   onRemoved(): void;
   onClose(): void;
 }
 
 export function RemoveFriendSheet({
   friend: { userId, displayName: name },
+  query,
   onRemoved,
   onClose,
 }: RemoveFriendSheetProps) {
@@ -24,6 +28,7 @@ export function RemoveFriendSheet({
 
   return (
     <ApiConfirmationSheet
+      query={query}
       title={t('removal.title', { name })}
       message={t('removal.message')}
       confirmLabel={t('removal.confirm')}

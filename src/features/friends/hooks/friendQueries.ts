@@ -12,6 +12,7 @@ import {
   useApiQuery,
   useServerRefetch,
 } from '../../../shared/hooks/useApiQuery';
+import { useServices } from '../../../shared/hooks/useServices';
 import { useServerAccess } from '../../../shared/hooks/useSession';
 import { useToast } from '../../../shared/hooks/useToast';
 import { computeScore } from '../utils/compareStatistics';
@@ -108,11 +109,27 @@ export function useFriendRequestUpdate(
   onSuccess?: () => void,
 ) {
   const { t } = useTranslation('friends');
+  const { apiClient } = useServices();
   const showToast = useToast();
+  const request = { params: { userId } };
 
   function reportSuccess(action: FriendRequestAction) {
     showToast(t(`actions.${action}.done`, { name: displayName }));
     onSuccess?.();
+  }
+
+  /** Cancelling and declining also succeed, without effect, on a request that was just accepted. */
+  async function reportRequestEnd(action: 'cancel' | 'decline') {
+    const { relation } = await apiClient.sendRequest(
+      'getFriendRelation',
+      request,
+    );
+    if (relation === 'friend') {
+      showToast(t('alreadyAccepted', { name: displayName }), 'info');
+      onSuccess?.();
+    } else {
+      reportSuccess(action);
+    }
   }
 
   const mutations = {
@@ -122,13 +139,13 @@ export function useFriendRequestUpdate(
         reportSuccess(relation === 'friend' ? 'accept' : 'send'),
     }),
     cancel: useApiMutation('cancelFriendRequest', {
-      onSuccess: () => reportSuccess('cancel'),
+      onSuccess: () => reportRequestEnd('cancel'),
     }),
     accept: useApiMutation('acceptFriendRequest', {
       onSuccess: () => reportSuccess('accept'),
     }),
     decline: useApiMutation('declineFriendRequest', {
-      onSuccess: () => reportSuccess('decline'),
+      onSuccess: () => reportRequestEnd('decline'),
     }),
   };
 
@@ -136,7 +153,7 @@ export function useFriendRequestUpdate(
     isActionPending: (action: FriendRequestAction) =>
       mutations[action].isPending,
     updateRequest: (action: FriendRequestAction) =>
-      mutations[action].mutateAsync({ params: { userId } }),
+      mutations[action].mutateAsync(request),
   };
 }
 

@@ -101,9 +101,10 @@ export function HeadToHeadScreen({
           </ServerQueryView>
         </>
       )}
-      {friend && selectedAction === 'remove' && (
+      {friend && !hasFriendshipEnded && selectedAction === 'remove' && (
         <RemoveFriendSheet
           friend={friend}
+          query={query}
           onRemoved={closeScreen}
           onClose={closeSheet}
         />
