@@ -34,6 +34,8 @@ const FEATURES = [
   'clubs',
   'account',
   'leaderboards',
+  'history',
+  'trips',
   'replay',
   'sharing',
   'drives',

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import type { Page } from 'playwright-core';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { buildRoadTrip } from '../../dev/simulation/buildRoadTrip';
 import {
@@ -16,30 +15,9 @@ import {
   pressControl,
   waitForText,
 } from '../../test/support/browser/pageActions';
-import { saveShareCard } from '../../test/support/browser/saveShareCard';
 import { openSimulatedDrive } from './openSimulatedDrive';
-import type { ScenarioContext, Scenarios } from './scenario';
-
-function openShareScreen(page: Page): Promise<void> {
-  return pressControl(page, t('driveDetail:actions.share'));
-}
-
-/** Stores the files that the app saves for the drive whose detail is open. */
-async function saveCardImages(
-  { saveImage }: ScenarioContext,
-  page: Page,
-  name: string,
-): Promise<void> {
-  await openShareScreen(page);
-  for (const variant of ['simple', 'detailed'] as const) {
-    const image = await saveShareCard(
-      page,
-      t(`sharing:variant.${variant}`),
-      t('sharing:save.label'),
-    );
-    await saveImage(`card-${name}-${variant}`, image);
-  }
-}
+import { openShareScreen, saveCardImages } from './saveCardImages';
+import type { Scenarios } from './scenario';
 
 export const scenarios: Scenarios = {
   async captureScreen({ openApp, saveScreenshot }) {

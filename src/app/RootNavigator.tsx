@@ -15,6 +15,7 @@ import { ClubScreen, ClubsScreen, CreateClubScreen } from '../features/clubs';
 import { DriveDetailScreen, RouteMapScreen } from '../features/drives';
 import { FriendsScreen, HeadToHeadScreen } from '../features/friends';
 import { GarageScreen } from '../features/garage';
+import { SearchScreen } from '../features/history';
 import {
   CityStandingsScreen,
   LeaderboardsScreen,
@@ -32,6 +33,7 @@ import {
 import { ShareCardScreen } from '../features/sharing';
 import { TerritoryScreen } from '../features/territory';
 import { TransferScreen } from '../features/transfer';
+import { CombineDrivesScreen, TripDetailScreen } from '../features/trips';
 import { SeasonRecapScreen } from '../features/trophies';
 import { colors } from '../shared/constants/theme';
 import { useIsRecording } from '../shared/hooks/useIsRecording';
@@ -72,7 +74,10 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Drives" component={HomeScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="DriveDetail" component={DriveDetailScreen} />
+        <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+        <Stack.Screen name="CombineDrives" component={CombineDrivesScreen} />
         <Stack.Screen name="RouteMap" component={RouteMapScreen} />
         <Stack.Screen name="Replay" component={ReplayScreen} />
         <Stack.Screen name="ShareCard" component={ShareCardScreen} />

@@ -8,55 +8,7 @@ import type {
 import type { Queryable } from './createDatabase';
 import { driveRoutes, drives } from './schema';
 import { decodeElevationProfile, decodeTrackPoints } from './seriesCodec';
-import { getDistancesByDay, IS_COUNTED_DRIVE } from './totalsRepository';
-
-export type DriveCursor = Pick<Drive, 'startedAtMs' | 'id'>;
-
-export interface ListedDrive extends Drive {
-  /** The distance of all counted drives on `day`, including those on other pages. */
-  dayDistanceM: number;
-}
-
-export interface DrivePage {
-  drives: ListedDrive[];
-  /** Null on the last page. */
-  nextCursor: DriveCursor | null;
-}
-
-/** Lists done and finalizing drives, newest first. A null `cursor` selects the first page. */
-export async function listDrives(
-  database: Queryable,
-  cursor: DriveCursor | null,
-  pageSize: number,
-): Promise<DrivePage> {
-  const rows = await database
-    .select()
-    .from(drives)
-    .where(
-      and(
-        // The unary plus excludes the status index, which would require sorting every drive.
-        sql`+status IN ('done', 'finalizing')`,
-        cursor
-          ? sql`(started_at_ms, id) < (${cursor.startedAtMs}, ${cursor.id})`
-          : undefined,
-      ),
-    )
-    .orderBy(desc(drives.startedAtMs), desc(drives.id))
-    .limit(pageSize + 1);
-  const page = rows.slice(0, pageSize);
-  const distancesByDay = await getDistancesByDay(
-    database,
-    page.map(drive => drive.day),
-  );
-  const last = rows.length > pageSize ? page.at(-1) : undefined;
-  return {
-    drives: page.map(drive => ({
-      ...drive,
-      dayDistanceM: distancesByDay.get(drive.day) ?? 0,
-    })),
-    nextCursor: last ? { startedAtMs: last.startedAtMs, id: last.id } : null,
-  };
-}
+import { IS_COUNTED_DRIVE } from './totalsRepository';
 
 /** Returns the drives oldest first. */
 export async function listDrivesByStatus(
@@ -157,10 +109,15 @@ export async function getDriveCells(
 
 const RECENT_DRIVE_COUNT = 10;
 
-/** Returns those of the latest drives whose cells are on the all-time map, newest first. */
+/** Returns the latest drives whose cells are on the all-time map, newest first. */
 export async function listRecentDrives(database: Queryable): Promise<Drive[]> {
-  const page = await listDrives(database, null, RECENT_DRIVE_COUNT);
-  return page.drives.filter(
-    drive => drive.status === 'done' && !drive.needsConfirmation,
+  return (
+    database
+      .select()
+      .from(drives)
+      // The unary plus excludes the status index, which would require sorting every drive.
+      .where(sql`+${IS_COUNTED_DRIVE}`)
+      .orderBy(desc(drives.startedAtMs), desc(drives.id))
+      .limit(RECENT_DRIVE_COUNT)
   );
 }

@@ -7,6 +7,7 @@ import {
   desc,
   eq,
   getTableColumns,
+  isNull,
   lte,
   or,
   sql,
@@ -22,6 +23,7 @@ interface PlaceListOptions {
   limit: number;
   offset?: number;
   bounds?: Bounds;
+  isNamedFirst?: boolean;
 }
 
 const VISIT_COUNT = sql<number>`max(
@@ -58,13 +60,17 @@ function buildBoundsCondition({ west, south, east, north }: Bounds) {
 /** Lists places most visited first, and then newest first. */
 export async function listPlaces(
   database: Queryable,
-  { limit, offset = 0, bounds }: PlaceListOptions,
+  { limit, offset = 0, bounds, isNamedFirst = false }: PlaceListOptions,
 ): Promise<ListedPlace[]> {
   return database
     .select(LISTED_PLACE_COLUMNS)
     .from(places)
     .where(and(bounds && buildBoundsCondition(bounds), IS_LISTED))
-    .orderBy(desc(VISIT_COUNT), desc(sql`rowid`))
+    .orderBy(
+      ...(isNamedFirst ? [isNull(places.name)] : []),
+      desc(VISIT_COUNT),
+      desc(sql`rowid`),
+    )
     .limit(limit)
     .offset(offset);
 }

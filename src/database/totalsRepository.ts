@@ -1,8 +1,18 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, count, eq, sql } from 'drizzle-orm';
+import type { DayRange } from '../shared/types/history';
 import type { Queryable } from './createDatabase';
 import { drives, lifetimeTotals } from './schema';
 
 export type LifetimeTotals = typeof lifetimeTotals.$inferSelect;
+
+export interface PeriodTotal {
+  /** YYYY-MM-DD or YYYY-MM */
+  period: string;
+  driveCount: number;
+  distanceM: number;
+}
+
+const PERIOD_LENGTHS = { day: 'YYYY-MM-DD'.length, month: 'YYYY-MM'.length };
 
 /** Selects the drives that count toward totals, cells and uploads. */
 export const IS_COUNTED_DRIVE = and(
@@ -17,17 +27,35 @@ export async function getLifetimeTotals(
   return totals!;
 }
 
-/** Omits each of `days` that has no counted drive. */
-export async function getDistancesByDay(
+/** Returns the totals of the days or months that have a counted drive and overlap `range`, oldest first. */
+export async function listPeriodTotals(
   database: Queryable,
-  days: string[],
-): Promise<Map<string, number>> {
-  const rows = await database
-    .select({ day: drives.day, distanceM: sql<number>`total(distance_m)` })
+  unit: keyof typeof PERIOD_LENGTHS,
+  range?: DayRange,
+): Promise<PeriodTotal[]> {
+  const length = PERIOD_LENGTHS[unit];
+  const period = sql<string>`substr(day, 1, ${length})`.as('period');
+  return database
+    .select({
+      period,
+      driveCount: count(),
+      distanceM: sql<number>`total(distance_m)`,
+    })
     .from(drives)
-    .where(and(IS_COUNTED_DRIVE, inArray(drives.day, [...new Set(days)])))
-    .groupBy(drives.day);
-  return new Map(rows.map(row => [row.day, row.distanceM]));
+    .where(
+      and(
+        IS_COUNTED_DRIVE,
+        // Every date that starts with a prefix sorts before that prefix followed by a tilde.
+        range &&
+          between(
+            drives.day,
+            range.firstDay.slice(0, length),
+            `${range.lastDay.slice(0, length)}~`,
+          ),
+      ),
+    )
+    .groupBy(row => row.period)
+    .orderBy(row => row.period);
 }
 
 /** Recomputes the totals from a covering index, so rounding errors cannot accumulate. */

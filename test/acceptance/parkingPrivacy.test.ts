@@ -9,10 +9,8 @@ import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
 import { createRandom } from '../../dev/simulation/random';
 import { createAppServices } from '../../src/app/createAppServices';
-import {
-  getDriveRoute,
-  listDrivesByStatus,
-} from '../../src/database/driveQueries';
+import { listDrivesByStatus } from '../../src/database/driveQueries';
+import { getEntry, getEntryRoute } from '../../src/database/historyQueries';
 import { getPlace } from '../../src/database/placeRepository';
 import { localCells } from '../../src/database/schema';
 import { readDriveCard } from '../../src/features/sharing/hooks/cardQueries';
@@ -99,8 +97,9 @@ it('puts no cell of the zone in any request', () => {
 it('draws nothing inside the zone on any card', async () => {
   const coordinates: Coordinate[] = [];
   for (const drive of drives) {
-    const route = (await getDriveRoute(services.database, drive.id))!;
-    const card = (await readDriveCard(services, drive.id, route))!;
+    const entry = (await getEntry(services.database, drive.id))!;
+    const route = (await getEntryRoute(services.database, entry))!;
+    const card = (await readDriveCard(services, entry, route))!;
     expect(card.route.lines).toHaveLength(1);
     coordinates.push(...listCardCoordinates(card.route));
   }

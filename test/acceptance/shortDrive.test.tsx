@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
-import { listDrives } from '../../src/database/driveQueries';
+import { listHistoryPage } from '../../src/database/historyQueries';
 import { createTestPlatform } from '../support/createTestPlatform';
 import { recordSamples, renderApp } from '../support/renderApp';
 
@@ -25,5 +25,7 @@ it('lists no drive after a detected drive of 300 m', async () => {
       'Your first drive will appear here after you park.',
     ),
   ).toBeOnTheScreen();
-  expect((await listDrives(platform.database, null, 1)).drives).toEqual([]);
+  expect((await listHistoryPage(platform.database, null, 1)).entries).toEqual(
+    [],
+  );
 });

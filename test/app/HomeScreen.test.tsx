@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS } from '../../common/units';
 import { getDrive } from '../../src/database/driveQueries';
 import { deleteDrive, insertDrive } from '../../src/database/driveRepository';
-import { DRIVE_PAGE_SIZE } from '../../src/features/drives/hooks/driveQueries';
+import { HISTORY_PAGE_SIZE } from '../../src/features/history/hooks/historyQueries';
 import { invalidateLocalQueries } from '../../src/shared/utils/queryClient';
 import { createTestDrive, storeTestDrive } from '../support/createTestDrive';
 import {
@@ -69,7 +69,7 @@ describe('drive list', () => {
   });
 
   it('loads the next page at the end of the list', async () => {
-    for (let index = 0; index <= DRIVE_PAGE_SIZE; index++) {
+    for (let index = 0; index <= HISTORY_PAGE_SIZE; index++) {
       const startedAtMs = platform.clock.timeMs - index * HOUR_MS;
       await insertDrive(
         platform.database,
@@ -79,11 +79,11 @@ describe('drive list', () => {
     await renderApp(platform);
 
     fireEvent.scroll(await screen.findByText('Drive 0'), {
-      nativeEvent: { contentOffset: { y: 100 * DRIVE_PAGE_SIZE } },
+      nativeEvent: { contentOffset: { y: 100 * HISTORY_PAGE_SIZE } },
     });
 
     expect(
-      await screen.findByText(`Drive ${DRIVE_PAGE_SIZE}`),
+      await screen.findByText(`Drive ${HISTORY_PAGE_SIZE}`),
     ).toBeOnTheScreen();
   });
 
@@ -91,9 +91,9 @@ describe('drive list', () => {
     const { id } = await storeTestDrive(platform.database);
     const { queryClient } = await renderApp(platform);
     await screen.findByTestId('drive-row');
-    // The day header has index 0.
+    // The month and day headers come first.
     const { onLayout } = screen.UNSAFE_root.find(
-      ({ type, props }) => typeof type === 'string' && props.index === 1,
+      ({ type, props }) => typeof type === 'string' && props.index === 2,
     ).props;
 
     await deleteDrive(platform.database, id);

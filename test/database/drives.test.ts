@@ -7,7 +7,6 @@ import {
 import {
   getDrive,
   getDriveRoute,
-  listDrives,
   listPendingDrives,
 } from '../../src/database/driveQueries';
 import {
@@ -38,46 +37,6 @@ let database: TestDatabase;
 
 beforeEach(async () => {
   database = await createTestDatabase();
-});
-
-describe('listDrives', () => {
-  it('pages newest first, also across equal start times', async () => {
-    await storeTestDrive(database, { id: 'a', startedAtMs: NOON_MS + HOUR_MS });
-    await storeTestDrive(database, { id: 'b', startedAtMs: NOON_MS });
-    await storeTestDrive(database, { id: 'c', startedAtMs: NOON_MS });
-
-    const firstPage = await listDrives(database, null, 2);
-    const secondPage = await listDrives(database, firstPage.nextCursor, 2);
-
-    expect(firstPage.drives).toMatchObject([{ id: 'a' }, { id: 'c' }]);
-    expect(secondPage).toMatchObject({
-      drives: [{ id: 'b' }],
-      nextCursor: null,
-    });
-  });
-
-  it('omits recording and discarded drives', async () => {
-    for (const status of ['recording', 'finalizing', 'discarded'] as const) {
-      await insertDrive(database, createTestDrive({ status }));
-    }
-
-    expect((await listDrives(database, null, 10)).drives).toMatchObject([
-      { status: 'finalizing' },
-    ]);
-  });
-
-  it('sums the confirmed drives of a day across pages', async () => {
-    await storeTestDrive(database, { distanceM: 1000 });
-    await storeTestDrive(database, { distanceM: 2000 });
-    await storeTestDrive(database, {
-      distanceM: 4000,
-      needsConfirmation: true,
-    });
-
-    expect((await listDrives(database, null, 1)).drives).toMatchObject([
-      { dayDistanceM: 3000 },
-    ]);
-  });
 });
 
 it('counts active days by the local start date', async () => {
@@ -218,8 +177,8 @@ it('skips pending drives and leaves sent drives unchanged', async () => {
 
   await skipPendingDrives(database, 'own');
 
-  expect((await listDrives(database, null, 2)).drives).toMatchObject([
-    { syncState: 'skipped' },
-    { syncState: 'sent' },
-  ]);
+  expect([
+    await getDrive(database, 'b'),
+    await getDrive(database, 'a'),
+  ]).toMatchObject([{ syncState: 'skipped' }, { syncState: 'sent' }]);
 });

@@ -3,6 +3,7 @@ import type { SimulatedDrive } from '../../dev/simulation/simulatedDrive';
 import { computeRouteCells } from '../../src/domain/geometry/computeRouteCells';
 import { DEFAULT_GAP_THRESHOLD_MS } from '../../src/domain/geometry/splitTrack';
 import { analyzeDrive } from '../../src/domain/statistics/analyzeDrive';
+import { joinRoutes } from '../../src/domain/trips/joinRoutes';
 import type { Replay } from '../../src/features/replay/utils/buildReplay';
 import { buildReplayPath } from '../../src/features/replay/utils/replayPath';
 import { buildReplaySources } from '../../src/features/replay/utils/replaySources';
@@ -11,15 +12,21 @@ const DRIFT_RADIUS_M = 5;
 
 export function buildTestReplay({ trackPoints }: SimulatedDrive): Replay {
   const { elevationProfile } = analyzeDrive(trackPoints);
-  const path = buildReplayPath({
-    estimatedStart: null,
-    gapThresholdMs: DEFAULT_GAP_THRESHOLD_MS,
-    trackPoints,
-    elevationProfile,
-  });
+  const route = joinRoutes([
+    {
+      estimatedStart: null,
+      gapThresholdMs: DEFAULT_GAP_THRESHOLD_MS,
+      trackPoints,
+      elevationProfile,
+      cellIds: computeRouteCells(trackPoints),
+      newCellIds: [],
+      events: [],
+    },
+  ]);
+  const path = buildReplayPath(route);
   return {
     ...path,
-    sources: buildReplaySources(path, computeRouteCells(trackPoints)),
+    sources: buildReplaySources(path, route),
   };
 }
 

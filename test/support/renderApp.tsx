@@ -70,7 +70,7 @@ export async function renderApp(platform: TestPlatform): Promise<AppServices> {
 /** Waits for the control named `name` on the top screen, and presses it. */
 export async function pressControl(
   name: string | RegExp,
-  role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
+  role: 'button' | 'tab' | 'radio' | 'switch' | 'checkbox' = 'button',
 ): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await runInAsyncAct(async () => {

@@ -24,7 +24,7 @@ import { HomeLinks } from './HomeLinks';
 const MAP_HEIGHT_FRACTION = 0.21;
 
 export function HomeHeader() {
-  const { t } = useTranslation('drives');
+  const { t } = useTranslation(['drives', 'search']);
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
@@ -67,6 +67,14 @@ export function HomeHeader() {
             onPress={() => navigation.navigate('Settings')}
           />
         </View>
+        {hasMap && (
+          <IconButton
+            icon="magnify"
+            accessibilityLabel={t('search:title')}
+            onPress={() => navigation.navigate('Search')}
+            style={styles.searchButton}
+          />
+        )}
       </View>
       <View style={styles.summary}>
         <LifetimeTotals />
@@ -88,6 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
   },
   title: { flexGrow: 1, flexShrink: 0 },
+  searchButton: { alignSelf: 'flex-end', marginRight: sizes.screenMargin },
   summary: {
     gap: spacing.md,
     paddingHorizontal: sizes.screenMargin,

@@ -1,6 +1,8 @@
+import type { Coordinate } from '../../../common/geo';
 import { SECOND_MS } from '../../../common/units';
 import type { DriveRoute, TrackPoint } from '../../shared/types/drive';
 import { splitRuns } from '../statistics/splitRuns';
+import { listEstimatedLines } from './routePath';
 
 /** The `gapThresholdMs` of every recorded drive. That of an imported track can be longer. */
 export const DEFAULT_GAP_THRESHOLD_MS = 60 * SECOND_MS;
@@ -46,4 +48,17 @@ export function splitTrack(
     };
   });
   return { segments, gaps };
+}
+
+/** Returns the measured segments of `route`, and the straight lines of its estimated start and gaps. */
+export function splitRoute(route: RouteTrack) {
+  const { segments, gaps } = splitTrack(
+    route.trackPoints,
+    route.gapThresholdMs,
+  );
+  const unmeasuredLines: Coordinate[][] = [
+    ...listEstimatedLines(route),
+    ...gaps.map(gap => [gap.from, gap.to]),
+  ];
+  return { segments, unmeasuredLines };
 }

@@ -1,13 +1,19 @@
-export { DayHeader } from './components/DayHeader';
-export { DriveListStatus } from './components/DriveListStatus';
 export { DriveRow } from './components/DriveRow';
 export { DriveUnavailable } from './components/DriveUnavailable';
+export { EmptyDriveList } from './components/EmptyDriveList';
+export { EntryDetail, type MenuProps } from './components/EntryDetail';
+export { EntryRow, type RowVariant } from './components/EntryRow';
 export { LifetimeTotals } from './components/LifetimeTotals';
-export { useDriveContent, useDrivePages } from './hooks/driveQueries';
+export { useEntry, useEntryContent } from './hooks/driveQueries';
 export { DriveDetailScreen } from './screens/DriveDetailScreen';
 export { RouteMapScreen } from './screens/RouteMapScreen';
 export {
-  type DriveListItem,
-  buildDriveListItems,
-} from './utils/buildDriveListItems';
-export { getDriveTitle } from './utils/getDriveTitle';
+  formatEntryDays,
+  formatEntryPeriod,
+  formatTimeRange,
+} from './utils/entryTimes';
+export {
+  formatRouteTitle,
+  getEntryTitle,
+  type NamedLeg,
+} from './utils/entryTitles';

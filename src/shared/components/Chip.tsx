@@ -15,6 +15,12 @@ interface ChipProps {
   onPress(): void;
   /** If set, the chip is one option of a radio group. */
   isSelected?: boolean;
+  /** Defaults to `isSelected`. */
+  isHighlighted?: boolean;
+  /** Adds a chevron. */
+  hasMenu?: boolean;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   /** Reduces the padding, for chips that stretch to share a row. */
   isCompact?: boolean;
   icon?: IconName;
@@ -26,16 +32,19 @@ export function Chip({
   label,
   onPress,
   isSelected,
+  isHighlighted = isSelected,
+  hasMenu = false,
+  accessibilityLabel = label,
   isCompact = false,
   icon,
   iconColor,
   style,
 }: ChipProps) {
-  const color = isSelected ? 'accent' : 'textSecondary';
+  const color = isHighlighted ? 'accent' : 'textSecondary';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.touchTarget, style]}
@@ -44,7 +53,7 @@ export function Chip({
         style={[
           styles.chip,
           isCompact && styles.compactChip,
-          isSelected && styles.selectedChip,
+          isHighlighted && styles.highlightedChip,
         ]}
       >
         {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
@@ -58,6 +67,7 @@ export function Chip({
         >
           {label}
         </Text>
+        {hasMenu && <Icon name="chevron-down" size={16} color={color} />}
       </View>
     </Touchable>
   );
@@ -83,7 +93,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   compactChip: { paddingHorizontal: spacing.sm },
-  selectedChip: {
+  highlightedChip: {
     backgroundColor: colors.surfaceAccent,
     borderColor: colors.accent,
   },

@@ -8,6 +8,7 @@ import { SearchField } from './SearchField';
 
 interface DebouncedSearchFieldProps {
   placeholder: string;
+  autoFocus?: boolean;
   /** Receives the trimmed text after a pause in typing. */
   onSearch(searchText: string): void;
 }
@@ -15,6 +16,7 @@ interface DebouncedSearchFieldProps {
 /** Owns its text, so that a keystroke does not re-render the list below. */
 export function DebouncedSearchField({
   placeholder,
+  autoFocus,
   onSearch,
 }: DebouncedSearchFieldProps) {
   const [text, setText] = useState('');
@@ -25,6 +27,7 @@ export function DebouncedSearchField({
   return (
     <View style={styles.field}>
       <SearchField
+        autoFocus={autoFocus}
         maxLength={MAX_SEARCH_QUERY_LENGTH}
         placeholder={placeholder}
         value={text}

@@ -1,13 +1,18 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DriveEventType } from './driveStatistics';
+import type { LabeledDayRange } from './history';
 
 export type RootStackParamList = {
   Onboarding: undefined;
   Drives: undefined;
+  Search: { dayRange?: LabeledDayRange; placeId?: string } | undefined;
   DriveDetail: { driveId: string };
-  RouteMap: { driveId: string; eventType?: DriveEventType };
-  Replay: { driveId: string };
-  ShareCard: { driveId: string };
+  TripDetail: { tripId: string };
+  /** Here and below, `entryId` is the ID of a drive or of a trip. */
+  CombineDrives: { entryId: string };
+  RouteMap: { entryId: string; eventType?: DriveEventType };
+  Replay: { entryId: string };
+  ShareCard: { entryId: string };
   Territory: { tab: 'season' | 'allTime' } | undefined;
   Leaderboards: undefined;
   CityStandings: undefined;

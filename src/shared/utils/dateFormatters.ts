@@ -1,25 +1,32 @@
 import { t } from 'i18next';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../common/units';
 import type { Clock } from '../types/device';
-import { getLocalDay, getToday } from './localDay';
+import { getLocalDay, getToday, getYear } from './localDay';
 import { memoize } from './memoize';
 
 const DAY_STYLES = {
   /** 8 Jan */
   short: { day: 'numeric', month: 'short' },
+  /** 8 Jan 2027 */
+  shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** Friday 8 Jan */
   medium: { weekday: 'long', day: 'numeric', month: 'short' },
   /** Friday 8 January 2027 */
   long: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-type DayStyle = keyof typeof DAY_STYLES;
+export type DayStyle = keyof typeof DAY_STYLES;
 
 // Callers add the UTC offset, so that a drive keeps the local time at which it was driven.
 const getUtcFormat = memoize(
   (locale: string, options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
 );
+
+/** Spanish writes months in lower case inside a sentence. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
 
 export function createDateFormatters(
   locale: string,
@@ -31,7 +38,7 @@ export function createDateFormatters(
     isoDate: string,
     options: Intl.DateTimeFormatOptions,
   ): string {
-    const isCurrentYear = getToday(clock).slice(0, 4) === isoDate.slice(0, 4);
+    const isCurrentYear = getYear(getToday(clock)) === getYear(isoDate);
     return getUtcFormat(
       locale,
       isCurrentYear ? options : { ...options, year: 'numeric' },
@@ -63,6 +70,15 @@ export function createDateFormatters(
 
     /** `month` is YYYY-MM, which is also a season ID. */
     formatMonth: (month: string) => formatIsoDate(month, { month: 'long' }),
+
+    formatMonthTitle: (month: string) =>
+      capitalizeText(formatIsoDate(month, { month: 'long' })),
+
+    /** Omits the year. */
+    formatShortMonth: (month: string) =>
+      capitalizeText(
+        getUtcFormat(locale, { month: 'short' }).format(Date.parse(month)),
+      ),
 
     formatTime: (
       timestampMs: number,

@@ -11,6 +11,15 @@ export function getLocalDay(
   return localTime.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
+/** Returns the YYYY-MM of a YYYY-MM-DD date. */
+export function getMonth(day: string): string {
+  return day.slice(0, 'YYYY-MM'.length);
+}
+
+export function getYear(isoDate: string): string {
+  return isoDate.slice(0, 'YYYY'.length);
+}
+
 /** Returns the current date in the phone's time zone, as YYYY-MM-DD. */
 export function getToday(clock: Clock): string {
   const timeMs = clock.getTimeMs();

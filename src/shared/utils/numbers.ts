@@ -21,3 +21,7 @@ export function roundToDecimals(value: number, decimalCount: number): number {
   // Adding 0 converts -0, which JSON cannot represent, to 0.
   return Math.round(value * factor) / factor + 0;
 }
+
+export function sumNumbers(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { computeDistanceM } from '../../../common/geo';
+import { joinRoutes } from '../../../src/domain/trips/joinRoutes';
 import { buildRouteMap } from '../../../src/features/drives/utils/buildRouteMap';
 import { buildReplay } from '../../../src/features/replay/utils/buildReplay';
 import { createTestPlatform } from '../../support/createTestPlatform';
@@ -23,7 +24,7 @@ describe('a route with an estimated start', () => {
   });
 
   it('has a dashed line from the parking position on the map', async () => {
-    const { sources } = await buildRouteMap(recording.route);
+    const { sources } = await buildRouteMap(joinRoutes([recording.route]));
 
     const dashedSource = sources.find(source => source.id === 'route-gaps');
     const coordinates = [PARKING_POINT, recording.route.trackPoints[0]!].map(
@@ -38,7 +39,8 @@ describe('a route with an estimated start', () => {
   });
 
   it('is replayed from the parking position, without a speed', async () => {
-    const [keyframe] = (await buildReplay(recording.route))!.keyframes;
+    const [keyframe] = (await buildReplay(joinRoutes([recording.route])))!
+      .keyframes;
 
     expect(computeDistanceM(keyframe!.coordinate, PARKING_POINT)).toBeLessThan(
       1,
@@ -50,7 +52,7 @@ describe('a route with an estimated start', () => {
     const { distanceM, durationS } = recording.drive;
 
     expect(
-      (await buildReplay(recording.route))!.keyframes.at(-1),
+      (await buildReplay(joinRoutes([recording.route])))!.keyframes.at(-1),
     ).toMatchObject({
       distanceM: expect.closeTo(distanceM, 0),
       elapsedS: durationS,

@@ -3,6 +3,7 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { REVOKED_ACCESS_TOKEN } from '../../../dev/fakes/map/revokedAccessToken';
 import { createAppServices } from '../../../src/app/createAppServices';
 import { computeCenterOffset } from '../../../src/domain/geometry/camera';
+import { joinRoutes } from '../../../src/domain/trips/joinRoutes';
 import { ReplayPlayer } from '../../../src/features/replay/components/ReplayPlayer';
 import {
   buildReplay,
@@ -11,14 +12,12 @@ import {
 import type { AppServices } from '../../../src/services/appServices';
 import { MAP_LOAD_TIMEOUT_MS } from '../../../src/shared/map/hooks/useMapFallback';
 import { advanceTime } from '../../support/advanceTime';
-import {
-  createTestDrive,
-  createTestRoute,
-} from '../../support/createTestDrive';
+import { createTestRoute } from '../../support/createTestDrive';
 import {
   createTestPlatform,
   type TestPlatform,
 } from '../../support/createTestPlatform';
+import { createDriveEntry } from '../../support/testEntries';
 import { getFakeMap } from '../../support/fakeMap';
 import { TestProviders } from '../../support/TestProviders';
 
@@ -30,7 +29,7 @@ let replay: Replay;
 async function renderPlayer() {
   render(
     <TestProviders services={services}>
-      <ReplayPlayer drive={createTestDrive()} replay={replay} />
+      <ReplayPlayer entry={createDriveEntry()} replay={replay} />
     </TestProviders>,
   );
   await advanceTime(0);
@@ -56,7 +55,7 @@ beforeEach(async () => {
   platform = await createTestPlatform();
   platform.animationSupport.isMotionReduced = () => false;
   services = createAppServices(platform);
-  replay = (await buildReplay(createTestRoute()))!;
+  replay = (await buildReplay(joinRoutes([createTestRoute()])))!;
   jest.useFakeTimers();
 });
 

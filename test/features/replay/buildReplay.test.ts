@@ -11,6 +11,7 @@ import {
 } from '../../../dev/simulation/legs';
 import { computeRouteCells } from '../../../src/domain/geometry/computeRouteCells';
 import { analyzeDrive } from '../../../src/domain/statistics/analyzeDrive';
+import { joinRoutes } from '../../../src/domain/trips/joinRoutes';
 import {
   buildReplay,
   type Replay,
@@ -39,7 +40,9 @@ describe('buildReplay', () => {
   it('returns null for a route with one point', async () => {
     const trackPoints = buildDrive([KILOMETER]).trackPoints.slice(0, 1);
 
-    expect(await buildReplay({ ...createTestRoute(), trackPoints })).toBeNull();
+    expect(
+      await buildReplay(joinRoutes([{ ...createTestRoute(), trackPoints }])),
+    ).toBeNull();
   });
 
   it('ends at the last point, with the distance and duration of the statistics', () => {

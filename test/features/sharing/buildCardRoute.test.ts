@@ -10,6 +10,7 @@ import {
 } from '../../../dev/simulation/legs';
 import type { SimulatedDrive } from '../../../dev/simulation/simulatedDrive';
 import { listPrivacyZones } from '../../../src/domain/places/privacyZones';
+import { joinRoutes } from '../../../src/domain/trips/joinRoutes';
 import { buildCardRoute } from '../../../src/features/sharing/utils/buildCardRoute';
 import { projectCardRoute } from '../../../src/features/sharing/utils/projectCardRoute';
 import type { ZoneSize } from '../../../src/shared/types/place';
@@ -31,7 +32,10 @@ async function buildCard(drive: SimulatedDrive, zoneSize?: ZoneSize) {
     endpoints.map(endpoint => createTestPlace(endpoint, zoneSize)),
     { hideParking: true },
   );
-  const cardRoute = await buildCardRoute({ ...route, newCellIds: [] }, zones);
+  const cardRoute = await buildCardRoute(
+    joinRoutes([{ ...route, newCellIds: [] }]),
+    zones,
+  );
   const distancesM = listCardCoordinates(cardRoute).flatMap(coordinate =>
     zones.map(zone => computeDistanceM(coordinate, zone.center)),
   );
@@ -127,10 +131,12 @@ it.each([
     const route = createTestRoute();
     const start = offsetCoordinate(route.trackPoints[0]!, -2000, 0);
     const { gaps } = await buildCardRoute(
-      {
-        ...route,
-        estimatedStart: { ...start, distanceM: 2000, durationS: 200 },
-      },
+      joinRoutes([
+        {
+          ...route,
+          estimatedStart: { ...start, distanceM: 2000, durationS: 200 },
+        },
+      ]),
       listPrivacyZones([createTestPlace(start, zoneSize)], {
         hideParking: true,
       }),
@@ -190,7 +196,7 @@ it('draws the parent cells of a long drive, except those near an end', async () 
 it('separates new cells from repeated ones', async () => {
   const route = createTestRoute();
   const { newCells, repeatedCells } = await buildCardRoute(
-    { ...route, newCellIds: route.cellIds.slice(7, 9) },
+    joinRoutes([{ ...route, newCellIds: route.cellIds.slice(7, 9) }]),
     [],
   );
   expect(newCells).toHaveLength(2);
@@ -200,11 +206,13 @@ it('separates new cells from repeated ones', async () => {
 it('draws nothing for a route of one point', async () => {
   const route = createTestRoute();
   const cardRoute = await buildCardRoute(
-    {
-      ...route,
-      trackPoints: route.trackPoints.slice(0, 1),
-      cellIds: route.cellIds.slice(0, 1),
-    },
+    joinRoutes([
+      {
+        ...route,
+        trackPoints: route.trackPoints.slice(0, 1),
+        cellIds: route.cellIds.slice(0, 1),
+      },
+    ]),
     [{ center: route.trackPoints[0]!, radiusM: 500 }],
   );
   expect(projectCardRoute(cardRoute, 'detailed', INSETS_PX)).toBeNull();

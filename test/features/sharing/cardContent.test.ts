@@ -6,19 +6,28 @@ import type { Drive } from '../../../src/shared/types/drive';
 import type { Units } from '../../../src/shared/types/settings';
 import { createDateFormatters } from '../../../src/shared/utils/dateFormatters';
 import { createQuantityFormatters } from '../../../src/shared/utils/quantityFormatters';
-import { createTestDrive } from '../../support/createTestDrive';
+import { createDriveEntry, createTripEntry } from '../../support/testEntries';
 
 initializeI18n('en-IE');
+
+function createFormatters(units: Units) {
+  return {
+    ...createQuantityFormatters('en-IE', units),
+    ...createDateFormatters('en-IE', true, new FakeClock()),
+  };
+}
 
 function buildContent(
   variant: CardVariant,
   overrides: Partial<Drive> = {},
   units: Units = 'km',
 ) {
-  return buildCardContent(createTestDrive(overrides), variant, {
-    ...createQuantityFormatters('en-IE', units),
-    ...createDateFormatters('en-IE', true, new FakeClock()),
-  });
+  return buildCardContent(
+    createDriveEntry(overrides),
+    null,
+    variant,
+    createFormatters(units),
+  );
 }
 
 it('limits the simple card to place, date, distance and time', () => {
@@ -91,3 +100,11 @@ it.each(['simple', 'detailed'] as const)(
     );
   },
 );
+
+it("dates a trip's card from its first day to its last", () => {
+  const trip = createTripEntry({ day: '2026-12-30' }, { day: '2027-01-02' });
+
+  expect(
+    buildCardContent(trip, null, 'simple', createFormatters('km')).date,
+  ).toBe('30 Dec 2026 – 2 Jan 2027');
+});

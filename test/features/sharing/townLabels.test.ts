@@ -7,6 +7,7 @@ import {
 } from '../../../common/geo';
 import { computeRouteCells } from '../../../src/domain/geometry/computeRouteCells';
 import { listPrivacyZones } from '../../../src/domain/places/privacyZones';
+import { joinRoutes } from '../../../src/domain/trips/joinRoutes';
 import { buildCardRoute } from '../../../src/features/sharing/utils/buildCardRoute';
 import { projectCardRoute } from '../../../src/features/sharing/utils/projectCardRoute';
 import { sampleLines } from '../../../src/features/sharing/utils/sampleLines';
@@ -36,7 +37,9 @@ async function drawCard(waypoints: Coordinate[], zoneSize?: ZoneSize) {
     createTestPlace(position, zoneSize),
   );
   const cardRoute = await buildCardRoute(
-    { ...route, trackPoints, cellIds: computeRouteCells(trackPoints) },
+    joinRoutes([
+      { ...route, trackPoints, cellIds: computeRouteCells(trackPoints) },
+    ]),
     listPrivacyZones(places, { hideParking: true }),
   );
   return projectCardRoute(cardRoute, 'simple', INSETS_PX)!;

@@ -6,21 +6,19 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { RenameSheet } from '../../../shared/components/RenameSheet';
 import { colors } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
-import type { Drive } from '../../../shared/types/drive';
+import type { DriveEntry } from '../../../shared/types/history';
 import { useDriveExport } from '../../transfer';
 import { useDriveMutations } from '../hooks/driveQueries';
-import { getDriveTitle } from '../utils/getDriveTitle';
+import { getEntryTitle } from '../utils/entryTitles';
 import { DeleteDriveSheet } from './DeleteDriveSheet';
+import type { MenuProps } from './EntryDetail';
 
-interface DriveActionsProps {
-  drive: Drive;
-  isMenuVisible: boolean;
-  onCloseMenu(): void;
+interface DriveActionsProps extends MenuProps {
+  drive: DriveEntry;
 }
 
 type SheetName = 'rename' | 'delete';
 
-/** The overflow menu and the sheets that it opens. */
 export function DriveActions({
   drive,
   isMenuVisible,
@@ -38,6 +36,11 @@ export function DriveActions({
     setVisibleSheet(name);
   }
 
+  function openDrivePicker() {
+    onCloseMenu();
+    navigation.navigate('CombineDrives', { entryId: drive.id });
+  }
+
   async function exportDrive() {
     await exportAction.run();
     onCloseMenu();
@@ -53,6 +56,14 @@ export function DriveActions({
             trailing={null}
             onPress={() => openSheet('rename')}
           />
+          {drive.tripId === null && !drive.needsConfirmation && (
+            <ListRow
+              icon="link-variant"
+              title={t('actions.combine')}
+              trailing={null}
+              onPress={openDrivePicker}
+            />
+          )}
           <ListRow
             icon="file-export-outline"
             title={t('actions.export')}
@@ -76,7 +87,7 @@ export function DriveActions({
         isVisible={visibleSheet === 'rename'}
         title={t('renameTitle')}
         name={drive.name}
-        defaultTitle={getDriveTitle({ ...drive, name: null })}
+        defaultTitle={getEntryTitle({ ...drive, name: null })}
         onSave={renameDrive}
         onClose={closeSheet}
       />

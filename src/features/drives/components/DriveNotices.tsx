@@ -10,14 +10,11 @@ interface DriveNoticesProps {
   drive: Drive;
 }
 
-/** Two fixes of a standing car can be this far apart. It is shown as 0.1 in both km and mi. */
-const MIN_SHOWN_GAP_DISTANCE_M = 100;
-
-/** Everything that qualifies the numbers of a finished drive. */
+/** How a finished drive began and ended, and whether it counts. */
 export function DriveNotices({ drive }: DriveNoticesProps) {
   const { t } = useTranslation('driveDetail');
   const navigation = useAppNavigation();
-  const { formatDistance, formatDuration } = useFormatters();
+  const { formatDistance } = useFormatters();
 
   return (
     <>
@@ -33,22 +30,6 @@ export function DriveNotices({ drive }: DriveNoticesProps) {
             distance: formatDistance(drive.estimatedStart.distanceM).text,
           })}
           message={t('estimatedStart.message')}
-        />
-      )}
-      {drive.gapDurationS > 0 && (
-        <Notice
-          icon="crosshairs-off"
-          color="textSecondary"
-          title={t('gap.title', {
-            duration: formatDuration(drive.gapDurationS).text,
-          })}
-          message={
-            drive.gapDistanceM < MIN_SHOWN_GAP_DISTANCE_M
-              ? t('gap.haltMessage')
-              : t('gap.message', {
-                  distance: formatDistance(drive.gapDistanceM).text,
-                })
-          }
         />
       )}
     </>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import type { Drive } from '../../../shared/types/drive';
 import type {
   DriveEventType,
+  DriveStatistics,
   ElevationPoint,
 } from '../../../shared/types/driveStatistics';
 import { buildStatisticItems } from '../utils/statisticItems';
@@ -12,7 +12,7 @@ import { CHART_HEIGHT } from './ElevationPlot';
 import { StatisticSection } from './StatisticSection';
 
 interface DriveStatisticSectionsProps {
-  drive: Drive;
+  statistics: DriveStatistics;
   /** Undefined while the route is loading. */
   elevationProfile: ElevationPoint[] | undefined;
   onSelectPoint(point: ElevationPoint): void;
@@ -20,15 +20,15 @@ interface DriveStatisticSectionsProps {
 }
 
 export function DriveStatisticSections({
-  drive,
+  statistics,
   elevationProfile,
   onSelectPoint,
   onShowEvents,
 }: DriveStatisticSectionsProps) {
   const { t } = useTranslation('driveDetail');
-  const items = buildStatisticItems(drive, useFormatters());
-  const hasAltitude = drive.maxAltM !== null;
-  const hasMotion = drive.laneChanges !== null;
+  const items = buildStatisticItems(statistics, useFormatters());
+  const hasAltitude = statistics.maxAltM !== null;
+  const hasMotion = statistics.laneChanges !== null;
 
   return (
     <>
@@ -46,7 +46,7 @@ export function DriveStatisticSections({
         {elevationProfile && elevationProfile.length > 1 && (
           <ElevationChart
             profile={elevationProfile}
-            totalDistanceM={drive.distanceM}
+            totalDistanceM={statistics.distanceM}
             onSelectPoint={onSelectPoint}
           />
         )}

@@ -5,12 +5,14 @@ import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, sizes, spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import type { Drive } from '../../../shared/types/drive';
-import type { DriveEventType } from '../../../shared/types/driveStatistics';
+import type {
+  DriveEventType,
+  DriveStatistics,
+} from '../../../shared/types/driveStatistics';
 import { EVENT_TYPES } from '../utils/eventTypes';
 
 interface EventTypeTabsProps {
-  drive: Drive;
+  statistics: DriveStatistics;
   /** Null selects the route without events. */
   selectedType: DriveEventType | null;
   onSelect(eventType: DriveEventType | null): void;
@@ -25,7 +27,7 @@ interface Tab {
 
 /** Shows a tab for the route, and one for each type of event that occurred. */
 export function EventTypeTabs({
-  drive,
+  statistics,
   selectedType,
   onSelect,
 }: EventTypeTabsProps) {
@@ -41,7 +43,7 @@ export function EventTypeTabs({
   ];
   for (const eventType of Object.keys(EVENT_TYPES) as DriveEventType[]) {
     const { statistic, icon } = EVENT_TYPES[eventType];
-    const count = drive[statistic];
+    const count = statistics[statistic];
     if (count) {
       tabs.push({
         eventType,

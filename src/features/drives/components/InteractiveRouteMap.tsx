@@ -14,7 +14,7 @@ import {
   type AppMapHandle,
 } from '../../../shared/map/components/AppMap';
 import { buildEventSource } from '../../../shared/map/utils/pointSources';
-import type { Drive } from '../../../shared/types/drive';
+import type { HistoryEntry } from '../../../shared/types/history';
 import type {
   DriveEvent,
   DriveEventType,
@@ -25,7 +25,7 @@ import { EventStepper } from './EventStepper';
 import { EventTypeTabs } from './EventTypeTabs';
 
 interface InteractiveRouteMapProps {
-  drive: Drive;
+  entry: HistoryEntry;
   routeMap: RouteMap;
   initialEventType: DriveEventType | null;
 }
@@ -34,7 +34,7 @@ interface InteractiveRouteMapProps {
 const EVENT_ZOOM = 15;
 
 export function InteractiveRouteMap({
-  drive,
+  entry,
   routeMap,
   initialEventType,
 }: InteractiveRouteMapProps) {
@@ -98,14 +98,14 @@ export function InteractiveRouteMap({
               key={eventType}
               eventType={eventType}
               events={events}
-              utcOffsetMinutes={drive.utcOffsetMinutes}
+              utcOffsetMinutes={entry.utcOffsetMinutes}
               onSelectEvent={showEvent}
             />
           )}
           {!eventType && hasProfile && (
             <ElevationChart
               profile={routeMap.elevationProfile}
-              totalDistanceM={drive.distanceM}
+              totalDistanceM={entry.distanceM}
               onSelectPoint={point => mapRef.current?.setMarker(point)}
             />
           )}
@@ -115,7 +115,7 @@ export function InteractiveRouteMap({
             </Text>
           )}
           <EventTypeTabs
-            drive={drive}
+            statistics={entry}
             selectedType={eventType}
             onSelect={selectEventType}
           />

@@ -1,32 +1,19 @@
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { confirmDrive } from '../../../database/driveCompletion';
-import {
-  getDrive,
-  getDriveRoute,
-  listDrives,
-  type DriveCursor,
-} from '../../../database/driveQueries';
 import { deleteDrive, renameDrive } from '../../../database/driveRepository';
+import { getEntry, getEntryRoute } from '../../../database/historyQueries';
 import { getLifetimeTotals } from '../../../database/totalsRepository';
+import {
+  isFinalizingEntry,
+  listEntryDrives,
+} from '../../../domain/trips/historyEntries';
 import { useServices } from '../../../shared/hooks/useServices';
-import type { DriveRoute } from '../../../shared/types/drive';
+import type { EntryRoute, HistoryEntry } from '../../../shared/types/history';
 import {
   invalidateLocalQueries,
   LOCAL_QUERY_KEY,
 } from '../../../shared/utils/queryClient';
-
-export const DRIVE_PAGE_SIZE = 30;
-
-export function useDrivePages() {
-  const { database } = useServices();
-  return useInfiniteQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'drivePages'],
-    queryFn: ({ pageParam }) =>
-      listDrives(database, pageParam, DRIVE_PAGE_SIZE),
-    initialPageParam: null as DriveCursor | null,
-    getNextPageParam: page => page.nextCursor,
-  });
-}
+import { buildRouteMap } from '../utils/buildRouteMap';
 
 export function useLifetimeTotals() {
   const { database } = useServices();
@@ -36,56 +23,57 @@ export function useLifetimeTotals() {
   });
 }
 
-/** `data` is null if the drive was deleted. */
-export function useDrive(driveId: string) {
+/** `data` is null if the drive or trip no longer exists. */
+export function useEntry(entryId: string) {
   const { database } = useServices();
   return useQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'drive', driveId],
-    queryFn: () => getDrive(database, driveId),
-  });
-}
-
-/** `data` is null if the drive was deleted or is still finalizing. */
-export function useDriveRoute(driveId: string) {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'driveRoute', driveId],
-    queryFn: () => getDriveRoute(database, driveId),
-    // A stored route is immutable and large: it is read once, and released with its last screen.
-    staleTime: query => (query.state.data ? 'static' : Infinity),
-    gcTime: 0,
+    queryKey: [LOCAL_QUERY_KEY, 'entry', entryId],
+    queryFn: () => getEntry(database, entryId),
   });
 }
 
 /**
- * Loads a drive and derives `content` from its route, once for all mounted screens that use the
- * same `contentKey`. `drive` is null if it no longer exists. `content` stays undefined while the
- * drive is finalizing.
+ * Loads a drive or trip and derives `content` from its route, once for all mounted screens that
+ * use the same `contentKey`. `entry` is null if it no longer exists. `content` stays undefined while
+ * the drive is finalizing.
  */
-export function useDriveContent<Content>(
-  driveId: string,
+export function useEntryContent<Content>(
+  entryId: string,
   contentKey: string,
-  buildContent: (route: DriveRoute) => Promise<Content>,
+  buildContent: (route: EntryRoute, entry: HistoryEntry) => Promise<Content>,
 ) {
-  const driveQuery = useDrive(driveId);
-  const routeQuery = useDriveRoute(driveId);
+  const { database } = useServices();
+  const entryQuery = useEntry(entryId);
+  const entry = entryQuery.data;
+  const hasRoute = entry && !isFinalizingEntry(entry);
+  const driveIds = hasRoute && listEntryDrives(entry).map(drive => drive.id);
+  // A stored route is immutable and large: it is read once, and released with its last screen.
+  const options = { staleTime: 'static', gcTime: 0 } as const;
+  const routeQuery = useQuery({
+    ...options,
+    queryKey: [LOCAL_QUERY_KEY, 'entryRoute', driveIds],
+    queryFn: hasRoute ? () => getEntryRoute(database, entry) : skipToken,
+  });
   const route = routeQuery.data;
   const contentQuery = useQuery({
-    queryKey: [LOCAL_QUERY_KEY, contentKey, driveId],
-    queryFn: route ? () => buildContent(route) : skipToken,
-    staleTime: 'static',
-    gcTime: 0,
+    ...options,
+    queryKey: [LOCAL_QUERY_KEY, contentKey, driveIds],
+    queryFn: entry && route ? () => buildContent(route, entry) : skipToken,
   });
-  const failedQueries = [driveQuery, routeQuery, contentQuery].filter(
+  const failedQueries = [entryQuery, routeQuery, contentQuery].filter(
     query => query.isError,
   );
 
   return {
-    drive: driveQuery.data?.status === 'discarded' ? null : driveQuery.data,
+    entry,
     content: contentQuery.data,
     isError: failedQueries.length > 0,
     retryLoad: () => failedQueries.forEach(query => query.refetch()),
   };
+}
+
+export function useRouteMap(entryId: string) {
+  return useEntryContent(entryId, 'routeMap', buildRouteMap);
 }
 
 /** Each function resolves once the screens show the change. */

@@ -9,28 +9,28 @@ import { mapColors } from '../../../shared/constants/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { DriveUnavailable } from '../components/DriveUnavailable';
 import { InteractiveRouteMap } from '../components/InteractiveRouteMap';
-import { useRouteMap } from '../hooks/useRouteMap';
-import { getDriveTitle } from '../utils/getDriveTitle';
+import { useRouteMap } from '../hooks/driveQueries';
+import { getEntryTitle } from '../utils/entryTitles';
 
 export function RouteMapScreen({ route }: ScreenProps<'RouteMap'>) {
-  const { driveId, eventType = null } = route.params;
+  const { entryId, eventType = null } = route.params;
   const safeArea = useSafeAreaInsets();
-  const { drive, routeMap, isError, retryLoad } = useRouteMap(driveId);
+  const { entry, content: routeMap, isError, retryLoad } = useRouteMap(entryId);
 
-  if (isError || drive === null) {
+  if (isError || entry === null) {
     return <DriveUnavailable isError={isError} onRetry={retryLoad} />;
   }
   return (
     <View style={styles.screen}>
-      {drive && routeMap && (
+      {entry && routeMap && (
         <InteractiveRouteMap
-          drive={drive}
+          entry={entry}
           routeMap={routeMap}
           initialEventType={eventType}
         />
       )}
       <EdgeFade edge="top" height={safeArea.top + 1.5 * SCREEN_HEADER_HEIGHT} />
-      <ScreenHeader isFloating title={drive && getDriveTitle(drive)} />
+      <ScreenHeader isFloating title={entry && getEntryTitle(entry)} />
     </View>
   );
 }

@@ -4,12 +4,12 @@ import {
   buildRouteCellSource,
   buildRouteSources,
 } from '../../../shared/map/utils/routeSources';
-import type { DriveRoute } from '../../../shared/types/drive';
+import type { EntryRoute } from '../../../shared/types/history';
 import type { CameraTarget, MapSource } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 
 export interface RouteMap extends Pick<
-  DriveRoute,
+  EntryRoute,
   'events' | 'elevationProfile'
 > {
   sources: MapSource[];
@@ -21,16 +21,16 @@ export interface RouteMap extends Pick<
 const BOTTOM_MARGIN_FRACTION = 0.2;
 
 /** Runs each step in its own task, so that a long route does not delay touches. */
-export async function buildRouteMap(route: DriveRoute): Promise<RouteMap> {
+export async function buildRouteMap(route: EntryRoute): Promise<RouteMap> {
   const { events, elevationProfile } = route;
   await yieldToEventLoop();
-  const bounds = computeBounds(getRoutePath(route));
+  const bounds = computeBounds(route.legs.flatMap(getRoutePath));
   if (!bounds) {
-    throw new Error('route.trackPoints is empty');
+    throw new Error('route.legs have no track points');
   }
   const south =
     bounds.south - BOTTOM_MARGIN_FRACTION * (bounds.north - bounds.south);
-  const lineSources = buildRouteSources(route);
+  const lineSources = buildRouteSources(...route.legs);
   await yieldToEventLoop();
   return {
     sources: [buildRouteCellSource(route), ...lineSources],

@@ -10,7 +10,7 @@ import {
 } from '../../../../common/seasons';
 import { BottomSheet } from '../../../shared/components/BottomSheet';
 import { Icon } from '../../../shared/components/Icon';
-import { ListRow } from '../../../shared/components/ListRow';
+import { RadioRow } from '../../../shared/components/RadioRow';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { sizes } from '../../../shared/constants/theme';
@@ -45,20 +45,13 @@ function PeriodOptions({ value, onChange }: PeriodPickerProps) {
   return (
     <View role="radiogroup" aria-label={t('period')}>
       {PERIODS.map(period => (
-        <Touchable
+        <RadioRow
           key={period}
-          role="radio"
-          aria-checked={period === value}
+          title={t(`periods.${period}.long`)}
+          subtitle={describePeriod(period)}
+          isSelected={period === value}
           onPress={() => onChange(period)}
-        >
-          <ListRow
-            title={t(`periods.${period}.long`)}
-            subtitle={describePeriod(period)}
-            trailing={
-              period === value && <Icon name="check-circle" color="accent" />
-            }
-          />
-        </Touchable>
+        />
       ))}
     </View>
   );

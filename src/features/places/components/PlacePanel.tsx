@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
 import { IconButton } from '../../../shared/components/IconButton';
 import { RenameSheet } from '../../../shared/components/RenameSheet';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { ListedPlace } from '../../../shared/types/place';
@@ -20,6 +22,7 @@ interface PlacePanelProps {
 
 export function PlacePanel({ place }: PlacePanelProps) {
   const { t } = useTranslation('places');
+  const navigation = useAppNavigation();
   const { formatDay } = useFormatters();
   const updatePlace = usePlaceUpdate(place.id);
   const updateAction = useAsyncAction(updatePlace);
@@ -76,6 +79,15 @@ export function PlacePanel({ place }: PlacePanelProps) {
         place={place}
         onChange={zoneSize => updateAction.run({ zoneSize })}
       />
+      {place.visitCount > 0 && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="format-list-bulleted"
+          label={t('showDrives')}
+          onPress={() => navigation.navigate('Search', { placeId: place.id })}
+        />
+      )}
       <RenameSheet
         isVisible={isRenaming}
         title={t('rename')}

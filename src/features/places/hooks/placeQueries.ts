@@ -62,11 +62,12 @@ export function usePlacesInBounds(bounds: Bounds | undefined) {
   });
 }
 
-export function usePlace(placeId: string) {
+/** An undefined `placeId` disables the query. */
+export function usePlace(placeId: string | undefined) {
   const { database } = useServices();
   return useQuery({
     queryKey: [LOCAL_QUERY_KEY, 'place', placeId],
-    queryFn: () => getPlace(database, placeId),
+    queryFn: placeId ? () => getPlace(database, placeId) : skipToken,
   });
 }
 

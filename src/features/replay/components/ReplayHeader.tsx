@@ -13,11 +13,11 @@ import { sizes } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { FALLBACK_ICONS } from '../../../shared/map/components/MapFallbackNotice';
 import type { MapFallbackReason } from '../../../shared/map/hooks/useMapFallback';
-import type { Drive } from '../../../shared/types/drive';
-import { getDriveTitle } from '../../drives';
+import type { HistoryEntry } from '../../../shared/types/history';
+import { formatEntryDays, getEntryTitle } from '../../drives';
 
 interface ReplayHeaderProps {
-  drive: Drive;
+  entry: HistoryEntry;
   fallbackReason: MapFallbackReason | null;
   onRetry(): void;
 }
@@ -26,13 +26,13 @@ interface ReplayHeaderProps {
 const FADE_EXTENSION = 40;
 
 export function ReplayHeader({
-  drive,
+  entry,
   fallbackReason,
   onRetry,
 }: ReplayHeaderProps) {
   const { t } = useTranslation('replay');
   const insets = useSafeAreaInsets();
-  const { formatDay } = useFormatters();
+  const days = formatEntryDays(entry, useFormatters());
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
   return (
     <>
@@ -53,12 +53,10 @@ export function ReplayHeader({
         content={
           <>
             <Text role="heading" variant="heading" {...textProps}>
-              {getDriveTitle(drive)}
+              {getEntryTitle(entry)}
             </Text>
             <Text variant="caption" color="textSecondary" {...textProps}>
-              {[drive.startPlace, formatDay(drive.day)]
-                .filter(Boolean)
-                .join(' · ')}
+              {[entry.startPlace, days].filter(Boolean).join(' · ')}
             </Text>
           </>
         }

@@ -5,7 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
-import type { Drive } from '../../../shared/types/drive';
+import type { HistoryEntry } from '../../../shared/types/history';
 import type { Replay } from '../utils/buildReplay';
 import {
   selectHasEnded,
@@ -17,7 +17,7 @@ import { ReplayStatistics } from './ReplayStatistics';
 import { ScrubBar } from './ScrubBar';
 
 interface ReplayPanelProps {
-  drive: Drive;
+  entry: HistoryEntry;
   replay: Replay;
   playbackStore: PlaybackStore;
 }
@@ -31,7 +31,7 @@ function selectMainAction(state: PlaybackState) {
 }
 
 export function ReplayPanel({
-  drive,
+  entry,
   replay,
   playbackStore,
 }: ReplayPanelProps) {
@@ -42,7 +42,7 @@ export function ReplayPanel({
   return (
     <Card style={styles.panel}>
       <ReplayStatistics
-        drive={drive}
+        entry={entry}
         replay={replay}
         playbackStore={playbackStore}
       />

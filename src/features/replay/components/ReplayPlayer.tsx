@@ -8,7 +8,7 @@ import { useBottomPadding } from '../../../shared/hooks/useBottomPadding';
 import { useLayoutSize } from '../../../shared/hooks/useLayoutSize';
 import { AppMap } from '../../../shared/map/components/AppMap';
 import type { MapStatus } from '../../../shared/map/hooks/useMapFallback';
-import type { Drive } from '../../../shared/types/drive';
+import type { HistoryEntry } from '../../../shared/types/history';
 import { usePlaybackStore } from '../hooks/usePlaybackStore';
 import { useReplayMap } from '../hooks/useReplayMap';
 import type { Replay } from '../utils/buildReplay';
@@ -18,12 +18,12 @@ import { ReplayHeader } from './ReplayHeader';
 import { ReplayPanel } from './ReplayPanel';
 
 interface ReplayPlayerProps {
-  drive: Drive;
+  entry: HistoryEntry;
   replay: Replay;
 }
 
 /** Does not re-render during playback: frames reach the map and the panel through the store. */
-export function ReplayPlayer({ drive, replay }: ReplayPlayerProps) {
+export function ReplayPlayer({ entry, replay }: ReplayPlayerProps) {
   const { t } = useTranslation('replay');
   const [{ fallbackReason, isLoading }, setMapStatus] = useState<MapStatus>({
     fallbackReason: null,
@@ -56,7 +56,7 @@ export function ReplayPlayer({ drive, replay }: ReplayPlayerProps) {
       {isLoading && <MapLoadingOverlay />}
       <View onLayout={header.onLayout}>
         <ReplayHeader
-          drive={drive}
+          entry={entry}
           fallbackReason={fallbackReason}
           onRetry={() => mapRef.current?.retryLoad()}
         />
@@ -66,7 +66,7 @@ export function ReplayPlayer({ drive, replay }: ReplayPlayerProps) {
         style={[styles.footer, { paddingBottom }]}
       >
         <ReplayPanel
-          drive={drive}
+          entry={entry}
           replay={replay}
           playbackStore={playbackStore}
         />

@@ -5,7 +5,7 @@ import { HOUR_MS, SECOND_MS } from '../../../../common/units';
 import { Statistic } from '../../../shared/components/Statistic';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import type { Drive } from '../../../shared/types/drive';
+import type { HistoryEntry } from '../../../shared/types/history';
 import { formatElapsedTime } from '../../../shared/utils/quantityFormatters';
 import { useKeyframeIndex } from '../hooks/useKeyframeIndex';
 import type { Replay } from '../utils/buildReplay';
@@ -13,7 +13,7 @@ import { selectHasEnded, type PlaybackStore } from '../utils/playbackStore';
 import { KEYFRAMES_PER_SECOND } from '../utils/replayTiming';
 
 interface ReplayStatisticsProps {
-  drive: Drive;
+  entry: HistoryEntry;
   replay: Replay;
   playbackStore: PlaybackStore;
 }
@@ -24,7 +24,7 @@ const NOT_MEASURED = { value: '–' };
 
 /** Shows the values at the playback position, and a summary of the drive once it has ended. */
 export function ReplayStatistics({
-  drive,
+  entry,
   replay,
   playbackStore,
 }: ReplayStatisticsProps) {
@@ -37,9 +37,9 @@ export function ReplayStatistics({
     KEYFRAMES_PER_SECOND / UPDATES_PER_SECOND,
   );
   const keyframe = replay.keyframes[index]!;
-  const speedMps = hasEnded ? drive.avgSpeedMps : keyframe.speedMps;
+  const speedMps = hasEnded ? entry.avgSpeedMps : keyframe.speedMps;
   const altitudeM = hasEnded
-    ? drive.maxAltM
+    ? entry.maxAltM
     : (replay.altitudesM?.[index] ?? null);
   const statistics = [
     { label: t('statistics.distance'), ...formatDistance(keyframe.distanceM) },
@@ -54,7 +54,7 @@ export function ReplayStatistics({
       // A single fix can report a spike above the sustained top speed.
       ...(speedMps === null
         ? NOT_MEASURED
-        : formatSpeed(Math.min(speedMps, drive.topSpeedMps ?? Infinity))),
+        : formatSpeed(Math.min(speedMps, entry.topSpeedMps ?? Infinity))),
     },
     {
       label: t(hasEnded ? 'statistics.highestPoint' : 'statistics.altitude'),

@@ -1,22 +1,22 @@
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { DriveUnavailable, useDriveContent } from '../../drives';
+import { DriveUnavailable, useEntryContent } from '../../drives';
 import { ReplayPlayer } from '../components/ReplayPlayer';
 import { ReplaySkeleton } from '../components/ReplaySkeleton';
 import { buildReplay } from '../utils/buildReplay';
 
 export function ReplayScreen({ route }: ScreenProps<'Replay'>) {
   const {
-    drive,
+    entry,
     content: replay,
     isError,
     retryLoad,
-  } = useDriveContent(route.params.driveId, 'replay', buildReplay);
+  } = useEntryContent(route.params.entryId, 'replay', buildReplay);
 
-  if (isError || drive === null || replay === null) {
+  if (isError || entry === null || replay === null) {
     return <DriveUnavailable isError={isError} onRetry={retryLoad} />;
   }
-  return drive && replay ? (
-    <ReplayPlayer drive={drive} replay={replay} />
+  return entry && replay ? (
+    <ReplayPlayer entry={entry} replay={replay} />
   ) : (
     <ReplaySkeleton />
   );

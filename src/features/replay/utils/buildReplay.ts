@@ -1,4 +1,4 @@
-import type { DriveRoute } from '../../../shared/types/drive';
+import type { EntryRoute } from '../../../shared/types/history';
 import type { MapSource } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { buildReplayPath, type ReplayPath } from './replayPath';
@@ -10,14 +10,14 @@ export interface Replay extends ReplayPath {
 
 /**
  * Precomputes everything that playback needs, with each step in its own task. Resolves to null if
- * the route has fewer than 2 track points.
+ * a leg has fewer than 2 track points.
  */
-export async function buildReplay(route: DriveRoute): Promise<Replay | null> {
-  if (route.trackPoints.length < 2) {
+export async function buildReplay(route: EntryRoute): Promise<Replay | null> {
+  if (route.legs.some(leg => leg.trackPoints.length < 2)) {
     return null;
   }
   await yieldToEventLoop();
   const path = buildReplayPath(route);
   await yieldToEventLoop();
-  return { ...path, sources: buildReplaySources(path, route.cellIds) };
+  return { ...path, sources: buildReplaySources(path, route) };
 }

@@ -5,8 +5,9 @@ import type { TrackPoint } from '../../../shared/types/drive';
 import { interpolateNumber } from '../../../shared/utils/numbers';
 import { LAST_KEYFRAME_INDEX } from './replayTiming';
 import {
-  buildTimelineSteps,
+  appendLegSteps,
   computeStepWeights,
+  isMeasuredStep,
   type TimelineStep,
 } from './timeline';
 
@@ -26,7 +27,7 @@ function sampleStep(
   startMs: number,
 ): Keyframe {
   const { from, to } = step;
-  const isMeasured = step.type !== 'gap';
+  const isMeasured = isMeasuredStep(step);
   const timestampMs = interpolateNumber(
     from.timestampMs,
     to.timestampMs,
@@ -43,16 +44,17 @@ function sampleStep(
       step.toDistanceM,
       fraction,
     ),
-    elapsedS: Math.round((timestampMs - startMs) / SECOND_MS),
+    elapsedS: Math.round((timestampMs - startMs - step.breakMs) / SECOND_MS),
   };
 }
 
 /**
- * Samples a track of at least 2 points at equal intervals of replay time. Every drive gets the same
+ * Samples legs of at least 2 points at equal intervals of replay time. Every route gets the same
  * number of keyframes, so the cost of playing one does not depend on its length.
  */
-export function buildKeyframes(route: RouteTrack): Keyframe[] {
-  const steps = buildTimelineSteps(route);
+export function buildKeyframes(legs: readonly RouteTrack[]): Keyframe[] {
+  const steps: TimelineStep[] = [];
+  legs.forEach(leg => appendLegSteps(steps, leg));
   const weights = computeStepWeights(steps);
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
   const startMs = steps[0]!.from.timestampMs;

@@ -1,6 +1,5 @@
 import { computeBounds, type Bounds } from '../../../../common/geo';
-import type { RouteTrack } from '../../../domain/geometry/splitTrack';
-import type { DriveRoute } from '../../../shared/types/drive';
+import type { EntryRoute } from '../../../shared/types/history';
 import { buildCameraPath, type ChaseCamera } from './cameraPath';
 import { buildKeyframes, type Keyframe } from './keyframes';
 import { sampleAltitudes } from './sampleAltitudes';
@@ -17,11 +16,9 @@ export interface ReplayPath {
   bounds: Bounds;
 }
 
-/** `route.trackPoints` needs at least 2 entries. */
-export function buildReplayPath(
-  route: RouteTrack & Pick<DriveRoute, 'elevationProfile'>,
-): ReplayPath {
-  const keyframes = buildKeyframes(route);
+/** Each leg needs at least 2 track points. */
+export function buildReplayPath(route: EntryRoute): ReplayPath {
+  const keyframes = buildKeyframes(route.legs);
   const coordinates = keyframes.map(keyframe => keyframe.coordinate);
   const worldPath = projectPathToWorld(coordinates);
   const totalLength = worldPath.lengths.at(-1)!;

@@ -5,8 +5,10 @@ import { buildLineFeature } from '../../../shared/map/utils/mapFeatures';
 import {
   buildEndpointSources,
   buildRouteLayers,
+  buildStopSources,
   ROUTE_WIDTH,
 } from '../../../shared/map/utils/routeSources';
+import type { EntryRoute } from '../../../shared/types/history';
 import type { MapSource } from '../../../shared/types/map';
 import type { Keyframe } from './keyframes';
 import { findReplayCells } from './replayCells';
@@ -39,10 +41,10 @@ function buildGapSource(
   };
 }
 
-/** Builds the cells, the route and its endpoints. They follow the map's progress value. */
+/** Builds the cells, the route, its stops and its endpoints. They follow the map's progress value. */
 export function buildReplaySources(
   { keyframes, cameras, routeFractions }: ReplayPath,
-  cellIds: readonly string[],
+  { cellIds, legs }: EntryRoute,
 ): MapSource[] {
   // The pitch foreshortens lines, so they are wider under the chase camera than in the overview.
   const wideningZoom = Math.min(...cameras.map(camera => camera.zoom));
@@ -95,6 +97,7 @@ export function buildReplaySources(
     enteredCells,
     route,
     buildGapSource(keyframes, wideningZoom),
+    ...buildStopSources(legs),
     ...buildEndpointSources(keyframes.map(keyframe => keyframe.coordinate)),
   ];
 }

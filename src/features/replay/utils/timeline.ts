@@ -1,11 +1,12 @@
 import { computeDistanceM } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
 import { measureSegments } from '../../../domain/geometry/measureSegments';
+import { getEstimatedStartPoint } from '../../../domain/geometry/routePath';
 import {
   splitTrack,
   type RouteTrack,
 } from '../../../domain/geometry/splitTrack';
-import type { EstimatedStart, TrackPoint } from '../../../shared/types/drive';
+import type { TrackPoint } from '../../../shared/types/drive';
 
 /** Slower movement is paced like this speed, so that a traffic jam does not fill the replay. */
 const MIN_PACING_SPEED_MPS = 4;
@@ -14,66 +15,93 @@ const STOP_TIME_RATIO = 0.1;
 /** All stops together get at most this fraction of the replay time of the movement. */
 const MAX_TOTAL_STOP_RATIO = 0.04;
 
-/** The movement between two track points, a whole stop, or a gap: a line without fixes. */
+/** The car jumps a shorter distance between the end of one leg and the start of the next. */
+const MIN_TRANSFER_DISTANCE_M = 150;
+const TRANSFER_PACING_SPEED_MPS = 25;
+
+/**
+ * The movement between two track points, a whole stop, or a line without fixes: a gap within a leg,
+ * or a transfer between two legs, which takes no time.
+ */
 export interface TimelineStep {
-  type: 'movement' | 'stop' | 'gap';
+  type: 'movement' | 'stop' | 'gap' | 'transfer';
   from: TrackPoint;
   to: TrackPoint;
-  /** Distances from the start of the drive, which exclude GPS gaps and drift. */
+  /** Distances from the start of the first leg, which exclude GPS gaps and drift. */
   fromDistanceM: number;
   toDistanceM: number;
+  /** The total duration of the breaks between earlier legs. */
+  breakMs: number;
 }
 
-function buildEstimatedStep(
-  { latitude, longitude, distanceM, durationS }: EstimatedStart,
-  to: TrackPoint,
-): TimelineStep {
-  const timestampMs = to.timestampMs - durationS * SECOND_MS;
-  const from = { ...to, latitude, longitude, timestampMs };
-  return { type: 'gap', from, to, fromDistanceM: 0, toDistanceM: distanceM };
+function appendLine(
+  steps: TimelineStep[],
+  line: Pick<TimelineStep, 'type' | 'from' | 'to' | 'breakMs'>,
+  countedDistanceM = 0,
+): void {
+  const fromDistanceM = steps.at(-1)?.toDistanceM ?? 0;
+  steps.push({
+    ...line,
+    fromDistanceM,
+    toDistanceM: fromDistanceM + countedDistanceM,
+  });
 }
 
-export function buildTimelineSteps({
-  estimatedStart,
-  gapThresholdMs,
-  trackPoints,
-}: RouteTrack): TimelineStep[] {
+function appendTrack(
+  steps: TimelineStep[],
+  { trackPoints, gapThresholdMs }: RouteTrack,
+  breakMs: number,
+): void {
   const { segments, gaps } = splitTrack(trackPoints, gapThresholdMs);
-  const steps = estimatedStart
-    ? [buildEstimatedStep(estimatedStart, trackPoints[0]!)]
-    : [];
-  const offsetM = estimatedStart?.distanceM ?? 0;
+  const offsetM = steps.at(-1)?.toDistanceM ?? 0;
   measureSegments(segments).forEach(({ points, distancesM }, segmentIndex) => {
     for (let index = 1; index < points.length; index++) {
+      const from = points[index - 1]!;
       const to = points[index]!;
       const fromDistanceM = offsetM + distancesM[index - 1]!;
       const toDistanceM = offsetM + distancesM[index]!;
       const type = toDistanceM > fromDistanceM ? 'movement' : 'stop';
       const lastStep = steps[steps.length - 1];
-      if (type === 'stop' && lastStep?.type === 'stop') {
+      if (
+        type === 'stop' &&
+        lastStep?.type === 'stop' &&
+        lastStep.to === from
+      ) {
         lastStep.to = to;
       } else {
-        steps.push({
-          type,
-          from: points[index - 1]!,
-          to,
-          fromDistanceM,
-          toDistanceM,
-        });
+        steps.push({ type, from, to, fromDistanceM, toDistanceM, breakMs });
       }
     }
     const gap = gaps[segmentIndex];
     if (gap) {
-      const distanceM = offsetM + distancesM[distancesM.length - 1]!;
-      steps.push({
-        type: 'gap',
-        ...gap,
-        fromDistanceM: distanceM,
-        toDistanceM: distanceM,
-      });
+      appendLine(steps, { type: 'gap', ...gap, breakMs });
     }
   });
-  return steps;
+}
+
+/** Appends the steps of `leg` to those of the legs before it. */
+export function appendLegSteps(steps: TimelineStep[], leg: RouteTrack): void {
+  const firstPoint = leg.trackPoints[0]!;
+  const start = getEstimatedStartPoint(leg) ?? firstPoint;
+  const previous = steps.at(-1) ?? { to: start, breakMs: 0 };
+  const breakMs =
+    previous.breakMs + start.timestampMs - previous.to.timestampMs;
+  if (computeDistanceM(previous.to, start) >= MIN_TRANSFER_DISTANCE_M) {
+    const from = { ...previous.to, timestampMs: start.timestampMs };
+    appendLine(steps, { type: 'transfer', from, to: start, breakMs });
+  }
+  if (leg.estimatedStart) {
+    appendLine(
+      steps,
+      { type: 'gap', from: start, to: firstPoint, breakMs },
+      leg.estimatedStart.distanceM,
+    );
+  }
+  appendTrack(steps, leg, breakMs);
+}
+
+export function isMeasuredStep({ type }: TimelineStep): boolean {
+  return type === 'movement' || type === 'stop';
 }
 
 function getDurationS({ from, to }: TimelineStep): number {
@@ -82,11 +110,13 @@ function getDurationS({ from, to }: TimelineStep): number {
 
 /** Makes the replayed speed proportional to the square root of the real speed. */
 function computeTravelWeight(step: TimelineStep): number {
-  const lengthM =
-    step.type === 'gap'
-      ? computeDistanceM(step.from, step.to)
-      : step.toDistanceM - step.fromDistanceM;
-  const speedMps = Math.max(MIN_PACING_SPEED_MPS, lengthM / getDurationS(step));
+  const lengthM = isMeasuredStep(step)
+    ? step.toDistanceM - step.fromDistanceM
+    : computeDistanceM(step.from, step.to);
+  const speedMps =
+    step.type === 'transfer'
+      ? TRANSFER_PACING_SPEED_MPS
+      : Math.max(MIN_PACING_SPEED_MPS, lengthM / getDurationS(step));
   return lengthM / Math.sqrt(speedMps);
 }
 

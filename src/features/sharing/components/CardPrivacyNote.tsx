@@ -12,6 +12,8 @@ interface CardPrivacyNoteProps {
 const NOTE_ICONS = {
   hidden: { name: 'shield-check', color: 'success' },
   middleThird: { name: 'shield-check', color: 'success' },
+  tripHidden: { name: 'shield-check', color: 'success' },
+  tripMiddleThirds: { name: 'shield-check', color: 'success' },
   shown: { name: 'shield-off-outline', color: 'warning' },
 } as const;
 

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import type { Drive } from '../../../shared/types/drive';
-import type { CardRoute } from '../utils/buildCardRoute';
+import type { HistoryEntry } from '../../../shared/types/history';
+import type { DriveCard } from '../hooks/cardQueries';
 import { buildCardContent } from '../utils/cardContent';
 import {
   BLOCK_HEIGHTS_PX,
@@ -20,20 +20,21 @@ import { CardStatisticGrid } from './CardStatisticGrid';
 import { CardTotals } from './CardTotals';
 
 interface ShareCardProps {
-  drive: Drive;
-  route: CardRoute;
+  entry: HistoryEntry;
+  card: DriveCard;
   variant: CardVariant;
 }
 
 const DIVIDER_MARGIN_PX = 12;
 
 export const ShareCard = memo(function ShareCardContent({
-  drive,
-  route,
+  entry,
+  card: { route, townTitle },
   variant,
 }: ShareCardProps) {
   const { distance, totals, statistics, ...header } = buildCardContent(
-    drive,
+    entry,
+    townTitle,
     variant,
     useFormatters(),
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import type { HistoryEntry } from '../../../shared/types/history';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { DriveUnavailable } from '../../drives';
 import type { PrivacyNoteName } from '../components/CardPrivacyNote';
@@ -11,21 +12,27 @@ import type { CardVariant } from '../utils/cardLayout';
 
 const VARIANTS: CardVariant[] = ['simple', 'detailed'];
 
-function selectPrivacyNote(card: DriveCard): PrivacyNoteName {
+function selectPrivacyNote(
+  entry: HistoryEntry,
+  card: DriveCard,
+): PrivacyNoteName {
   if (card.route.isMiddleThird) {
-    return 'middleThird';
+    return entry.type === 'trip' ? 'tripMiddleThirds' : 'middleThird';
   }
-  return card.hasUnprotectedPlace ? 'shown' : 'hidden';
+  if (card.hasUnprotectedPlace) {
+    return 'shown';
+  }
+  return entry.type === 'trip' ? 'tripHidden' : 'hidden';
 }
 
 export function ShareCardScreen({ route }: ScreenProps<'ShareCard'>) {
   const { t } = useTranslation('sharing');
-  const { drive, card, isError, retryLoad } = useDriveCard(
-    route.params.driveId,
+  const { entry, card, isError, retryLoad } = useDriveCard(
+    route.params.entryId,
   );
   const [variant, setVariant] = useState<CardVariant>('simple');
 
-  if (isError || drive === null) {
+  if (isError || entry === null) {
     return <DriveUnavailable isError={isError} onRetry={retryLoad} />;
   }
   return (
@@ -41,10 +48,10 @@ export function ShareCardScreen({ route }: ScreenProps<'ShareCard'>) {
           onChange={setVariant}
         />
       }
-      privacyNote={card && selectPrivacyNote(card)}
+      privacyNote={entry && card && selectPrivacyNote(entry, card)}
     >
-      {drive && card && (
-        <ShareCard drive={drive} route={card.route} variant={variant} />
+      {entry && card && (
+        <ShareCard entry={entry} card={card} variant={variant} />
       )}
     </ShareScreenLayout>
   );

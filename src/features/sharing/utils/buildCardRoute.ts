@@ -9,8 +9,8 @@ import { computeMetersPerPoint } from '../../../domain/geometry/mercator';
 import { simplifyPath } from '../../../domain/geometry/simplifyPath';
 import type { PrivacyZone } from '../../../domain/places/privacyZones';
 import { buildLineFeature } from '../../../shared/map/utils/mapFeatures';
-import type { DriveRoute } from '../../../shared/types/drive';
 import type { ElevationPoint } from '../../../shared/types/driveStatistics';
+import type { EntryRoute } from '../../../shared/types/history';
 import type { MapFeature } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { buildCardCells, type CardCells } from './cardCells';
@@ -45,7 +45,7 @@ function computeMetersPerPixel(bounds: Bounds): number {
 
 /** Runs each step in its own task, so that a long route does not delay touches. */
 export async function buildCardRoute(
-  route: DriveRoute,
+  route: EntryRoute,
   zones: readonly PrivacyZone[],
 ): Promise<CardRoute> {
   await yieldToEventLoop();
@@ -53,7 +53,7 @@ export async function buildCardRoute(
     await selectVisibleRoute(route, zones);
 
   await yieldToEventLoop();
-  const trackBounds = computeBounds(route.trackPoints);
+  const trackBounds = computeBounds(route.legs.flatMap(leg => leg.trackPoints));
   const metersPerPixel = trackBounds ? computeMetersPerPixel(trackBounds) : 0;
   const toleranceM = Math.max(MIN_TOLERANCE_M, TOLERANCE_PX * metersPerPixel);
   const simplifiedPaths = linePaths.map(path => simplifyPath(path, toleranceM));

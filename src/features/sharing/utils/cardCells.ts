@@ -70,7 +70,7 @@ async function buildHaloRings(
 
 /** Builds the route's cells, or their parents on a long drive, without those that touch a zone. */
 export async function buildCardCells(
-  { cellIds, newCellIds }: DriveRoute,
+  { cellIds, newCellIds }: Pick<DriveRoute, 'cellIds' | 'newCellIds'>,
   zones: readonly PrivacyZone[],
   metersPerPixel: number,
 ): Promise<CardCells> {

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { Formatters } from '../../../shared/hooks/useFormatters';
-import type { Drive } from '../../../shared/types/drive';
+import type { HistoryEntry } from '../../../shared/types/history';
+import { formatEntryDays } from '../../drives';
 import type { CardVariant } from './cardLayout';
 
 export interface CardStatistic {
@@ -13,7 +14,7 @@ export interface CardStatistic {
 export interface CardContent {
   date: string;
   title: string;
-  /** The start place, if `title` is the drive's name. */
+  /** The towns, if `title` is the name of the drive or trip. */
   subtitle: string | null;
   distance: CardStatistic;
   /** Shown beside `distance`. */
@@ -23,22 +24,22 @@ export interface CardContent {
 }
 
 function listMeasuredStatistics(
-  drive: Drive,
+  entry: HistoryEntry,
   { formatAltitude, formatGrade, formatNumber, formatSpeed }: Formatters,
 ): CardStatistic[] {
   const formatCount = (count: number) => ({ value: formatNumber(count) });
-  const { leftTurns, rightTurns } = drive;
+  const { leftTurns, rightTurns } = entry;
   const turnCount =
     leftTurns === null || rightTurns === null ? null : leftTurns + rightTurns;
   const candidates = [
-    ['climbed', drive.elevGainM, formatAltitude],
-    ['highest', drive.maxAltM, formatAltitude],
-    ['steepest', drive.maxClimbPct, formatGrade],
-    ['average', drive.avgSpeedMps, formatSpeed],
+    ['climbed', entry.elevGainM, formatAltitude],
+    ['highest', entry.maxAltM, formatAltitude],
+    ['steepest', entry.maxClimbPct, formatGrade],
+    ['average', entry.avgSpeedMps, formatSpeed],
     ['turns', turnCount, formatCount],
-    ['brakes', drive.brakes, formatCount],
-    ['stops', drive.stops, formatCount],
-    ['laneChanges', drive.laneChanges, formatCount],
+    ['brakes', entry.brakes, formatCount],
+    ['stops', entry.stops, formatCount],
+    ['laneChanges', entry.laneChanges, formatCount],
   ] as const;
   return candidates.flatMap(([name, value, formatValue]) =>
     value === null
@@ -48,31 +49,31 @@ function listMeasuredStatistics(
 }
 
 export function buildCardContent(
-  drive: Drive,
+  entry: HistoryEntry,
+  townTitle: string | null,
   variant: CardVariant,
   formatters: Formatters,
 ): CardContent {
-  const { formatDay, formatDistance, formatDuration, formatNumber } =
-    formatters;
-  const startPlace = drive.startPlace ?? t('unknownPlace');
+  const { formatDistance, formatDuration, formatNumber } = formatters;
+  const towns = townTitle ?? entry.startPlace ?? t('unknownPlace');
   const duration = {
     label: t('sharing:card.time'),
-    ...formatDuration(drive.durationS),
+    ...formatDuration(entry.durationS),
   };
   const cellCount = {
     label: t('sharing:card.cells'),
-    value: formatNumber(drive.cellCount),
+    value: formatNumber(entry.cellCount),
   };
   const isDetailed = variant === 'detailed';
   return {
-    date: formatDay(drive.day, 'long'),
-    title: drive.name ?? startPlace,
-    subtitle: drive.name === null ? null : startPlace,
+    date: formatEntryDays(entry, formatters, 'long'),
+    title: entry.name ?? towns,
+    subtitle: entry.name === null ? null : towns,
     distance: {
       label: t('sharing:card.distance'),
-      ...formatDistance(drive.distanceM),
+      ...formatDistance(entry.distanceM),
     },
     totals: isDetailed ? [duration, cellCount] : [duration],
-    statistics: isDetailed ? listMeasuredStatistics(drive, formatters) : [],
+    statistics: isDetailed ? listMeasuredStatistics(entry, formatters) : [],
   };
 }

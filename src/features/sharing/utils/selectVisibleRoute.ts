@@ -3,14 +3,15 @@ import {
   getTotalDistanceM,
   measureSegments,
 } from '../../../domain/geometry/measureSegments';
-import { listEstimatedLines } from '../../../domain/geometry/routePath';
-import { splitTrack } from '../../../domain/geometry/splitTrack';
+import { splitRoute } from '../../../domain/geometry/splitTrack';
 import {
   isOutsideZones,
   type PrivacyZone,
 } from '../../../domain/places/privacyZones';
 import type { DriveRoute } from '../../../shared/types/drive';
 import type { ElevationPoint } from '../../../shared/types/driveStatistics';
+import type { EntryRoute } from '../../../shared/types/history';
+import { sumNumbers } from '../../../shared/utils/numbers';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { clipPaths } from './clipPaths';
 
@@ -37,15 +38,9 @@ function sumLengthsM(paths: readonly MeasuredPoint[][]): number {
   );
 }
 
-/** Returns the part of `route` that a card may show. */
-export async function selectVisibleRoute(
-  route: DriveRoute,
-  zones: readonly PrivacyZone[],
-): Promise<VisibleRoute> {
-  const { trackPoints, gapThresholdMs, elevationProfile } = route;
-  const { segments, gaps } = splitTrack(trackPoints, gapThresholdMs);
+function measureLeg(leg: DriveRoute) {
+  const { segments, unmeasuredLines } = splitRoute(leg);
   const measuredSegments = measureSegments(segments);
-  const totalDistanceM = getTotalDistanceM(measuredSegments);
   const paths = measuredSegments.map(({ points, distancesM }) =>
     points.map(({ latitude, longitude }, index): MeasuredPoint => ({
       latitude,
@@ -53,31 +48,64 @@ export async function selectVisibleRoute(
       distanceM: distancesM[index]!,
     })),
   );
+  return {
+    paths,
+    unmeasuredLines,
+    lengthM: getTotalDistanceM(measuredSegments),
+  };
+}
 
-  await yieldToEventLoop();
-  const linePaths = clipPaths(paths, zones);
-  if (sumLengthsM(linePaths) >= MIN_VISIBLE_FRACTION * totalDistanceM) {
+function selectMiddleThird<Point extends MeasuredPoint>(
+  points: Point[],
+  lengthM: number,
+): Point[] {
+  return points.filter(
+    ({ distanceM }) =>
+      distanceM >= lengthM / 3 && distanceM <= (2 * lengthM) / 3,
+  );
+}
+
+/** Returns the part of `route` that a card may show. */
+export async function selectVisibleRoute(
+  route: EntryRoute,
+  zones: readonly PrivacyZone[],
+): Promise<VisibleRoute> {
+  const legs: ReturnType<typeof measureLeg>[] = [];
+  const linePaths: MeasuredPoint[][] = [];
+  for (const routeLeg of route.legs) {
+    const leg = measureLeg(routeLeg);
+    legs.push(leg);
+    await yieldToEventLoop();
+    linePaths.push(...clipPaths(leg.paths, zones));
+  }
+
+  const lengthM = sumNumbers(legs.map(leg => leg.lengthM));
+  if (sumLengthsM(linePaths) >= MIN_VISIBLE_FRACTION * lengthM) {
     return {
       linePaths,
       gapPaths: clipPaths(
-        [...listEstimatedLines(route), ...gaps.map(gap => [gap.from, gap.to])],
+        legs.flatMap(leg => leg.unmeasuredLines),
         zones,
       ),
-      elevationProfile: elevationProfile.filter(point =>
+      elevationProfile: route.elevationProfile.filter(point =>
         isOutsideZones(point, zones),
       ),
       isMiddleThird: false,
     };
   }
 
-  const isInMiddleThird = ({ distanceM }: MeasuredPoint) =>
-    distanceM >= totalDistanceM / 3 && distanceM <= (2 * totalDistanceM) / 3;
+  // The middle third of a whole trip would include its stops.
   return {
-    linePaths: paths
-      .map(path => path.filter(isInMiddleThird))
+    linePaths: legs
+      .flatMap(leg =>
+        leg.paths.map(path => selectMiddleThird(path, leg.lengthM)),
+      )
       .filter(path => path.length > 1),
     gapPaths: [],
-    elevationProfile: elevationProfile.filter(isInMiddleThird),
+    elevationProfile:
+      legs.length === 1
+        ? selectMiddleThird(route.elevationProfile, lengthM)
+        : [],
     isMiddleThird: true,
   };
 }

@@ -15,11 +15,13 @@ import places from './places.json';
 import recording from './recording.json';
 import replay from './replay.json';
 import safety from './safety.json';
+import search from './search.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
 import sync from './sync.json';
 import territory from './territory.json';
 import transfer from './transfer.json';
+import trips from './trips.json';
 import trophies from './trophies.json';
 
 export const en = {
@@ -40,10 +42,12 @@ export const en = {
   recording,
   replay,
   safety,
+  search,
   settings,
   sharing,
   sync,
   territory,
   transfer,
+  trips,
   trophies,
 };

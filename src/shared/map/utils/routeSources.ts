@@ -3,16 +3,13 @@ import {
   groupCellsByParent,
   selectRouteCellResolution,
 } from '../../../domain/geometry/routeCells';
-import {
-  getRoutePath,
-  listEstimatedLines,
-} from '../../../domain/geometry/routePath';
+import { getRoutePath } from '../../../domain/geometry/routePath';
 import {
   selectToleranceM,
   simplifyPath,
 } from '../../../domain/geometry/simplifyPath';
 import {
-  splitTrack,
+  splitRoute,
   type RouteTrack,
 } from '../../../domain/geometry/splitTrack';
 import { colors } from '../../constants/theme';
@@ -81,17 +78,36 @@ export function buildEndpointSources(path: readonly Coordinate[]): MapSource[] {
   ];
 }
 
-/** Builds the dashed estimated start and GPS gaps, the route line and its endpoints, in that order. */
-export function buildRouteSources(route: RouteTrack): MapSource[] {
-  const { trackPoints, gapThresholdMs } = route;
-  const { segments, gaps } = splitTrack(trackPoints, gapThresholdMs);
-  const toleranceM = selectToleranceM(trackPoints.length);
+/** Builds a small dot at the end of each leg but the last. */
+export function buildStopSources(legs: readonly RouteTrack[]): MapSource[] {
+  const stops = legs.slice(0, -1).map(leg => leg.trackPoints.at(-1)!);
+  const source: MapSource = {
+    id: 'route-stops',
+    features: stops.map(stop => buildPointFeature(stop)),
+    layers: [
+      {
+        id: 'route-stops-dots',
+        type: 'circle',
+        radius: 3.5,
+        color: colors.textPrimary,
+        stroke: { color: colors.background, width: 2 },
+      },
+    ],
+  };
+  return stops.length > 0 ? [source] : [];
+}
+
+/** Builds the dashed estimated starts and GPS gaps, the lines, the stops and the endpoints, in that order. */
+export function buildRouteSources(...legs: RouteTrack[]): MapSource[] {
+  const tracks = legs.map(splitRoute);
+  const segments = tracks.flatMap(track => track.segments);
+  const path = legs.flatMap(getRoutePath);
+  const toleranceM = selectToleranceM(path.length);
   const gapSource: MapSource = {
     id: 'route-gaps',
-    features: [
-      ...listEstimatedLines(route),
-      ...gaps.map(gap => [gap.from, gap.to]),
-    ].map(buildLineFeature),
+    features: tracks
+      .flatMap(track => track.unmeasuredLines)
+      .map(buildLineFeature),
     layers: [
       {
         id: 'route-gaps-dashes',
@@ -110,7 +126,12 @@ export function buildRouteSources(route: RouteTrack): MapSource[] {
       .map(segment => buildLineFeature(simplifyPath(segment, toleranceM))),
     layers: buildRouteLayers('route', STREET_ZOOM),
   };
-  return [gapSource, lineSource, ...buildEndpointSources(getRoutePath(route))];
+  return [
+    gapSource,
+    lineSource,
+    ...buildStopSources(legs),
+    ...buildEndpointSources(path),
+  ];
 }
 
 /** Builds the cells of a drive. Those that it added to the all-time map are brighter. */

@@ -5,10 +5,10 @@ import { Statistic } from '../../../shared/components/Statistic';
 import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import type { Drive } from '../../../shared/types/drive';
+import type { HistoryEntry } from '../../../shared/types/history';
 
-interface DriveSummaryProps {
-  drive: Drive;
+interface EntrySummaryProps {
+  entry: HistoryEntry;
 }
 
 /** All three numbers grow with the cell count, and must fit on one row of a small phone. */
@@ -19,13 +19,13 @@ function selectNumberSize(cellCount: number): number {
   return cellCount < 1000 ? 32 : 28;
 }
 
-/** The headline numbers and the main actions of a finished drive. */
-export function DriveSummary({ drive }: DriveSummaryProps) {
+/** The headline numbers and the main actions of a finished drive or a trip. */
+export function EntrySummary({ entry }: EntrySummaryProps) {
   const { t } = useTranslation(['driveDetail', 'common']);
   const navigation = useAppNavigation();
   const { formatDistance, formatDuration, formatNumber } = useFormatters();
   const statisticProps = {
-    size: selectNumberSize(drive.cellCount),
+    size: selectNumberSize(entry.cellCount),
     style: styles.statistic,
   };
 
@@ -35,20 +35,22 @@ export function DriveSummary({ drive }: DriveSummaryProps) {
         <Statistic
           {...statisticProps}
           label={t('summary.distance')}
-          {...formatDistance(drive.distanceM)}
+          {...formatDistance(entry.distanceM)}
         />
         <Statistic
           {...statisticProps}
-          label={t('summary.duration')}
-          {...formatDuration(drive.durationS)}
+          label={t(
+            entry.type === 'trip' ? 'summary.drivingTime' : 'summary.duration',
+          )}
+          {...formatDuration(entry.durationS)}
         />
         <Statistic
           {...statisticProps}
           label={t('summary.cells')}
-          value={formatNumber(drive.cellCount)}
+          value={formatNumber(entry.cellCount)}
           unit={
-            drive.newCellCount > 0
-              ? t('common:newCellCount', { count: drive.newCellCount })
+            entry.newCellCount > 0
+              ? t('common:newCellCount', { count: entry.newCellCount })
               : undefined
           }
           unitColor="success"
@@ -58,7 +60,7 @@ export function DriveSummary({ drive }: DriveSummaryProps) {
         <Button
           icon="play"
           label={t('actions.replay')}
-          onPress={() => navigation.navigate('Replay', { driveId: drive.id })}
+          onPress={() => navigation.navigate('Replay', { entryId: entry.id })}
           style={styles.action}
         />
         <Button
@@ -66,7 +68,7 @@ export function DriveSummary({ drive }: DriveSummaryProps) {
           icon="export-variant"
           label={t('actions.share')}
           onPress={() =>
-            navigation.navigate('ShareCard', { driveId: drive.id })
+            navigation.navigate('ShareCard', { entryId: entry.id })
           }
           style={styles.action}
         />

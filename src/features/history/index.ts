@@ -1,0 +1,3 @@
+export { HistoryList } from './components/HistoryList';
+export { useHistoryItems } from './hooks/historyQueries';
+export { SearchScreen } from './screens/SearchScreen';
