@@ -4,59 +4,32 @@ import {
   setAccessToken,
   setTelemetryEnabled,
   StyleURL,
-  type CameraStop,
-  type MapState,
 } from '@rnmapbox/maps';
-import type { Position } from 'geojson';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { wrapDegrees, type Coordinate } from '../../../common/geo';
+import { useImperativeHandle, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 import {
   MAX_PITCH_DEG,
   MAX_ZOOM,
   MIN_ZOOM,
 } from '../../domain/geometry/camera';
+import { useFrameStore } from '../../shared/map/hooks/useFrameStore';
 import { findUpperLayerId } from '../../shared/map/utils/baseMapStyle';
-import { createFrameStore } from '../../shared/map/utils/frameStore';
 import { computeOrnamentPosition } from '../../shared/map/utils/ornamentPosition';
 import { MARKER_LAYERS } from '../../shared/map/utils/pointSources';
-import type {
-  CameraTransition,
-  MapCamera,
-  MapSource,
-  MapViewProps,
-} from '../../shared/types/map';
+import type { MapSource, MapViewProps } from '../../shared/types/map';
 import { buildDarkStyleJson } from './darkStyle';
+import { convertToCoordinate } from './MapboxCameraController';
 import { MapboxMarker, MapboxSource } from './MapboxSource';
 import { MapboxTerrain } from './MapboxTerrain';
+import { useMapboxCamera } from './useMapboxCamera';
 
-/** Mapbox's own idle event also waits for tiles, which a slow network delays. */
-const CAMERA_IDLE_DELAY_MS = 120;
 const LOGO_WIDTH = 88;
-const ANIMATION_MODES = { ease: 'easeTo', linear: 'linearTo' } as const;
 
 /** Must resolve before a map mounts: without a token, Android's map crashes the process. */
 export async function configureMapbox(accessToken: string): Promise<void> {
   await setAccessToken(accessToken);
   setTelemetryEnabled(false);
-}
-
-function convertToCameraStop(
-  { center, zoom, pitchDeg = 0, headingDeg = 0 }: MapCamera,
-  transition?: CameraTransition,
-): CameraStop {
-  return {
-    centerCoordinate: [center.longitude, center.latitude],
-    zoomLevel: zoom,
-    pitch: pitchDeg,
-    heading: headingDeg,
-    animationMode: transition ? ANIMATION_MODES[transition.easing] : 'none',
-    animationDuration: transition?.durationMs ?? 0,
-  };
-}
-
-function convertToCoordinate(position: Position): Coordinate {
-  return { longitude: wrapDegrees(position[0]!), latitude: position[1]! };
 }
 
 /** Mapbox stacks layers in the order of mounting, so a source remounts if one below it changes. */
@@ -67,99 +40,75 @@ function buildSourceKey(sources: readonly MapSource[], index: number): string {
     .join();
 }
 
-export function MapboxMapView({
-  ref,
-  styleName,
-  hasLabels,
-  sources,
-  initialCamera,
-  insets,
-  isInteractive,
-  onLoad,
-  onCameraIdle,
-  onPress,
-}: MapViewProps) {
-  const cameraRef = useRef<Camera>(null);
-  const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [isLoaded, setIsLoaded] = useState(false);
-  const [frameStore] = useState(createFrameStore);
+export function MapboxMapView(props: MapViewProps) {
+  const { ref, styleName, hasLabels, sources, insets, onPress } = props;
+  const { cameraController, cameraProps } = useMapboxCamera(props);
+  const { frameStore, setProgress, setMarker } = useFrameStore();
   const [darkStyleJson] = useState(() => buildDarkStyleJson(hasLabels));
-  const [initialStop] = useState(() => convertToCameraStop(initialCamera));
+  const [safeAreaBottom, setSafeAreaBottom] = useState(0);
 
   useImperativeHandle(ref, () => ({
     setCamera: (camera, transition) =>
-      cameraRef.current?.setCamera(convertToCameraStop(camera, transition)),
-    setProgress: progress => frameStore.setState({ progress }),
-    setMarker: marker => frameStore.setState({ marker }),
+      cameraController.setCamera(camera, transition),
+    setProgress,
+    setMarker,
   }));
-  useEffect(() => () => clearTimeout(idleTimer.current), []);
-
-  function handleLoad() {
-    setIsLoaded(true);
-    onLoad();
-  }
-
-  function handleCameraChange({ properties: { center, zoom } }: MapState) {
-    clearTimeout(idleTimer.current);
-    idleTimer.current = setTimeout(
-      () => onCameraIdle({ center: convertToCoordinate(center), zoom }),
-      CAMERA_IDLE_DELAY_MS,
-    );
-  }
 
   const isSatellite = styleName === 'satellite';
-  const logoPosition = computeOrnamentPosition(insets);
+  // iOS adds the map's own safe area, which is 0 unless the map reaches the home indicator.
+  const logoPosition = computeOrnamentPosition({
+    ...insets,
+    bottom: insets.bottom - (Platform.OS === 'ios' ? safeAreaBottom : 0),
+  });
   return (
-    <MapView
+    <SafeAreaListener
       style={StyleSheet.absoluteFill}
-      {...(isSatellite
-        ? { styleURL: StyleURL.Satellite }
-        : { styleJSON: darkStyleJson })}
-      projection="mercator"
-      // A SurfaceView on Android ignores the clipping and transitions of its parents.
-      surfaceView={false}
-      requestDisallowInterceptTouchEvent={isInteractive}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      maxPitch={MAX_PITCH_DEG}
-      compassEnabled={false}
-      scaleBarEnabled={false}
-      logoEnabled
-      logoPosition={logoPosition}
-      attributionEnabled
-      attributionPosition={{
-        ...logoPosition,
-        left: logoPosition.left + LOGO_WIDTH,
-      }}
-
-      onDidFinishLoadingMap={handleLoad}
-      onCameraChanged={
-        isInteractive && isLoaded ? handleCameraChange : undefined
-      }
-      onPress={({ geometry }) =>
-        onPress(convertToCoordinate(geometry.coordinates))
-      }
+      onChange={safeArea => setSafeAreaBottom(safeArea.insets.bottom)}
     >
-      <Camera
-        ref={cameraRef}
-        defaultSettings={initialStop}
-        minZoomLevel={MIN_ZOOM}
-        maxZoomLevel={MAX_ZOOM}
-      />
-      {isSatellite && <MapboxTerrain />}
-      <MapboxMarker frameStore={frameStore} />
-      {sources.map((source, index) => (
-        <MapboxSource
-          key={buildSourceKey(sources, index)}
-          source={source}
-          frameStore={frameStore}
-          upperLayerId={
-            isSatellite ? MARKER_LAYERS[0].id : findUpperLayerId(sources, index)
-          }
+      <MapView
+        style={StyleSheet.absoluteFill}
+        {...(isSatellite
+          ? { styleURL: StyleURL.Satellite }
+          : { styleJSON: darkStyleJson })}
+        {...cameraProps}
+        projection="mercator"
+        // A SurfaceView on Android ignores the clipping and transitions of its parents.
+        surfaceView={false}
+        maxPitch={MAX_PITCH_DEG}
+        compassEnabled={false}
+        scaleBarEnabled={false}
+        logoEnabled
+        logoPosition={logoPosition}
+        attributionEnabled
+        attributionPosition={{
+          ...logoPosition,
+          left: logoPosition.left + LOGO_WIDTH,
+        }}
+        onPress={({ geometry }) =>
+          onPress(convertToCoordinate(geometry.coordinates))
+        }
+      >
+        <Camera
+          ref={cameraController.cameraRef}
+          defaultSettings={cameraController.initialStop}
+          minZoomLevel={MIN_ZOOM}
+          maxZoomLevel={MAX_ZOOM}
         />
-      ))}
-    </MapView>
+        {isSatellite && <MapboxTerrain />}
+        <MapboxMarker frameStore={frameStore} />
+        {sources.map((source, index) => (
+          <MapboxSource
+            key={buildSourceKey(sources, index)}
+            source={source}
+            frameStore={frameStore}
+            upperLayerId={
+              isSatellite
+                ? MARKER_LAYERS[0].id
+                : findUpperLayerId(sources, index)
+            }
+          />
+        ))}
+      </MapView>
+    </SafeAreaListener>
   );
 }

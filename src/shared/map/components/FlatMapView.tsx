@@ -1,10 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useMemo,
-  useState,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import {
@@ -16,7 +10,7 @@ import {
 import type { MapViewProps } from '../../types/map';
 import { OVERSCAN, useFlatCamera } from '../hooks/useFlatCamera';
 import { useFlatMapGesture } from '../hooks/useFlatMapGesture';
-import { createFrameStore } from '../utils/frameStore';
+import { useFrameStore } from '../hooks/useFrameStore';
 import { CityLabels } from './CityLabels';
 import { FlatMapDrawing } from './FlatMapDrawing';
 import { FlatMapMarker } from './FlatMapMarker';
@@ -28,6 +22,9 @@ interface FlatMapViewProps extends Omit<
 > {
   size: Size;
 }
+
+/** On Android, each change of the progress rasterizes a bitmap of the map's size. */
+const PROGRESS_INTERVAL_MS = 100;
 
 /** A north-up SVG map that needs no network. */
 export function FlatMapView({
@@ -42,7 +39,8 @@ export function FlatMapView({
   onCameraIdle,
   onPress,
 }: FlatMapViewProps) {
-  const [frameStore] = useState(createFrameStore);
+  const { frameStore, setProgress, setMarker } =
+    useFrameStore(PROGRESS_INTERVAL_MS);
   const { camera, drawnCamera, controls } = useFlatCamera(
     initialCamera,
     onCameraIdle,
@@ -52,8 +50,8 @@ export function FlatMapView({
   useImperativeHandle(ref, () => ({
     setCamera: (nextCamera, transition) =>
       controls.animateCamera(nextCamera, transition?.durationMs ?? 0),
-    setProgress: progress => frameStore.setState({ progress }),
-    setMarker: marker => frameStore.setState({ marker }),
+    setProgress,
+    setMarker,
   }));
   const reportLoad = useEffectEvent(onLoad);
   useEffect(() => reportLoad(), []);

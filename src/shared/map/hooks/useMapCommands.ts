@@ -6,6 +6,7 @@ import {
   resolveCamera,
   type Size,
 } from '../../../domain/geometry/camera';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../hooks/useServices';
 import type {
   CameraTarget,
@@ -51,6 +52,8 @@ export function useMapCommands({
     marker: null,
   }).current;
   const { animationSupport } = useServices();
+  // A hidden native map runs no animation, so it jumps to its target instead.
+  const isVisible = useIsScreenVisible();
 
   function getCamera(): MapCamera {
     const bottom =
@@ -64,14 +67,15 @@ export function useMapCommands({
     onViewportChange?.(computeViewport(camera, size));
   }
 
-  const handleLayoutChange = useEffectEvent(() => {
+  const restoreTarget = useEffectEvent(() => {
     if (!('camera' in state.target)) {
       applyTarget();
     }
   });
   useEffect(
-    () => handleLayoutChange(),
+    () => restoreTarget(),
     [
+      isVisible,
       size.width,
       size.height,
       insets.top,
@@ -84,7 +88,8 @@ export function useMapCommands({
   const commands: MapCommands = {
     showTarget(target, durationMs = DEFAULT_TRANSITION_MS) {
       state.target = target;
-      const isAnimated = durationMs > 0 && !animationSupport.isMotionReduced();
+      const isAnimated =
+        isVisible && durationMs > 0 && !animationSupport.isMotionReduced();
       applyTarget(isAnimated ? { durationMs, easing: 'ease' } : undefined);
     },
     setCamera(camera, transition) {
