@@ -17,8 +17,12 @@ import type {
 import type { KeyValueStore } from '../shared/types/storage';
 import { logError } from '../shared/utils/logError';
 
+type RefusalFlag = 'refusedPermission' | 'blockedPermission';
+
 const ANDROID_10_API_LEVEL = 29;
 const ANDROID_13_API_LEVEL = 33;
+/** A faster answer comes from the system, not from the user. */
+const MIN_PROMPT_DURATION_MS = 800;
 
 const SYSTEM_PERMISSIONS = {
   locationWhenInUse: PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
@@ -72,10 +76,6 @@ async function requestSystemPermission(
   return request(SYSTEM_PERMISSIONS[name]);
 }
 
-function getBlockedFlagKey(name: PermissionName): string {
-  return `blockedPermission.${name}`;
-}
-
 /**
  * Android reports `blocked` only from a request, so `keyValueStore` keeps it for later checks.
  * Call `requestPermission` only if `checkPermission` does not return `granted`.
@@ -84,11 +84,19 @@ export function createAndroidPermissions(
   keyValueStore: KeyValueStore,
   apiLevel: number,
 ): Permissions {
+  async function readFlag(flag: RefusalFlag, name: PermissionName) {
+    return (await keyValueStore.getItem(`${flag}.${name}`)) !== null;
+  }
+
   /** A failed write costs one more request, so it does not fail the caller. */
-  async function storeBlockedFlag(name: PermissionName, isBlocked: boolean) {
-    const key = getBlockedFlagKey(name);
+  async function writeFlag(
+    flag: RefusalFlag,
+    name: PermissionName,
+    isSet: boolean,
+  ) {
+    const key = `${flag}.${name}`;
     try {
-      await (isBlocked
+      await (isSet
         ? keyValueStore.setItem(key, 'true')
         : keyValueStore.removeItem(key));
     } catch (error) {
@@ -96,13 +104,42 @@ export function createAndroidPermissions(
     }
   }
 
+  async function storeStatus(name: PermissionName, status: PermissionStatus) {
+    await writeFlag('refusedPermission', name, status !== 'granted');
+    await writeFlag('blockedPermission', name, status === 'blocked');
+  }
+
   async function getRefusalStatus(
     name: PermissionName,
   ): Promise<PermissionStatus> {
     const hasPrompt =
       name !== 'notifications' || apiLevel >= ANDROID_13_API_LEVEL;
-    const blockedFlag = await keyValueStore.getItem(getBlockedFlagKey(name));
-    return hasPrompt && blockedFlag === null ? 'denied' : 'blocked';
+    const isBlocked = await readFlag('blockedPermission', name);
+    return hasPrompt && !isBlocked ? 'denied' : 'blocked';
+  }
+
+  /**
+   * The library also reports `blocked` for a first prompt that the user dismissed. A real block
+   * follows an earlier denial, or shows no prompt.
+   */
+  async function requestPermission(
+    name: PermissionName,
+  ): Promise<PermissionStatus> {
+    // The user declined either upgrade by choosing less in the first location prompt.
+    const isUpgrade = name === 'preciseLocation' || name === 'locationAlways';
+    const wasRefused = isUpgrade || (await readFlag('refusedPermission', name));
+    const startedAtMs = Date.now();
+    const libraryStatus = await requestSystemPermission(name);
+    const wasPromptShown = Date.now() - startedAtMs >= MIN_PROMPT_DURATION_MS;
+    if (libraryStatus === 'blocked' && wasPromptShown && !wasRefused) {
+      return getRefusalStatus(name);
+    }
+    const status =
+      libraryStatus === 'granted' || libraryStatus === 'blocked'
+        ? libraryStatus
+        : 'denied';
+    await storeStatus(name, status);
+    return status;
   }
 
   return {
@@ -114,16 +151,10 @@ export function createAndroidPermissions(
       ) {
         return getRefusalStatus(name);
       }
-      await storeBlockedFlag(name, false);
+      await storeStatus(name, 'granted');
       return 'granted';
     },
-    async requestPermission(name) {
-      const status = await requestSystemPermission(name);
-      await storeBlockedFlag(name, status === 'blocked');
-      return status === 'granted' || status === 'blocked'
-        ? status
-        : getRefusalStatus(name);
-    },
+    requestPermission,
     openSystemSettings: page =>
       page === 'app'
         ? openSettings('application')
