@@ -23,7 +23,9 @@ export function resolveLocale({
   countryCode,
 }: Omit<DeviceLocale, 'uses24HourClock'>): string {
   const [language = ''] = languageTag.split('-');
-  return `${language in RESOURCES ? language : 'en'}-${countryCode}`;
+  // react-native-localize reports the region 419, Latin America, as UN.
+  const region = countryCode === 'UN' ? '419' : countryCode;
+  return `${language in RESOURCES ? language : 'en'}-${region}`;
 }
 
 /** Initializes the global i18next instance synchronously. */
