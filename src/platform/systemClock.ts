@@ -1,7 +1,9 @@
 import type { Clock } from '../shared/types/device';
+import NativeAppEnvironment from './specs/NativeAppEnvironment';
 
 export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
+  // Hermes caches the offset that `Date` reports until the process restarts.
   getUtcOffsetMinutes: timestampMs =>
-    -new Date(timestampMs).getTimezoneOffset(),
+    NativeAppEnvironment.getUtcOffsetMinutes(timestampMs),
 };

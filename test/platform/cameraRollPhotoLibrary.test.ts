@@ -1,35 +1,67 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import { Platform } from 'react-native';
 import { createCameraRollPhotoLibrary } from '../../src/platform/cameraRollPhotoLibrary';
+import NativeAppEnvironment from '../../src/platform/specs/NativeAppEnvironment';
 
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { saveAsset: jest.fn() },
 }));
+jest.mock('../../src/platform/specs/NativeAppEnvironment', () => ({
+  addImageToPhotos: jest.fn(),
+}));
+
+let savedPaths: string[];
+let hasRequestedReadAccess: boolean;
+let writeError: Error | null;
+
+async function writeImage(path: string): Promise<void> {
+  if (writeError) {
+    throw writeError;
+  }
+  savedPaths.push(path);
+}
 
 const saveImage = () =>
   createCameraRollPhotoLibrary().saveImage('/cache/card.png');
 
-function rejectNextSave(code: string, message: string) {
-  jest
-    .mocked(CameraRoll.saveAsset)
-    .mockRejectedValueOnce(Object.assign(new Error(message), { code }));
-}
-
-it('saves a file URL without an album, which would need read access', async () => {
-  await saveImage();
-  expect(CameraRoll.saveAsset).toHaveBeenCalledWith('file:///cache/card.png', {
-    type: 'photo',
+beforeEach(() => {
+  savedPaths = [];
+  hasRequestedReadAccess = false;
+  writeError = null;
+  (CameraRoll.saveAsset as jest.Mock).mockImplementation(async url => {
+    await writeImage(new URL(url).pathname);
+    if (Platform.OS === 'ios') {
+      // The library reads the asset back, and the user refuses the prompt that this raises.
+      hasRequestedReadAccess = true;
+      throw new Error('PHPhotosErrorDomain error 3311');
+    }
   });
+  jest
+    .mocked(NativeAppEnvironment.addImageToPhotos)
+    .mockImplementation(path =>
+      Platform.OS === 'ios'
+        ? writeImage(path)
+        : Promise.reject(new Error('addImageToPhotos requires iOS')),
+    );
 });
 
-it('resolves when iOS saved the image but could not read it back', async () => {
-  rejectNextSave('E_UNABLE_TO_SAVE', 'Unknown error from a native module');
-  await expect(saveImage()).resolves.toBeUndefined();
-});
+afterEach(() => jest.restoreAllMocks());
 
-it.each([
-  ['E_UNABLE_TO_SAVE', 'There is not enough space'],
-  ['E_PHOTO_LIBRARY_AUTH_DENIED', 'Access to photo library was denied'],
-])('rejects with %s: %s', async (code, message) => {
-  rejectNextSave(code, message);
-  await expect(saveImage()).rejects.toThrow(message);
+describe.each(['ios', 'android'] as const)('on %s', operatingSystem => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', operatingSystem));
+
+  it('saves the image once', async () => {
+    await saveImage();
+    expect(savedPaths).toEqual(['/cache/card.png']);
+  });
+
+  it('requests no read access to the library', async () => {
+    await saveImage();
+    expect(hasRequestedReadAccess).toBe(false);
+  });
+
+  it('rejects if the image cannot be written', async () => {
+    writeError = new Error('There is not enough space');
+    await expect(saveImage()).rejects.toThrow(writeError);
+  });
 });

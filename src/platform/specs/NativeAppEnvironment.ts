@@ -8,6 +8,10 @@ export interface Spec extends TurboModule {
    * first call, URLs arrive as `Linking` events. Always returns null on Android.
    */
   consumeLaunchUrl(): Promise<string | null>;
+  /** Returns the offset of the phone's current time zone at `timestampMs`, positive to the east. */
+  getUtcOffsetMinutes(timestampMs: number): number;
+  /** Copies the file at `path` to the iOS photo library with add-only access. Rejects on Android. */
+  addImageToPhotos(path: string): Promise<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('AppEnvironment');
