@@ -43,7 +43,7 @@ describe('drive list', () => {
 
     expect(await screen.findByTestId('drive-row')).toHaveTextContent(
       new RegExp(
-        `Morning drive09:00 · 7 min.*${cellCount} cells\\+${cellCount} new.*5.0 km`,
+        `Morning drive09:00 · 7 min.*${cellCount} cells,all new.*5.0 km`,
       ),
     );
   });

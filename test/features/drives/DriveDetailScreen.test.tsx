@@ -70,7 +70,7 @@ describe('statistics', () => {
     expectLabels([
       'Distance, 5.0 km',
       'Duration, 7 min',
-      `Cells, ${drive.cellCount} +${drive.newCellCount} new`,
+      `Cells, ${drive.cellCount} · all new`,
       'Gain, 40 m',
       'Loss, 7 m',
       'Steepest climb, 0.8 %',

@@ -14,6 +14,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { sizes, spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { HistoryEntry } from '../../../shared/types/history';
+import { formatNewCells } from '../../../shared/utils/cellFormatters';
 import { DriveSyncLabel } from '../../sync';
 import { countEntryDays } from '../utils/entryTimes';
 import { getEntryTitle } from '../utils/entryTitles';
@@ -35,24 +36,21 @@ interface EntryRowProps extends RowContentProps {
 
 function CellCounts({ entry }: Pick<RowContentProps, 'entry'>) {
   const { t } = useTranslation();
+  const newCells = formatNewCells(entry);
   return (
     <View style={styles.cellCounts}>
       <Icon name="hexagon" size={14} color="accent" />
-      <Text
-        variant="captionStrong"
-        color="accent"
-        maxFontSizeMultiplier={1.4}
-        style={styles.cellCount}
-      >
+      <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.4}>
         {t('cellCount', { count: entry.cellCount })}
+        {newCells && ','}
       </Text>
-      {entry.newCellCount > 0 && (
+      {newCells && (
         <Text
           variant="captionStrong"
           color="success"
           maxFontSizeMultiplier={1.4}
         >
-          {t('newCellCount', { count: entry.newCellCount })}
+          {newCells}
         </Text>
       )}
     </View>
@@ -165,5 +163,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.xs,
   },
-  cellCount: { marginRight: spacing.xs },
 });

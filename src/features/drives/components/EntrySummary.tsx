@@ -6,6 +6,7 @@ import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { HistoryEntry } from '../../../shared/types/history';
+import { formatNewCells } from '../../../shared/utils/cellFormatters';
 
 interface EntrySummaryProps {
   entry: HistoryEntry;
@@ -21,9 +22,10 @@ function selectNumberSize(cellCount: number): number {
 
 /** The headline numbers and the main actions of a finished drive or a trip. */
 export function EntrySummary({ entry }: EntrySummaryProps) {
-  const { t } = useTranslation(['driveDetail', 'common']);
+  const { t } = useTranslation('driveDetail');
   const navigation = useAppNavigation();
   const { formatDistance, formatDuration, formatNumber } = useFormatters();
+  const newCells = formatNewCells(entry);
   const statisticProps = {
     size: selectNumberSize(entry.cellCount),
     style: styles.statistic,
@@ -48,11 +50,7 @@ export function EntrySummary({ entry }: EntrySummaryProps) {
           {...statisticProps}
           label={t('summary.cells')}
           value={formatNumber(entry.cellCount)}
-          unit={
-            entry.newCellCount > 0
-              ? t('common:newCellCount', { count: entry.newCellCount })
-              : undefined
-          }
+          unit={newCells ? `· ${newCells}` : undefined}
           unitColor="success"
         />
       </View>
