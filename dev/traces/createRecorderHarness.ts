@@ -3,6 +3,7 @@ import { createRecorder } from '../../src/services/recorder/createRecorder';
 import type { RecorderDependencies } from '../../src/services/recorder/recorderDependencies';
 import { createRecordingStore } from '../../src/store/recordingStore';
 import { createSettingsStore } from '../../src/store/settingsStore';
+import { FakeAppLifecycle } from '../fakes/deviceFakes';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeDriveSensor } from '../fakes/FakeDriveSensor';
 import { FakeNotifications } from '../fakes/FakeNotifications';
@@ -17,6 +18,7 @@ export async function createRecorderHarness<DatabaseType extends Database>(
 ) {
   const clock = new FakeClock(0);
   const dependencies = {
+    appLifecycle: new FakeAppLifecycle(),
     database,
     clock,
     driveSensor: new FakeDriveSensor(clock),

@@ -1,5 +1,8 @@
 import notifee, {
   AndroidImportance,
+  EventType,
+  type Event,
+  type Notification,
   type NotificationAndroid,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
@@ -8,15 +11,18 @@ import type {
   NotificationContent,
   Notifications,
 } from '../shared/types/notifications';
+import { BufferedEvent } from '../shared/utils/BufferedEvent';
+import { logRejection } from '../shared/utils/logError';
 
 // Each ID names both a notification and its channel. CaptureNotification.kt uses RECORDING_ID
 // too, so displaying it replaces the notification of the foreground service.
 const RECORDING_ID = 'drive-recording';
 const INTERRUPTION_ID = 'drive-interrupted';
+const SUMMARY_ID = 'drive-summary';
 
 async function displaySilentNotification(
   id: string,
-  { channelName, title, body }: NotificationContent,
+  { channelName, title, body, driveId }: NotificationContent,
   androidOptions: NotificationAndroid = {},
 ): Promise<void> {
   await notifee.createChannel({
@@ -30,6 +36,7 @@ async function displaySilentNotification(
     id,
     title,
     body,
+    data: driveId ? { driveId } : {},
     android: {
       channelId: id,
       smallIcon: 'ic_notification',
@@ -46,10 +53,54 @@ async function displaySilentNotification(
   });
 }
 
+async function displayAfterDrive(
+  id: string,
+  content: NotificationContent,
+): Promise<void> {
+  if (Platform.OS === 'ios') {
+    // Provisional authorization shows no prompt and delivers to Notification Center only.
+    await notifee.requestPermission({ provisional: true, sound: false });
+  }
+  await displaySilentNotification(id, content);
+}
+
+/** Emits the `driveId` of each pressed notification. A press can precede the app's first render. */
+function observeDrivePresses(): BufferedEvent<string> {
+  const drivePress = new BufferedEvent<string>();
+  let lastDriveId: string | null = null;
+
+  function handlePress(notification?: Notification) {
+    const driveId = notification?.data?.driveId;
+    // A drive has one notification, but Android can report its press twice at launch.
+    if (typeof driveId === 'string' && driveId !== lastDriveId) {
+      lastDriveId = driveId;
+      drivePress.emit(driveId);
+    }
+  }
+
+  async function handleEvent({ type, detail }: Event) {
+    if (type === EventType.PRESS) {
+      handlePress(detail.notification);
+    }
+  }
+
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(handleEvent);
+  // iOS queues the events that precede JavaScript. Android drops them if its activity is resumed.
+  if (Platform.OS === 'android') {
+    logRejection(
+      'Reading the launch notification',
+      notifee
+        .getInitialNotification()
+        .then(initial => handlePress(initial?.notification)),
+    );
+  }
+  return drivePress;
+}
+
 /** Must be called at startup: notifee needs its background handler before the first event. */
 export function createNotifeeNotifications(): Notifications {
-  // A press only opens the app, so no event needs handling.
-  notifee.onBackgroundEvent(() => Promise.resolve());
+  const drivePress = observeDrivePresses();
 
   return {
     async showRecordingNotification(content, startedAtMs) {
@@ -64,12 +115,10 @@ export function createNotifeeNotifications(): Notifications {
       }
     },
     hideRecordingNotification: () => notifee.cancelNotification(RECORDING_ID),
-    async showInterruptionNotification(content) {
-      if (Platform.OS === 'ios') {
-        // Provisional authorization shows no prompt and delivers to Notification Center only.
-        await notifee.requestPermission({ provisional: true, sound: false });
-      }
-      await displaySilentNotification(INTERRUPTION_ID, content);
-    },
+    showInterruptionNotification: content =>
+      displayAfterDrive(INTERRUPTION_ID, content),
+    showSummaryNotification: content => displayAfterDrive(SUMMARY_ID, content),
+    hideSummaryNotification: () => notifee.cancelNotification(SUMMARY_ID),
+    onDrivePress: listener => drivePress.setListener(listener),
   };
 }

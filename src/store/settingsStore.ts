@@ -23,6 +23,7 @@ export function createSettingsStore(
       hidePublic: false,
       hideParking: true,
       autoDetect: true,
+      notifyAfterDrive: true,
       units,
     },
     schema: z.object({
@@ -31,6 +32,7 @@ export function createSettingsStore(
       hidePublic: z.boolean().catch(false),
       hideParking: z.boolean().catch(true),
       autoDetect: z.boolean().catch(true),
+      notifyAfterDrive: z.boolean().catch(true),
       units: z.enum(['km', 'mi']).catch(units),
     }),
   });

@@ -39,6 +39,7 @@ it('loads the saved settings in a new store', async () => {
     hidePublic: false,
     hideParking: true,
     autoDetect: false,
+    notifyAfterDrive: true,
     units: 'mi',
   });
 });

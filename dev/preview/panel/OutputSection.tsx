@@ -37,10 +37,11 @@ function FileSection({ title, files }: { title: string; files: SharedFile[] }) {
 
 /** Shows what the app has handed to the system: notifications, photos and shared files. */
 export function OutputSection({ platform }: OutputSectionProps) {
-  const { recordingNotification, interruptionNotifications } =
-    platform.notifications;
+  const { notifications } = platform;
   const notification =
-    recordingNotification ?? interruptionNotifications.at(-1);
+    notifications.recordingNotification ??
+    notifications.summaryNotification ??
+    notifications.interruptionNotifications.at(-1);
   const savedImages = platform.photoLibrary.savedImages.map((bytes, index) => ({
     fileName: `saved-image-${index + 1}.png`,
     mimeType: 'image/png',
@@ -54,6 +55,13 @@ export function OutputSection({ platform }: OutputSectionProps) {
           <h2>Notification</h2>
           <strong>{notification.title}</strong>
           <p>{notification.body}</p>
+          {notification.driveId && (
+            <button
+              onClick={() => notifications.pressNotification(notification)}
+            >
+              Open
+            </button>
+          )}
         </section>
       )}
       <FileSection title="Photo library" files={savedImages} />

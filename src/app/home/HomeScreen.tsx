@@ -2,7 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyDriveList } from '../../features/drives';
 import { HistoryList, useHistoryItems } from '../../features/history';
-import { StartRecordingButton } from '../../features/recording';
+import {
+  DriveNotificationListener,
+  StartRecordingButton,
+} from '../../features/recording';
 import { SeasonRecapPrompt } from '../../features/trophies';
 import { EdgeFade } from '../../shared/components/EdgeFade';
 import { colors, sizes, spacing } from '../../shared/constants/theme';
@@ -30,6 +33,7 @@ export function HomeScreen() {
         <StartRecordingButton />
       </View>
       <SeasonRecapPrompt />
+      <DriveNotificationListener />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+export { DriveNotificationListener } from './components/DriveNotificationListener';
 export { RecordingGuard } from './components/RecordingGuard';
 export { ResetDatabaseSheet } from './components/ResetDatabaseSheet';
 export { StartRecordingButton } from './components/StartRecordingButton';

@@ -16,7 +16,10 @@ import { computeDriveResult } from '../../domain/statistics/computeDriveResult';
 import { MotionAnalyzer } from '../../domain/statistics/motion/MotionAnalyzer';
 import type { Drive, DriveResult } from '../../shared/types/drive';
 import type { RecorderDependencies } from './recorderDependencies';
-import { notifyInterruption } from './recordingNotifications';
+import {
+  notifyDriveSummary,
+  notifyInterruption,
+} from './recordingNotifications';
 
 /** The buffer also holds false fixes, and the walking and waiting before and after the drive. */
 function trimSamples(samples: TrackSamples, drive: Drive): TrackSamples {
@@ -58,17 +61,14 @@ async function analyzeStoredSamples(
   return addEstimatedStart(result, drive);
 }
 
-/** Completes or discards `drive`, and tells the user if it was cut short or not saved. */
+/** Completes or discards `drive`, and shows at most one notification about it. */
 export async function finalizeDrive(
-  {
-    database,
-    notifications,
-    recordingStore,
-    onDrivesChanged,
-  }: RecorderDependencies,
+  dependencies: RecorderDependencies,
   drive: Drive,
   options: FinalizationOptions,
 ): Promise<void> {
+  const { database, notifications, recordingStore, onDrivesChanged } =
+    dependencies;
   const result = await analyzeStoredSamples(database, drive, options);
   const discardReason = findDiscardReason(result.summary);
   if (discardReason) {
@@ -89,7 +89,9 @@ export async function finalizeDrive(
     await notifyInterruption(
       notifications,
       interruptionReason,
-      discardReason ? 'discarded' : 'done',
+      discardReason ? undefined : drive.id,
     );
+  } else if (!discardReason) {
+    await notifyDriveSummary(dependencies, drive.id);
   }
 }

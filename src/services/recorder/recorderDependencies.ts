@@ -1,11 +1,12 @@
 import type { Database } from '../../database/createDatabase';
-import type { Clock } from '../../shared/types/device';
+import type { AppLifecycle, Clock } from '../../shared/types/device';
 import type { DriveSensor } from '../../shared/types/driveSensor';
 import type { Notifications } from '../../shared/types/notifications';
 import type { RecordingStore } from '../../store/recordingStore';
 import type { SettingsStore } from '../../store/settingsStore';
 
 export interface RecorderDependencies {
+  appLifecycle: AppLifecycle;
   driveSensor: DriveSensor;
   /** Must be migrated before the recorder starts. */
   database: Database;

@@ -7,5 +7,7 @@ export interface Settings {
   /** If false, no place has a privacy zone and an upload includes every cell. */
   hideParking: boolean;
   autoDetect: boolean;
+  /** Shows a notification after a drive that ends in the background. */
+  notifyAfterDrive: boolean;
   units: Units;
 }

@@ -10,6 +10,7 @@ import {
   useUnmetRequirement,
 } from '../../permissions';
 import { useSaveSettings } from '../hooks/useSaveSettings';
+import { DriveSummaryRow } from './DriveSummaryRow';
 import { SettingsSection } from './SettingsSection';
 import { SwitchRow } from './SwitchRow';
 
@@ -31,6 +32,7 @@ export function RecordingSection() {
           isOn={autoDetect}
           onChange={isOn => saveSettings({ autoDetect: isOn })}
         />
+        <DriveSummaryRow />
         <ListRow
           icon={unmetRequirement ? 'map-marker-alert' : 'map-marker-check'}
           title={t('permissions:checklist.title')}
