@@ -38,6 +38,7 @@ const FEATURES = [
   'trips',
   'replay',
   'sharing',
+  'statistics',
   'drives',
   'places',
   'territory',

@@ -30,7 +30,12 @@ import {
   PrivacyScreen,
   SettingsScreen,
 } from '../features/settings';
-import { ShareCardScreen } from '../features/sharing';
+import {
+  ShareCardScreen,
+  ShareMapScreen,
+  SharePeriodScreen,
+} from '../features/sharing';
+import { StatisticsScreen, TownsScreen } from '../features/statistics';
 import { TerritoryScreen } from '../features/territory';
 import { TransferScreen } from '../features/transfer';
 import { CombineDrivesScreen, TripDetailScreen } from '../features/trips';
@@ -81,6 +86,10 @@ export function RootNavigator() {
         <Stack.Screen name="RouteMap" component={RouteMapScreen} />
         <Stack.Screen name="Replay" component={ReplayScreen} />
         <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+        <Stack.Screen name="ShareMap" component={ShareMapScreen} />
+        <Stack.Screen name="SharePeriod" component={SharePeriodScreen} />
+        <Stack.Screen name="Statistics" component={StatisticsScreen} />
+        <Stack.Screen name="Towns" component={TownsScreen} />
         <Stack.Screen name="Territory" component={TerritoryScreen} />
         <Stack.Screen name="Leaderboards" component={LeaderboardsScreen} />
         <Stack.Screen name="CityStandings" component={CityStandingsScreen} />

@@ -1,4 +1,4 @@
-import { count, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { count, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 import {
   cellToCenterChild,
   cellToChildrenSize,
@@ -113,6 +113,50 @@ export async function listCoveringCells(
     coveringRows = rows;
   }
   return coveringRows.map(([cellId, cellCount]) => ({ cellId, cellCount }));
+}
+
+/** Returns the `maxCount` cells of `resolution`, below CELL_RESOLUTION, with the most held cells. */
+export async function listDensestCells(
+  database: Queryable,
+  resolution: number,
+  maxCount: number,
+): Promise<CellRollup[]> {
+  return database
+    .select()
+    .from(cellRollups)
+    .where(hasResolution(resolution))
+    .orderBy(desc(cellRollups.cellCount))
+    .limit(maxCount);
+}
+
+/**
+ * Counts, under each of `ancestorIds`, the cells that this phone's drives crossed, other than
+ * `excludedIds`. It omits the ancestors that have none.
+ */
+export async function countDrivenCells(
+  database: Queryable,
+  ancestorIds: readonly string[],
+  excludedIds: readonly string[],
+): Promise<CellRollup[]> {
+  const rows = await database.values<[number, number]>(sql`
+    SELECT key, count(*)
+    FROM ${selectDescendantRanges(ancestorIds, CELL_RESOLUTION)}
+    CROSS JOIN ${localCells} WHERE ${IS_IN_RANGE} AND drive_count > 0
+      AND cell_id NOT IN (SELECT value FROM json_each(${JSON.stringify(excludedIds)}))
+    GROUP BY key`);
+  return rows.map(([index, cellCount]) => ({
+    cellId: ancestorIds[index]!,
+    cellCount,
+  }));
+}
+
+export async function hasRestoredCells(database: Queryable): Promise<boolean> {
+  const rows = await database
+    .select({ cellId: localCells.cellId })
+    .from(localCells)
+    .where(eq(localCells.driveCount, 0))
+    .limit(1);
+  return rows.length > 0;
 }
 
 export async function getLocalCell(

@@ -1,16 +1,13 @@
-import { cellToLatLng, gridDisk, latLngToCell } from 'h3-js';
+import { gridDisk, latLngToCell } from 'h3-js';
 import { CELL_RESOLUTION } from '../../common/cells';
 import type { Coordinate } from '../../common/geo';
 import { claimCells } from '../../src/database/cellRepository';
 import type { Database } from '../../src/database/createDatabase';
 
+export { getCellCenter } from '../../src/domain/geometry/cellBounds';
+
 export function getCellId({ latitude, longitude }: Coordinate): string {
   return latLngToCell(latitude, longitude, CELL_RESOLUTION);
-}
-
-export function getCellCenter(cellId: string): Coordinate {
-  const [latitude, longitude] = cellToLatLng(cellId);
-  return { latitude, longitude };
 }
 
 /** Returns the `cellCount` cells nearest to `center`, from the centre outwards. */

@@ -82,7 +82,7 @@ function fitBounds(
   target: Extract<CameraTarget, { bounds: unknown }>,
   size: Size,
 ): MapCamera {
-  const { bounds, padding = DEFAULT_FIT_PADDING } = target;
+  const { bounds, padding = DEFAULT_FIT_PADDING, minZoom = MIN_ZOOM } = target;
   const topLeft = projectToWorld({
     latitude: bounds.north,
     longitude: bounds.west,
@@ -99,7 +99,7 @@ function fitBounds(
   );
   const zoom = computeZoomForWorldSize(worldSize);
   const [nextBounds, ...fallbackBounds] = target.fallbackBounds ?? [];
-  if (zoom < MIN_ZOOM && nextBounds) {
+  if (zoom < minZoom && nextBounds) {
     return fitBounds({ ...target, bounds: nextBounds, fallbackBounds }, size);
   }
   return {
@@ -107,7 +107,7 @@ function fitBounds(
       x: (topLeft.x + bottomRight.x) / 2,
       y: (topLeft.y + bottomRight.y) / 2,
     }),
-    zoom: clamp(zoom, MIN_ZOOM, target.maxZoom ?? DEFAULT_MAX_FIT_ZOOM),
+    zoom: clamp(zoom, minZoom, target.maxZoom ?? DEFAULT_MAX_FIT_ZOOM),
   };
 }
 

@@ -1,4 +1,4 @@
-import { cellToBoundary } from 'h3-js';
+import { cellToBoundary, cellToLatLng } from 'h3-js';
 import {
   computeBounds,
   type Bounds,
@@ -16,27 +16,32 @@ function sampleCellIds(cellIds: readonly string[]): string[] {
   );
 }
 
-/** Orders `outlines` from west to east, starting after the widest gap between their longitudes. */
-function sortEastwards(outlines: Coordinate[][]): Coordinate[][] {
-  const getLongitude = (outline: Coordinate[]) => outline[0]!.longitude;
-  const sorted = [...outlines].sort(
-    (a, b) => getLongitude(a) - getLongitude(b),
-  );
-  const gapsDeg = sorted.map(
-    (outline, index) =>
-      (getLongitude(outline) - getLongitude(sorted.at(index - 1)!) + 360) % 360,
-  );
-  const startIndex = gapsDeg.indexOf(Math.max(...gapsDeg));
-  return [...sorted.slice(startIndex), ...sorted.slice(0, startIndex)];
+export function getCellCenter(cellId: string): Coordinate {
+  const [latitude, longitude] = cellToLatLng(cellId);
+  return { latitude, longitude };
 }
 
-/** Returns the narrowest bounds of cells of any resolution, or null if `cellIds` is empty. */
-export function computeCellBounds(cellIds: readonly string[]): Bounds | null {
-  const outlines = sampleCellIds(cellIds).map(cellId =>
-    cellToBoundary(cellId).map(([latitude, longitude]) => ({
-      latitude,
-      longitude,
-    })),
+/** Returns the bounds that leave out the widest gap between the longitudes of unordered `points`. */
+export function computeNarrowestBounds(
+  points: readonly Coordinate[],
+): Bounds | null {
+  const sorted = [...points].sort((a, b) => a.longitude - b.longitude);
+  const gapsDeg = sorted.map(
+    ({ longitude }, index) =>
+      (longitude - sorted.at(index - 1)!.longitude + 360) % 360,
   );
-  return computeBounds(sortEastwards(outlines).flat());
+  const startIndex = gapsDeg.indexOf(Math.max(...gapsDeg));
+  return computeBounds([
+    ...sorted.slice(startIndex),
+    ...sorted.slice(0, startIndex),
+  ]);
+}
+
+/** Returns the bounds of cells of any resolution, or null if `cellIds` is empty. */
+export function computeCellBounds(cellIds: readonly string[]): Bounds | null {
+  return computeNarrowestBounds(
+    sampleCellIds(cellIds)
+      .flatMap(cellId => cellToBoundary(cellId))
+      .map(([latitude, longitude]) => ({ latitude, longitude })),
+  );
 }

@@ -4,6 +4,13 @@ import type { MapViewport } from '../../shared/types/map';
 import { clamp } from '../../shared/utils/numbers';
 import { computeMetersPerPoint } from './mercator';
 
+/** No part of a cell or of its children is more than this many average edges from its centre. */
+const MAX_CELL_RADIUS_FACTOR = 1.25;
+
+export function computeMaxCellRadiusM(resolution: number): number {
+  return MAX_CELL_RADIUS_FACTOR * getHexagonEdgeLengthAvg(resolution, UNITS.m);
+}
+
 /**
  * Returns the average edge length of `resolution` in screen points, at the latitude of `viewport`
  * that is nearest to the equator, where the projection draws cells smallest.

@@ -1,1 +1,3 @@
 export { ShareCardScreen } from './screens/ShareCardScreen';
+export { ShareMapScreen } from './screens/ShareMapScreen';
+export { SharePeriodScreen } from './screens/SharePeriodScreen';

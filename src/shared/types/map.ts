@@ -69,8 +69,9 @@ export type CameraTarget =
   | {
       bounds: Bounds;
       padding?: number;
+      minZoom?: number;
       maxZoom?: number;
-      /** If `bounds` does not fit at the minimum zoom: the first of these that does, or else the last. */
+      /** If `bounds` does not fit at `minZoom`: the first of these that does, or else the last. */
       fallbackBounds?: Bounds[];
     }
   | { camera: MapCamera };

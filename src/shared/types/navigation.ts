@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DriveEventType } from './driveStatistics';
 import type { LabeledDayRange } from './history';
+import type { Period } from './periodStatistics';
 
 export type RootStackParamList = {
   Onboarding: undefined;
@@ -13,6 +14,10 @@ export type RootStackParamList = {
   RouteMap: { entryId: string; eventType?: DriveEventType };
   Replay: { entryId: string };
   ShareCard: { entryId: string };
+  ShareMap: undefined;
+  SharePeriod: { period: Period<'month' | 'year'> };
+  Statistics: undefined;
+  Towns: { period: Period };
   Territory: { tab: 'season' | 'allTime' } | undefined;
   Leaderboards: undefined;
   CityStandings: undefined;

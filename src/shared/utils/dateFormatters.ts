@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../common/units';
 import type { Clock } from '../types/device';
+import type { DayRange } from '../types/history';
 import { getLocalDay, getToday, getYear } from './localDay';
 import { memoize } from './memoize';
 
@@ -73,6 +74,23 @@ export function createDateFormatters(
 
     formatMonthTitle: (month: string) =>
       capitalizeText(formatIsoDate(month, { month: 'long' })),
+
+    formatMonthAndYear: (month: string) =>
+      capitalizeText(formatIsoDate(month, { month: 'long', year: 'numeric' })),
+
+    formatWeekday: (day: string) =>
+      capitalizeText(
+        getUtcFormat(locale, { weekday: 'short' }).format(Date.parse(day)),
+      ),
+
+    /** The first day never has its year. */
+    formatDayRange({ firstDay, lastDay }: DayRange): string {
+      const start = getUtcFormat(locale, DAY_STYLES.short).format(
+        Date.parse(firstDay),
+      );
+      const end = formatDay(lastDay, 'short');
+      return firstDay === lastDay ? end : `${start} – ${end}`;
+    },
 
     /** Omits the year. */
     formatShortMonth: (month: string) =>

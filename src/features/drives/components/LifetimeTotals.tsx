@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../shared/components/Icon';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Statistic } from '../../../shared/components/Statistic';
+import { Touchable } from '../../../shared/components/Touchable';
 import { spacing } from '../../../shared/constants/theme';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useLifetimeTotals } from '../hooks/driveQueries';
 
+/** A tap opens the statistics. */
 export function LifetimeTotals() {
-  const { t } = useTranslation('drives');
+  const { t } = useTranslation(['drives', 'statistics']);
+  const navigation = useAppNavigation();
   const { formatDistance, formatNumber } = useFormatters();
   const { data: totals, isPending } = useLifetimeTotals();
 
@@ -20,33 +25,48 @@ export function LifetimeTotals() {
       )
     );
   }
+  const { distanceM, driveCount, activeDayCount } = totals;
+  const statistics: { label: string; value: string; text?: string }[] = [
+    { label: t('totals.distance'), ...formatDistance(distanceM) },
+    {
+      label: t('totals.drives', { count: driveCount }),
+      value: formatNumber(driveCount),
+    },
+    {
+      label: t('totals.activeDays', { count: activeDayCount }),
+      value: formatNumber(activeDayCount),
+    },
+  ];
+  const descriptions = statistics.map(
+    ({ label, value, text = value }) => `${label}, ${text}`,
+  );
+
   return (
-    <View style={styles.row}>
-      <Statistic
-        label={t('totals.distance')}
-        {...formatDistance(totals.distanceM)}
-        style={styles.total}
-      />
-      <Statistic
-        label={t('totals.drives', { count: totals.driveCount })}
-        value={formatNumber(totals.driveCount)}
-        style={styles.total}
-      />
-      <Statistic
-        label={t('totals.activeDays', { count: totals.activeDayCount })}
-        value={formatNumber(totals.activeDayCount)}
-        style={styles.total}
-      />
-    </View>
+    <Touchable
+      aria-label={[t('statistics:title'), ...descriptions].join('. ')}
+      onPress={() => navigation.navigate('Statistics')}
+      style={styles.button}
+    >
+      <View style={styles.row}>
+        {statistics.map(statistic => (
+          <Statistic
+            key={statistic.label}
+            {...statistic}
+            style={styles.total}
+          />
+        ))}
+      </View>
+      <Icon name="chevron-right" size={26} color="accent" />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  button: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    paddingLeft: spacing.xs,
   },
+  row: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   total: { flexGrow: 1 },
 });

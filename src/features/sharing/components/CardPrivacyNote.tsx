@@ -9,13 +9,20 @@ interface CardPrivacyNoteProps {
   note: PrivacyNoteName | null | undefined;
 }
 
+const SAFE_ICON = { name: 'shield-check', color: 'success' } as const;
+const WARNING_ICON = { name: 'shield-off-outline', color: 'warning' } as const;
+
 const NOTE_ICONS = {
-  hidden: { name: 'shield-check', color: 'success' },
-  middleThird: { name: 'shield-check', color: 'success' },
-  tripHidden: { name: 'shield-check', color: 'success' },
-  tripMiddleThirds: { name: 'shield-check', color: 'success' },
-  shown: { name: 'shield-off-outline', color: 'warning' },
-} as const;
+  hidden: SAFE_ICON,
+  middleThird: SAFE_ICON,
+  tripHidden: SAFE_ICON,
+  tripMiddleThirds: SAFE_ICON,
+  mapHidden: SAFE_ICON,
+  mapRestored: SAFE_ICON,
+  period: SAFE_ICON,
+  shown: WARNING_ICON,
+  mapShown: WARNING_ICON,
+};
 
 export type PrivacyNoteName = keyof typeof NOTE_ICONS;
 

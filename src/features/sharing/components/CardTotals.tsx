@@ -1,25 +1,26 @@
 import { StyleSheet, View } from 'react-native';
-import type { CardContent } from '../utils/cardContent';
+import type { CardStatistic } from '../utils/cardContent';
 import { BLOCK_HEIGHTS_PX, type CardVariant } from '../utils/cardLayout';
 import { convertToPoints } from '../utils/cardUnits';
 import { CardLabel, CardNumber } from './CardText';
 
-interface CardTotalsProps extends Pick<CardContent, 'distance' | 'totals'> {
+interface CardTotalsProps {
+  /** The first is set largest. */
+  statistics: readonly CardStatistic[];
   variant: CardVariant;
 }
 
 /** The numbers shrink in proportion if they have more than `maxDigitCount` digits together. */
 const NUMBER_SIZES = {
-  simple: { distancePx: 260, totalPx: 132, maxDigitCount: 6 },
-  detailed: { distancePx: 184, totalPx: 104, maxDigitCount: 9 },
+  simple: { firstPx: 260, otherPx: 132, maxDigitCount: 6 },
+  detailed: { firstPx: 184, otherPx: 104, maxDigitCount: 9 },
 };
 
 /** The line box extends this fraction of the font size below the digits. */
 const DESCENT_FACTOR = 0.2;
 
-export function CardTotals({ variant, distance, totals }: CardTotalsProps) {
-  const { distancePx, totalPx, maxDigitCount } = NUMBER_SIZES[variant];
-  const statistics = [distance, ...totals];
+export function CardTotals({ variant, statistics }: CardTotalsProps) {
+  const { firstPx, otherPx, maxDigitCount } = NUMBER_SIZES[variant];
   const digits = statistics
     .map(({ value }) => value.replace(/\D/g, ''))
     .join('');
@@ -33,7 +34,7 @@ export function CardTotals({ variant, distance, totals }: CardTotalsProps) {
       ]}
     >
       {statistics.map(({ label, value, unit }, index) => {
-        const sizePx = scale * (index === 0 ? distancePx : totalPx);
+        const sizePx = scale * (index === 0 ? firstPx : otherPx);
         return (
           <View key={label}>
             <View

@@ -1,18 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { applyOpacity, colors } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { HistoryEntry } from '../../../shared/types/history';
 import type { DriveCard } from '../hooks/cardQueries';
 import { buildCardContent } from '../utils/cardContent';
-import {
-  BLOCK_HEIGHTS_PX,
-  computeRouteInsetsPx,
-  type CardVariant,
-} from '../utils/cardLayout';
-import { convertToPoints } from '../utils/cardUnits';
+import { computeRouteInsetsPx, type CardVariant } from '../utils/cardLayout';
 import { computeTitleLayout } from '../utils/titleLayout';
 import { CardArtwork } from './CardArtwork';
+import { CardDivider } from './CardDivider';
 import { CardFrame } from './CardFrame';
 import { CardHeader } from './CardHeader';
 import { CardProfile } from './CardProfile';
@@ -24,8 +18,6 @@ interface ShareCardProps {
   card: DriveCard;
   variant: CardVariant;
 }
-
-const DIVIDER_MARGIN_PX = 12;
 
 export const ShareCard = memo(function ShareCardContent({
   entry,
@@ -56,14 +48,10 @@ export const ShareCard = memo(function ShareCardContent({
       header={<CardHeader {...header} titleLayout={titleLayout} />}
       footer={
         <>
-          <CardTotals variant={variant} distance={distance} totals={totals} />
+          <CardTotals variant={variant} statistics={[distance, ...totals]} />
           {variant === 'detailed' && (
             <>
-              {profile ? (
-                <CardProfile profile={profile} />
-              ) : (
-                <View style={styles.divider} />
-              )}
+              {profile ? <CardProfile profile={profile} /> : <CardDivider />}
               <CardStatisticGrid statistics={statistics} />
             </>
           )}
@@ -71,13 +59,4 @@ export const ShareCard = memo(function ShareCardContent({
       }
     />
   );
-});
-
-const styles = StyleSheet.create({
-  divider: {
-    height: convertToPoints(BLOCK_HEIGHTS_PX.divider - DIVIDER_MARGIN_PX),
-    marginBottom: convertToPoints(DIVIDER_MARGIN_PX),
-    borderBottomWidth: convertToPoints(2),
-    borderColor: applyOpacity(colors.textSecondary, 0.2),
-  },
 });

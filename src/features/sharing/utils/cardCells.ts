@@ -6,6 +6,7 @@ import {
 } from 'h3-js';
 import { CELL_RESOLUTION } from '../../../../common/cells';
 import type { Coordinate } from '../../../../common/geo';
+import { computeMaxCellRadiusM } from '../../../domain/geometry/cellSize';
 import { groupCellsByParent } from '../../../domain/geometry/routeCells';
 import {
   isCellOutsideZones,
@@ -28,8 +29,9 @@ export interface CardCells {
 const MIN_EDGE_LENGTH_PX = 15;
 const MAX_CELL_COUNT = 160;
 const HALO_RING_COUNT = 3;
-/** No part of a cell or of its children is more than this many average edges from its centre. */
-const MAX_CELL_RADIUS_FACTOR = 1.25;
+const INNER_HALO_STYLE = { fillOpacity: 0.08, strokeOpacity: 0.24 };
+/** Each halo ring has this fraction of the opacity of the ring inside it. */
+const HALO_FADE_FACTOR = 0.5;
 
 function getEdgeLengthM(resolution: number): number {
   return getHexagonEdgeLengthAvg(resolution, UNITS.m);
@@ -52,7 +54,16 @@ function buildCellFeatures(cellIds: readonly string[]): MapFeature[] {
   return cellIds.map(cellId => buildCellFeature(cellId));
 }
 
-async function buildHaloRings(
+/** Returns `Path` props. */
+export function getHaloStyle(ringIndex: number) {
+  const factor = HALO_FADE_FACTOR ** ringIndex;
+  return {
+    fillOpacity: INNER_HALO_STYLE.fillOpacity * factor,
+    strokeOpacity: INNER_HALO_STYLE.strokeOpacity * factor,
+  };
+}
+
+export async function buildHaloRings(
   cellIds: readonly string[],
 ): Promise<MapFeature[][]> {
   const visitedIds = new Set(cellIds);
@@ -75,7 +86,7 @@ export async function buildCardCells(
   metersPerPixel: number,
 ): Promise<CardCells> {
   const resolution = selectResolution(cellIds.length, metersPerPixel);
-  const cellRadiusM = MAX_CELL_RADIUS_FACTOR * getEdgeLengthM(resolution);
+  const cellRadiusM = computeMaxCellRadiusM(resolution);
   const childIdsByCell = groupCellsByParent(cellIds, resolution);
   const visibleIds = [...childIdsByCell.keys()].filter(cellId =>
     isCellOutsideZones(cellId, zones, cellRadiusM),

@@ -25,7 +25,7 @@ export const BLOCK_HEIGHTS_PX = {
 /** Barlow's ascent plus its descent. A smaller line height clips glyphs. */
 export const LINE_HEIGHT_FACTOR = 1.2;
 export const STATISTIC_COLUMN_COUNT = 4;
-const ROUTE_SPACING_PX = 56;
+const ARTWORK_SPACING_PX = 56;
 
 /** Returns the part of the card that is inside `insetsPx`. */
 export function convertInsetsToBox({
@@ -39,6 +39,23 @@ export function convertInsetsToBox({
     right: CARD_SIZE.widthPx - right,
     bottom: CARD_SIZE.heightPx - bottom,
     left,
+  };
+}
+
+/** Returns the distance from each edge of the card to the area between its headings and its footer. */
+export function computeArtworkInsetsPx(
+  headingHeightPx: number,
+  footerHeightPx: number,
+): MapInsets {
+  return {
+    top:
+      CARD_MARGINS_PX.top +
+      BLOCK_HEIGHTS_PX.brand +
+      headingHeightPx +
+      ARTWORK_SPACING_PX,
+    right: CARD_MARGINS_PX.side,
+    bottom: CARD_MARGINS_PX.bottom + footerHeightPx + ARTWORK_SPACING_PX / 2,
+    left: CARD_MARGINS_PX.side,
   };
 }
 
@@ -59,8 +76,7 @@ export function computeRouteInsetsPx({
   statisticCount,
 }: CardBlocks): MapInsets {
   const heights = BLOCK_HEIGHTS_PX;
-  const headerHeightPx =
-    heights.brand + titleHeightPx + (hasSubtitle ? heights.subtitle : 0);
+  const headingHeightPx = titleHeightPx + (hasSubtitle ? heights.subtitle : 0);
   const rowCount = Math.ceil(statisticCount / STATISTIC_COLUMN_COUNT);
   const footerHeightPx =
     variant === 'simple'
@@ -68,10 +84,5 @@ export function computeRouteInsetsPx({
       : heights.detailedTotals +
         (hasProfile ? heights.profile : heights.divider) +
         rowCount * heights.statisticRow;
-  return {
-    top: CARD_MARGINS_PX.top + headerHeightPx + ROUTE_SPACING_PX,
-    right: CARD_MARGINS_PX.side,
-    bottom: CARD_MARGINS_PX.bottom + footerHeightPx + ROUTE_SPACING_PX / 2,
-    left: CARD_MARGINS_PX.side,
-  };
+  return computeArtworkInsetsPx(headingHeightPx, footerHeightPx);
 }

@@ -13,6 +13,7 @@ import type { MapInsets } from '../../../shared/types/map';
 import type { CardRoute } from './buildCardRoute';
 import { buildLatticeLayers } from './buildLatticeLayers';
 import { buildRoundedPath } from './buildRoundedPath';
+import { getHaloStyle } from './cardCells';
 import { CARD_SIZE, type CardVariant } from './cardLayout';
 import { layOutRouteLabels } from './townLabels';
 
@@ -23,9 +24,6 @@ const CORNER_SIZE_M = 20;
 
 const NEW_CELL_STYLE = { fillOpacity: 0.44, strokeOpacity: 0.85 };
 const REPEATED_CELL_STYLE = { fillOpacity: 0.27, strokeOpacity: 0.65 };
-const INNER_HALO_STYLE = { fillOpacity: 0.08, strokeOpacity: 0.24 };
-/** Each halo ring has this fraction of the opacity of the ring inside it. */
-const HALO_FADE_FACTOR = 0.5;
 
 /** Returns `Path` props in drawing order. */
 function buildCellLayers(
@@ -34,8 +32,7 @@ function buildCellLayers(
 ) {
   const haloLayers = haloRings.map((features, index) => ({
     features,
-    fillOpacity: INNER_HALO_STYLE.fillOpacity * HALO_FADE_FACTOR ** index,
-    strokeOpacity: INNER_HALO_STYLE.strokeOpacity * HALO_FADE_FACTOR ** index,
+    ...getHaloStyle(index),
   }));
   return [
     ...haloLayers,

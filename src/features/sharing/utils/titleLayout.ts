@@ -8,6 +8,8 @@ export interface TitleLayout {
 }
 
 const SINGLE_LINE_SIZE_PX = { min: 68, max: 100 };
+export const MAX_SINGLE_LINE_HEIGHT_PX =
+  SINGLE_LINE_SIZE_PX.max * LINE_HEIGHT_FACTOR;
 const TWO_LINE_SIZE_PX = { min: 52, max: 80 };
 /** Breaking between words leaves part of each line empty. */
 const TWO_LINE_CAPACITY = 1.7;

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../shared/components/IconButton';
 import { spacing } from '../../../shared/constants/theme';
+import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useLocalTotals } from '../hooks/cellQueries';
 import { INTENSITY_STYLES } from '../utils/cellStyles';
 import { CellSwatch } from './CellSwatch';
@@ -35,7 +37,8 @@ function IntensityLegend({ isAggregated }: AllTimePanelProps) {
 }
 
 export function AllTimePanel({ isAggregated }: AllTimePanelProps) {
-  const { t } = useTranslation('territory');
+  const { t } = useTranslation(['territory', 'statistics']);
+  const navigation = useAppNavigation();
   const { data: totals, isError } = useLocalTotals();
 
   if (isError) {
@@ -48,7 +51,21 @@ export function AllTimePanel({ isAggregated }: AllTimePanelProps) {
     return <EmptyTerritoryPanel />;
   }
   return (
-    <MapPanel footer={<IntensityLegend isAggregated={isAggregated} />}>
+    <MapPanel
+      footer={
+        <>
+          <IntensityLegend isAggregated={isAggregated} />
+          <IconButton
+            isPlain
+            icon="export-variant"
+            color="accent"
+            accessibilityLabel={t('statistics:share.allTime')}
+            onPress={() => navigation.navigate('ShareMap')}
+            style={styles.shareButton}
+          />
+        </>
+      }
+    >
       <CellTotals
         {...totals}
         cellLabel={t('allTime.cells')}
@@ -59,8 +76,9 @@ export function AllTimePanel({ isAggregated }: AllTimePanelProps) {
 }
 
 const styles = StyleSheet.create({
+  shareButton: { margin: -spacing.md, marginLeft: 0 },
   legend: {
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -18,6 +18,7 @@ import safety from './safety.json';
 import search from './search.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
+import statistics from './statistics.json';
 import sync from './sync.json';
 import territory from './territory.json';
 import transfer from './transfer.json';
@@ -45,6 +46,7 @@ export const en = {
   search,
   settings,
   sharing,
+  statistics,
   sync,
   territory,
   transfer,

@@ -19,6 +19,7 @@ import safety from './safety.json';
 import search from './search.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
+import statistics from './statistics.json';
 import sync from './sync.json';
 import territory from './territory.json';
 import transfer from './transfer.json';
@@ -46,6 +47,7 @@ export const es: typeof en = {
   search,
   settings,
   sharing,
+  statistics,
   sync,
   territory,
   transfer,
