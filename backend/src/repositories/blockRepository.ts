@@ -24,6 +24,18 @@ export async function findBlockedUserIds(
   return new Set(rows.map(row => row.id));
 }
 
+function isBlock(blockerId: string, blockedId: string) {
+  return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
+}
+
+export async function hasBlocked(
+  database: Queryable,
+  blockerId: string,
+  blockedId: string,
+): Promise<boolean> {
+  return (await database.$count(blocks, isBlock(blockerId, blockedId))) > 0;
+}
+
 export async function insertBlock(
   database: Queryable,
   block: typeof blocks.$inferInsert,
@@ -36,11 +48,7 @@ export async function deleteBlock(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  await database
-    .delete(blocks)
-    .where(
-      and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)),
-    );
+  await database.delete(blocks).where(isBlock(blockerId, blockedId));
 }
 
 /** Returns the drivers whom `blockerId` has blocked, newest first. */

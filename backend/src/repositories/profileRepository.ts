@@ -1,9 +1,9 @@
-import { and, desc, eq, not, or, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, not, or, sql } from 'drizzle-orm';
 import { createNameKey, createSearchKey } from '../../../common/text';
 import type { Queryable } from '../database/connection';
-import { profiles, type ProfileRow } from '../database/schema';
+import { profiles, users, type ProfileRow } from '../database/schema';
 import { containsText } from '../database/sqlFragments';
-import { selectBlockedUserIds } from './blockRepository';
+import { findBlockedUserIds, selectBlockedUserIds } from './blockRepository';
 import { copyProfileToScores } from './scoreRepository';
 
 export async function findProfile(
@@ -28,20 +28,42 @@ export async function findProfileByName(
   return profile ?? null;
 }
 
-/** Tests whether a profile is of another driver whom no block or suspension separates from `viewerId`. */
-function isReachableBy(viewerId: string) {
-  return sql`profiles.user_id <> ${viewerId}
-    AND profiles.user_id NOT IN ${selectBlockedUserIds(viewerId)}
-    AND NOT EXISTS (SELECT FROM users WHERE id = profiles.user_id AND suspended_at IS NOT NULL)`;
+/** Returns null for a suspended driver too. */
+export async function findActiveProfile(
+  database: Queryable,
+  userId: string,
+): Promise<ProfileRow | null> {
+  const [row] = await database
+    .select({ profile: profiles })
+    .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.userId))
+    .where(and(eq(profiles.userId, userId), isNull(users.suspendedAt)));
+  return row?.profile ?? null;
 }
 
+/** Returns whether `userId` is a driver whom no block or suspension separates from `viewerId`. */
 export async function isReachableDriver(
   database: Queryable,
   viewerId: string,
   userId: string,
 ): Promise<boolean> {
-  const condition = and(eq(profiles.userId, userId), isReachableBy(viewerId));
-  return (await database.$count(profiles, condition)) === 1;
+  const blockedUserIds = await findBlockedUserIds(database, viewerId, [userId]);
+  return (
+    blockedUserIds.size === 0 &&
+    (await findActiveProfile(database, userId)) !== null
+  );
+}
+
+/**
+ * The condition of `isReachableDriver` for a scan of the other drivers. PostgreSQL applies NOT IN
+ * during the scan. It plans NOT EXISTS as a join above the sort, which must then sort every match.
+ */
+function isReachableBy(viewerId: string) {
+  return sql`profiles.user_id <> ${viewerId} AND profiles.user_id NOT IN (
+    ${selectBlockedUserIds(viewerId)}
+    UNION ALL
+    SELECT id FROM users WHERE suspended_at IS NOT NULL
+  )`;
 }
 
 function createNameColumns(displayName: string) {
