@@ -38,3 +38,13 @@ export function createSearchKey(text: string): string {
     .replace(/[\u0300-\u036f'‘’ʻ`]/g, '')
     .replace(/[^ -~]/g, letter => ASCII_BY_LETTER[letter] ?? letter);
 }
+
+/** Returns the first code point of the first two words, or the first two of a single word. */
+export function getInitials(name: string): string {
+  const [firstWord = name, secondWord] =
+    name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const characters = secondWord
+    ? [[...firstWord][0], [...secondWord][0]]
+    : [...firstWord].slice(0, 2);
+  return characters.join('').toUpperCase();
+}

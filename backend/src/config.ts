@@ -30,6 +30,10 @@ const fingerprintSchema = z
   .toUpperCase()
   .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must list SHA-256 fingerprints');
 
+const storeUrlSchema = z
+  .url({ protocol: /^https$/, error: 'must be an https:// URL' })
+  .optional();
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z
@@ -55,6 +59,8 @@ const environmentSchema = z
       .pipe(z.array(proxyAddressSchema))
       .default(PRIVATE_ADDRESS_RANGES),
     APP_ID: z.string().default('app.hexmile'),
+    APP_STORE_URL: storeUrlSchema,
+    PLAY_STORE_URL: storeUrlSchema,
     ANDROID_CERT_FINGERPRINTS: commaSeparatedSchema
       .pipe(z.array(fingerprintSchema))
       .default([]),

@@ -118,7 +118,7 @@ export async function createApp(
 
   registerApiRoutes(app, context);
   registerAppLinkRoutes(app, config);
-  await app.register(async pages => registerPageRoutes(pages, context));
+  await app.register(async pages => registerPageRoutes(pages, config, context));
   app.get('/openapi.json', { schema: { hide: true } }, async () =>
     app.swagger(),
   );

@@ -36,12 +36,15 @@ describe('app links', () => {
     },
   );
 
-  it('associates the sign-in path with the iOS app', async () => {
+  it('associates the sign-in and invitation paths with the iOS app', async () => {
     const response = await server.app.inject(
       '/.well-known/apple-app-site-association',
     );
     expect(response.json().applinks.details).toEqual([
-      { appIDs: ['TEAM123456.app.hexmile'], components: [{ '/': '/sign-in' }] },
+      {
+        appIDs: ['TEAM123456.app.hexmile'],
+        components: [{ '/': '/sign-in' }, { '/': '/invite' }],
+      },
     ]);
   });
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/units';
+import { getInitials } from '../../common/text';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { initializeI18n } from '../../src/i18n';
-import { getInitials } from '../../src/shared/utils/avatar';
 import { createDateFormatters } from '../../src/shared/utils/dateFormatters';
 import {
   createQuantityFormatters,

@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import { SIGN_IN_PATH } from '../../../common/api';
+import { INVITATION_PAGE_NAME } from '../../../common/invitations';
 import type { Config } from '../config';
 import { selectLanguage, sendPage, UNDOCUMENTED_ROUTE } from '../http/pages';
 import { renderSignInPage } from '../templates/signInPage';
 
-/** Serves the sign-in link's page, and the files that let iOS and Android open it in the app. */
+/** Serves the sign-in link's page, and the files that let iOS and Android open links in the app. */
 export function registerAppLinkRoutes(
   app: FastifyInstance,
   config: Config,
@@ -23,7 +24,10 @@ export function registerAppLinkRoutes(
             appIDs: config.APPLE_TEAM_ID
               ? [`${config.APPLE_TEAM_ID}.${config.APP_ID}`]
               : [],
-            components: [{ '/': SIGN_IN_PATH }],
+            components: [
+              { '/': SIGN_IN_PATH },
+              { '/': `/${INVITATION_PAGE_NAME}` },
+            ],
           },
         ],
       },

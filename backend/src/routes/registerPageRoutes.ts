@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { DAY_MS, SECOND_MS } from '../../../common/units';
+import type { Config } from '../config';
 import { prepareErrorResponse } from '../http/errorHandler';
 import { selectLanguage, sendPage, UNDOCUMENTED_ROUTE } from '../http/pages';
 import type { ServiceContext } from '../services/serviceContext';
@@ -9,6 +10,7 @@ import { renderErrorPage } from '../templates/deletionPages';
 import { renderDocumentPage } from '../templates/documentPage';
 import { FONT_WEIGHTS } from '../templates/pageStyles';
 import { registerDeletionRoutes } from './registerDeletionRoutes';
+import { registerInvitationRoute } from './registerInvitationRoute';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../assets');
 const FONT_MAX_AGE_S = (365 * DAY_MS) / SECOND_MS;
@@ -29,6 +31,7 @@ function registerFontRoutes(app: FastifyInstance): void {
 /** Serves the public web pages. `app` must be encapsulated, because this changes its parsers and error handler. */
 export function registerPageRoutes(
   app: FastifyInstance,
+  config: Config,
   context: ServiceContext,
 ): void {
   const { supportEmail } = context;
@@ -51,5 +54,6 @@ export function registerPageRoutes(
     });
   }
   registerDeletionRoutes(app, context);
+  registerInvitationRoute(app, config, context);
   registerFontRoutes(app);
 }

@@ -23,7 +23,7 @@ export function createClubNotFoundError(clubId: string): ApiError {
   return new ApiError('not_found', `No club has clubId ${clubId}`);
 }
 
-function listCurrentClubTotals(
+export function listCurrentClubTotals(
   context: ServiceContext,
   clubIds: string[],
 ): Promise<ClubWithTotals[]> {

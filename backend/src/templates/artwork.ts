@@ -1,8 +1,10 @@
+import escapeHtml from 'escape-html';
 import {
   LOGO_HEXAGON_PATH,
   LOGO_ROAD_PATH,
   LOGO_VIEW_BOX_SIZE,
 } from '../../../common/logo';
+import { getInitials } from '../../../common/text';
 import { COLORS, type ColorName } from './theme';
 
 export const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" aria-hidden="true" viewBox="0 0 ${LOGO_VIEW_BOX_SIZE} ${LOGO_VIEW_BOX_SIZE}">
@@ -50,17 +52,82 @@ const CLAIMED_CELL_CENTERS = [
 const ROUTE_PATH =
   'M63 258C84 258 96 216 126 216H150C196 216 184 144 228 144H270C322 144 306 72 378 72';
 
-/** A route over the lattice, whose two ends claim no cell. */
-export const ROUTE_SVG = `<svg class="artwork" aria-hidden="true" viewBox="0 0 440 330" fill="none" stroke="${COLORS.accent}" stroke-linecap="round" stroke-linejoin="round">
+/** Draws `content` over a lattice that fades out. */
+function renderArtwork(content: string): string {
+  return `<svg class="artwork" aria-hidden="true" viewBox="0 0 440 330" fill="none" stroke="${COLORS.accent}" stroke-linecap="round" stroke-linejoin="round">
 <pattern id="lattice" width="42" height="72" patternUnits="userSpaceOnUse">
   <path d="M21 36${CELL_PATH}M21 0v12M21 60v12" stroke-opacity=".3"/>
 </pattern>
 <radialGradient id="fade"><stop offset=".3" stop-color="#fff"/><stop offset="1"/></radialGradient>
 <mask id="vignette"><rect width="440" height="330" fill="url(#fade)" stroke="none"/></mask>
 <rect width="440" height="330" fill="url(#lattice)" stroke="none" mask="url(#vignette)"/>
-<path d="${CLAIMED_CELL_CENTERS.map(center => `M${center}${CELL_PATH}`).join('')}" fill="${COLORS.accent}" fill-opacity=".2" stroke-opacity=".75" stroke-width="1.5"/>
-<path d="${ROUTE_PATH}" stroke="${COLORS.background}" stroke-width="10"/>
-<path d="${ROUTE_PATH}" stroke-width="5"/>
-<circle cx="63" cy="258" r="7" fill="${COLORS.background}" stroke="${COLORS.textPrimary}" stroke-width="3.5"/>
-<circle cx="378" cy="72" r="9" fill="${COLORS.textPrimary}" stroke="${COLORS.background}" stroke-width="2.5"/>
+${content}
 </svg>`;
+}
+
+function renderRoute(
+  routePath: string,
+  cellCenters: string[],
+  color: ColorName,
+): string {
+  return `<g stroke="${COLORS[color]}">
+<path d="${cellCenters.map(center => `M${center}${CELL_PATH}`).join('')}" fill="${COLORS[color]}" fill-opacity=".2" stroke-opacity=".75" stroke-width="1.5"/>
+<path d="${routePath}" stroke="${COLORS.background}" stroke-width="10"/>
+<path d="${routePath}" stroke-width="5"/>
+</g>`;
+}
+
+function renderRouteStart(x: number, y: number): string {
+  return `<circle cx="${x}" cy="${y}" r="7" fill="${COLORS.background}" stroke="${COLORS.textPrimary}" stroke-width="3.5"/>`;
+}
+
+/** A route over the lattice, whose two ends claim no cell. */
+export const ROUTE_SVG =
+  renderArtwork(`${renderRoute(ROUTE_PATH, CLAIMED_CELL_CENTERS, 'accent')}
+${renderRouteStart(63, 258)}
+<circle cx="378" cy="72" r="9" fill="${COLORS.textPrimary}" stroke="${COLORS.background}" stroke-width="2.5"/>`);
+
+const AVATAR_PATH = 'M0-50l43 25v50L0 50l-43-25v-50z';
+
+/** Shows the initials of `name`, or a steering wheel for null. */
+function renderAvatar(
+  center: string,
+  name: string | null,
+  color: ColorName,
+): string {
+  const symbol =
+    name === null
+      ? `<path d="${ICON_PATHS.wheel}" transform="scale(2.2)" stroke-width="1.8"/>`
+      : `<text y="12" fill="${COLORS[color]}" stroke="none" font-size="34" font-weight="700" text-anchor="middle">${escapeHtml(getInitials(name))}</text>`;
+  return `<g transform="translate(${center})" stroke="${COLORS[color]}">
+<path d="${AVATAR_PATH}" fill="${COLORS.background}" stroke="${COLORS.background}" stroke-width="12"/>
+<path d="${AVATAR_PATH}" fill="${COLORS[color]}" fill-opacity=".18" stroke-width="3"/>${symbol}
+</g>`;
+}
+
+/** Two routes that end side by side: the inviter's in `color`, and the visitor's. */
+export function renderInvitationArtwork(
+  inviterName: string | null,
+  color: ColorName,
+): string {
+  const inviterCellCenters = ['63 252', '84 216', '126 216', '147 180'];
+  const visitorCellCenters = ['378 216', '336 216', '315 180', '294 144'];
+  return renderArtwork(
+    [
+      renderRoute(
+        'M63 252C72 226 84 216 106 216S147 208 147 170V130',
+        inviterCellCenters,
+        color,
+      ),
+      renderRouteStart(63, 252),
+      renderRoute(
+        'M378 216H356C316 216 320 176 294 144',
+        visitorCellCenters,
+        'accent',
+      ),
+      renderRouteStart(378, 216),
+      renderAvatar('158 120', inviterName, color),
+      renderAvatar('282 120', null, 'accent'),
+    ].join('\n'),
+  );
+}

@@ -69,7 +69,7 @@ export function renderRequestPage(
   const formHtml = `${field}<button class="button">${escapeHtml(text.action)}</button>${notes.join('')}`;
   return renderPage(page, {
     title: text.title,
-    name,
+    path: name,
     html: renderForm(page, text, name, formHtml),
   });
 }

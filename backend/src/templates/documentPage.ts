@@ -1,7 +1,8 @@
 import escapeHtml from 'escape-html';
-import { renderBadge, ROUTE_SVG, type Badge } from './artwork';
+import { ROUTE_SVG, type Badge } from './artwork';
 import {
   PAGE_TITLES,
+  renderHighlights,
   renderList,
   renderPage,
   renderText,
@@ -45,13 +46,6 @@ export function renderDocumentPage(
 ): string {
   const title = PAGE_TITLES[page.language][name];
   const text = DOCUMENTS[name][page.language];
-  const highlights = text.highlights.map(
-    (
-      highlight,
-      index,
-    ) => `<div class="card highlight">${renderBadge(HIGHLIGHT_BADGES[name][index]!)}
-<div><h2>${escapeHtml(highlight.title)}</h2><p>${escapeHtml(highlight.text)}</p></div></div>`,
-  );
   const sectionLinks = text.sections.map(
     section => `<a href="#${section.id}">${escapeHtml(section.title)}</a>`,
   );
@@ -64,10 +58,10 @@ export function renderDocumentPage(
 </div>
 ${ROUTE_SVG}
 </div>
-<div class="columns">${highlights.join('')}</div>
+${renderHighlights(text.highlights, HIGHLIGHT_BADGES[name])}
 <div class="document">
 <nav>${sectionLinks.join('')}</nav>
 <article>${text.sections.map(section => renderSection(page, section)).join('\n')}</article>
 </div>`;
-  return renderPage(page, { title, name, html });
+  return renderPage(page, { title, path: name, html });
 }

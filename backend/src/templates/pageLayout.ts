@@ -10,8 +10,10 @@ export interface PageContext {
 
 interface PageContent {
   title: string;
-  /** Set for an entry of PAGE_NAMES. Only those link to their translation. */
-  name?: PageName;
+  /** The page's relative URL without `language`. If it is set, the page links to its translation. */
+  path?: string;
+  /** The summary that a messenger shows beside a link to the page. */
+  description?: string;
   html: string;
 }
 
@@ -34,8 +36,8 @@ const TRANSLATIONS = {
 } as const;
 
 /** Returns a relative URL, which also works behind a proxy that adds a path prefix. */
-export function getPageUrl(name: string, language: Language): string {
-  return `${name}?language=${language}`;
+export function getPageUrl(path: string, language: Language): string {
+  return `${path}${path.includes('?') ? '&' : '?'}language=${language}`;
 }
 
 /** Escapes `text`, and turns `{email}` into the contact link and `**words**` into bold type. */
@@ -50,23 +52,47 @@ export function renderList(page: PageContext, items: string[]): string {
   return `<ul>${items.map(item => `<li>${renderText(page, item)}</li>`).join('')}</ul>`;
 }
 
+/** Renders a row of cards. `badges` has one entry per highlight. */
+export function renderHighlights(
+  highlights: { title: string; text: string }[],
+  badges: Badge[],
+): string {
+  const cards = highlights.map(
+    (
+      { title, text },
+      index,
+    ) => `<div class="card highlight">${renderBadge(badges[index]!)}
+<div><h2>${escapeHtml(title)}</h2><p>${escapeHtml(text)}</p></div></div>`,
+  );
+  return `<div class="columns">${cards.join('')}</div>`;
+}
+
+function renderPreviewTags(title: string, description: string): string {
+  return Object.entries({ site_name: 'Hexmile', title, description })
+    .map(
+      ([name, content]) =>
+        `<meta property="og:${name}" content="${escapeHtml(content)}">`,
+    )
+    .join('');
+}
+
 function renderTranslationLink(
-  name: PageName,
+  path: string,
   currentLanguage: Language,
 ): string {
   const { language, label } = TRANSLATIONS[currentLanguage];
-  return `<a class="language" lang="${language}" hreflang="${language}" href="${getPageUrl(name, language)}">${label}</a>`;
+  return `<a class="language" lang="${language}" hreflang="${language}" href="${escapeHtml(getPageUrl(path, language))}">${label}</a>`;
 }
 
 /** Renders a page whose path has one segment, as its relative URLs require. */
 export function renderPage(
   page: PageContext,
-  { title, name, html }: PageContent,
+  { title, path, description, html }: PageContent,
 ): string {
   const { language } = page;
   const links = PAGE_NAMES.map(
     target =>
-      `<a href="${getPageUrl(target, language)}"${target === name ? ' aria-current="page"' : ''}>${PAGE_TITLES[language][target]}</a>`,
+      `<a href="${getPageUrl(target, language)}"${target === path ? ' aria-current="page"' : ''}>${PAGE_TITLES[language][target]}</a>`,
   );
   return `<!doctype html>
 <html lang="${language}">
@@ -75,13 +101,14 @@ export function renderPage(
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="dark">
 <title>${escapeHtml(title)} · Hexmile</title>
+${description ? renderPreviewTags(title, description) : ''}
 <link rel="icon" href="data:image/svg+xml,${encodeURIComponent(LOGO_SVG)}">
 <style>${PAGE_STYLES}</style>
 </head>
 <body>
 <header>
 <span class="brand">${LOGO_SVG}Hexmile</span>
-${name ? renderTranslationLink(name, language) : ''}
+${path ? renderTranslationLink(path, language) : ''}
 </header>
 <main>${html}</main>
 <footer><nav>${links.join('')}</nav>${renderText(page, '{email}')}</footer>

@@ -64,6 +64,11 @@ label { display: block; margin: 4px 0 6px; font-size: .9375rem }
 .button:active { transform: scale(.98) }
 .destructive { background: ${COLORS.error} }
 .secondary { background: ${COLORS.surfaceRaised}; color: ${COLORS.textPrimary} }
+.facts { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 16px; font-size: .9375rem }
+.facts span { padding: 5px 14px; border: 1px solid ${COLORS.border}; border-radius: 18px; background: ${COLORS.surface} }
+.actions { max-width: 440px; margin-top: 24px }
+.stores { display: flex; gap: 8px; margin-top: 8px }
+.stores .button { padding-inline: 8px }
 .message { max-width: 460px; margin: 10vh auto 0; justify-items: center; gap: 16px; text-align: center }
 .message .badge { width: 96px; margin-bottom: 8px }
 .message h1 { font-size: 2rem }

@@ -8,6 +8,8 @@ export const COLORS = {
   textPrimary: '#F3F7FF',
   textSecondary: '#A3B2CF',
   textMuted: '#7F8FB0',
+  clubCell: '#9B8CFF',
+  otherCell: '#FF8A5C',
   success: '#3DDC97',
   warning: '#FFC24B',
   error: '#FF5C6C',

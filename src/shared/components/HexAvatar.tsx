@@ -1,5 +1,6 @@
+import { getInitials } from '../../../common/text';
 import type { ColorName } from '../constants/theme';
-import { getAvatarColor, getInitials } from '../utils/avatar';
+import { getAvatarColor } from '../utils/avatar';
 import { HexBadge } from './HexBadge';
 import { Text } from './Text';
 

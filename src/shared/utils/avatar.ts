@@ -15,13 +15,3 @@ export function getAvatarColor(name: string): ColorName {
   );
   return AVATAR_COLORS[hash % AVATAR_COLORS.length]!;
 }
-
-/** Returns the first code point of the first two words, or the first two of a single word. */
-export function getInitials(name: string): string {
-  const [firstWord = name, secondWord] =
-    name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  const characters = secondWord
-    ? [[...firstWord][0], [...secondWord][0]]
-    : [...firstWord].slice(0, 2);
-  return characters.join('').toUpperCase();
-}

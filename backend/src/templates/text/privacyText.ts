@@ -51,8 +51,9 @@ const en: DocumentText = {
       blocks: [
         [
           '**On the map,** any signed-in driver sees the cells you hold as soon as your drive is sent. Tapping one shows your name, your car and the hour you claimed it.',
-          '**On leaderboards, in search and in clubs,** they see your name and car, your totals, the city you play for and your club.',
+          '**On leaderboards, in search and in clubs,** they see your name and car, your totals, ranks and trophies, the city you play for and your club.',
           '**Friends** can also compare drive counts and active days with you.',
+          '**Your invitation link** shows your name to anyone who opens it, even without an account, unless you’re hidden. A club’s link shows its name, city and totals, and none of its members.',
         ],
         'Nobody sees your email address, your speed or how long a drive took. A driver you block or report isn’t notified.',
       ],
@@ -148,8 +149,9 @@ const es: DocumentText = {
       blocks: [
         [
           '**En el mapa,** cualquier conductor con sesión iniciada ve tus celdas en cuanto se envía tu viaje. Al tocar una, ve tu nombre, tu auto y la hora aproximada en que la ganaste.',
-          '**En las clasificaciones, la búsqueda y los clubes,** ven tu nombre y tu auto, tus totales, la ciudad por la que juegas y tu club.',
+          '**En las clasificaciones, la búsqueda y los clubes,** ven tu nombre y tu auto, tus totales, puestos y trofeos, la ciudad por la que juegas y tu club.',
           '**Tus amigos** también pueden comparar contigo la cantidad de viajes y de días activos.',
+          '**Tu enlace de invitación** muestra tu nombre a quien lo abra, aunque no tenga cuenta, salvo que te ocultes. El de un club muestra su nombre, su ciudad y sus totales, pero no a sus miembros.',
         ],
         'Nadie ve tu correo, tu velocidad ni cuánto duró un viaje. No avisamos a quien bloqueas o denuncias.',
       ],
