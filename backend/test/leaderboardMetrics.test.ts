@@ -120,6 +120,13 @@ describe('metrics and periods', () => {
     ).toEqual(['1 abroad 1']);
   });
 
+  it('gives the trophy total in the unranked own row of a champion who has not driven', async () => {
+    await hana.uploadDrive();
+    server.currentTime = '2026-11-10T12:00:00Z';
+    const { ownRow } = await getLeaderboard(hana, { metric: 'trophies' });
+    expect(ownRow).toMatchObject({ rank: null, value: 2 });
+  });
+
   it('lists a trophy holder in a new period from their first drive in it', async () => {
     await hana.uploadDrive();
     server.currentTime = '2026-11-10T12:00:00Z';

@@ -4,6 +4,7 @@ import {
   cityIdSchema,
   clubNameSchema,
   idSchema,
+  pageOffsetSchema,
   searchQuerySchema,
   timestampSchema,
 } from './fields';
@@ -15,6 +16,7 @@ import {
 import type { RouteTable } from './routeDefinition';
 
 export const MAX_CLUB_MEMBERS = 200;
+export const CLUB_STANDINGS_SCOPES = ['city', 'world'] as const;
 
 const clubParamsSchema = z.object({ clubId: idSchema });
 
@@ -32,6 +34,8 @@ const clubSummarySchema = z.object({
   cellCount: z.int(),
   areaM2: z.number(),
 });
+
+const clubStandingSchema = clubSummarySchema.extend({ rank: z.int() });
 
 const clubMemberSchema = listedDriverSchema.extend({
   isOwner: z.boolean(),
@@ -51,6 +55,8 @@ const clubSchema = clubSummarySchema.extend({
 
 export type ClubInput = z.infer<typeof clubInputSchema>;
 export type ClubSummary = z.infer<typeof clubSummarySchema>;
+export type ClubStandingsScope = (typeof CLUB_STANDINGS_SCOPES)[number];
+export type ClubStanding = z.infer<typeof clubStandingSchema>;
 export type ClubMember = z.infer<typeof clubMemberSchema>;
 export type JoinRefusal = z.infer<typeof joinRefusalSchema>;
 export type Club = z.infer<typeof clubSchema>;
@@ -67,6 +73,31 @@ export const clubRoutes = {
       clubs: z.array(clubSummarySchema),
       /** The viewer's club, whether or not it matches `query`. */
       ownClub: clubSummarySchema.nullable(),
+    }),
+  },
+  getClubStandings: {
+    summary: 'Rank clubs by the cells that their members hold this season',
+    method: 'GET',
+    path: '/leaderboard/clubs',
+    auth: 'profile',
+    query: z.object({
+      scope: z.enum(CLUB_STANDINGS_SCOPES),
+      offset: pageOffsetSchema,
+    }),
+    status: 200,
+    response: z.object({
+      seasonId: z.string(),
+      /** For scope `city`: the city of the viewer's club, or else the viewer's home city. */
+      city: citySummarySchema.nullable(),
+      /** The clubs that hold at least one cell. */
+      rows: z.array(clubStandingSchema),
+      /** Null if the viewer is in no club. `rank` is null if its members hold no cell. */
+      ownRow: clubStandingSchema
+        .extend({ rank: z.int().nullable() })
+        .nullable(),
+      /** As in the city standings. */
+      rivalRow: clubStandingSchema.nullable(),
+      nextOffset: z.int().nullable(),
     }),
   },
   createClub: {

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { driverSchema } from './account';
+import { citySummarySchema } from './catalog';
 import { idSchema, pageOffsetSchema, searchQuerySchema } from './fields';
-import { periodQuerySchema } from './leaderboards';
+import { listedDriverSchema, periodQuerySchema } from './leaderboards';
 import type { RouteTable } from './routeDefinition';
+import { TROPHY_KINDS } from './seasons';
 
 export const FRIEND_REQUEST_PAGE_SIZE = 20;
 
@@ -15,8 +17,34 @@ const driverSearchResultSchema = driverSchema.extend({
   relation: relationSchema,
 });
 
+/** The ranks are those of the season's `area` boards, among the drivers whom the viewer can see. */
+const driverStandingSchema = z.object({
+  cellCount: z.int(),
+  city: citySummarySchema.nullable(),
+  cityRank: z.int().nullable(),
+  worldRank: z.int().nullable(),
+  club: z
+    .object({ id: z.string(), name: z.string(), isOwn: z.boolean() })
+    .nullable(),
+  trophyCounts: z.record(z.enum(TROPHY_KINDS), z.int()),
+});
+
+/** `isHidden` is set for a hidden driver without a relation to the viewer, and if `isBlocked`. */
+const driverDetailsSchema = listedDriverSchema.extend({
+  relation: relationSchema,
+  /** True if the viewer has blocked the driver. */
+  isBlocked: z.boolean(),
+  /** Null unless the driver is on the viewer's boards. */
+  standing: driverStandingSchema.nullable(),
+});
+
+const friendSchema = driverSchema.extend({
+  /** The current season's totals. A response that release 1.0.1 cached lacks them. */
+  season: z.object({ cellCount: z.int(), distanceM: z.number() }).optional(),
+});
+
 const friendListSchema = z.object({
-  friends: z.array(driverSchema),
+  friends: z.array(friendSchema),
   /** The first page of `GET /friend-requests`. */
   incomingRequests: z.array(driverSchema),
   /** The total over all pages. A response that release 1.0.1 cached lacks it. */
@@ -45,6 +73,9 @@ const headToHeadSchema = z.object({
 
 export type FriendRelation = z.infer<typeof relationSchema>;
 export type DriverSearchResult = z.infer<typeof driverSearchResultSchema>;
+export type DriverStanding = z.infer<typeof driverStandingSchema>;
+export type DriverDetails = z.infer<typeof driverDetailsSchema>;
+export type Friend = z.infer<typeof friendSchema>;
 export type FriendList = z.infer<typeof friendListSchema>;
 export type HeadToHeadStatistics = z.infer<typeof headToHeadStatisticsSchema>;
 export type HeadToHead = z.infer<typeof headToHeadSchema>;
@@ -58,6 +89,16 @@ export const friendRoutes = {
     query: z.object({ query: searchQuerySchema }),
     status: 200,
     response: z.object({ drivers: z.array(driverSearchResultSchema) }),
+  },
+  getDriver: {
+    summary:
+      "Get a driver's ranks, club and trophies, as far as the viewer may see them",
+    method: 'GET',
+    path: '/drivers/:userId',
+    auth: 'profile',
+    params: userParamsSchema,
+    status: 200,
+    response: driverDetailsSchema,
   },
   listFriends: {
     summary: 'List friends and pending requests',

@@ -97,6 +97,11 @@ export const leaderboardRoutes = {
       ownRow: cityStandingSchema
         .extend({ rank: z.int().nullable() })
         .nullable(),
+      /**
+       * The row above `ownRow` on any page: the second if `ownRow` is first, and the last if it is
+       * unranked. A response that release 1.0.1 cached lacks it.
+       */
+      rivalRow: cityStandingSchema.nullish(),
       nextOffset: z.int().nullable(),
     }),
   },

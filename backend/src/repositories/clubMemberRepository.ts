@@ -1,6 +1,12 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
-import { clubMembers, clubRemovals, clubs, profiles } from '../database/schema';
+import {
+  clubMembers,
+  clubRemovals,
+  clubs,
+  profiles,
+  type ClubRow,
+} from '../database/schema';
 
 type ClubRemoval = typeof clubRemovals.$inferSelect;
 
@@ -17,6 +23,17 @@ export async function findUserClubId(
 ): Promise<string | null> {
   const [membership] = await selectClubId(database, userId);
   return membership?.clubId ?? null;
+}
+
+export async function findUserClub(
+  database: Queryable,
+  userId: string,
+): Promise<ClubRow | null> {
+  const [club] = await database
+    .select()
+    .from(clubs)
+    .where(eq(clubs.id, selectClubId(database, userId)));
+  return club ?? null;
 }
 
 /** Returns the other members of the user's club. */

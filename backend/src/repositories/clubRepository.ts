@@ -88,6 +88,13 @@ export async function searchClubIds(
   return rows.map(row => row.id);
 }
 
+export function listClubs(
+  database: Queryable,
+  clubIds: string[],
+): Promise<ClubRow[]> {
+  return database.select().from(clubs).where(inArray(clubs.id, clubIds));
+}
+
 /** Returns the existing clubs among `clubIds`, in the same order. */
 export async function listClubsWithTotals(
   database: Queryable,

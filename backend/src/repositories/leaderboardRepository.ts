@@ -1,12 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { isAnyUser } from '../database/sqlFragments';
-import {
-  getHoldingsBoard,
-  getScoreTable,
-  isOnBoard,
-  type Board,
-} from './boards';
+import { getScoreTable, isOnBoard, type Board } from './boards';
 
 /** A null `cityId` or `countryCode` matches no driver. */
 export type BoardScope =
@@ -30,15 +25,6 @@ type BoardEntry = {
   displayName: string;
   carModelId: number | null;
   value: number;
-};
-
-export type CityEntry = {
-  rank: number;
-  /** The zero-based position in the standings. */
-  rowIndex: number;
-  cityId: string;
-  cellCount: number;
-  driverCount: number;
 };
 
 function isKnownUser({ knownUserIds }: BoardView): SQL {
@@ -133,26 +119,4 @@ export async function findRivalEntry(
     ) AS rival
     JOIN profiles USING (user_id)`);
   return rows[0] ?? null;
-}
-
-/** Returns `maxCount` rows from `offset`, and also the row of `ownCityId` wherever it ranks. */
-export async function listCityEntries(
-  database: Queryable,
-  seasonId: string,
-  ownCityId: string | null,
-  offset: number,
-  maxCount: number,
-): Promise<CityEntry[]> {
-  const { rows } = await database.execute<CityEntry>(sql`
-    SELECT * FROM (
-      SELECT city_id AS "cityId", sum(value)::integer AS "cellCount", count(*)::integer AS "driverCount",
-        rank() OVER (ORDER BY sum(value) DESC)::integer AS rank,
-        row_number() OVER (ORDER BY sum(value) DESC, city_id)::integer - 1 AS "rowIndex"
-      FROM area_scores
-      WHERE ${isOnBoard(getHoldingsBoard(seasonId))} AND value > 0 AND city_id IS NOT NULL
-      GROUP BY city_id
-    ) AS standings
-    WHERE ("rowIndex" >= ${offset} AND "rowIndex" < ${offset + maxCount}) OR "cityId" = ${ownCityId}
-    ORDER BY "rowIndex"`);
-  return rows;
 }

@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { areaScores, scores, type ProfileRow } from '../database/schema';
+import { isAnyUser } from '../database/sqlFragments';
 import { bindDayPeriods, getScoreTable, isOnBoard, type Board } from './boards';
 
 /** `value` is a candidate for the maximum on a `longest_ride` or `trophies` board, or else an increment. */
@@ -83,17 +84,26 @@ export async function deleteAreaScores(
   await transaction.delete(areaScores).where(eq(areaScores.userId, userId));
 }
 
+/** Returns the values by user ID. A user who is not on the board has no entry. */
+export async function getScores(
+  database: Queryable,
+  userIds: string[],
+  board: Board,
+): Promise<Map<string, number>> {
+  const table = getScoreTable(board);
+  const rows = await database
+    .select({ userId: table.userId, value: table.value })
+    .from(table)
+    .where(and(isAnyUser(table.userId, userIds), isOnBoard(board)));
+  return new Map(rows.map(row => [row.userId, row.value]));
+}
+
 export async function getScore(
   database: Queryable,
   userId: string,
   board: Board,
 ): Promise<number> {
-  const table = getScoreTable(board);
-  const [score] = await database
-    .select({ value: table.value })
-    .from(table)
-    .where(and(eq(table.userId, userId), isOnBoard(board)));
-  return score?.value ?? 0;
+  return (await getScores(database, [userId], board)).get(userId) ?? 0;
 }
 
 /** Updates the trophy scores of the season's winners in each period in which they drove. */

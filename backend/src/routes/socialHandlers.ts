@@ -21,6 +21,8 @@ import {
   removeClubMember,
   renameClub,
 } from '../services/clubService';
+import { getClubStandings } from '../services/clubStandingsService';
+import { getDriverDetails } from '../services/driverDetailsService';
 import {
   getFriendRelation,
   listFriendRequests,
@@ -41,6 +43,8 @@ export const friendHandlers: RouteHandlers<keyof typeof friendRoutes> = {
   searchDrivers: async (context, { session, query }) => ({
     drivers: await searchDrivers(context, session.userId, query.query),
   }),
+  getDriver: (context, { session, params }) =>
+    getDriverDetails(context, session.userId, params.userId),
   listFriends: (context, { session }) => listFriends(context, session.userId),
   listFriendRequests: (context, { session, query }) =>
     listFriendRequests(context, session.userId, query.offset),
@@ -69,6 +73,8 @@ export const friendHandlers: RouteHandlers<keyof typeof friendRoutes> = {
 export const clubHandlers: RouteHandlers<keyof typeof clubRoutes> = {
   searchClubs: (context, { session, query }) =>
     searchClubs(context, session.profile, query.query),
+  getClubStandings: (context, { session, query }) =>
+    getClubStandings(context, session.profile, query),
   createClub: (context, { session, body }) =>
     createClub(context, session.userId, body),
   getClub: (context, { session, params }) =>

@@ -1,71 +1,61 @@
-import {
-  LEADERBOARD_PAGE_SIZE,
-  type CityStanding,
-  type Language,
-  type ParsedRouteRequest,
-  type RouteResponse,
+import type {
+  Language,
+  ParsedRouteRequest,
+  RouteResponse,
 } from '../../../common/api';
 import { computeAreaM2 } from '../../../common/cells';
 import { getCountryName, requireCitySummary } from '../catalog/cityCatalog';
 import type { ProfileRow } from '../database/schema';
 import {
-  listCityEntries,
-  type CityEntry,
-} from '../repositories/leaderboardRepository';
+  getCityStandingsPage,
+  type StandingsEntry,
+} from '../repositories/standingsRepository';
 import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
-async function toCityTotals(
-  entry: Pick<CityEntry, 'cityId' | 'cellCount' | 'driverCount'>,
+async function toCityStanding<Rank>(
+  {
+    id,
+    rank,
+    cellCount,
+    driverCount,
+  }: Omit<StandingsEntry, 'rank'> & { rank: Rank },
   language: Language,
-): Promise<Omit<CityStanding, 'rank'>> {
-  const city = await requireCitySummary(entry.cityId);
+) {
+  const city = await requireCitySummary(id);
   return {
+    rank,
     city,
     countryName: getCountryName(city.countryCode, language),
-    cellCount: entry.cellCount,
-    areaM2: computeAreaM2(entry.cellCount),
-    driverCount: entry.driverCount,
+    cellCount,
+    areaM2: computeAreaM2(cellCount),
+    driverCount,
   };
 }
 
 export async function getCityStandings(
   context: ServiceContext,
-  viewer: ProfileRow,
+  { cityId }: ProfileRow,
   { offset, language }: ParsedRouteRequest<'getCityStandings'>['query'],
 ): Promise<RouteResponse<'getCityStandings'>> {
   const seasonId = getCurrentSeasonId(context);
-  const entries = await listCityEntries(
-    context.database,
-    seasonId,
-    viewer.cityId,
-    offset,
-    LEADERBOARD_PAGE_SIZE + 1,
-  );
-  const endOffset = offset + LEADERBOARD_PAGE_SIZE;
-  const pageEntries = entries.filter(
-    ({ rowIndex }) => rowIndex >= offset && rowIndex < endOffset,
-  );
-  const rows = await Promise.all(
-    pageEntries.map(async entry => ({
-      ...(await toCityTotals(entry, language)),
-      rank: entry.rank,
-    })),
-  );
-  const { cityId } = viewer;
-  const unrankedEntry = cityId
-    ? { cityId, rank: null, cellCount: 0, driverCount: 0 }
-    : null;
-  const ownEntry =
-    entries.find(entry => entry.cityId === cityId) ?? unrankedEntry;
+  const { entries, ownEntry, rivalEntry, nextOffset } =
+    await getCityStandingsPage(context.database, {
+      seasonId,
+      ownId: cityId,
+      offset,
+    });
   return {
     seasonId,
-    rows,
-    ownRow: ownEntry && {
-      ...(await toCityTotals(ownEntry, language)),
-      rank: ownEntry.rank,
-    },
-    nextOffset: entries.some(entry => entry.rowIndex === endOffset)
-      ? endOffset
+    rows: await Promise.all(
+      entries.map(entry => toCityStanding(entry, language)),
+    ),
+    ownRow: cityId
+      ? await toCityStanding(
+          ownEntry ?? { id: cityId, rank: null, cellCount: 0, driverCount: 0 },
+          language,
+        )
       : null,
+    rivalRow: rivalEntry && (await toCityStanding(rivalEntry, language)),
+    nextOffset,
   };
 }

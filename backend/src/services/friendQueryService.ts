@@ -1,11 +1,14 @@
 import {
   FRIEND_REQUEST_PAGE_SIZE,
+  type Driver,
   type DriverSearchResult,
+  type Friend,
   type FriendList,
   type FriendRelation,
   type RouteResponse,
 } from '../../../common/api';
 import type { Queryable } from '../database/connection';
+import { getBoard, selectSeason } from '../repositories/boards';
 import {
   countRelations,
   getRelations,
@@ -14,8 +17,9 @@ import {
   type StoredRelation,
 } from '../repositories/friendshipRepository';
 import { searchProfiles } from '../repositories/profileRepository';
+import { getScores } from '../repositories/scoreRepository';
 import { toDriver, toPage } from './responseMappers';
-import type { ServiceContext } from './serviceContext';
+import { getCurrentSeasonId, type ServiceContext } from './serviceContext';
 
 const MAX_SEARCH_RESULTS = 20;
 
@@ -65,6 +69,25 @@ export async function listFriendRequests(
   return toPage(drivers, offset, FRIEND_REQUEST_PAGE_SIZE);
 }
 
+async function addSeasonTotals(
+  context: ServiceContext,
+  drivers: Driver[],
+): Promise<Friend[]> {
+  const userIds = drivers.map(driver => driver.userId);
+  const season = selectSeason(getCurrentSeasonId(context));
+  const [cellCounts, distancesM] = await Promise.all([
+    getScores(context.database, userIds, getBoard('area', season)),
+    getScores(context.database, userIds, getBoard('distance', season)),
+  ]);
+  return drivers.map(driver => ({
+    ...driver,
+    season: {
+      cellCount: cellCounts.get(driver.userId) ?? 0,
+      distanceM: distancesM.get(driver.userId) ?? 0,
+    },
+  }));
+}
+
 export async function listFriends(
   context: ServiceContext,
   userId: string,
@@ -79,7 +102,7 @@ export async function listFriends(
       .filter(row => row.relation === relation)
       .map(row => toDriver(row.profile));
   return {
-    friends: listDrivers('friend'),
+    friends: await addSeasonTotals(context, listDrivers('friend')),
     incomingRequests: requestPage.rows,
     incomingRequestCount,
     outgoingRequests: listDrivers('outgoing'),

@@ -17,6 +17,7 @@ import {
   listBoardEntries,
   type BoardScope,
 } from '../repositories/leaderboardRepository';
+import { countUserTrophies } from '../repositories/seasonRepository';
 import { selectPeriod, type PeriodQuery } from './periods';
 import { toDriver, toHiddenDriver, toPage } from './responseMappers';
 import { closeEndedSeasons } from './seasonService';
@@ -63,12 +64,17 @@ export async function getBoardPage(
     rank: entry.rank,
     value: convertScore(entry.value),
   }));
+  // A driver who has not driven in the period is unranked, but still has their trophies.
+  const unrankedValue =
+    metric === 'trophies'
+      ? await countUserTrophies(database, viewer.userId)
+      : 0;
   return {
     ...toPage(rows, offset, LEADERBOARD_PAGE_SIZE),
     ownRow: {
       ...toDriver(viewer),
       rank: ownEntry?.rank ?? null,
-      value: convertScore(ownEntry?.value ?? 0),
+      value: convertScore(ownEntry?.value ?? unrankedValue),
     },
   };
 }
