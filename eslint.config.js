@@ -5,6 +5,18 @@ const {
 const importPlugin = require('eslint-plugin-import-x');
 const layerConfigs = require('./eslint.layers');
 
+const LOCAL_TIME_METHODS = [
+  ...['FullYear', 'Month', 'Date', 'Hours', 'Minutes'].flatMap(field => [
+    `get${field}`,
+    `set${field}`,
+  ]),
+  'getDay',
+  'getTimezoneOffset',
+  'toLocaleDateString',
+  'toLocaleString',
+  'toLocaleTimeString',
+];
+
 module.exports = [
   { ignores: ['android', 'ios', '.cache', 'coverage', 'vendor'] },
   ...reactNativeConfig,
@@ -30,6 +42,19 @@ module.exports = [
       'import-x/no-extraneous-dependencies': [
         'error',
         { packageDir: `${__dirname}/backend`, devDependencies: false },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'common/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...LOCAL_TIME_METHODS.map(property => ({
+          property,
+          message:
+            'Hermes caches the time zone. Add clock.getUtcOffsetMinutes and use UTC.',
+        })),
       ],
     },
   },

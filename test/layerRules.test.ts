@@ -54,3 +54,9 @@ it("accepts an import of a later feature's index", () => {
     listViolatedRules(SCREEN, "export { trial } from '../../friends';"),
   ).toEqual([]);
 });
+
+it("rejects a Date method that reads the engine's time zone", () => {
+  expect(
+    listViolatedRules(SCREEN, 'export const hour = new Date(0).getHours();'),
+  ).toContain('no-restricted-properties');
+});
