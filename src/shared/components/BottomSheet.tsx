@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -18,6 +18,7 @@ import {
   sizes,
   spacing,
 } from '../constants/theme';
+import { SheetStateContext } from '../hooks/useAutoFocus';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useIsRecording } from '../hooks/useIsRecording';
 import { useSpringValue } from '../hooks/useSpringValue';
@@ -32,13 +33,11 @@ export interface BottomSheetProps {
   children: ReactNode;
 }
 
+type SheetPanelProps = Omit<BottomSheetProps, 'isVisible'>;
+
 const ENTRY_OFFSET = 240;
 
-function SheetPanel({
-  title,
-  onClose,
-  children,
-}: Omit<BottomSheetProps, 'isVisible'>) {
+function SheetPanel({ title, onClose, children }: SheetPanelProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
@@ -80,6 +79,31 @@ function SheetPanel({
   );
 }
 
+function SheetModal(panelProps: SheetPanelProps) {
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onShow={() => setIsShown(true)}
+      onRequestClose={panelProps.onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={ignoreSecondTap(panelProps.onClose)}
+          style={styles.backdrop}
+        />
+        <SheetStateContext value={isShown ? 'shown' : 'opening'}>
+          <SheetPanel {...panelProps} />
+        </SheetStateContext>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
 /**
  * A modal would cover the recording banner, or a screen that a link opens, so the sheet unmounts
  * `children` while either is shown. Keep form state in the parent.
@@ -90,24 +114,7 @@ export function BottomSheet({ isVisible, ...panelProps }: BottomSheetProps) {
   if (!isVisible || isRecording || !isFocused) {
     return null;
   }
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={panelProps.onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={ignoreSecondTap(panelProps.onClose)}
-          style={styles.backdrop}
-        />
-        <SheetPanel {...panelProps} />
-      </KeyboardAvoidingView>
-    </Modal>
-  );
+  return <SheetModal {...panelProps} />;
 }
 
 const styles = StyleSheet.create({

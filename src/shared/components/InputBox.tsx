@@ -7,6 +7,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '../constants/theme';
+import { useAutoFocus } from '../hooks/useAutoFocus';
 import { Icon, type IconName } from './Icon';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
@@ -18,6 +19,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
 
 /** The bordered input that `TextField` and `SearchField` share. */
 export function InputBox({
+  ref,
+  autoFocus = false,
   icon,
   trailing,
   hasError = false,
@@ -26,6 +29,7 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const focusProps = useAutoFocus(autoFocus, ref);
   return (
     <View
       style={[
@@ -42,6 +46,7 @@ export function InputBox({
         // Android would draw an opaque highlight. Its theme supplies a translucent accent.
         selectionColor={Platform.select({ ios: colors.accent })}
         {...inputProps}
+        {...focusProps}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
