@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorBoundary } from './src/app/ErrorBoundary';
+import { ForegroundGate } from './src/app/ForegroundGate';
 import { RootNavigator } from './src/app/RootNavigator';
 import { StartupGate } from './src/app/StartupGate';
 import { RecordingGuard } from './src/features/recording';
@@ -18,19 +19,21 @@ export function App({ services }: AppProps) {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
-        <GestureHandlerRootView style={styles.root}>
-          <services.SafeAreaProvider>
-            <StatusBar barStyle="light-content" />
-            <StartupGate>
-              <RecordingGuard>
-                <ErrorBoundary>
-                  <RootNavigator />
-                </ErrorBoundary>
-              </RecordingGuard>
-            </StartupGate>
-            <ToastHost />
-          </services.SafeAreaProvider>
-        </GestureHandlerRootView>
+        <ForegroundGate>
+          <GestureHandlerRootView style={styles.root}>
+            <services.SafeAreaProvider>
+              <StatusBar barStyle="light-content" />
+              <StartupGate>
+                <RecordingGuard>
+                  <ErrorBoundary>
+                    <RootNavigator />
+                  </ErrorBoundary>
+                </RecordingGuard>
+              </StartupGate>
+              <ToastHost />
+            </services.SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ForegroundGate>
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../common/units';
 import { NEW_CELL_SOURCE_ID } from '../../../src/features/territory/utils/territorySources';
+import { invalidateLocalQueries } from '../../../src/shared/utils/queryClient';
 import { createCellIds } from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { storeTestDrive } from '../../support/createTestDrive';
@@ -66,9 +67,12 @@ describe('the home map', () => {
 
   it('starts the reveal animation only in the foreground', async () => {
     platform.animationSupport.isMotionReduced = () => false;
-    platform.appLifecycle.setForeground(false);
-    await renderApp(platform);
+    const { queryClient } = await renderApp(platform);
     await waitForHighlightedCells(CELL_IDS);
+    await setForeground(false);
+    await storeDrive(createCellIds(10));
+    await act(() => invalidateLocalQueries(queryClient));
+    await waitForHighlightedCells(createCellIds(10).slice(CELL_IDS.length));
     await advanceTime(3000);
     expect(getFakeMap().progress).toBe(0);
 
