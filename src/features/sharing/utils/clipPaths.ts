@@ -1,7 +1,9 @@
 import {
+  computeBounds,
   METERS_PER_LATITUDE_DEGREE,
   RADIANS_PER_DEGREE,
   wrapDegrees,
+  type Bounds,
   type Coordinate,
 } from '../../../../common/geo';
 import type { PrivacyZone } from '../../../domain/places/privacyZones';
@@ -42,6 +44,21 @@ function doesStepTouchZone(
   return closestDistanceM <= zone.radiusM;
 }
 
+function doBoundsTouchZone(
+  { west, south, east, north }: Bounds,
+  { center, radiusM }: PrivacyZone,
+): boolean {
+  const middleLongitude = (west + east) / 2;
+  const longitude =
+    middleLongitude + wrapDegrees(center.longitude - middleLongitude);
+  const closestPoint = {
+    latitude: clamp(center.latitude, south, north),
+    longitude: clamp(longitude, west, east),
+  };
+  const { x, y } = projectToTangentPlane(closestPoint, center);
+  return Math.hypot(x, y) <= radiusM;
+}
+
 /**
  * Removes from `paths` each step that touches one of `zones`. The whole step goes, because its part
  * outside the zone would point at the hidden position.
@@ -50,9 +67,16 @@ export function clipPaths<Point extends Coordinate>(
   paths: readonly (readonly Point[])[],
   zones: readonly PrivacyZone[],
 ): Point[][] {
-  const isHiddenStep = (from: Point, to: Point) =>
-    zones.some(zone => doesStepTouchZone(from, to, zone));
   return paths
-    .flatMap(path => splitRuns(path, isHiddenStep))
+    .flatMap(path => {
+      // A trip has a zone at each stop, and most are far from any one path.
+      const bounds = computeBounds(path);
+      const nearZones = zones.filter(
+        zone => bounds && doBoundsTouchZone(bounds, zone),
+      );
+      return splitRuns(path, (from, to) =>
+        nearZones.some(zone => doesStepTouchZone(from, to, zone)),
+      );
+    })
     .filter(run => run.length > 1);
 }
