@@ -8,6 +8,8 @@ const SHORE_ALTITUDE_M = 6;
 const INLAND_HEIGHT_M = 42;
 /** The distance from the shore at which the terrain reaches 63% of its inland height. */
 const COASTAL_SLOPE_LENGTH_M = 1900;
+/** The hills flatten beyond this distance from the shore. */
+const CITY_RADIUS_M = 20_000;
 
 const SIERRA_CENTER = { latitude: -34.3, longitude: -54.95 };
 const SIERRA_RADIUS_M = 60_000;
@@ -40,7 +42,8 @@ export function computeTerrainAltitudeM(coordinate: Coordinate): number {
   const x = coordinate.longitude * METERS_PER_LATITUDE_DEGREE;
   const y = coordinate.latitude * METERS_PER_LATITUDE_DEGREE;
   const hillHeightM =
-    13 * Math.sin(x / 640 + y / 1100) + 9 * Math.sin(y / 430 - x / 1500);
+    Math.min(1, CITY_RADIUS_M / shoreDistanceM) *
+    (13 * Math.sin(x / 640 + y / 1100) + 9 * Math.sin(y / 430 - x / 1500));
   return (
     SHORE_ALTITUDE_M +
     computeSierraHeightM(coordinate) +

@@ -21,12 +21,12 @@ interface TripLeg {
 const HIGHWAY = { speedLimitMps: convertKmhToMps(100), isMainRoad: true };
 const VERTEX_SPACING_M = 120;
 
-const PANDO: Waypoint = [-34.717, -55.958];
-const MINAS: Waypoint = [-34.376, -55.238];
-const ROCHA: Waypoint = [-34.483, -54.333];
+const PANDO: Waypoint = [-34.726, -55.955];
+const MINAS: Waypoint = [-34.386, -55.234];
+const ROCHA: Waypoint = [-34.483, -54.345];
 const SAN_CARLOS: Waypoint = [-34.791, -54.918];
-const PUNTA_DEL_ESTE: Waypoint = [-34.945, -54.934];
-const PIRIAPOLIS: Waypoint = [-34.86, -55.272];
+const PUNTA_DEL_ESTE: Waypoint = [-34.939, -54.934];
+const PIRIAPOLIS: Waypoint = [-34.855, -55.272];
 
 /** Returns a winding road that excludes `from` and ends at `to`. */
 function buildRoad(from: Coordinate, to: Coordinate): Coordinate[] {

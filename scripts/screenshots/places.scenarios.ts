@@ -40,13 +40,14 @@ async function selectZoneSize(page: Page, zoneSize: 'wide' | 'off') {
 }
 
 async function editTopPlaces({ database }: Installation): Promise<void> {
-  const [home, work, third] = await listPlaces(database, { limit: 3 });
+  const [home, work, third, fourth] = await listPlaces(database, { limit: 4 });
   await updatePlace(database, home!.id, {
     name: t('places:suggestions.home'),
     zoneSize: 'wide',
   });
   await updatePlace(database, work!.id, { name: t('places:suggestions.work') });
   await updatePlace(database, third!.id, { name: LONG_NAME, zoneSize: 'off' });
+  await updatePlace(database, fourth!.id, { name: null });
 }
 
 export const scenarios: Scenarios = {

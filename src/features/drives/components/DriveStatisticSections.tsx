@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -17,6 +18,8 @@ interface DriveStatisticSectionsProps {
   elevationProfile: ElevationPoint[] | undefined;
   onSelectPoint(point: ElevationPoint): void;
   onShowEvents(eventType: DriveEventType): void;
+  /** Follows the elevation chart, which stays near the map that it controls. */
+  children?: ReactNode;
 }
 
 export function DriveStatisticSections({
@@ -24,6 +27,7 @@ export function DriveStatisticSections({
   elevationProfile,
   onSelectPoint,
   onShowEvents,
+  children,
 }: DriveStatisticSectionsProps) {
   const { t } = useTranslation('driveDetail');
   const items = buildStatisticItems(statistics, useFormatters());
@@ -51,6 +55,7 @@ export function DriveStatisticSections({
           />
         )}
       </StatisticSection>
+      {children}
       <StatisticSection
         sectionName="pace"
         items={items.pace}

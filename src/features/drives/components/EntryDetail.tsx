@@ -33,7 +33,9 @@ interface EntryDetailProps {
   entryId: string;
   entryType: HistoryEntry['type'];
   /** Shown above the statistics. */
-  introduction: ReactNode;
+  introduction?: ReactNode;
+  /** Shown below the elevation chart. */
+  itinerary?: ReactNode;
   /** Shown below the statistics. */
   children?: ReactNode;
   /** Renders the overflow menu and the sheets that it opens. */
@@ -68,6 +70,7 @@ export function EntryDetail({
   entryId,
   entryType,
   introduction,
+  itinerary,
   children,
   renderActions,
 }: EntryDetailProps) {
@@ -131,7 +134,9 @@ export function EntryDetail({
                   onShowEvents={eventType =>
                     navigation.navigate('RouteMap', { entryId, eventType })
                   }
-                />
+                >
+                  {itinerary}
+                </DriveStatisticSections>
                 {children}
               </>
             )}

@@ -11,8 +11,12 @@ interface EntryHeadingProps {
 }
 
 export function EntryHeading({ entry }: EntryHeadingProps) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'trips']);
   const period = formatEntryPeriod(entry, useFormatters());
+  const description =
+    entry.type === 'trip'
+      ? t('trips:tripSize', { driveCount: entry.drives.length })
+      : (entry.startPlace ?? t('unknownPlace'));
 
   return (
     <View>
@@ -20,7 +24,7 @@ export function EntryHeading({ entry }: EntryHeadingProps) {
         {getEntryTitle(entry)}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {`${entry.startPlace ?? t('unknownPlace')} · ${period}`}
+        {`${description} · ${period}`}
       </Text>
     </View>
   );

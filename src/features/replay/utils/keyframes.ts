@@ -5,7 +5,7 @@ import type { TrackPoint } from '../../../shared/types/drive';
 import { interpolateNumber } from '../../../shared/utils/numbers';
 import { LAST_KEYFRAME_INDEX } from './replayTiming';
 import {
-  appendLegSteps,
+  buildTimelineSteps,
   computeStepWeights,
   isMeasuredStep,
   type TimelineStep,
@@ -53,8 +53,7 @@ function sampleStep(
  * number of keyframes, so the cost of playing one does not depend on its length.
  */
 export function buildKeyframes(legs: readonly RouteTrack[]): Keyframe[] {
-  const steps: TimelineStep[] = [];
-  legs.forEach(leg => appendLegSteps(steps, leg));
+  const steps = buildTimelineSteps(legs);
   const weights = computeStepWeights(steps);
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
   const startMs = steps[0]!.from.timestampMs;

@@ -79,8 +79,7 @@ function appendTrack(
   });
 }
 
-/** Appends the steps of `leg` to those of the legs before it. */
-export function appendLegSteps(steps: TimelineStep[], leg: RouteTrack): void {
+function appendLeg(steps: TimelineStep[], leg: RouteTrack): void {
   const firstPoint = leg.trackPoints[0]!;
   const start = getEstimatedStartPoint(leg) ?? firstPoint;
   const previous = steps.at(-1) ?? { to: start, breakMs: 0 };
@@ -98,6 +97,14 @@ export function appendLegSteps(steps: TimelineStep[], leg: RouteTrack): void {
     );
   }
   appendTrack(steps, leg, breakMs);
+}
+
+export function buildTimelineSteps(
+  legs: readonly RouteTrack[],
+): TimelineStep[] {
+  const steps: TimelineStep[] = [];
+  legs.forEach(leg => appendLeg(steps, leg));
+  return steps;
 }
 
 export function isMeasuredStep({ type }: TimelineStep): boolean {

@@ -109,7 +109,7 @@ export function DrivePicker({
         >
           {item.type === 'trip' && (
             <Text variant="captionStrong" color="accent">
-              {t('picker.tripSize', { driveCount: item.drives.length })}
+              {t('tripSize', { driveCount: item.drives.length })}
             </Text>
           )}
         </TimelineRow>

@@ -17,14 +17,13 @@ interface TimelineBreakProps {
 }
 
 const LINE_WIDTH = 2;
-const MAX_DURATION_IN_HOURS_MS = 2 * DAY_MS;
 
 /** Joins the badges of two rows. */
 export function TimelineBreak({ durationMs, isActive }: TimelineBreakProps) {
   const { t } = useTranslation(['trips', 'drives']);
   const { formatDuration } = useFormatters();
   const duration =
-    durationMs < MAX_DURATION_IN_HOURS_MS
+    durationMs < DAY_MS
       ? formatDuration(durationMs / SECOND_MS).text
       : t('drives:dayCount', { count: Math.round(durationMs / DAY_MS) });
 

@@ -12,7 +12,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
     <EntryDetail
       entryId={tripId}
       entryType="trip"
-      introduction={trip && <TripDrivesCard drives={trip.drives} />}
+      itinerary={trip && <TripDrivesCard drives={trip.drives} />}
       renderActions={menuProps =>
         trip && <TripActions trip={trip} {...menuProps} />
       }
