@@ -1,4 +1,3 @@
-import { systemClock } from '../../src/platform/systemClock';
 import type { Clock } from '../../src/shared/types/device';
 
 /** The system time, plus the time that accelerated playback has skipped. */
@@ -6,8 +5,10 @@ export class PreviewClock implements Clock {
   constructor(public offsetMs: number) {}
 
   getTimeMs(): number {
-    return systemClock.getTimeMs() + this.offsetMs;
+    return Date.now() + this.offsetMs;
   }
 
-  getUtcOffsetMinutes = systemClock.getUtcOffsetMinutes;
+  getUtcOffsetMinutes(timestampMs: number): number {
+    return -new Date(timestampMs).getTimezoneOffset();
+  }
 }
