@@ -25,7 +25,7 @@ const PANDO: Waypoint = [-34.726, -55.955];
 const MINAS: Waypoint = [-34.386, -55.234];
 const ROCHA: Waypoint = [-34.483, -54.345];
 const SAN_CARLOS: Waypoint = [-34.791, -54.918];
-const PUNTA_DEL_ESTE: Waypoint = [-34.939, -54.934];
+const PUNTA_DEL_ESTE: Waypoint = [-34.955, -54.937];
 const PIRIAPOLIS: Waypoint = [-34.855, -55.272];
 
 /** Returns a winding road that excludes `from` and ends at `to`. */

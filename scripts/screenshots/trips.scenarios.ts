@@ -77,6 +77,10 @@ export const scenarios: Scenarios = {
     await openRoadTrip(page);
     await saveCardImages(context, page, 'named');
     await context.saveScreenshot(page, 'share');
+    await pressControl(page, t('back'));
+    await pressControl(page, /Rocha → Punta del Este/);
+    await waitForText(page, t('driveDetail:partOfTrip'));
+    await saveCardImages(context, page, 'between-towns');
 
     const unnamedPage = await context.openApp('sample', removeNameAndUseMiles);
     await openRoadTrip(unnamedPage);

@@ -7,11 +7,7 @@ export { LifetimeTotals } from './components/LifetimeTotals';
 export { useEntry, useEntryContent } from './hooks/driveQueries';
 export { DriveDetailScreen } from './screens/DriveDetailScreen';
 export { RouteMapScreen } from './screens/RouteMapScreen';
-export {
-  formatEntryDays,
-  formatEntryPeriod,
-  formatTimeRange,
-} from './utils/entryTimes';
+export { formatEntryDays, formatTimeRange } from './utils/entryTimes';
 export {
   formatRouteTitle,
   getEntryTitle,

@@ -84,11 +84,14 @@ export function createDateFormatters(
       ),
 
     /** The first day never has its year. */
-    formatDayRange({ firstDay, lastDay }: DayRange): string {
+    formatDayRange(
+      { firstDay, lastDay }: DayRange,
+      lastDayStyle: DayStyle = 'short',
+    ): string {
       const start = getUtcFormat(locale, DAY_STYLES.short).format(
         Date.parse(firstDay),
       );
-      const end = formatDay(lastDay, 'short');
+      const end = formatDay(lastDay, lastDayStyle);
       return firstDay === lastDay ? end : `${start} – ${end}`;
     },
 

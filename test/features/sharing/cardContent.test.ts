@@ -106,5 +106,5 @@ it("dates a trip's card from its first day to its last", () => {
 
   expect(
     buildCardContent(trip, null, 'simple', createFormatters('km')).date,
-  ).toBe('30 Dec 2026 – 2 Jan 2027');
+  ).toBe('30 Dec – 2 Jan 2027');
 });

@@ -31,12 +31,15 @@ export function formatTimeRange(
 /** Formats the day, or the first and the last day of a longer trip. */
 export function formatEntryDays(
   entry: HistoryEntry,
-  { formatDay }: Formatters,
+  { formatDay, formatDayRange }: Formatters,
   style?: DayStyle,
 ): string {
   const lastDay = listEntryDrives(entry).at(-1)!.day;
   return countEntryDays(entry) > 1
-    ? `${formatDay(entry.day, 'short')} – ${formatDay(lastDay, style === 'long' ? 'shortWithYear' : 'short')}`
+    ? formatDayRange(
+        { firstDay: entry.day, lastDay },
+        style === 'long' ? 'shortWithYear' : 'short',
+      )
     : formatDay(entry.day, style);
 }
 
@@ -44,9 +47,8 @@ export function formatEntryDays(
 export function formatEntryPeriod(
   entry: HistoryEntry,
   formatters: Formatters,
-  style?: DayStyle,
 ): string {
-  const days = formatEntryDays(entry, formatters, style);
+  const days = formatEntryDays(entry, formatters);
   return countEntryDays(entry) > 1
     ? days
     : `${days} · ${formatTimeRange(listEntryDrives(entry), formatters)}`;

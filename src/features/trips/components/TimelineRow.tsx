@@ -10,7 +10,7 @@ import {
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import type { HistoryEntry } from '../../../shared/types/history';
-import { formatEntryPeriod, getEntryTitle } from '../../drives';
+import { formatEntryDays, getEntryTitle } from '../../drives';
 
 interface TimelineRowProps extends Pick<
   TouchableProps,
@@ -34,6 +34,11 @@ export function TimelineRow({
   ...touchableProps
 }: TimelineRowProps) {
   const formatters = useFormatters();
+  const days = formatEntryDays(entry, formatters, 'short');
+  const startTime = formatters.formatTime(
+    entry.startedAtMs,
+    entry.utcOffsetMinutes,
+  );
   return (
     <Touchable {...touchableProps} style={styles.row}>
       <HexBadge size={BADGE_SIZE} color={isActive ? 'accent' : 'textMuted'}>
@@ -53,7 +58,7 @@ export function TimelineRow({
           color="textSecondary"
           maxFontSizeMultiplier={1.4}
         >
-          {formatEntryPeriod(entry, formatters, 'short')}
+          {entry.type === 'trip' ? days : `${days} · ${startTime}`}
         </Text>
         {children}
       </View>
