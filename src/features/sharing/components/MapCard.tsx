@@ -29,7 +29,13 @@ export const MapCard = memo(function MapCardView({
   const month = formatMonthAndYear(getToday(useServices().clock));
   const drawing = drawings[extent] ?? drawings.everywhere;
   const shownCount = drawing.tiles.length + 1;
-  const hasOmissions = extent === 'everywhere' && shownCount < territoryCount;
+  const extentLabels = {
+    everywhere:
+      shownCount < territoryCount
+        ? t('map.shownAreas', { shownCount, territoryCount })
+        : null,
+    closeUp: drawing.townName,
+  };
   const counts = [
     { label: t('card.cells'), count: cellCount },
     { label: t('card.towns', { count: townCount }), count: townCount },
@@ -40,11 +46,7 @@ export const MapCard = memo(function MapCardView({
       artwork={<MapCardArtwork drawing={drawing} />}
       header={
         <CardHeader
-          date={
-            hasOmissions
-              ? `${month} · ${t('map.shownAreas', { shownCount, territoryCount })}`
-              : month
-          }
+          date={[month, extentLabels[extent]].filter(Boolean).join(' · ')}
           title={title}
           subtitle={null}
           titleLayout={computeTitleLayout(title)}

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../../shared/constants/theme';
 import type { MapDrawing } from '../utils/buildMapDrawing';
-import { getHaloStyle } from '../utils/cardCells';
 import { convertBoxToStyle, convertToPoints } from '../utils/cardUnits';
 import { TILE_PX } from '../utils/mapCardLayout';
 import { TOWN_LABEL_PX } from '../utils/townLabels';
@@ -20,7 +19,7 @@ const GLOW_WIDTHS_PX = [44, 28, 14];
 
 /** Every cell has the same colour, because brighter cells would lead to the driver's home. */
 export function MapCardArtwork({ drawing }: MapCardArtworkProps) {
-  const { insetsPx, haloPaths, labels, tiles } = drawing;
+  const { insetsPx, backdropLayers, labels, tiles } = drawing;
   const cellPath = [drawing, ...tiles].map(part => part.cellPath).join('');
 
   return (
@@ -33,8 +32,8 @@ export function MapCardArtwork({ drawing }: MapCardArtworkProps) {
           strokeWidth={1.5}
           strokeLinejoin="round"
         >
-          {haloPaths.map((path, index) => (
-            <Path key={index} d={path} {...getHaloStyle(index + 1)} />
+          {backdropLayers.map((layer, index) => (
+            <Path key={index} {...layer} />
           ))}
           {tiles.map(({ box }) => (
             <Rect
@@ -56,10 +55,15 @@ export function MapCardArtwork({ drawing }: MapCardArtworkProps) {
               d={cellPath}
               fill="none"
               strokeWidth={widthPx}
-              strokeOpacity={0.04}
+              strokeOpacity={0.05}
             />
           ))}
-          <Path d={cellPath} fillOpacity={0.5} />
+          <Path
+            d={cellPath}
+            fillOpacity={0.9}
+            stroke={colors.background}
+            strokeOpacity={0.55}
+          />
         </G>
       </CardCanvas>
       <CardTownLabels labels={labels} />

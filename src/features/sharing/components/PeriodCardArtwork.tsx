@@ -21,10 +21,11 @@ interface PeriodCardArtworkProps {
   insetsPx: MapInsets;
 }
 
-const MONTH_WIDTHS_PX = { alone: 900, inYear: 196 };
+const MONTH_WIDTHS_PX = { alone: 880, inYear: 206 };
 const YEAR_COLUMN_COUNT = 4;
 const LABEL_SIZE_PX = 28;
-const BAR_PX = { width: 56, maxHeight: 190 };
+const BAR_WIDTHS_PX = { week: 88, month: 56 };
+const MAX_BAR_HEIGHT_PX = 150;
 
 function MonthCalendar({ period, distancesByDay }: PeriodStatistics) {
   return (
@@ -73,12 +74,19 @@ function DistanceChart({ bars }: PeriodStatistics) {
     <Grid columnCount={bars.length}>
       {bars.map(bar => (
         <View key={bar.firstDay} style={[styles.centered, styles.bar]}>
+          {bar.unit === 'week' && bar.distanceM !== null && (
+            <CardText sizePx={38} font="number">
+              {formatters.formatDistance(bar.distanceM).value}
+            </CardText>
+          )}
           <HexColumn
-            width={convertToPoints(BAR_PX.width)}
+            width={convertToPoints(
+              bar.unit === 'week' ? BAR_WIDTHS_PX.week : BAR_WIDTHS_PX.month,
+            )}
             height={computeBarHeight(
               bar,
               bars,
-              convertToPoints(BAR_PX.maxHeight),
+              convertToPoints(MAX_BAR_HEIGHT_PX),
             )}
           />
           <CardText

@@ -4,7 +4,7 @@ import type { MapInsets } from '../../../shared/types/map';
 import { createHexagonPath } from '../../../shared/utils/hexagonPath';
 import { clamp } from '../../../shared/utils/numbers';
 import { CARD_SIZE } from './cardLayout';
-import { computeMinDistancePx, sampleLines } from './sampleLines';
+import { computeMinDistancePx, downsamplePoints } from './sampleLines';
 
 const RADIUS_PX = 52;
 const INSET_PX = 4;
@@ -42,12 +42,12 @@ function computeBrightness(
   );
 }
 
-/** Returns `Path` props for decorative hexagons that are brighter near `lines`. */
+/** Returns `Path` props for decorative hexagons that are brighter near `points`. */
 export function buildLatticeLayers(
-  lines: readonly Point[][],
+  points: readonly Point[],
   insetsPx: MapInsets,
 ) {
-  const samples = sampleLines(lines, RADIUS_PX, MAX_SAMPLE_COUNT);
+  const samples = downsamplePoints(points, MAX_SAMPLE_COUNT);
   const pathsByBrightness = new Map<number, string>();
   for (let row = 0; row * ROW_STEP_PX < CARD_SIZE.heightPx; row++) {
     for (

@@ -1,17 +1,23 @@
 import { latLngToCell } from 'h3-js';
+import type { PathProps } from 'react-native-svg';
 import { CELL_RESOLUTION } from '../../../../common/cells';
 import type { City } from '../../../../common/cities';
 import { getCellCenter } from '../../../domain/geometry/cellBounds';
-import type { PrivacyZone } from '../../../domain/places/privacyZones';
+import {
+  isOutsideZones,
+  type PrivacyZone,
+} from '../../../domain/places/privacyZones';
 import {
   layOutCityLabels,
   type Box,
   type CityLabel,
+  type LabelOptions,
 } from '../../../shared/map/utils/cityLabels';
 import { buildSvgPath } from '../../../shared/map/utils/svgPaths';
 import type { MapInsets } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
-import { buildHaloRings } from './cardCells';
+import { buildLatticeLayers } from './buildLatticeLayers';
+import { buildHaloRings, getHaloStyle } from './cardCells';
 import { convertInsetsToBox } from './cardLayout';
 import { layOutMapCard, TILE_PX } from './mapCardLayout';
 import { projectTerritory, type ProjectedTerritory } from './projectTerritory';
@@ -28,64 +34,74 @@ interface MapTile {
 export interface MapDrawing {
   insetsPx: MapInsets;
   cellPath: string;
-  /** Decorative rings of neighbours, innermost first. */
-  haloPaths: string[];
+  /** The largest visited town. */
+  townName: string | null;
+  backdropLayers: PathProps[];
   labels: CityLabel[];
   tiles: MapTile[];
 }
 
-export interface TownFilter {
+interface TownFilter {
   visitedCityIds: ReadonlySet<string>;
   zones: readonly PrivacyZone[];
 }
 
 /** A city lies among its own cells, so its name may cover some. */
-const LABEL_OPTIONS = {
+const LABEL_OPTIONS: LabelOptions = {
   ...TOWN_LABEL_OPTIONS,
+  dotClearances: [14, 26],
+  labelClearance: 28,
+  obstacleClearance: 6,
   canCoverObstacles: true,
-  maxCount: 7,
+  maxCount: 8,
 };
 
-/** A halo has several times as many cells as its territory. */
-const MAX_CELL_COUNT_WITH_HALO = 400;
+/** Up to this count, cells are so large that the lattice would clash with them. */
+const MAX_CELL_COUNT_WITH_HALO = 160;
 
 /** Returns the visited towns around `territory`, largest first. */
 async function findVisitedTowns(
-  { bounds, resolution }: ProjectedTerritory,
-  { visitedCityIds, zones }: TownFilter,
+  { bounds }: ProjectedTerritory,
+  { visitedCityIds }: TownFilter,
 ): Promise<City[]> {
-  // Among parent cells no zone shows, so a missing name would be the only sign of one. A label
-  // there marks the town's cell and no position in it.
-  const hasSingleCells = resolution === CELL_RESOLUTION;
-  const towns = await findCardTowns(bounds, hasSingleCells ? zones : []);
-  return towns
-    .filter(town => visitedCityIds.has(town.id))
-    .map(town =>
-      hasSingleCells
-        ? town
-        : {
-            ...town,
-            ...getCellCenter(
-              latLngToCell(town.latitude, town.longitude, resolution),
-            ),
-          },
-    );
+  const towns = await findCardTowns(bounds, []);
+  return towns.filter(town => visitedCityIds.has(town.id));
 }
 
-async function buildHaloPaths({
-  cellIds,
-  projection,
-}: ProjectedTerritory): Promise<string[]> {
-  const rings =
-    cellIds.length <= MAX_CELL_COUNT_WITH_HALO
-      ? await buildHaloRings(cellIds)
-      : [];
-  const paths: string[] = [];
-  for (const ring of rings) {
-    await yieldToEventLoop();
-    paths.push(buildSvgPath(ring, projection));
+/**
+ * Among single cells, omits the towns in a zone. Among parent cells no zone shows, and a missing
+ * name would be the only sign of one, so each town moves to the centre of its cell instead.
+ */
+function positionTowns(
+  towns: readonly City[],
+  resolution: number,
+  zones: readonly PrivacyZone[],
+): City[] {
+  return resolution === CELL_RESOLUTION
+    ? towns.filter(town => isOutsideZones(town, zones))
+    : towns.map(town => ({
+        ...town,
+        ...getCellCenter(
+          latLngToCell(town.latitude, town.longitude, resolution),
+        ),
+      }));
+}
+
+/** Returns the `Path` props of decorative hexagons, which depend on the visible cells only. */
+async function buildBackdropLayers(
+  { cellIds, cellPoints, projection }: ProjectedTerritory,
+  insetsPx: MapInsets,
+): Promise<PathProps[]> {
+  await yieldToEventLoop();
+  if (cellIds.length > MAX_CELL_COUNT_WITH_HALO) {
+    return buildLatticeLayers(cellPoints, insetsPx);
   }
-  return paths;
+  const rings = await buildHaloRings(cellIds);
+  await yieldToEventLoop();
+  return rings.map((ring, index) => ({
+    d: buildSvgPath(ring, projection),
+    ...getHaloStyle(index),
+  }));
 }
 
 async function buildTile(
@@ -115,11 +131,12 @@ export async function buildMapDrawing(
     tiles.push(await buildTile(cellIds, layout.tiles[index]!, townFilter));
   }
   const main = await projectTerritory(mainCellIds, layout.main);
-  const haloPaths = await buildHaloPaths(main);
+  const backdropLayers = await buildBackdropLayers(main, layout.main);
 
   await yieldToEventLoop();
+  const towns = await findVisitedTowns(main, townFilter);
   const labels = layOutCityLabels(
-    await findVisitedTowns(main, townFilter),
+    positionTowns(towns, main.resolution, townFilter.zones),
     main.projection,
     convertInsetsToBox(layout.main),
     main.cellPoints,
@@ -128,7 +145,8 @@ export async function buildMapDrawing(
   return {
     insetsPx: layout.main,
     cellPath: main.cellPath,
-    haloPaths,
+    townName: towns[0]?.name ?? null,
+    backdropLayers,
     labels,
     tiles,
   };

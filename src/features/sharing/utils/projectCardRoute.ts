@@ -15,12 +15,14 @@ import { buildLatticeLayers } from './buildLatticeLayers';
 import { buildRoundedPath } from './buildRoundedPath';
 import { getHaloStyle } from './cardCells';
 import { CARD_SIZE, type CardVariant } from './cardLayout';
+import { sampleLines } from './sampleLines';
 import { layOutRouteLabels } from './townLabels';
 
 /** About 0.25 m per pixel, at which the visible third of a 600 m drive fills the card. */
 const MAX_ZOOM = 18;
 const FIT_PADDING_PX = 24;
 const CORNER_SIZE_M = 20;
+const SAMPLE_STEP_PX = 10;
 
 const NEW_CELL_STYLE = { fillOpacity: 0.44, strokeOpacity: 0.85 };
 const REPEATED_CELL_STYLE = { fillOpacity: 0.27, strokeOpacity: 0.65 };
@@ -75,6 +77,7 @@ export function projectCardRoute(
     line => projectFeature(line, projection).points,
   );
   const gaps = route.gaps.map(gap => projectFeature(gap, projection).points);
+  const routePoints = sampleLines([...lines, ...gaps], SAMPLE_STEP_PX);
   const bottomLeft = projection.project({
     latitude: bounds.south,
     longitude: bounds.west,
@@ -88,15 +91,8 @@ export function projectCardRoute(
     linePath: lines.map(line => buildRoundedPath(line, cornerSizePx)).join(''),
     gapPath: buildSvgPath(route.gaps, projection),
     cellLayers: hasCells ? buildCellLayers(route, projection) : [],
-    latticeLayers: hasCells
-      ? []
-      : buildLatticeLayers([...lines, ...gaps], insetsPx),
-    labels: layOutRouteLabels(
-      route.towns,
-      [...lines, ...gaps],
-      projection,
-      insetsPx,
-    ),
+    latticeLayers: hasCells ? [] : buildLatticeLayers(routePoints, insetsPx),
+    labels: layOutRouteLabels(route.towns, routePoints, projection, insetsPx),
     gradientAxis: {
       x1: bottomLeft.x,
       y1: bottomLeft.y,

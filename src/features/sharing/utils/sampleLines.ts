@@ -3,13 +3,12 @@ import {
   type Point,
 } from '../../../domain/geometry/mercator';
 
-/** Returns points along `lines`, at most `stepPx` apart unless that would exceed `maxCount`. */
+/** Returns points along `lines`, at most `stepPx` apart. */
 export function sampleLines(
   lines: readonly Point[][],
   stepPx: number,
-  maxCount = Infinity,
 ): Point[] {
-  const samples = lines.flatMap(line =>
+  return lines.flatMap(line =>
     line.slice(1).flatMap((to, index) => {
       const from = line[index]!;
       const stepCount = Math.ceil(
@@ -20,7 +19,14 @@ export function sampleLines(
       );
     }),
   );
-  const stride = Math.max(1, Math.ceil(samples.length / maxCount));
+}
+
+/** Keeps at most `maxCount` evenly spaced entries of `samples`. */
+export function downsamplePoints(
+  samples: readonly Point[],
+  maxCount: number,
+): Point[] {
+  const stride = Math.ceil(samples.length / maxCount);
   return samples.filter((_, index) => index % stride === 0);
 }
 

@@ -20,7 +20,7 @@ import {
 } from '../../../shared/map/utils/cityLabels';
 import type { MapInsets } from '../../../shared/types/map';
 import { CARD_CONTENT_WIDTH_PX, convertInsetsToBox } from './cardLayout';
-import { computeMinDistancePx, sampleLines } from './sampleLines';
+import { computeMinDistancePx, downsamplePoints } from './sampleLines';
 import { estimateWidthEm } from './titleLayout';
 
 export const TOWN_LABEL_PX = { fontSize: 32, height: 46, sidePadding: 14 };
@@ -58,15 +58,14 @@ export async function findCardTowns(
   return towns.filter(town => isOutsideZones(town, zones));
 }
 
-/** Labels a few of `towns` inside `insetsPx`, clear of `lines`. Large and near towns come first. */
+/** Labels a few of `towns` inside `insetsPx`, clear of `routePoints`. Large and near towns come first. */
 export function layOutRouteLabels(
   towns: readonly City[],
-  lines: readonly Point[][],
+  routePoints: readonly Point[],
   projection: Projection,
   insetsPx: MapInsets,
 ): CityLabel[] {
-  const stepPx = TOWN_LABEL_OPTIONS.obstacleClearance / 2;
-  const rankingSamples = sampleLines(lines, stepPx, RANKING_SAMPLE_COUNT);
+  const rankingSamples = downsamplePoints(routePoints, RANKING_SAMPLE_COUNT);
   const rankedTowns = towns
     .flatMap(town => {
       const dot = projection.project(town);
@@ -81,7 +80,7 @@ export function layOutRouteLabels(
     rankedTowns,
     projection,
     convertInsetsToBox(insetsPx),
-    sampleLines(lines, stepPx),
+    routePoints,
     TOWN_LABEL_OPTIONS,
   );
 }

@@ -14,7 +14,7 @@ import type { DayRange } from '../../../shared/types/history';
 import type { DistancesByDay } from '../../../shared/types/periodStatistics';
 import { getToday } from '../../../shared/utils/localDay';
 import { useDriveListLink } from '../hooks/useDriveListLink';
-import { selectDayStyle } from '../utils/dayStyles';
+import { createDayStyleSelector, type DayStyle } from '../utils/dayStyles';
 import { getDayOfMonth } from '../utils/periodLabels';
 import { DayHexagon } from './DayHexagon';
 import { Grid } from './Grid';
@@ -26,20 +26,16 @@ interface DayCalendarProps {
 
 interface DayButtonProps {
   day: string;
-  distanceM: number | undefined;
+  distanceM: number | null;
+  dayStyle: DayStyle;
 }
 
-function DayButton({ day, distanceM }: DayButtonProps) {
-  const dayStyle = selectDayStyle(
-    day,
-    distanceM,
-    getToday(useServices().clock),
-  );
+function DayButton({ day, distanceM, dayStyle }: DayButtonProps) {
   const linkProps = useDriveListLink({
     unit: 'day',
     firstDay: day,
     lastDay: day,
-    distanceM: distanceM ?? null,
+    distanceM,
   });
   return (
     <Touchable {...linkProps} style={styles.day}>
@@ -57,6 +53,10 @@ function DayButton({ day, distanceM }: DayButtonProps) {
 /** A week or a month. Tapping an active day lists its drives. */
 export function DayCalendar({ range, distancesByDay }: DayCalendarProps) {
   const { formatWeekday } = useFormatters();
+  const selectDayStyle = createDayStyleSelector(
+    distancesByDay,
+    getToday(useServices().clock),
+  );
   const days = layOutCalendar(range);
   const weekdays = layOutCalendar(getCalendarPeriod('week', range.firstDay));
 
@@ -84,7 +84,8 @@ export function DayCalendar({ range, distancesByDay }: DayCalendarProps) {
             <DayButton
               key={day}
               day={day}
-              distanceM={distancesByDay.get(day)}
+              distanceM={distancesByDay.get(day) ?? null}
+              dayStyle={selectDayStyle(day)}
             />
           )),
         ]}

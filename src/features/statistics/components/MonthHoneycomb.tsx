@@ -11,7 +11,7 @@ import type { DayRange } from '../../../shared/types/history';
 import type { DistancesByDay } from '../../../shared/types/periodStatistics';
 import { createHexagonPath } from '../../../shared/utils/hexagonPath';
 import { getToday } from '../../../shared/utils/localDay';
-import { selectDayStyle } from '../utils/dayStyles';
+import { createDayStyleSelector } from '../utils/dayStyles';
 import { getDayOfMonth } from '../utils/periodLabels';
 
 interface MonthHoneycombProps {
@@ -34,6 +34,7 @@ export function MonthHoneycomb({
   renderDayNumber,
 }: MonthHoneycombProps) {
   const today = getToday(useServices().clock);
+  const selectDayStyle = createDayStyleSelector(distancesByDay, today);
   // Every other row is shifted by half a column.
   const columnWidth = width / (DAYS_PER_WEEK + 0.5);
   const radius = columnWidth / Math.sqrt(3);
@@ -42,7 +43,7 @@ export function MonthHoneycomb({
       day,
       x: (columnIndex + (rowIndex % 2) / 2 + 0.5) * columnWidth,
       y: (1 + ROW_STEP_FACTOR * rowIndex) * radius,
-      dayStyle: selectDayStyle(day, distancesByDay.get(day), today),
+      dayStyle: selectDayStyle(day),
     }),
   );
   // Days of one style share a path, because each SVG element is a native view.

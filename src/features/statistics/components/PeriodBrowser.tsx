@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ReadErrorState } from '../../../shared/components/ReadErrorState';
 import { Screen } from '../../../shared/components/Screen';
@@ -88,25 +88,26 @@ export function PeriodBrowser({ drivenRange }: PeriodBrowserProps) {
       action={renderShareButton()}
       isScrollable={false}
     >
-      <SegmentedControl
-        accessibilityLabel={t('period.label')}
-        options={PERIOD_UNITS.map(value => ({
-          value,
-          label: t(`period.${value}`),
-        }))}
-        value={period.unit}
-        onChange={showPeriod}
-        style={styles.units}
-      />
-      <ScrollView
-        ref={scrollRef}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
+      <View style={styles.controls}>
+        <SegmentedControl
+          accessibilityLabel={t('period.label')}
+          options={PERIOD_UNITS.map(value => ({
+            value,
+            label: t(`period.${value}`),
+          }))}
+          value={period.unit}
+          onChange={showPeriod}
+        />
         <PeriodStepper
           period={period}
           onPrevious={selectPrevious}
           onNext={selectNext}
         />
+      </View>
+      <ScrollView
+        ref={scrollRef}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         {query.isError ? (
           <ReadErrorState onRetry={query.refetch} />
         ) : (
@@ -118,6 +119,10 @@ export function PeriodBrowser({ drivenRange }: PeriodBrowserProps) {
 }
 
 const styles = StyleSheet.create({
-  units: { marginHorizontal: sizes.screenMargin, marginBottom: spacing.sm },
+  controls: {
+    gap: spacing.xs,
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: spacing.xs,
+  },
   content: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
 });

@@ -22,8 +22,8 @@ interface TotalFigureProps {
 
 // Driving less is no failure, so a decrease is neutral and not red.
 const CHANGE_ICONS = {
-  more: { name: 'arrow-top-right', color: 'success' },
-  less: { name: 'arrow-bottom-right', color: 'textSecondary' },
+  more: { name: 'arrow-up-bold', color: 'success' },
+  less: { name: 'arrow-down-bold', color: 'textSecondary' },
   same: { name: 'equal', color: 'textSecondary' },
 } as const;
 

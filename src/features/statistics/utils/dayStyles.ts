@@ -1,4 +1,5 @@
 import { colors, type ColorName } from '../../../shared/constants/theme';
+import type { DistancesByDay } from '../../../shared/types/periodStatistics';
 
 /** How a calendar draws a day. */
 export interface DayStyle {
@@ -39,26 +40,27 @@ const INACTIVE_DAY_STYLE = createDayStyle(
 
 /** From the shortest distance to the longest. */
 export const ACTIVE_DAY_STYLES = [
-  createDayStyle(colors.accent, 0.2, 0.6, 'textPrimary'),
-  createDayStyle(colors.accent, 0.4, 0.8, 'textPrimary'),
+  createDayStyle(colors.accent, 0.26, 0.7, 'textPrimary'),
+  createDayStyle(colors.accent, 0.46, 0.85, 'textPrimary'),
   createDayStyle(colors.accent, 0.72, 1, 'textOnAccent'),
   createDayStyle(colors.accent, 1, 1, 'textOnAccent'),
 ];
 
-/** Fixed, so that a shade means the same in every period. */
-const STYLE_THRESHOLDS_M = [15_000, 30_000, 60_000];
-
-/** `distanceM` is undefined if `day` has no drive. */
-export function selectDayStyle(
-  day: string,
-  distanceM: number | undefined,
+/** Shades an active day by its rank among the active days, so that one long trip dims no other day. */
+export function createDayStyleSelector(
+  distancesByDay: DistancesByDay,
   today: string,
-): DayStyle {
-  if (distanceM === undefined) {
-    return day > today ? FUTURE_DAY_STYLE : INACTIVE_DAY_STYLE;
-  }
-  const reachedThresholds = STYLE_THRESHOLDS_M.filter(
-    thresholdM => distanceM >= thresholdM,
-  );
-  return ACTIVE_DAY_STYLES[reachedThresholds.length]!;
+): (day: string) => DayStyle {
+  const sortedDistancesM = [...distancesByDay.values()].sort((a, b) => a - b);
+  return day => {
+    const distanceM = distancesByDay.get(day);
+    if (distanceM === undefined) {
+      return day > today ? FUTURE_DAY_STYLE : INACTIVE_DAY_STYLE;
+    }
+    const rankFraction =
+      (sortedDistancesM.lastIndexOf(distanceM) + 1) / sortedDistancesM.length;
+    return ACTIVE_DAY_STYLES[
+      Math.ceil(rankFraction * ACTIVE_DAY_STYLES.length) - 1
+    ]!;
+  };
 }
