@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, type PathProps } from 'react-native-svg';
 import { colors, type ColorName } from '../constants/theme';
 import { createHexagonPath } from '../utils/hexagonPath';
 
 interface HexBadgeProps {
   size: number;
   color: ColorName;
-  children: ReactNode;
+  /** Overrides the hexagon's fill and outline. */
+  paint?: PathProps;
+  children?: ReactNode;
 }
 
 /** A tinted, outlined hexagon around decorative content. */
-export function HexBadge({ size, color, children }: HexBadgeProps) {
+export function HexBadge({ size, color, paint, children }: HexBadgeProps) {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg width={size} height={size}>
@@ -22,6 +24,7 @@ export function HexBadge({ size, color, children }: HexBadgeProps) {
           stroke={colors[color]}
           strokeWidth={size > 56 ? 2 : 1.5}
           strokeLinejoin="round"
+          {...paint}
         />
       </Svg>
       <View style={styles.content}>{children}</View>

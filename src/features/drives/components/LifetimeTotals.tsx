@@ -45,28 +45,26 @@ export function LifetimeTotals() {
     <Touchable
       aria-label={[t('statistics:title'), ...descriptions].join('. ')}
       onPress={() => navigation.navigate('Statistics')}
-      style={styles.button}
+      style={styles.row}
     >
-      <View style={styles.row}>
-        {statistics.map(statistic => (
-          <Statistic
-            key={statistic.label}
-            {...statistic}
-            style={styles.total}
-          />
-        ))}
+      {statistics.map(statistic => (
+        <Statistic key={statistic.label} {...statistic} style={styles.total} />
+      ))}
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" size={26} color="accent" />
       </View>
-      <Icon name="chevron-right" size={26} color="accent" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.xs,
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
   },
-  row: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   total: { flexGrow: 1 },
+  // It takes no width, because the last number is narrower than its label.
+  chevron: { position: 'absolute', top: spacing.sm, right: -spacing.sm },
 });

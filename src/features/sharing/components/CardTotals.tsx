@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { sumNumbers } from '../../../shared/utils/numbers';
 import type { CardStatistic } from '../utils/cardContent';
 import { BLOCK_HEIGHTS_PX, type CardVariant } from '../utils/cardLayout';
 import { convertToPoints } from '../utils/cardUnits';
@@ -16,15 +17,18 @@ const NUMBER_SIZES = {
   detailed: { firstPx: 184, otherPx: 104, maxDigitCount: 9 },
 };
 
+/** A shorter number takes the width of its label. */
+const MIN_DIGIT_COUNT = 3;
+
 /** The line box extends this fraction of the font size below the digits. */
 const DESCENT_FACTOR = 0.2;
 
 export function CardTotals({ variant, statistics }: CardTotalsProps) {
   const { firstPx, otherPx, maxDigitCount } = NUMBER_SIZES[variant];
-  const digits = statistics
-    .map(({ value }) => value.replace(/\D/g, ''))
-    .join('');
-  const scale = Math.min(1, maxDigitCount / digits.length);
+  const digitCounts = statistics.map(({ value }) =>
+    Math.max(MIN_DIGIT_COUNT, value.replace(/\D/g, '').length),
+  );
+  const scale = Math.min(1, maxDigitCount / sumNumbers(digitCounts));
 
   return (
     <View

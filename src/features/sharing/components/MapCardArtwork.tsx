@@ -62,7 +62,7 @@ export function MapCardArtwork({ drawing }: MapCardArtworkProps) {
             d={cellPath}
             fillOpacity={0.9}
             stroke={colors.background}
-            strokeOpacity={0.55}
+            strokeOpacity={0.4}
           />
         </G>
       </CardCanvas>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { METERS_PER_KILOMETER } from '../../../../common/units';
 import {
   computeBarHeight,
   MAX_BARS_PER_ROW,
@@ -29,6 +30,8 @@ interface BarProps {
 }
 
 const BAR_WIDTH = 34;
+/** From here, a value at the usual size would touch its neighbours. */
+const MIN_COMPACT_DISTANCE_M = 100_000 * METERS_PER_KILOMETER;
 const MAX_HEIGHTS = { singleRow: 116, severalRows: 88 };
 
 /** The whole column is the touch target, however short the bar. */
@@ -38,7 +41,7 @@ function Bar({ bar, height, hasYearLabel }: BarProps) {
     <Touchable {...useDriveListLink(bar)} style={styles.column}>
       {bar.distanceM !== null && (
         <NumberText
-          size={15}
+          size={bar.distanceM < MIN_COMPACT_DISTANCE_M ? 15 : 12}
           value={formatters.formatDistance(bar.distanceM).value}
           allowFontScaling={false}
         />

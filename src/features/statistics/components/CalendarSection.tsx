@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listLatestMonths } from '../../../domain/periods/calendarPeriods';
+import { HexBadge } from '../../../shared/components/HexBadge';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import type { PeriodStatistics } from '../../../shared/types/periodStatistics';
 import { ACTIVE_DAY_STYLES } from '../utils/dayStyles';
 import { DayCalendar } from './DayCalendar';
-import { DayHexagon } from './DayHexagon';
 import { SectionCard } from './SectionCard';
 import { YearCalendar } from './YearCalendar';
 
@@ -27,7 +27,7 @@ function DistanceLegend() {
         {t('calendar.legend.min')}
       </Text>
       {ACTIVE_DAY_STYLES.map((dayStyle, index) => (
-        <DayHexagon key={index} size={16} dayStyle={dayStyle} />
+        <HexBadge key={index} size={17} color="accent" paint={dayStyle.paint} />
       ))}
       <Text variant="small" color="textMuted">
         {t('calendar.legend.max')}

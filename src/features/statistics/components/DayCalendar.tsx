@@ -4,6 +4,7 @@ import {
   getCalendarPeriod,
   layOutCalendar,
 } from '../../../domain/periods/calendarPeriods';
+import { HexBadge } from '../../../shared/components/HexBadge';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
@@ -16,7 +17,6 @@ import { getToday } from '../../../shared/utils/localDay';
 import { useDriveListLink } from '../hooks/useDriveListLink';
 import { createDayStyleSelector, type DayStyle } from '../utils/dayStyles';
 import { getDayOfMonth } from '../utils/periodLabels';
-import { DayHexagon } from './DayHexagon';
 import { Grid } from './Grid';
 
 interface DayCalendarProps {
@@ -39,13 +39,13 @@ function DayButton({ day, distanceM, dayStyle }: DayButtonProps) {
   });
   return (
     <Touchable {...linkProps} style={styles.day}>
-      <DayHexagon size={sizes.touchTarget} dayStyle={dayStyle}>
+      <HexBadge size={sizes.touchTarget} color="accent" paint={dayStyle.paint}>
         <NumberText
           size={16}
           value={String(getDayOfMonth(day))}
           color={dayStyle.textColor}
         />
-      </DayHexagon>
+      </HexBadge>
     </Touchable>
   );
 }

@@ -46,6 +46,7 @@ function ComparisonCaption({
 }
 
 export function PeriodSummary({ statistics }: PeriodSummaryProps) {
+  const { t } = useTranslation('statistics');
   return (
     <Card style={styles.card}>
       <View>
@@ -59,16 +60,22 @@ export function PeriodSummary({ statistics }: PeriodSummaryProps) {
         />
       </View>
       <View style={styles.totals}>
-        <Grid columnCount={2} rowGap={spacing.md}>
-          {GRID_FIELDS.map(field => (
-            <TotalFigure
-              key={field}
-              field={field}
-              statistics={statistics}
-              size={28}
-            />
-          ))}
-        </Grid>
+        {statistics.totals.driveCount === 0 ? (
+          <Text color="textSecondary" align="center">
+            {t('period.empty')}
+          </Text>
+        ) : (
+          <Grid columnCount={2} rowGap={spacing.md}>
+            {GRID_FIELDS.map(field => (
+              <TotalFigure
+                key={field}
+                field={field}
+                statistics={statistics}
+                size={28}
+              />
+            ))}
+          </Grid>
+        )}
       </View>
     </Card>
   );
