@@ -12,9 +12,12 @@ interface HexColumnProps {
 const FACE_HEIGHT_FACTOR = 0.36;
 
 /** A chart's bar, drawn as a hexagonal prism. */
-export function HexColumn({ width, height }: HexColumnProps) {
+export function HexColumn(props: HexColumnProps) {
   const gradientId = useId();
-  const faceHeight = FACE_HEIGHT_FACTOR * width;
+  // On a phone, react-native-svg truncates a fractional size, which would clip the outline.
+  const width = Math.round(props.width);
+  const height = props.height && Math.round(props.height);
+  const faceHeight = Math.round(FACE_HEIGHT_FACTOR * width);
   const [stepX, stepY] = [width / 4, faceHeight / 2];
   const topPath = `M0 ${stepY}L${stepX} 0H${3 * stepX}L${width} ${stepY}L${3 * stepX} ${faceHeight}H${stepX}Z`;
 
