@@ -1,8 +1,10 @@
 // Usage: npm run --silent trace:replay -- [--manual | --triggers] FILE...
-// Feeds each JSON Lines trace through the recorder and prints one JSON line with its drives.
+// Feeds each JSON Lines trace through the recorder, or each *.gpx file through the import, and
+// prints one JSON line with its drives.
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { gunzipSync } from 'node:zlib';
+import { importGpxTrace } from '../dev/traces/importGpxTrace';
 import { parseTrace } from '../dev/traces/parseTrace';
 import {
   replayTrace,
@@ -16,6 +18,11 @@ import type { SensorSample } from '../src/shared/types/sensorSample';
 import { createTestDatabase } from '../test/support/createTestDatabase';
 
 const MAX_PRINTED_ERROR_COUNT = 5;
+
+interface ReplayOptions {
+  manual?: boolean;
+  triggers?: boolean;
+}
 
 function readSamples(file: string): SensorSample[] {
   const bytes = readFileSync(file);
@@ -50,21 +57,25 @@ async function serializeDrive(database: Database, drive: Drive) {
   };
 }
 
-async function replayFile(
+async function storeDrives(
+  database: Database,
   file: string,
-  options: { manual?: boolean; triggers?: boolean },
-): Promise<void> {
+  options: ReplayOptions,
+): Promise<{ drives: Drive[] }> {
+  if (/\.gpx$/i.test(file)) {
+    return importGpxTrace(database, file, readFileSync(file));
+  }
   const samples = readSamples(file);
+  if (options.triggers) {
+    return replayTraceWithTriggers(database, samples);
+  }
+  const startMode = options.manual ? 'manual' : 'auto';
+  return { drives: await replayTrace(database, samples, startMode) };
+}
+
+async function replayFile(file: string, options: ReplayOptions): Promise<void> {
   const database = await createTestDatabase();
-  const result = options.triggers
-    ? await replayTraceWithTriggers(database, samples)
-    : {
-        drives: await replayTrace(
-          database,
-          samples,
-          options.manual ? 'manual' : 'auto',
-        ),
-      };
+  const result = await storeDrives(database, file, options);
   const drives = await Promise.all(
     result.drives.map(drive => serializeDrive(database, drive)),
   );

@@ -59,20 +59,19 @@ export class InMemoryFileSystem implements FileSystem {
 }
 
 export class FakeFilePicker implements FilePicker {
-  /** Returns the content of the picked file, or null to cancel. */
-  selectFile: () => Promise<Uint8Array | null> = async () => null;
+  /** Returns the picked files, or none to cancel. */
+  selectFiles: () => Promise<{ name: string; bytes: Uint8Array }[]> =
+    async () => [];
 
   constructor(private readonly fileSystem: InMemoryFileSystem) {}
 
-  async pickFile(): Promise<PickedFile | null> {
-    const bytes = await this.selectFile();
-    return (
-      bytes && {
-        sizeBytes: bytes.length,
-        copyToPath: async path => {
-          this.fileSystem.files.set(path, bytes);
-        },
-      }
-    );
+  async pickFiles(): Promise<PickedFile[]> {
+    return (await this.selectFiles()).map(({ name, bytes }) => ({
+      name,
+      sizeBytes: bytes.length,
+      copyToPath: async path => {
+        this.fileSystem.files.set(path, bytes);
+      },
+    }));
   }
 }

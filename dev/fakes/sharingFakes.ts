@@ -52,11 +52,12 @@ export class FakeShareSheet implements ShareSheet {
     path: string,
     mimeType: string,
     fileName = getFileName(path),
-  ): Promise<void> {
+  ): Promise<boolean> {
     const bytes = this.fileSystem.readFile(path);
     await this.fileSystem.deleteFile(path);
     if (this.result === 'shared') {
       this.sharedFiles.push({ fileName, mimeType, bytes });
     }
+    return this.result === 'shared';
   }
 }

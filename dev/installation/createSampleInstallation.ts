@@ -1,7 +1,9 @@
+import { DAY_MS } from '../../common/units';
 import { confirmDrive } from '../../src/database/driveCompletion';
 import { listDrivesByStatus } from '../../src/database/driveQueries';
 import { renameDrive } from '../../src/database/driveRepository';
 import { saveRecorderCheckpoint } from '../../src/database/sampleRepository';
+import { createExportStore } from '../../src/store/exportStore';
 import type { DevelopmentBackend } from '../backend/startDevelopmentBackend';
 import { completeOnboarding } from '../fakes/completeOnboarding';
 import { PHONE_ORIENTATIONS } from '../simulation/phonePose';
@@ -71,6 +73,9 @@ export async function createSampleInstallation(
   const installation = await createInstallation();
   await completeOnboarding(installation);
   await storeSampleHistory(installation);
+  await createExportStore(installation.keyValueStore).saveState({
+    exportedAtMs: Date.now() - 2 * DAY_MS,
+  });
   if (backend) {
     await signInSampleDriver(installation, backend);
   }

@@ -11,7 +11,7 @@ import { PreviewClock } from './PreviewClock';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider';
 import type { PreviewState } from './previewStorage';
 import { renderViewToPng } from './renderViewToPng';
-import { selectBrowserFile } from './selectBrowserFile';
+import { selectBrowserFiles } from './selectBrowserFiles';
 
 export type PreviewPlatform = Awaited<ReturnType<typeof createPreviewPlatform>>;
 
@@ -41,9 +41,14 @@ export async function createPreviewPlatform({
   Object.assign(platform.driveSensor.state, device.sensorState);
 
   platform.imageCapture.renderImage = renderViewToPng;
-  platform.filePicker.selectFile = async () => {
-    const file = await selectBrowserFile();
-    return file && new Uint8Array(await file.arrayBuffer());
+  platform.filePicker.selectFiles = async () => {
+    const files = await selectBrowserFiles({ multiple: true });
+    return Promise.all(
+      files.map(async file => ({
+        name: file.name,
+        bytes: new Uint8Array(await file.arrayBuffer()),
+      })),
+    );
   };
   document.addEventListener('visibilitychange', () =>
     platform.appLifecycle.setForeground(!document.hidden),

@@ -2,7 +2,9 @@ import { t } from 'i18next';
 import type { Page } from 'playwright-core';
 import { DAY_MS } from '../../common/units';
 import { buildRoadTrip } from '../../dev/simulation/buildRoadTrip';
+import { omitFixes } from '../../dev/simulation/legs';
 import {
+  locateText,
   pressControl,
   waitForText,
 } from '../../test/support/browser/pageActions';
@@ -13,6 +15,7 @@ import {
   INVALID_DOCUMENT_BUILDERS,
   TRACK_START_MS,
 } from '../../test/support/gpxDocuments';
+import { moveFor } from '../../test/support/loggedTracks';
 import type { InstallationName, ScenarioContext, Scenarios } from './scenario';
 
 async function openTransferScreen(
@@ -21,24 +24,27 @@ async function openTransferScreen(
 ): Promise<Page> {
   const page = await openApp(name);
   await pressControl(page, t('settings:title'));
-  await pressControl(page, t('settings:exportDrives'));
+  await pressControl(page, t('settings:importDrives'));
+  await waitForText(page, t('transfer:import.action'));
   return page;
 }
 
-async function importFile(
+async function importFiles(
   page: Page,
-  content: string | Buffer,
+  contents: string[],
   buttonLabel: string = t('transfer:import.action'),
 ): Promise<void> {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressControl(page, buttonLabel),
   ]);
-  await fileChooser.setFiles({
-    name: 'drives.gpx',
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(content),
-  });
+  await fileChooser.setFiles(
+    contents.map((content, index) => ({
+      name: `Summer_holiday_2025_day_${index + 1}.gpx`,
+      mimeType: 'application/gpx+xml',
+      buffer: Buffer.from(content),
+    })),
+  );
 }
 
 /** Makes each file operation hang from when the screen shows `percentage`. */
@@ -78,10 +84,27 @@ function buildRoadTripTracks(trackCount: number): string[] {
   );
 }
 
+function buildRideTrack(startHours: number): string {
+  return buildGpxTrack(buildTrackPoints(startHours, [moveFor(10, 22)]));
+}
+
+/** A ride, a drive with a gap and a walk, and a drive that overlaps the first road trip. */
+function buildMixedTracks(): string[] {
+  const road = moveFor(4, 60);
+  return [
+    buildRideTrack(1),
+    buildGpxTrack(
+      buildTrackPoints(2, [road, omitFixes(road), road, moveFor(15, 5)]),
+    ),
+    buildGpxTrack(buildTrackPoints(24.2, [road, road])),
+  ];
+}
+
 function buildUnusableTracks(): string[] {
   return [
     buildGpxTrack(buildTrackPoints().slice(0, 30)),
     buildGpxTrack().replace(/<time>.*?<\/time>/g, ''),
+    buildGpxTrack().replaceAll('2025-06-01T', '01/06/2025 '),
   ];
 }
 
@@ -99,40 +122,61 @@ export const scenarios: Scenarios = {
     const page = await openTransferScreen(context, 'empty');
     const chooseAnotherLabel = t('transfer:import.chooseAnother');
     const tracks = buildRoadTripTracks(12);
+    async function captureResult(
+      name: string,
+      contents: string[],
+      title: string,
+    ) {
+      await importFiles(page, contents, chooseAnotherLabel);
+      await waitForText(page, title);
+      await context.saveScreenshot(page, name);
+    }
+
     await context.saveScreenshot(page, 'no-drives');
-    await importFile(page, buildGpxDocument(...tracks.slice(0, 4)));
+    await importFiles(page, [buildGpxDocument(...tracks.slice(0, 4))]);
+    await waitForText(page, t('transfer:result.title', { count: 4 }));
     await context.saveScreenshot(page, 'imported');
-    await importFile(
-      page,
-      buildGpxDocument(...tracks, ...buildUnusableTracks()),
-      chooseAnotherLabel,
+    await captureResult(
+      'several-files',
+      [
+        buildGpxDocument(...tracks),
+        buildGpxDocument(...buildMixedTracks()),
+        INVALID_DOCUMENT_BUILDERS.notGpx(),
+      ],
+      t('transfer:result.refusedFiles', { count: 1 }),
     );
-    await context.saveScreenshot(page, 'imported-with-skipped');
-    await importFile(page, buildGpxDocument(...tracks), chooseAnotherLabel);
-    await context.saveScreenshot(page, 'duplicates');
-    await importFile(
+    await locateText(
       page,
-      buildGpxDocument(
-        ...buildUnusableTracks(),
-        buildGpxTrack().replaceAll('2025-06-01T', '01/06/2025 '),
-      ),
-      chooseAnotherLabel,
+      t('transfer:skipped.gaps.message'),
+    ).scrollIntoViewIfNeeded();
+    await context.saveScreenshot(page, 'several-files-end');
+    await captureResult(
+      'duplicates',
+      [buildGpxDocument(...tracks)],
+      t('transfer:result.upToDateTitle', { count: 1 }),
     );
-    await context.saveScreenshot(page, 'nothing-usable');
+    await captureResult(
+      'unconfirmed',
+      [buildGpxDocument(buildRideTrack(5))],
+      t('transfer:result.unconfirmed.title', { count: 1 }),
+    );
+    await captureResult(
+      'nothing-usable',
+      [buildGpxDocument(...buildUnusableTracks())],
+      t('transfer:result.emptyTitle'),
+    );
     await suspendTransferAt(page, 30, () =>
-      importFile(page, buildGpxDocument(...tracks), chooseAnotherLabel),
+      importFiles(page, [buildGpxDocument(...tracks)], chooseAnotherLabel),
     );
     await context.saveScreenshot(page, 'reading', { isLoading: true });
   },
 
   async captureInvalidFiles(context) {
     const page = await openTransferScreen(context, 'empty');
-    const builders = {
-      ...INVALID_DOCUMENT_BUILDERS,
-      notUtf8: () => Buffer.from(buildGpxDocument(buildGpxTrack()), 'latin1'),
-    };
-    for (const [code, buildDocument] of Object.entries(builders)) {
-      await importFile(page, buildDocument());
+    for (const [code, buildDocument] of Object.entries(
+      INVALID_DOCUMENT_BUILDERS,
+    )) {
+      await importFiles(page, [buildDocument()]);
       await waitForText(page, t('transfer:result.unchanged'));
       await context.saveScreenshot(page, `error-${code}`);
       await pressControl(page, t('close'));
@@ -142,14 +186,18 @@ export const scenarios: Scenarios = {
       tooLarge: Infinity,
     })) {
       await page.evaluate(size => {
-        window.hexmilePreview.platform.filePicker.pickFile = async () => ({
-          sizeBytes: size,
-          async copyToPath() {
-            throw new Error('The document provider is offline');
+        window.hexmilePreview.platform.filePicker.pickFiles = async () => [
+          {
+            name: 'drives.gpx',
+            sizeBytes: size,
+            async copyToPath() {
+              throw new Error('The document provider is offline');
+            },
           },
-        });
+        ];
       }, sizeBytes);
       await pressControl(page, t('transfer:import.action'));
+      await waitForText(page, t('transfer:result.unchanged'));
       await context.saveScreenshot(page, `error-${code}`);
       await pressControl(page, t('close'));
     }
@@ -166,9 +214,11 @@ export const scenarios: Scenarios = {
         values.includes(writeError) || printError(...values);
     });
     await pressControl(page, t('transfer:export.action'));
+    await waitForText(page, t('transfer:errors.exportFailed.title'));
     await context.saveScreenshot(page, 'error-exportFailed');
     await pressControl(page, t('close'));
-    await importFile(page, buildGpxDocument(buildGpxTrack()));
+    await importFiles(page, [buildGpxDocument(buildGpxTrack())]);
+    await waitForText(page, t('transfer:errors.importFailed.title'));
     await context.saveScreenshot(page, 'error-importFailed');
   },
 };

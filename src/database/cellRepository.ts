@@ -1,6 +1,6 @@
 // The only writer of the all-time map and its rollups. Each list is bound as one JSON parameter, so
 // its length is not subject to SQLite's parameter limit.
-import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { cellToParent } from 'h3-js';
 import { CELL_RESOLUTION } from '../../common/cells';
 import type { Database, Queryable } from './createDatabase';
@@ -42,10 +42,11 @@ function countCellsByAncestor(cellIds: string[]): [string, number][] {
   return levels.flat();
 }
 
-/** Merges `cells` into the all-time map, and returns the IDs that were not stored before. */
-export async function claimCells(
+/** `mergedDriveCount` is the count of a cell that is stored already. */
+async function upsertCells(
   transaction: Queryable,
   cells: readonly LocalCell[],
+  mergedDriveCount: SQL,
 ): Promise<string[]> {
   const cellIds = [...new Set(cells.map(cell => cell.cellId))];
   const newRows = await transaction.values<[string]>(sql`
@@ -64,7 +65,7 @@ export async function claimCells(
     ON CONFLICT DO UPDATE SET
       first_held_at_ms = min(first_held_at_ms, excluded.first_held_at_ms),
       last_claimed_at_ms = max(last_claimed_at_ms, excluded.last_claimed_at_ms),
-      drive_count = drive_count + excluded.drive_count,
+      drive_count = ${mergedDriveCount},
       first_driven_at_ms = coalesce(min(first_driven_at_ms, excluded.first_driven_at_ms), first_driven_at_ms, excluded.first_driven_at_ms),
       last_driven_at_ms = coalesce(max(last_driven_at_ms, excluded.last_driven_at_ms), last_driven_at_ms, excluded.last_driven_at_ms)`);
   await transaction.run(sql`
@@ -73,6 +74,30 @@ export async function claimCells(
     FROM json_each(${JSON.stringify(countCellsByAncestor(newCellIds))}) WHERE true
     ON CONFLICT DO UPDATE SET cell_count = cell_count + excluded.cell_count`);
   return newCellIds;
+}
+
+/** Merges `cells` into the all-time map, and returns the IDs that were not stored before. */
+export function claimCells(
+  transaction: Queryable,
+  cells: readonly LocalCell[],
+): Promise<string[]> {
+  return upsertCells(
+    transaction,
+    cells,
+    sql`drive_count + excluded.drive_count`,
+  );
+}
+
+/** Like `claimCells`, but takes the larger of the stored and the given `driveCount`, not their sum. */
+export function raiseDriveCounts(
+  transaction: Queryable,
+  cells: readonly LocalCell[],
+): Promise<string[]> {
+  return upsertCells(
+    transaction,
+    cells,
+    sql`max(drive_count, excluded.drive_count)`,
+  );
 }
 
 function claimRestoredCells(

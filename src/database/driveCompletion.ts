@@ -1,10 +1,12 @@
 // The transactions that make a drive count: each one writes its cells, index and totals together.
 import { eq } from 'drizzle-orm';
+import { listCellIdsDuring, type DriveSpan } from '../domain/drives/driveSpans';
 import type { Drive, DriveResult } from '../shared/types/drive';
-import { claimCells } from './cellRepository';
+import { claimCells, raiseDriveCounts } from './cellRepository';
 import type { Database, Queryable } from './createDatabase';
+import { takeDeletedDrives } from './deletedDriveRepository';
 import { indexDrive } from './driveIndexing';
-import { getDrive, getDriveCells } from './driveQueries';
+import { getDrive, getDriveRoute } from './driveQueries';
 import { insertDrive, updateDrive, type NewDrive } from './driveRepository';
 import { deleteDriveSamples } from './sampleRepository';
 import { driveRoutes } from './schema';
@@ -12,30 +14,40 @@ import { encodeElevationProfile, encodeTrackPoints } from './seriesCodec';
 import { refreshLifetimeTotals } from './totalsRepository';
 import { joinEnclosingTrip } from './tripRepository';
 
-function claimDriveCells(
+/** Returns the cells that are new. One that a deleted copy of the drive crossed is not counted again. */
+async function claimDriveCells(
   transaction: Queryable,
-  cellIds: string[],
-  endedAtMs: number,
+  drive: DriveSpan,
+  route: DriveResult['route'],
 ): Promise<string[]> {
+  const deletedDrives = await takeDeletedDrives(transaction, drive);
+  const countedCellIds = new Set(
+    deletedDrives.flatMap(span => listCellIdsDuring(route, span)),
+  );
+  const createClaim = (cellId: string) => ({
+    cellId,
+    firstHeldAtMs: drive.endedAtMs,
+    lastClaimedAtMs: drive.endedAtMs,
+    driveCount: 1,
+  });
+  if (countedCellIds.size > 0) {
+    // An interrupted import leaves deleted drives whose cells are not stored yet.
+    await raiseDriveCounts(transaction, [...countedCellIds].map(createClaim));
+  }
   return claimCells(
     transaction,
-    cellIds.map(cellId => ({
-      cellId,
-      firstHeldAtMs: endedAtMs,
-      lastClaimedAtMs: endedAtMs,
-      driveCount: 1,
-    })),
+    route.cellIds.filter(id => !countedCellIds.has(id)).map(createClaim),
   );
 }
 
 async function writeDriveResult(
   transaction: Queryable,
-  drive: Pick<Drive, 'id' | 'startedAtMs' | 'endedAtMs'>,
+  drive: DriveSpan,
   { summary, route, originalNewCellIds }: DriveResult,
 ): Promise<void> {
   const addedCellIds = summary.needsConfirmation
     ? []
-    : await claimDriveCells(transaction, route.cellIds, drive.endedAtMs);
+    : await claimDriveCells(transaction, drive, route);
   const newCellIds = originalNewCellIds ?? addedCellIds;
   // Deleting first lets the route reuse the freed pages on a full disk.
   await deleteDriveSamples(transaction, drive.id);
@@ -94,15 +106,11 @@ export function confirmDrive(
 ): Promise<void> {
   return database.runTransaction(async transaction => {
     const drive = await getDrive(transaction, driveId);
-    const cells = await getDriveCells(transaction, driveId);
-    if (!drive?.needsConfirmation || !cells) {
+    const route = await getDriveRoute(transaction, driveId);
+    if (!drive?.needsConfirmation || !route) {
       return;
     }
-    const newCellIds = await claimDriveCells(
-      transaction,
-      cells.cellIds,
-      drive.endedAtMs,
-    );
+    const newCellIds = await claimDriveCells(transaction, drive, route);
     await transaction
       .update(driveRoutes)
       .set({ newCellIds })

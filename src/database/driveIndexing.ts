@@ -16,10 +16,8 @@ export async function indexDrive(
   trackPoints: TrackPoint[],
 ): Promise<void> {
   const drive = await getDrive(transaction, driveId);
-  const { name, estimatedStart, startPlaceId } = drive!;
-  if (startPlaceId === null) {
-    await assignDrivePlaces(transaction, driveId, trackPoints);
-  }
+  const { name, estimatedStart } = drive!;
+  await assignDrivePlaces(transaction, driveId, trackPoints);
   for (const visit of await findTownVisits({ estimatedStart, trackPoints })) {
     await transaction.insert(driveTowns).values({ ...visit, driveId });
   }

@@ -3,6 +3,7 @@ import type { Drive, DriveSync } from '../shared/types/drive';
 import { getLocalDay } from '../shared/utils/localDay';
 import { buildDriveSearchKey } from './buildDriveSearchKey';
 import type { Database, Queryable } from './createDatabase';
+import { insertDeletedDrives } from './deletedDriveRepository';
 import { driveRoutes, drives, driveTowns } from './schema';
 import { deleteDriveSamples } from './sampleRepository';
 import { refreshLifetimeTotals } from './totalsRepository';
@@ -70,7 +71,7 @@ export function discardDrive(
   });
 }
 
-/** Deletes the drive with its route, towns and samples. Its cells stay on the all-time map. */
+/** Deletes the drive with its route, towns and samples. Its cells and its two times stay. */
 export function deleteDrive(
   database: Database,
   driveId: string,
@@ -79,7 +80,10 @@ export function deleteDrive(
     const [drive] = await transaction
       .delete(drives)
       .where(eq(drives.id, driveId))
-      .returning({ tripId: drives.tripId });
+      .returning();
+    if (drive?.status === 'done' && !drive.needsConfirmation) {
+      await insertDeletedDrives(transaction, [drive]);
+    }
     if (drive?.tripId) {
       await refreshTrip(transaction, drive.tripId);
     }

@@ -14,7 +14,7 @@ import { drives, places } from './schema';
 /** A position belongs to the nearest place within this distance. */
 const MAX_PLACE_DISTANCE_M = 150;
 
-async function findNearestPlaceId(
+export async function findNearestPlaceId(
   transaction: Queryable,
   position: Coordinate,
 ): Promise<string | null> {
@@ -54,17 +54,20 @@ async function findOrInsertPlace(
   return place.id;
 }
 
-/** Sets `startPlaceId` and `endPlaceId` of a stored drive. */
+/** Sets `startPlaceId` and `endPlaceId` of a stored drive, each if it is null. */
 export async function assignDrivePlaces(
   transaction: Queryable,
   driveId: string,
   trackPoints: TrackPoint[],
 ): Promise<void> {
-  const { estimatedStart } = (await getDrive(transaction, driveId))!;
+  const { estimatedStart, startPlaceId, endPlaceId } = (await getDrive(
+    transaction,
+    driveId,
+  ))!;
   const [start, end] = getDriveEndpoints({ estimatedStart, trackPoints });
   await updateDrive(transaction, driveId, {
-    startPlaceId: await findOrInsertPlace(transaction, start),
-    endPlaceId: await findOrInsertPlace(transaction, end),
+    startPlaceId: startPlaceId ?? (await findOrInsertPlace(transaction, start)),
+    endPlaceId: endPlaceId ?? (await findOrInsertPlace(transaction, end)),
   });
 }
 

@@ -1,16 +1,25 @@
 import { and, asc, count, eq, gt, lt, ne, or, sql } from 'drizzle-orm';
-import type { Drive } from '../shared/types/drive';
+import type { DriveSpan } from '../domain/drives/driveSpans';
+import type { ExportedCell } from '../domain/gpx/extensionSchemas';
 import type { Queryable } from './createDatabase';
-import { drives } from './schema';
+import { drives, localCells } from './schema';
+import { IS_COUNTED_DRIVE } from './totalsRepository';
 
 /** Includes the drives that await confirmation, which the lifetime totals leave out. */
 const IS_EXPORTABLE_DRIVE = eq(drives.status, 'done');
 
+const SPAN_COLUMNS = {
+  id: drives.id,
+  startedAtMs: drives.startedAtMs,
+  endedAtMs: drives.endedAtMs,
+};
+
 export interface ExportTotals {
   driveCount: number;
-  distanceM: number;
   /** The time with track points: the duration without GPS gaps. */
   trackedS: number;
+  /** Includes the cells of deleted drives. */
+  cellCount: number;
 }
 
 export async function getExportTotals(
@@ -19,8 +28,8 @@ export async function getExportTotals(
   const [totals] = await database
     .select({
       driveCount: count(),
-      distanceM: sql<number>`total(distance_m)`,
       trackedS: sql<number>`total(duration_s - gap_duration_s)`,
+      cellCount: sql<number>`(SELECT count(*) FROM local_cells WHERE drive_count > 0)`,
     })
     .from(drives)
     .where(IS_EXPORTABLE_DRIVE);
@@ -39,13 +48,73 @@ export async function listExportableDriveIds(
   return rows.map(row => row.id);
 }
 
-/** Lists the drives that have the ID of `drive`, or that overlap it in time and are not discarded. */
-export async function listConflictingDriveIds(
+export async function listCountedDriveSpans(
   database: Queryable,
-  drive: Pick<Drive, 'id' | 'startedAtMs' | 'endedAtMs'>,
-): Promise<string[]> {
+): Promise<DriveSpan[]> {
+  return database.select(SPAN_COLUMNS).from(drives).where(IS_COUNTED_DRIVE);
+}
+
+/** Lists, in the order of their IDs, the cells after `afterCellId` that this phone's drives crossed. */
+export function listDrivenCells(
+  database: Queryable,
+  afterCellId: string,
+  limit: number,
+): Promise<ExportedCell[]> {
+  return database.values<ExportedCell>(sql`
+    SELECT cell_id, first_driven_at_ms, last_driven_at_ms, drive_count FROM ${localCells}
+    WHERE cell_id > ${afterCellId} AND drive_count > 0 ORDER BY cell_id LIMIT ${limit}`);
+}
+
+/** Returns true if the all-time map holds a cell that only the account's history explains. */
+export async function hasAccountOnlyCells(
+  database: Queryable,
+): Promise<boolean> {
   const rows = await database
-    .select({ id: drives.id })
+    .select({ cellId: localCells.cellId })
+    .from(localCells)
+    .where(eq(localCells.driveCount, 0))
+    .limit(1);
+  return rows.length > 0;
+}
+
+/** Returns true if the cell's last claim is the account's, or that of a stored drive recorded here. */
+export async function hasSeasonClaim(
+  database: Queryable,
+  cellId: string,
+): Promise<boolean> {
+  const rows = await database.values(sql`
+    SELECT 1 FROM ${localCells} WHERE cell_id = ${cellId} AND (
+      last_claimed_at_ms IS NOT last_driven_at_ms
+      OR EXISTS (SELECT 1 FROM ${drives} WHERE ended_at_ms = last_driven_at_ms AND NOT is_imported)
+    )`);
+  return rows.length > 0;
+}
+
+/** Counts the done drives that this phone recorded after `timeMs`. An imported drive has its file. */
+export async function countDrivesRecordedAfter(
+  database: Queryable,
+  timeMs: number,
+): Promise<number> {
+  const [row] = await database
+    .select({ driveCount: count() })
+    .from(drives)
+    .where(
+      and(
+        IS_EXPORTABLE_DRIVE,
+        eq(drives.isImported, false),
+        gt(drives.endedAtMs, timeMs),
+      ),
+    );
+  return row!.driveCount;
+}
+
+/** Lists the drives that have the ID of `drive`, or that overlap it in time and are not discarded. */
+export async function listConflictingDrives(
+  database: Queryable,
+  drive: DriveSpan,
+): Promise<DriveSpan[]> {
+  return database
+    .select(SPAN_COLUMNS)
     .from(drives)
     .where(
       or(
@@ -57,5 +126,4 @@ export async function listConflictingDriveIds(
         ),
       ),
     );
-  return rows.map(row => row.id);
 }

@@ -206,22 +206,30 @@ export async function listStoredTrips(
 }
 
 /**
- * Stores an exported trip whose drives have been imported. Returns false, and changes nothing, if
- * its ID exists, if it overlaps a stored trip, or if its counted drives are too few or too many.
+ * Stores an exported trip with those of its drives that have been imported, or extends it by the
+ * drives of another part of the export. Returns false, and changes nothing, if it has no new drive,
+ * if it overlaps another trip, or if its counted drives are too few or too many.
  */
 export function restoreTrip(
   database: Database,
   trip: StoredTrip,
 ): Promise<boolean> {
   return database.runTransaction(async transaction => {
-    const members = await listSpannedDrives(transaction, trip.driveIds);
+    const storedIds = await listTripDriveIds(transaction, trip.id);
+    const members = await listSpannedDrives(transaction, [
+      ...trip.driveIds,
+      ...storedIds,
+    ]);
     const canRestore =
       isValidTripSize(members.length) &&
-      members.every(drive => drive.tripId === null) &&
-      (await listTripDriveIds(transaction, trip.id)).length === 0;
+      members.length > storedIds.length &&
+      members.every(({ tripId }) => tripId === null || tripId === trip.id);
     if (canRestore) {
+      const name =
+        members.find(drive => drive.tripName !== null)?.tripName ?? trip.name;
       const driveIds = members.map(drive => drive.id);
-      await insertTrip(transaction, { ...trip, driveIds });
+      await transaction.delete(trips).where(eq(trips.id, trip.id));
+      await insertTrip(transaction, { id: trip.id, name, driveIds });
     }
     return canRestore;
   });

@@ -6,7 +6,7 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import type { FilePicker } from '../shared/types/files';
-import { convertToFilePath } from '../shared/utils/filePaths';
+import { convertToFilePath, getFileName } from '../shared/utils/filePaths';
 
 const COPY_FILE_NAME = 'picked-file';
 
@@ -29,17 +29,24 @@ async function copyDocument(uri: string, path: string): Promise<void> {
 
 export function createDocumentFilePicker(): FilePicker {
   return {
-    async pickFile() {
+    async pickFiles() {
       try {
         // No type filter: providers report GPX under several types, and would disable valid files.
-        const [{ uri, size }] = await pick({ mode: 'import' });
-        return { sizeBytes: size, copyToPath: path => copyDocument(uri, path) };
+        const documents = await pick({
+          mode: 'import',
+          allowMultiSelection: true,
+        });
+        return documents.map(({ uri, name, size }) => ({
+          name: name ?? getFileName(uri),
+          sizeBytes: size,
+          copyToPath: path => copyDocument(uri, path),
+        }));
       } catch (error) {
         if (
           isErrorWithCode(error) &&
           error.code === errorCodes.OPERATION_CANCELED
         ) {
-          return null;
+          return [];
         }
         throw error;
       }

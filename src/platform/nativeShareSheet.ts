@@ -41,11 +41,12 @@ export function createNativeShareSheet(): ShareSheet {
       await mkdir(directory);
       try {
         await moveFile(path, sharedPath);
-        await Share.open({
+        const { success } = await Share.open({
           url: convertToFileUrl(sharedPath),
           type: mimeType,
           failOnCancel: false,
         });
+        return success;
       } finally {
         logRejection(
           'Deleting shared files',

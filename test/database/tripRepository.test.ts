@@ -191,8 +191,19 @@ describe('restoreTrip', () => {
     expect(await listStoredTrips(database)).toEqual([exportedTrip]);
   });
 
+  it('extends the stored trip by the drives of another part, and keeps its name', async () => {
+    await restoreTrip(database, exportedTrip);
+    const driveIds = ['b', 'c', 'd'];
+
+    await restoreTrip(database, { id: 'trip', name: null, driveIds });
+
+    expect(await listStoredTrips(database)).toEqual([
+      { ...exportedTrip, driveIds },
+    ]);
+  });
+
   it.each([
-    ['its ID exists', { id: 'trip', driveIds: ['d', 'e'] }],
+    ['it is stored with these drives', { id: 'trip', driveIds: ['b', 'c'] }],
     ['it overlaps a stored trip', { id: 'other', driveIds: ['a', 'e'] }],
     ['one of its 2 drives is missing', { id: 'other', driveIds: ['e', 'z'] }],
   ])('changes nothing if %s', async (_, trip) => {

@@ -4,7 +4,9 @@ import Share from 'react-native-share';
 import { MINUTE_MS } from '../../common/units';
 import { createNativeShareSheet } from '../../src/platform/nativeShareSheet';
 
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-share', () => ({
+  open: jest.fn(async () => ({ success: true })),
+}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   mkdir: jest.fn(),
@@ -39,6 +41,11 @@ it('shares from the internal cache, without failing on cancellation', async () =
     type: 'image/png',
     failOnCancel: false,
   });
+});
+
+it.each([true, false])('resolves with success, which is %s', async success => {
+  jest.mocked(Share.open).mockResolvedValueOnce({ success, message: '' });
+  expect(await shareCard('ios')).toBe(success);
 });
 
 it("percent-encodes the file's own name when fileName is omitted", async () => {

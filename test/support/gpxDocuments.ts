@@ -4,6 +4,7 @@ import { driveCurve, driveStraight, type Leg } from '../../dev/simulation/legs';
 import type { ImportErrorCode } from '../../src/domain/gpx/ImportError';
 import {
   MAX_ELEMENT_DEPTH,
+  MAX_HISTORY_ENTRY_COUNT,
   MAX_TEXT_LENGTH,
   MAX_TRACK_POINT_COUNT,
 } from '../../src/domain/gpx/transferLimits';
@@ -79,9 +80,24 @@ export const INVALID_DOCUMENT_BUILDERS = {
       buildGpxTrack(),
       `<trk>${'<trkpt/>'.repeat(MAX_TRACK_POINT_COUNT + 1)}</trk>`,
     ),
+  historyTooLong: () =>
+    buildGpxDocument(
+      buildGpxTrack(),
+      '<history xmlns="urn:hexmile:gpx">',
+      JSON.stringify({
+        trips: Array(MAX_HISTORY_ENTRY_COUNT + 1).fill({
+          id: 'a',
+          name: null,
+          driveIds: [],
+        }),
+      }),
+      '</history>',
+    ),
+  wrongEncoding: () =>
+    buildGpxDocument(buildGpxTrack()).replace('UTF-8', 'UTF-9'),
   newerVersion: () =>
     buildGpxDocument(
       buildGpxTrack(),
-      '<trk><extensions><drive xmlns="urn:hexmile:gpx" version="2"/></extensions></trk>',
+      '<trk><extensions><drive xmlns="urn:hexmile:gpx" version="3"/></extensions></trk>',
     ),
 } satisfies Partial<Record<ImportErrorCode, () => string>>;

@@ -4,7 +4,7 @@ import type { SensorMode } from '../../../src/shared/types/driveSensor';
 import { MONTEVIDEO_ROUTES } from '../../simulation/montevideoRoutes';
 import { parseTrace } from '../../traces/parseTrace';
 import type { DrivePlayer } from '../DrivePlayer';
-import { selectBrowserFile } from '../selectBrowserFile';
+import { selectBrowserFiles } from '../selectBrowserFiles';
 
 interface DriveSectionProps {
   player: DrivePlayer;
@@ -23,7 +23,7 @@ export function DriveSection({ player, sensorMode }: DriveSectionProps) {
   const [traceStatus, setTraceStatus] = useState('');
 
   async function playTraceFile() {
-    const file = await selectBrowserFile();
+    const [file] = await selectBrowserFiles();
     if (!file) {
       return;
     }

@@ -2,17 +2,18 @@ export type ImportErrorCode =
   | 'unreadable'
   | 'empty'
   | 'tooLarge'
-  | 'notUtf8'
+  | 'wrongEncoding'
   | 'notGpx'
   | 'truncated'
   | 'malformed'
   | 'tooDeep'
   | 'textTooLong'
   | 'trackTooLong'
+  | 'historyTooLong'
   | 'newerVersion'
   | 'noTracks';
 
-/** The refusal of a picked file. It is thrown before any drive is stored. */
+/** The refusal of a picked file. It is thrown before anything from it is stored. */
 export class ImportError extends Error {
   override readonly name = 'ImportError';
 

@@ -1,11 +1,13 @@
 import {
   createXmlParser,
-  findNamespace,
   type XmlElement,
   type XmlParser,
 } from './createXmlParser';
-import { parseDriveExtension } from './driveExtension';
-import { EXTENSION_NAMESPACE } from './driveExtensionSchema';
+import {
+  driveExtensionSchema,
+  historyPageSchema,
+  type HistoryPage,
+} from './extensionSchemas';
 import {
   addPoint,
   checkPointCount,
@@ -14,6 +16,7 @@ import {
   type GpxTrack,
 } from './gpxTrack';
 import { ImportError } from './ImportError';
+import { isExtensionElement, parseExtension } from './parseExtension';
 import {
   POINT_FIELD_BY_ELEMENT_NAME,
   type PointFields,
@@ -21,28 +24,29 @@ import {
 
 const TRACK_DEPTH = 2;
 
+export type GpxRecord =
+  { type: 'track'; track: GpxTrack } | { type: 'history'; page: HistoryPage };
+
 function readTrackProperty(
   track: GpxTrack,
   element: XmlElement,
   text: string,
 ): void {
-  const { localName, depth, attributes, lineNumber } = element;
-  if (localName === 'name' && depth === TRACK_DEPTH + 1) {
-    track.name = text;
-  } else if (
-    localName === 'drive' &&
-    findNamespace(element) === EXTENSION_NAMESPACE
+  const { localName, depth } = element;
+  if (
+    (localName === 'name' || localName === 'type') &&
+    depth === TRACK_DEPTH + 1
   ) {
-    track.extension = parseDriveExtension(
-      Number(attributes.version),
-      text,
-      lineNumber,
-    );
+    track[localName] = text;
+  } else if (isExtensionElement(element, 'drive')) {
+    track.extension = parseExtension(driveExtensionSchema, element, text);
   }
 }
 
-/** Reads GPX 1.0 and 1.1, and calls `onTrack` at the end of each track that has points. */
-export function createGpxParser(onTrack: (track: GpxTrack) => void): XmlParser {
+/** Reads GPX 1.0 and 1.1, and calls `onRecord` for each track with points and each history page. */
+export function createGpxParser(
+  onRecord: (record: GpxRecord) => void,
+): XmlParser {
   let track: GpxTrack | null = null;
   let pointFields: PointFields | null = null;
 
@@ -60,12 +64,16 @@ export function createGpxParser(onTrack: (track: GpxTrack) => void): XmlParser {
 
     onClose(element, text) {
       if (!track) {
+        if (isExtensionElement(element, 'history')) {
+          const page = parseExtension(historyPageSchema, element, text);
+          onRecord({ type: 'history', page });
+        }
         return;
       }
       checkPointCount(track);
       if (element.depth === TRACK_DEPTH) {
         if (countPoints(track) > 0) {
-          onTrack(track);
+          onRecord({ type: 'track', track });
         }
         track = null;
       } else if (!pointFields) {

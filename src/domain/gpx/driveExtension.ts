@@ -1,13 +1,11 @@
 import type { Coordinate } from '../../../common/geo';
 import type { Drive, DriveRoute } from '../../shared/types/drive';
 import type { LocationSample } from '../../shared/types/sensorSample';
-import {
-  driveExtensionSchema,
-  EXTENSION_VERSION,
-  type DriveExtension,
-} from './driveExtensionSchema';
-import { ImportError } from './ImportError';
+import { driveExtensionSchema, type DriveExtension } from './extensionSchemas';
 import type { ParsedDrive } from './transferTypes';
+
+/** A single drive may go to a friend, so it has no links to places or trips. */
+export type ExportScope = 'full' | 'singleDrive';
 
 const MICRODEGREES_PER_DEGREE = 1e6;
 /** A full turn, so that the longitudes 180 and -180 have the same checksum. */
@@ -30,10 +28,12 @@ function computeChecksum(
 export function buildDriveExtension(
   drive: Drive,
   { trackPoints, newCellIds, cellIds, events, elevationProfile }: DriveRoute,
+  scope: ExportScope,
 ): DriveExtension {
   const { shape } = driveExtensionSchema;
   return {
     drive: shape.drive.decode(drive),
+    links: scope === 'full' ? shape.links.decode(drive) : undefined,
     summary: shape.summary.decode(drive),
     route: { cellIds, events, elevationProfile },
     newCellIds,
@@ -47,27 +47,9 @@ export function buildDriveExtension(
   };
 }
 
-export function parseDriveExtension(
-  version: number,
-  json: string,
-  lineNumber: number,
-): DriveExtension {
-  if (version > EXTENSION_VERSION) {
-    throw new ImportError(
-      'newerVersion',
-      `version is ${version}; the maximum is ${EXTENSION_VERSION}`,
-    );
-  }
-  try {
-    return driveExtensionSchema.parse(JSON.parse(json));
-  } catch (error) {
-    throw new ImportError('malformed', String(error), lineNumber);
-  }
-}
-
 /** Returns null if another program changed `samples`, so that `extension` no longer describes them. */
 export function restoreDrive(
-  { drive, summary, route, newCellIds, points }: DriveExtension,
+  { drive, links, summary, route, newCellIds, points }: DriveExtension,
   samples: readonly LocationSample[],
 ): ParsedDrive | null {
   if (
@@ -79,6 +61,7 @@ export function restoreDrive(
   const cellIds = new Set(route.cellIds);
   return {
     drive,
+    links,
     trackPoints: samples.map((sample, index) => ({
       timestampMs: sample.timestampMs,
       latitude: sample.latitude,
@@ -94,5 +77,7 @@ export function restoreDrive(
       route,
       originalNewCellIds: newCellIds.filter(cellId => cellIds.has(cellId)),
     },
+    isOtherTransport: summary.needsConfirmation,
+    followsDrive: false,
   };
 }

@@ -1,8 +1,13 @@
 import { MINUTE_MS } from '../../../common/units';
 import type { Drive, DriveRoute, TrackPoint } from '../../shared/types/drive';
 import { splitTrack } from '../geometry/splitTrack';
-import { buildDriveExtension } from './driveExtension';
-import { EXTENSION_NAMESPACE, EXTENSION_VERSION } from './driveExtensionSchema';
+import { buildDriveExtension, type ExportScope } from './driveExtension';
+import {
+  EXTENSION_NAMESPACE,
+  EXTENSION_VERSION,
+  type HistoryPage,
+} from './extensionSchemas';
+import { HISTORY_PAGE_SIZE } from './transferLimits';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
 const POINTS_PER_CHUNK = 2000;
@@ -16,6 +21,10 @@ export const GPX_HEADER = `<?xml version="1.0" encoding="UTF-8"?>
 `;
 
 export const GPX_FOOTER = '</gpx>\n';
+
+/** The GPX schema allows the root's extensions only after all tracks. */
+export const HISTORY_HEADER = '<extensions>\n';
+export const HISTORY_FOOTER = '</extensions>\n';
 
 function escapeXmlText(text: string): string {
   return text
@@ -35,20 +44,31 @@ export function formatLocalStartTime({
     .replace('T', ' ');
 }
 
-function formatTrackHeader(drive: Drive, route: DriveRoute): string {
-  const name = (drive.name ?? formatLocalStartTime(drive)).replace(
-    INVALID_XML_CHARACTER_PATTERN,
-    '',
-  );
-  const json = JSON.stringify(buildDriveExtension(drive, route)).replace(
+function formatExtension(
+  localName: 'drive' | 'history',
+  content: object,
+): string {
+  const json = JSON.stringify(content).replace(
     INVALID_XML_CHARACTER_PATTERN,
     // JSON.stringify has escaped the control characters, so each code unit here has 4 digits.
     character => `\\u${character.charCodeAt(0).toString(16)}`,
   );
+  return `<hexmile:${localName} version="${EXTENSION_VERSION}">${escapeXmlText(json)}</hexmile:${localName}>`;
+}
+
+function formatTrackHeader(
+  drive: Drive,
+  route: DriveRoute,
+  scope: ExportScope,
+): string {
+  const name = (drive.name ?? formatLocalStartTime(drive)).replace(
+    INVALID_XML_CHARACTER_PATTERN,
+    '',
+  );
   return `<trk>
 <name>${escapeXmlText(name)}</name>
 <type>driving</type>
-<extensions><hexmile:drive version="${EXTENSION_VERSION}">${escapeXmlText(json)}</hexmile:drive></extensions>
+<extensions>${formatExtension('drive', buildDriveExtension(drive, route, scope))}</extensions>
 `;
 }
 
@@ -70,8 +90,9 @@ function formatTrackPoint({
 export function* formatTrack(
   drive: Drive,
   route: DriveRoute,
+  scope: ExportScope,
 ): Generator<string> {
-  yield formatTrackHeader(drive, route);
+  yield formatTrackHeader(drive, route, scope);
   for (const points of splitTrack(route.trackPoints, route.gapThresholdMs)
     .segments) {
     yield '<trkseg>\n';
@@ -84,4 +105,15 @@ export function* formatTrack(
     yield '</trkseg>\n';
   }
   yield '</trk>\n';
+}
+
+/** Yields one `history` element for each HISTORY_PAGE_SIZE of `entries`. */
+export function* formatHistoryPages<Key extends keyof HistoryPage>(
+  key: Key,
+  entries: HistoryPage[Key],
+): Generator<string> {
+  for (let index = 0; index < entries.length; index += HISTORY_PAGE_SIZE) {
+    const page = { [key]: entries.slice(index, index + HISTORY_PAGE_SIZE) };
+    yield `${formatExtension('history', page)}\n`;
+  }
 }

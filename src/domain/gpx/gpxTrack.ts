@@ -1,6 +1,6 @@
 import type { LocationSample } from '../../shared/types/sensorSample';
 import type { XmlElement } from './createXmlParser';
-import type { DriveExtension } from './driveExtensionSchema';
+import type { DriveExtension } from './extensionSchemas';
 import { parseUtcOffsetMinutes } from './gpxValues';
 import { ImportError } from './ImportError';
 import { parseTrackPoint, type PointFields } from './parseTrackPoint';
@@ -9,6 +9,8 @@ import { MAX_TRACK_POINT_COUNT } from './transferLimits';
 /** A `trk` element. */
 export interface GpxTrack {
   name: string;
+  /** The free text of the `type` element, such as `hiking`. */
+  type: string;
   /** The valid points of all segments, in document order. */
   points: LocationSample[];
   /** False if no point has a time, as in a planned route. */
@@ -23,6 +25,7 @@ export interface GpxTrack {
 export function createTrack(): GpxTrack {
   return {
     name: '',
+    type: '',
     points: [],
     hasTimes: false,
     utcOffsetMinutes: null,

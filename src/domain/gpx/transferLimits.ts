@@ -10,3 +10,6 @@ export const MAX_TRACK_POINT_COUNT = 500_000;
 export const MAX_ELEMENT_DEPTH = 32;
 /** Characters between two end tags. It fits the extension of MAX_TRACK_POINT_COUNT points. */
 export const MAX_TEXT_LENGTH = 16_000_000;
+/** Places, trips and counted drives together, which an import holds in memory. Cells have no limit. */
+export const MAX_HISTORY_ENTRY_COUNT = 200_000;
+export const HISTORY_PAGE_SIZE = 1000;

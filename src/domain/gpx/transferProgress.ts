@@ -3,8 +3,9 @@ import type { TransferOptions, TransferProgress } from './transferTypes';
 /** Reading takes most of an import's time. */
 const PERCENTAGE_RANGES = {
   exporting: { start: 0, end: 100 },
-  reading: { start: 0, end: 80 },
-  storing: { start: 80, end: 100 },
+  reading: { start: 0, end: 75 },
+  storing: { start: 75, end: 95 },
+  mapping: { start: 95, end: 100 },
 };
 
 /** Throws if `signal` is aborted, so a transfer can be cancelled wherever it reports progress. */

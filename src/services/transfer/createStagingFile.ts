@@ -3,50 +3,50 @@ import {
   decodeTrackPoints,
   encodeTrackPoints,
 } from '../../database/seriesCodec';
+import type { ExportedCell } from '../../domain/gpx/extensionSchemas';
 import type { ParsedDrive } from '../../domain/gpx/transferTypes';
 import type { FileSystem } from '../../shared/types/files';
 
-interface StagedEntry {
-  startedAtMs: number;
+export interface StagedRecord {
   offset: number;
   byteCount: number;
 }
 
 export type StagingFile = ReturnType<typeof createStagingFile>;
 
-/**
- * Holds parsed drives at `path` until the whole GPX file is known to be valid. Only an index stays
- * in memory. A record is two lines: the drive as JSON, and its encoded track points.
- */
+/** Holds parsed drives and cells at `path` until the picked files are known to be valid. */
 export function createStagingFile(fileSystem: FileSystem, path: string) {
-  const entries: StagedEntry[] = [];
   let sizeBytes = 0;
 
+  async function appendText(text: string): Promise<StagedRecord> {
+    const bytes = utf8fromStringLoose(text);
+    const record = { offset: sizeBytes, byteCount: bytes.length };
+    await fileSystem.appendBytes(path, bytes);
+    sizeBytes += bytes.length;
+    return record;
+  }
+
+  async function readText({ offset, byteCount }: StagedRecord) {
+    return utf8toString(await fileSystem.readBytes(path, offset, byteCount));
+  }
+
   return {
-    async appendDrive({ trackPoints, ...fields }: ParsedDrive): Promise<void> {
-      const bytes = utf8fromStringLoose(
+    appendDrive: ({ trackPoints, ...fields }: ParsedDrive) =>
+      appendText(
         `${JSON.stringify(fields)}\n${encodeTrackPoints(trackPoints)}`,
-      );
-      await fileSystem.appendBytes(path, bytes);
-      entries.push({
-        startedAtMs: fields.drive.startedAtMs,
-        offset: sizeBytes,
-        byteCount: bytes.length,
-      });
-      sizeBytes += bytes.length;
-    },
+      ),
 
-    /** Returns the entries oldest first. */
-    listEntries: () =>
-      [...entries].sort((a, b) => a.startedAtMs - b.startedAtMs),
-
-    async readDrive({ offset, byteCount }: StagedEntry): Promise<ParsedDrive> {
-      const bytes = await fileSystem.readBytes(path, offset, byteCount);
-      const [fields, trackPoints] = utf8toString(bytes).split('\n');
+    async readDrive(record: StagedRecord): Promise<ParsedDrive> {
+      const [fields, trackPoints] = (await readText(record)).split('\n');
       return {
         ...JSON.parse(fields!),
         trackPoints: decodeTrackPoints(trackPoints!),
       };
     },
+
+    appendCells: (cells: ExportedCell[]) => appendText(JSON.stringify(cells)),
+
+    readCells: async (record: StagedRecord): Promise<ExportedCell[]> =>
+      JSON.parse(await readText(record)),
   };
 }

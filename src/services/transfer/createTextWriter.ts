@@ -3,6 +3,8 @@ import type { FileSystem } from '../../shared/types/files';
 
 const BUFFER_LENGTH = 64 * 1024;
 
+export type TextWriter = ReturnType<typeof createTextWriter>;
+
 /** Returns a buffered UTF-8 writer for a `path` that does not exist yet. */
 export function createTextWriter(fileSystem: FileSystem, path: string) {
   let buffer = '';

@@ -1,17 +1,20 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { createGpxParser } from '../../domain/gpx/createGpxParser';
-import type { GpxTrack } from '../../domain/gpx/gpxTrack';
 import {
-  ImportError,
-  type ImportErrorCode,
-} from '../../domain/gpx/ImportError';
+  createGpxParser,
+  type GpxRecord,
+} from '../../domain/gpx/createGpxParser';
+import { createXmlDecoder } from '../../domain/gpx/createXmlDecoder';
+import { ImportError } from '../../domain/gpx/ImportError';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/gpx/transferLimits';
-import { reportProgress } from '../../domain/gpx/transferProgress';
-import type { TransferOptions } from '../../domain/gpx/transferTypes';
 import type { FileSystem, PickedFile } from '../../shared/types/files';
 import { runWithTemporaryFile } from './runWithTemporaryFile';
 
 const CHUNK_SIZE_BYTES = 64 * 1024;
+
+interface ReadHandlers {
+  onRecord(record: GpxRecord): Promise<void>;
+  /** Receives the read fraction of the file, from 0 to 1. */
+  onProgress(fraction: number): void;
+}
 
 function checkFileSize(sizeBytes: number | null): void {
   if (sizeBytes === 0) {
@@ -25,60 +28,41 @@ function checkFileSize(sizeBytes: number | null): void {
   }
 }
 
-async function runWithErrorCode<Result>(
-  code: ImportErrorCode,
-  operation: () => Result | Promise<Result>,
-): Promise<Result> {
-  try {
-    return await operation();
-  } catch (error) {
-    throw new ImportError(code, String(error));
-  }
-}
-
-/** Reads `file` in chunks, and awaits `onTrack` for each track that has points. */
+/** Reads `file` in chunks, and awaits `onRecord` for each track with points and each history page. */
 export async function readGpxFile(
   fileSystem: FileSystem,
   file: PickedFile,
-  onTrack: (track: GpxTrack) => Promise<void>,
-  options: TransferOptions,
+  { onRecord, onProgress }: ReadHandlers,
 ): Promise<void> {
   checkFileSize(file.sizeBytes);
-  reportProgress(options, {
-    phase: 'reading',
-    completedCount: 0,
-    totalCount: file.sizeBytes ?? 0,
-  });
+  onProgress(0);
 
   await runWithTemporaryFile(fileSystem, async path => {
-    await runWithErrorCode('unreadable', () => file.copyToPath(path));
+    await file.copyToPath(path).catch(error => {
+      throw new ImportError(
+        'unreadable',
+        `Copying ${file.name} failed: ${error}`,
+      );
+    });
     const sizeBytes = await fileSystem.getSizeBytes(path);
     checkFileSize(sizeBytes);
 
-    const decoder = new TextDecoder('utf-8', { fatal: true });
-    const trackQueue: GpxTrack[] = [];
-    const parser = createGpxParser(track => trackQueue.push(track));
-    let trackCount = 0;
+    const decodeChunk = createXmlDecoder();
+    const recordQueue: GpxRecord[] = [];
+    const parser = createGpxParser(record => recordQueue.push(record));
+    let recordCount = 0;
 
     for (let offset = 0; offset < sizeBytes; offset += CHUNK_SIZE_BYTES) {
-      reportProgress(options, {
-        phase: 'reading',
-        completedCount: offset,
-        totalCount: sizeBytes,
-      });
+      onProgress(offset / sizeBytes);
       const bytes = await fileSystem.readBytes(path, offset, CHUNK_SIZE_BYTES);
-      parser.write(
-        await runWithErrorCode('notUtf8', () =>
-          decoder.decode(bytes, { stream: true }),
-        ),
-      );
-      for (const track of trackQueue.splice(0)) {
-        trackCount++;
-        await onTrack(track);
+      parser.write(decodeChunk(bytes));
+      for (const record of recordQueue.splice(0)) {
+        recordCount++;
+        await onRecord(record);
       }
     }
     parser.close();
-    if (trackCount === 0) {
+    if (recordCount === 0) {
       throw new ImportError('noTracks', 'The document has no trkpt element');
     }
   });

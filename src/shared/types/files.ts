@@ -16,6 +16,7 @@ export interface FileSystem {
 }
 
 export interface PickedFile {
+  name: string;
   /** Null if the document provider reports no size. */
   sizeBytes: number | null;
   /** Can be called once. `path` must not exist. */
@@ -23,6 +24,6 @@ export interface PickedFile {
 }
 
 export interface FilePicker {
-  /** Returns null if the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  /** Lets the user pick one or more files. Returns none if the user cancels. */
+  pickFiles(): Promise<PickedFile[]>;
 }

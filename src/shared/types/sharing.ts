@@ -23,7 +23,11 @@ export interface ShareSheet {
   /**
    * Moves the file away from `path`, opens the system share sheet, and deletes the file when the
    * receiving app no longer needs it. `fileName` defaults to the last segment of `path`.
-   * Cancellation also resolves: Android does not report it reliably.
+   * Returns false if the user cancels. Android reports only that an app was chosen, not what it did.
    */
-  shareFile(path: string, mimeType: string, fileName?: string): Promise<void>;
+  shareFile(
+    path: string,
+    mimeType: string,
+    fileName?: string,
+  ): Promise<boolean>;
 }

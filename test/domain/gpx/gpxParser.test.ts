@@ -17,7 +17,9 @@ const DOCUMENT = buildGpxDocument(buildGpxTrack(POINTS));
 
 function parseChunks(...chunks: string[]): GpxTrack[] {
   const tracks: GpxTrack[] = [];
-  const parser = createGpxParser(track => tracks.push(track));
+  const parser = createGpxParser(
+    record => record.type === 'track' && tracks.push(record.track),
+  );
   chunks.forEach(parser.write);
   parser.close();
   return tracks;
@@ -35,6 +37,16 @@ it('reads the name, times and elevations of a track', () => {
       })),
     },
   ]);
+});
+
+it('reads the type of a track, and not that of its link', () => {
+  const [track] = parseChunks(
+    DOCUMENT.replace(
+      '<trkseg>',
+      '<type>hiking</type><link><type>text/html</type></link><trkseg>',
+    ),
+  );
+  expect(track!.type).toBe('hiking');
 });
 
 it.each([
@@ -81,7 +93,6 @@ it.each([
   expect(parseChunks(document)).toEqual(parseChunks(DOCUMENT));
 });
 
-// A chunk of one character holds no whole point, so all of it passes through the XML parser.
 it('reads the same points and line numbers from one chunk as from single characters', () => {
   const point = DOCUMENT.match(/<trkpt.*/)![0];
   const fragmentArbitrary = fc.oneof(

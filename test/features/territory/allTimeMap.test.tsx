@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getResolution } from 'h3-js';
 import { CELL_RESOLUTION } from '../../../common/cells';
 import {
@@ -146,12 +146,29 @@ describe('a tap on the all-time map', () => {
     expect(listDrawnCellIds(SELECTION_SOURCE_ID)).toEqual([getCellId(CENTER)]);
   });
 
+  it('shows no season for the cell of an imported drive', async () => {
+    await storeTestDrive(
+      platform.database,
+      { isImported: true, startedAtMs: Date.UTC(2027, 0, 2) },
+      { cellIds: [getCellId(SUBURB)] },
+    );
+    await openAllTimeMap();
+
+    await pressMap(SUBURB);
+
+    await screen.findByLabelText(/^Last driven, 2 Jan/);
+    expect(screen.queryByLabelText(/^Season,/)).toBeNull();
+  });
+
   it('shows no drive count for a cell restored from the account', async () => {
     const phone = await createSignedInPlatform();
     platform = phone.platform;
     await phone.driver.uploadDrive({ cellIds: [getCellId(SUBURB)] });
     await openAllTimeMap();
     await pressControl('All-time', 'tab');
+    await waitFor(() =>
+      expect(listDrawnCellIds()).toContain(getCellId(CENTER)),
+    );
 
     await pressMap(SUBURB);
 

@@ -11,11 +11,12 @@ import {
   buildTrackPoints,
   INVALID_DOCUMENT_BUILDERS,
 } from '../../support/gpxDocuments';
+import { moveFor } from '../../support/loggedTracks';
 import { pressControl, renderApp } from '../../support/renderApp';
 import {
   exportAllDrives,
   readStoredData,
-  setPickedFile,
+  setPickedFiles,
 } from '../../support/transferActions';
 
 let platform: TestPlatform;
@@ -29,7 +30,7 @@ afterEach(() => jest.restoreAllMocks());
 async function openTransferScreen(): Promise<void> {
   await renderApp(platform);
   await pressControl('Settings');
-  await pressControl('Export drives');
+  await pressControl(/^Export drives/);
 }
 
 /** Suspends the file read at `readIndex`. Resolves, once it is reached, with a function that resumes it. */
@@ -46,12 +47,12 @@ async function startSuspendedImport(
     }
     return readBytes(...parameters);
   };
-  setPickedFile(
+  setPickedFiles(
     platform,
     buildGpxDocument(buildGpxTrack(), buildGpxTrack(buildTrackPoints(24))),
   );
   await openTransferScreen();
-  await pressControl('Choose a file');
+  await pressControl('Choose files');
   await waitFor(() => expect(readCount).toBe(readIndex + 1));
   return async () => {
     await act(async () => resumeRead());
@@ -98,21 +99,41 @@ describe('export', () => {
 
 describe('import', () => {
   it('reports what was imported and left out, then lists the drive', async () => {
-    setPickedFile(platform, buildGpxDocument(buildGpxTrack(), buildGpxTrack()));
+    setPickedFiles(
+      platform,
+      buildGpxDocument(buildGpxTrack(), buildGpxTrack()),
+    );
     await openTransferScreen();
-    await pressControl('Choose a file');
+    await pressControl('Choose files');
     await screen.findByText('1 drive imported');
     expect(screen.getByText('Already on this phone')).toBeOnTheScreen();
     await pressControl('See your drives');
     expect(await screen.findByText('Café run')).toBeOnTheScreen();
   });
 
-  it('names the line of a fault, then accepts another file', async () => {
-    setPickedFile(platform, INVALID_DOCUMENT_BUILDERS.malformed());
+  it('says that a track awaits confirmation', async () => {
+    const ride = buildGpxTrack(buildTrackPoints(0, [moveFor(5, 22)]));
+    setPickedFiles(platform, buildGpxDocument(ride));
     await openTransferScreen();
-    await pressControl('Choose a file');
+    await pressControl('Choose files');
+    expect(await screen.findByText('1 track to confirm')).toBeOnTheScreen();
+  });
+
+  it('names the file that it refused among several', async () => {
+    setPickedFiles(platform, buildGpxDocument(buildGpxTrack()), 'lat,lon');
+    await openTransferScreen();
+    await pressControl('Choose files');
+    await screen.findByText('1 drive imported');
+    expect(screen.getByText('2.gpx')).toBeOnTheScreen();
+    expect(screen.getByText(/^This isn’t a GPX file\./)).toBeOnTheScreen();
+  });
+
+  it('names the line of a fault, then accepts another file', async () => {
+    setPickedFiles(platform, INVALID_DOCUMENT_BUILDERS.malformed());
+    await openTransferScreen();
+    await pressControl('Choose files');
     await screen.findByText(/can’t read past line 171\./);
-    setPickedFile(platform, buildGpxDocument(buildGpxTrack()));
+    setPickedFiles(platform, buildGpxDocument(buildGpxTrack()));
     await pressControl('Choose another file');
     expect(await screen.findByText('1 drive imported')).toBeOnTheScreen();
   });
@@ -120,7 +141,7 @@ describe('import', () => {
   it('stores nothing when the user leaves the screen in the reading phase', async () => {
     const resumeImport = await startSuspendedImport(0);
     expect(
-      screen.getByRole('progressbar', { name: 'Checking the file' }),
+      screen.getByRole('progressbar', { name: 'Looking for drives' }),
     ).toBeOnTheScreen();
     await pressControl('Back');
     await resumeImport();
@@ -144,9 +165,9 @@ describe('import', () => {
     });
     const gpx = await exportAllDrives(platform);
     platform = signedIn.platform;
-    setPickedFile(platform, gpx);
+    setPickedFiles(platform, gpx);
     await openTransferScreen();
-    await pressControl('Choose a file');
+    await pressControl('Choose files');
     await screen.findByText('1 drive imported');
 
     await renderApp(platform);

@@ -1,8 +1,6 @@
 import { DAY_MS } from '../../../common/units';
 import { insertDrive } from '../../../src/database/driveRepository';
-import { listExportableDriveIds } from '../../../src/database/transferQueries';
 import { computePercentage } from '../../../src/domain/gpx/transferProgress';
-import { exportDrives } from '../../../src/services/transfer/exportDrives';
 import {
   createTestDrive,
   createTestRoute,
@@ -13,7 +11,7 @@ import {
   type TestPlatform,
 } from '../../support/createTestPlatform';
 import { TRACK_START_MS } from '../../support/gpxDocuments';
-import { exportAllDrives, importFile } from '../../support/transferActions';
+import { exportAllDrives, exportAllParts } from '../../support/transferActions';
 
 let platform: TestPlatform;
 
@@ -73,19 +71,10 @@ it('reports progress from 0 to 100 percent', async () => {
   expect([...percentages]).toEqual([0, 25, 50, 75, 100]);
 });
 
-it('ends a valid file at partSizeBytes and returns the remaining IDs', async () => {
+it('continues in another file after partSizeBytes', async () => {
   await storeDailyDrives(3);
-  const driveIds = await listExportableDriveIds(platform.database);
-  const remainingIds = await exportDrives(platform, driveIds, {
-    fileName: 'drives.gpx',
-    partSizeBytes: 100_000,
-  });
-  expect(remainingIds).toEqual(driveIds.slice(2));
-  const result = await importFile(
-    await createTestPlatform(),
-    platform.shareSheet.sharedFiles[0]!.bytes,
-  );
-  expect(result.driveCount).toBe(2);
+  const parts = await exportAllParts(platform, { partSizeBytes: 100_000 });
+  expect(parts.map(part => part.match(/<trk>/g)!.length)).toEqual([2, 1]);
 });
 
 it.each<[string, (controller: AbortController) => void, RegExp]>([

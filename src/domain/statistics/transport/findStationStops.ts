@@ -10,6 +10,7 @@ const ACCELERATION_WINDOW_MS = 5 * SECOND_MS;
 /** Shortly before or after a stop, a car in congestion is below this fraction of its top speed. */
 const CONGESTION_SPEED_FRACTION = 0.2;
 const CONGESTION_WINDOW_MS = 15 * SECOND_MS;
+const CRUISE_SPEED_FRACTION = 0.9;
 /** A stop within this distance of the previous one is at the same station. */
 const STATION_LENGTH_M = 50;
 const MIN_STATION_SPACING_M = 300;
@@ -18,6 +19,19 @@ export interface StationProfile {
   minDwellMs: number;
   /** The limit for approach and departure, which is low because passengers stand. */
   maxAccelerationMps2: number;
+}
+
+/** Points that show full speed two steps from a stop are too sparse to show gentle braking. */
+function isApproachUnresolved(
+  points: readonly TrackPoint[],
+  dwellPoints: readonly TrackPoint[],
+  topSpeedMps: number,
+): boolean {
+  const arrivalIndex = findPointIndex(points, dwellPoints[0]!.timestampMs);
+  return [arrivalIndex - 2, arrivalIndex + dwellPoints.length + 1].every(
+    index =>
+      (points[index]?.speedMps ?? 0) >= CRUISE_SPEED_FRACTION * topSpeedMps,
+  );
 }
 
 function isStationStop(
@@ -35,6 +49,7 @@ function isStationStop(
     (maxAccelerationMps2 * (to.timestampMs - from.timestampMs)) / SECOND_MS;
   return (
     departure.timestampMs - arrival.timestampMs >= minDwellMs &&
+    !isApproachUnresolved(points, dwellPoints, topSpeedMps) &&
     Math.max(
       findPoint(arrival, -CONGESTION_WINDOW_MS).speedMps,
       findPoint(departure, CONGESTION_WINDOW_MS).speedMps,

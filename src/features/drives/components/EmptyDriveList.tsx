@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/Text';
 import { sizes, spacing } from '../../../shared/constants/theme';
 import { StepIllustration } from '../../onboarding';
+import { ImportOffer } from '../../transfer';
 
 export function EmptyDriveList() {
   const { t } = useTranslation('drives');
   return (
     <View style={styles.container}>
+      <ImportOffer />
       <StepIllustration step="automaticRecording" />
       <Text role="heading" variant="title" align="center">
         {t('empty.title')}

@@ -4,6 +4,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useSettings } from '../../../shared/hooks/useSettings';
+import { LastExportRow } from '../../transfer';
 import { useSaveSettings } from '../hooks/useSaveSettings';
 import { SettingsSection } from './SettingsSection';
 
@@ -34,7 +35,7 @@ export function DrivesSection() {
           />
         }
       />
-      <ListRow
+      <LastExportRow
         icon="tray-arrow-up"
         title={t('exportDrives')}
         onPress={openTransfer}

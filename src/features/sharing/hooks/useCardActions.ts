@@ -19,7 +19,7 @@ export function useCardActions() {
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
   /** Does nothing if the screen has closed, which can happen during the permission prompt. */
-  async function captureCard(consumeFile: (path: string) => Promise<void>) {
+  async function captureCard(consumeFile: (path: string) => Promise<unknown>) {
     if (!cardRef.current) {
       return;
     }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { getSeasonId } from '../../../../common/seasons';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useLocalCell } from '../hooks/cellQueries';
 import { useClaimTimeFormatter } from '../hooks/useClaimTimeFormatter';
@@ -46,13 +45,15 @@ export function LocalCellPanel({ cellId, onClose }: LocalCellPanelProps) {
             value={formatClaimTime(cell.firstHeldAtMs).day}
           />
           <PanelField
-            label={t('cell.lastClaimed')}
+            label={t(cell.seasonId ? 'cell.lastClaimed' : 'cell.lastDriven')}
             value={t('cell.exactTime', formatClaimTime(cell.lastClaimedAtMs))}
           />
-          <PanelField
-            label={t('cell.season')}
-            value={formatMonth(getSeasonId(cell.lastClaimedAtMs))}
-          />
+          {cell.seasonId && (
+            <PanelField
+              label={t('cell.season')}
+              value={formatMonth(cell.seasonId)}
+            />
+          )}
         </>
       }
     >

@@ -3,7 +3,6 @@ import { MINUTE_MS } from '../../../../common/units';
 import {
   countCellsFirstHeldSince,
   countLocalCells,
-  getLocalCell,
 } from '../../../database/cellQueries';
 import type { Queryable } from '../../../database/createDatabase';
 import {
@@ -11,6 +10,7 @@ import {
   readTerritoryTarget,
   type FitMode,
 } from '../../../services/territory/cameraTargets';
+import { readCellHistory } from '../../../services/territory/readCellHistory';
 import { readVisibleCells } from '../../../services/territory/readVisibleCells';
 import {
   markCellsSeen,
@@ -82,7 +82,7 @@ export function useLocalCell(cellId: string) {
   const { database } = useServices();
   return useQuery({
     queryKey: [LOCAL_QUERY_KEY, 'cell', cellId],
-    queryFn: () => getLocalCell(database, cellId),
+    queryFn: () => readCellHistory(database, cellId),
     placeholderData: keepPreviousData,
   });
 }

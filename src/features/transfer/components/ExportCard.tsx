@@ -15,21 +15,24 @@ interface ExportCardProps {
 
 /** One track point, and its share of the drive's extension. */
 const ESTIMATED_BYTES_PER_SECOND = 135;
+const ESTIMATED_BYTES_PER_CELL = 50;
 const BYTES_PER_MEGABYTE = 1e6;
 const NUMBER_SIZE = 28;
 
 export function ExportCard({ totals, onExport }: ExportCardProps) {
   const { t } = useTranslation('transfer');
-  const { formatDistance, formatNumber } = useFormatters();
+  const { formatNumber } = useFormatters();
   const estimatedSizeMb =
-    (totals.trackedS * ESTIMATED_BYTES_PER_SECOND) / BYTES_PER_MEGABYTE;
+    (totals.trackedS * ESTIMATED_BYTES_PER_SECOND +
+      totals.cellCount * ESTIMATED_BYTES_PER_CELL) /
+    BYTES_PER_MEGABYTE;
 
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="heading">
         {t('export.title')}
       </Text>
-      {totals.driveCount === 0 ? (
+      {totals.driveCount === 0 && totals.cellCount === 0 ? (
         <Text variant="caption" color="textSecondary">
           {t('export.empty')}
         </Text>
@@ -44,8 +47,8 @@ export function ExportCard({ totals, onExport }: ExportCardProps) {
             />
             <Statistic
               size={NUMBER_SIZE}
-              label={t('totals.distance')}
-              {...formatDistance(totals.distanceM)}
+              label={t('totals.cells')}
+              value={formatNumber(totals.cellCount)}
               style={styles.total}
             />
             <Statistic

@@ -3,14 +3,16 @@ import { StyleSheet } from 'react-native';
 import type { ImportResult } from '../../../domain/gpx/transferTypes';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import type { MessageStateProps } from '../../../shared/components/MessageState';
+import { Notice } from '../../../shared/components/Notice';
 import { Statistic } from '../../../shared/components/Statistic';
 import { spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
+import { describeImport } from '../utils/describeImport';
 import { OutcomeMessage } from './OutcomeMessage';
-import { SkippedItemsCard } from './SkippedItemsCard';
+import { RefusedFilesCard } from './RefusedFilesCard';
+import { hasSkippedItems, SkippedItemsCard } from './SkippedItemsCard';
 import { TransferLayout } from './TransferLayout';
 
 interface ImportResultViewProps {
@@ -23,43 +25,30 @@ export function ImportResultView({ result, onImport }: ImportResultViewProps) {
   const isCompactHeight = useIsCompactHeight();
   const navigation = useAppNavigation();
   const { formatDistance, formatNumber } = useFormatters();
-  const { driveCount, distanceM, newCellCount, skipCounts } = result;
-  const hasUsableTracks = driveCount > 0 || Boolean(skipCounts.duplicate);
-  const hasSkippedItems =
-    Object.keys(skipCounts).length > 0 || result.invalidPointCount > 0;
-
-  function getMessageProps(): MessageStateProps {
-    if (driveCount > 0) {
-      return {
-        icon: 'check-bold',
-        color: 'success',
-        title: t('result.title', { count: driveCount }),
-        message: t('result.message', { count: driveCount }),
-      };
-    }
-    const message = t('result.unchanged');
-    return hasUsableTracks
-      ? { icon: 'check-all', title: t('result.upToDateTitle'), message }
-      : {
-          icon: 'map-marker-off-outline',
-          color: 'warning',
-          title: t('result.emptyTitle'),
-          message,
-        };
-  }
+  const {
+    driveCount,
+    distanceM,
+    newCellCount,
+    refusedFiles,
+    unconfirmedDriveCount,
+  } = result;
+  const { hasUsableData, ...messageProps } = describeImport(result);
+  const hasConfirmationNotice = driveCount > 0 && unconfirmedDriveCount > 0;
+  const hasDetails =
+    hasConfirmationNotice || hasSkippedItems(result) || refusedFiles.length > 0;
 
   return (
     <TransferLayout
       footer={
         <>
-          {hasUsableTracks && (
+          {hasUsableData && (
             <Button
               label={t('result.action')}
               onPress={() => navigation.popToTop()}
             />
           )}
           <Button
-            variant={hasUsableTracks ? 'text' : 'primary'}
+            variant={hasUsableData ? 'text' : 'primary'}
             label={t('import.chooseAnother')}
             onPress={onImport}
           />
@@ -67,8 +56,8 @@ export function ImportResultView({ result, onImport }: ImportResultViewProps) {
       }
     >
       <OutcomeMessage
-        {...getMessageProps()}
-        isCompact={isCompactHeight || hasSkippedItems}
+        {...messageProps}
+        isCompact={isCompactHeight || hasDetails}
       />
       {driveCount > 0 && (
         <Card style={styles.totals}>
@@ -85,7 +74,19 @@ export function ImportResultView({ result, onImport }: ImportResultViewProps) {
           />
         </Card>
       )}
-      {hasSkippedItems && <SkippedItemsCard result={result} />}
+      {hasConfirmationNotice && (
+        <Notice
+          icon="help-circle-outline"
+          title={t('result.unconfirmed.moreTitle', {
+            count: unconfirmedDriveCount,
+          })}
+          message={t('result.unconfirmed.message', {
+            count: unconfirmedDriveCount,
+          })}
+        />
+      )}
+      {refusedFiles.length > 0 && <RefusedFilesCard files={refusedFiles} />}
+      {hasSkippedItems(result) && <SkippedItemsCard result={result} />}
     </TransferLayout>
   );
 }

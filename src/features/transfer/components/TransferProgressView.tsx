@@ -71,8 +71,8 @@ export function TransferProgressView({
           {t(`progress.${phase}`)}
         </Text>
         <Text color="textSecondary" align="center">
-          {phase === 'reading'
-            ? t('progress.readingDetail')
+          {phase === 'reading' || phase === 'mapping'
+            ? t(`progress.${phase}Detail`)
             : t('progress.driveDetail', { completedCount, count: totalCount })}
         </Text>
       </View>

@@ -7,7 +7,11 @@ import {
 } from '../../../database/transferQueries';
 import { formatLocalStartTime } from '../../../domain/gpx/formatGpx';
 import type { TransferOptions } from '../../../domain/gpx/transferTypes';
-import { exportDrives } from '../../../services/transfer/exportDrives';
+import {
+  exportPart,
+  exportSingleDrive,
+} from '../../../services/transfer/exportDrives';
+import { recordExport } from '../../../services/transfer/exportStatus';
 import { importDrives } from '../../../services/transfer/importDrives';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -18,6 +22,7 @@ import {
   invalidateLocalQueries,
   LOCAL_QUERY_KEY,
 } from '../../../shared/utils/queryClient';
+import { EXPORT_STATUS_KEY } from './exportStatusQueries';
 import {
   IDLE_STATE,
   useTransferState,
@@ -48,9 +53,7 @@ export function useDriveExport(driveId: string) {
       const startTime = formatLocalStartTime(drive)
         .replace(' ', '-')
         .replace(':', '');
-      await exportDrives(services, [driveId], {
-        fileName: `hexmile-${startTime}.gpx`,
-      });
+      await exportSingleDrive(services, driveId, `hexmile-${startTime}.gpx`);
     },
     error => {
       logError(`Exporting drive ${driveId}`, error);
@@ -65,41 +68,55 @@ export function useTransfer() {
   const showToast = useToast();
   const { runTask, ...transferState } = useTransferState();
 
-  async function exportPart(
+  async function exportNextPart(
     options: TransferOptions,
-    part?: ExportPart,
+    pendingPart?: ExportPart,
   ): Promise<TransferState> {
-    const driveIds =
-      part?.driveIds ?? (await listExportableDriveIds(services.database));
-    const suffix = part ? `-${part.partNumber}` : '';
-    const fileName = `hexmile-${getToday(services.clock)}${suffix}.gpx`;
-    const remainingIds = await exportDrives(services, driveIds, {
-      ...options,
-      fileName,
-    });
-    const nextPart = {
-      partNumber: (part?.partNumber ?? 1) + 1,
-      driveIds: remainingIds,
+    const part = pendingPart ?? {
+      partNumber: 1,
+      startedAtMs: services.clock.getTimeMs(),
+      driveIds: await listExportableDriveIds(services.database),
     };
-    return remainingIds.length > 0
-      ? { status: 'partExported', nextPart }
-      : IDLE_STATE;
+    const suffix = pendingPart ? `-${part.partNumber}` : '';
+    const fileName = `hexmile-${getToday(services.clock)}${suffix}.gpx`;
+    const { isShared, remainingDriveIds } = await exportPart(
+      services,
+      part.driveIds,
+      { ...options, fileName },
+    );
+    if (!isShared) {
+      return pendingPart
+        ? { status: 'partExported', nextPart: part }
+        : IDLE_STATE;
+    }
+    if (remainingDriveIds.length > 0) {
+      const partNumber = part.partNumber + 1;
+      return {
+        status: 'partExported',
+        nextPart: { ...part, partNumber, driveIds: remainingDriveIds },
+      };
+    }
+    await recordExport(services, part.startedAtMs);
+    await services.queryClient.invalidateQueries({
+      queryKey: EXPORT_STATUS_KEY,
+    });
+    return IDLE_STATE;
   }
 
-  async function importPickedFile({
+  async function importPickedFiles({
     signal,
     onProgress,
   }: Required<TransferOptions>): Promise<TransferState> {
-    const file = await services.filePicker.pickFile();
-    if (!file) {
+    const files = await services.filePicker.pickFiles();
+    if (files.length === 0) {
       return IDLE_STATE;
     }
     let isStoring = false;
     try {
-      const result = await importDrives(services, file, {
+      const result = await importDrives(services, files, {
         signal,
         onProgress(progress) {
-          isStoring = progress.phase === 'storing';
+          isStoring = progress.phase !== 'reading';
           onProgress(progress);
         },
       });
@@ -110,9 +127,7 @@ export function useTransfer() {
       }
       throw error;
     } finally {
-      if (isStoring) {
-        await invalidateLocalQueries(services.queryClient);
-      }
+      await invalidateLocalQueries(services.queryClient);
     }
   }
 
@@ -120,7 +135,7 @@ export function useTransfer() {
     ...transferState,
     /** Without `part`, it starts with the oldest drive. */
     startExport: (part?: ExportPart) =>
-      runTask(options => exportPart(options, part), 'exportFailed'),
-    startImport: () => runTask(importPickedFile, 'importFailed'),
+      runTask(options => exportNextPart(options, part), 'exportFailed'),
+    startImport: () => runTask(importPickedFiles, 'importFailed'),
   };
 }

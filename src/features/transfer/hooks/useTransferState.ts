@@ -24,6 +24,8 @@ export interface ExportPart {
   /** Starts at 1. */
   partNumber: number;
   driveIds: string[];
+  /** When the first part started. */
+  startedAtMs: number;
 }
 
 export type TransferState =

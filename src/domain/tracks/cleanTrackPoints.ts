@@ -1,12 +1,14 @@
 import type { TrackPoint } from '../../shared/types/drive';
 import type { LocationSample } from '../../shared/types/sensorSample';
-import { yieldToEventLoop } from '../../shared/utils/yieldToEventLoop';
 import { createFixFilter, flushFix, pushFix } from '../detection/fixFilter';
 import { computeImpliedSpeedMps } from '../detection/fixGeometry';
+import { removeFalseRuns } from '../detection/removeFalseRuns';
 import { SPEED_WINDOW_MS } from '../detection/resolveSpeed';
-import { DRIVING_SPEED_MPS } from '../detection/thresholds';
+import { DRIVING_SPEED_MPS, NO_FIX_TIMEOUT_MS } from '../detection/thresholds';
+import { isGap } from '../geometry/splitTrack';
+import { splitRuns } from '../statistics/splitRuns';
+import { forEachInTasks } from './forEachInTasks';
 
-const POINTS_PER_TASK = 1000;
 const SPEED_COMPARISON_COUNT = 200;
 /** Knots, the closest unit to m/s that apps write, give a ratio of 1.94. */
 const MAX_SPEED_RATIO = 1.6;
@@ -40,34 +42,11 @@ function sortByTime(
     : [...samples].sort((a, b) => a.timestampMs - b.timestampMs);
 }
 
-/** Orders another app's points by time and applies the recorder's rules for fixes. */
-export async function cleanTrackPoints(
-  points: readonly LocationSample[],
-): Promise<TrackPoint[]> {
-  const samples = sortByTime(points);
-  const shouldDeriveSpeeds = hasWrongSpeedUnit(samples);
-  const filter = createFixFilter();
-  const trackPoints: (TrackPoint | null)[] = [];
-  for (const sample of samples) {
-    trackPoints.push(
-      ...pushFix(
-        filter,
-        shouldDeriveSpeeds ? { ...sample, speedMps: null } : sample,
-      ),
-    );
-    if (trackPoints.length % POINTS_PER_TASK === 0) {
-      await yieldToEventLoop();
-    }
-  }
-  trackPoints.push(flushFix(filter, Infinity));
-  return trackPoints.filter(point => point !== null);
-}
-
 /**
  * No speed can be derived within SPEED_WINDOW_MS of the start, where a cropped track is already
  * moving. Those points take the first speed after them, so that they do not count as standing.
  */
-export function fillInitialSpeeds(trackPoints: TrackPoint[]): TrackPoint[] {
+function fillInitialSpeeds(trackPoints: TrackPoint[]): TrackPoint[] {
   const windowEndMs = trackPoints[0]!.timestampMs + SPEED_WINDOW_MS;
   const speedMps =
     trackPoints.find(point => point.timestampMs >= windowEndMs)?.speedMps ?? 0;
@@ -76,4 +55,26 @@ export function fillInitialSpeeds(trackPoints: TrackPoint[]): TrackPoint[] {
       ? { ...point, speedMps }
       : point,
   );
+}
+
+/** Orders another app's points by time, and applies the recorder's rules for false fixes. */
+export async function cleanTrackPoints(
+  points: readonly LocationSample[],
+): Promise<TrackPoint[]> {
+  const samples = sortByTime(points);
+  const shouldDeriveSpeeds = hasWrongSpeedUnit(samples);
+  const filter = createFixFilter();
+  const trackPoints: TrackPoint[] = [];
+  await forEachInTasks(samples, sample => {
+    const fix = shouldDeriveSpeeds ? { ...sample, speedMps: null } : sample;
+    trackPoints.push(...pushFix(filter, fix));
+  });
+  const lastPoint = flushFix(filter, Infinity);
+  if (lastPoint) {
+    trackPoints.push(lastPoint);
+  }
+  const recordings = splitRuns(trackPoints, (from, to) =>
+    isGap(from, to, NO_FIX_TIMEOUT_MS),
+  );
+  return removeFalseRuns(recordings.flatMap(fillInitialSpeeds));
 }

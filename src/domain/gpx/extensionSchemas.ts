@@ -1,19 +1,29 @@
-// Version 1 of the export format. Saved files depend on it, so it shares no list with the app's
-// types: a change to those fails to compile until the format has a version for it.
+// The export format. Saved files depend on it, so it shares no list with the app's types: a change
+// to those fails to compile until the format has a version for it. Version 1 has no history, and
+// none of the fields that are optional or have a default.
 import { z } from 'zod';
 import { cellIdSchema } from '../../../common/api/drives';
+import { computeDistanceM } from '../../../common/geo';
+import { ZONE_RADII_M } from '../places/privacyZones';
 
 export const EXTENSION_NAMESPACE = 'urn:hexmile:gpx';
-export const EXTENSION_VERSION = 1;
+export const EXTENSION_VERSION = 2;
 
 const MAX_UTC_OFFSET_MINUTES = 24 * 60;
 
 const timestampSchema = z.number().min(0).max(Date.UTC(9999, 0));
 const textSchema = z.string().max(1000);
+const idSchema = textSchema.min(1);
 const quantitySchema = z.number().nonnegative();
 const coordinateSchema = z.object({
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
+});
+
+const driveSpanSchema = z.object({
+  id: idSchema,
+  startedAtMs: timestampSchema,
+  endedAtMs: timestampSchema,
 });
 
 /** Holds one value per track point. `z.array` is too slow for a long drive. */
@@ -28,12 +38,9 @@ const nullableColumnSchema = createColumnSchema<number | null>(
 );
 
 export const driveExtensionSchema = z.object({
-  drive: z.object({
-    id: textSchema.min(1),
+  drive: driveSpanSchema.extend({
     name: textSchema.nullable(),
     startMode: z.enum(['auto', 'manual']),
-    startedAtMs: timestampSchema,
-    endedAtMs: timestampSchema,
     utcOffsetMinutes: z
       .number()
       .min(-MAX_UTC_OFFSET_MINUTES)
@@ -50,7 +57,16 @@ export const driveExtensionSchema = z.object({
         'process_death',
       ])
       .nullable(),
+    gapThresholdMs: z.number().positive().default(60_000),
   }),
+  /** Only in a full export, whose history holds the places. */
+  links: z
+    .object({
+      startPlaceId: idSchema.nullable(),
+      endPlaceId: idSchema.nullable(),
+      isTripSuggestionDismissed: z.boolean(),
+    })
+    .optional(),
   summary: z.object({
     distanceM: quantitySchema,
     durationS: quantitySchema,
@@ -74,6 +90,10 @@ export const driveExtensionSchema = z.object({
     startPlace: textSchema.nullable(),
     cityId: textSchema.nullable(),
     thumbnail: z.array(z.tuple([z.number(), z.number()])),
+    estimatedStart: coordinateSchema
+      .extend({ distanceM: quantitySchema, durationS: quantitySchema })
+      .nullable()
+      .default(null),
   }),
   route: z.object({
     cellIds: z.array(cellIdSchema),
@@ -108,4 +128,49 @@ export const driveExtensionSchema = z.object({
   }),
 });
 
+const placeSchema = coordinateSchema
+  .extend({
+    id: idSchema,
+    name: textSchema.nullable(),
+    townName: textSchema.nullable(),
+    zoneSize: z.enum(['standard', 'wide', 'off']),
+    standardZoneCenter: coordinateSchema,
+    wideZoneCenter: coordinateSchema,
+    visitCount: quantitySchema,
+  })
+  .refine(
+    place =>
+      computeDistanceM(place, place.standardZoneCenter) <
+        ZONE_RADII_M.standard &&
+      computeDistanceM(place, place.wideZoneCenter) < ZONE_RADII_M.wide,
+    'must lie inside both of its zones',
+  );
+
+/** The ID, the times of the first and the last drive, and the number of drives. */
+const cellSchema = z.tuple([
+  cellIdSchema,
+  timestampSchema,
+  timestampSchema,
+  z.int().positive(),
+]);
+
+export const historyPageSchema = z.object({
+  places: z.array(placeSchema).default([]),
+  trips: z
+    .array(
+      z.object({
+        id: idSchema,
+        name: textSchema.nullable(),
+        driveIds: z.array(idSchema),
+      }),
+    )
+    .default([]),
+  cells: z.array(cellSchema).default([]),
+  /** The drives that the counts of `cells` include, whether they are stored or deleted. */
+  countedDrives: z.array(driveSpanSchema).default([]),
+});
+
+export type HistoryPage = z.infer<typeof historyPageSchema>;
+export type ExportedPlace = z.infer<typeof placeSchema>;
+export type ExportedCell = z.infer<typeof cellSchema>;
 export type DriveExtension = z.infer<typeof driveExtensionSchema>;

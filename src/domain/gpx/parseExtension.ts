@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+import { findNamespace, type XmlElement } from './createXmlParser';
+import { EXTENSION_NAMESPACE, EXTENSION_VERSION } from './extensionSchemas';
+import { ImportError } from './ImportError';
+
+export function isExtensionElement(
+  element: XmlElement,
+  localName: 'drive' | 'history',
+): boolean {
+  return (
+    element.localName === localName &&
+    findNamespace(element) === EXTENSION_NAMESPACE
+  );
+}
+
+/** Parses `json`, the text of one of Hexmile's extension elements. */
+export function parseExtension<Content>(
+  schema: z.ZodType<Content>,
+  { attributes, lineNumber }: XmlElement,
+  json: string,
+): Content {
+  if (Number(attributes.version) > EXTENSION_VERSION) {
+    throw new ImportError(
+      'newerVersion',
+      `version is ${attributes.version}; the maximum is ${EXTENSION_VERSION}`,
+    );
+  }
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch (error) {
+    throw new ImportError('malformed', String(error), lineNumber);
+  }
+}
