@@ -17,6 +17,7 @@ import { createForegroundLocation } from './src/platform/geolocationForegroundLo
 import { createKeychainTokenStore } from './src/platform/keychainTokenStore';
 import { LinearGradientView } from './src/platform/LinearGradientView';
 import { LazyMapboxMapView } from './src/platform/mapbox/LazyMapboxMapView';
+import { NativeAppleSignInButton } from './src/platform/NativeAppleSignInButton';
 import { createNativeAppLinks } from './src/platform/nativeAppLinks';
 import { createNativeDriveSensor } from './src/platform/nativeDriveSensor';
 import { createNativeFileSystem } from './src/platform/nativeFileSystem';
@@ -61,12 +62,13 @@ const services = createAppServices({
   sqlExecutor: createOpSqliteExecutor(),
   tokenStore: createKeychainTokenStore(),
   webBrowser: nativeWebBrowser,
+  AppleSignInButton: NativeAppleSignInButton,
   GradientView: LinearGradientView,
   MapView: LazyMapboxMapView,
   SafeAreaProvider,
 });
 
-// A background launch mounts no component, so the services start here.
+// A background launch renders no screen, so the services start here.
 logRejection('Starting the app services', services.start());
 
 function Root() {

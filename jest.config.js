@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@exodus/bytes',
+  '@invertase/react-native-apple-authentication',
   '@shopify/flash-list',
   'cookie',
   'intl-pluralrules',

@@ -95,6 +95,6 @@ export function createFakePlatform<
     webBrowser: new FakeWebBrowser(),
   } satisfies Omit<
     PlatformServices,
-    'GradientView' | 'MapView' | 'SafeAreaProvider'
+    'AppleSignInButton' | 'GradientView' | 'MapView' | 'SafeAreaProvider'
   >;
 }

@@ -3,6 +3,7 @@ import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 import type { DeviceLocale } from '../../src/shared/types/device';
 import { createFakePlatform } from '../fakes/createFakePlatform';
+import { FakeAppleSignInButton } from '../fakes/FakeAppleSignInButton';
 import { MapLibreMapView } from '../fakes/map/MapLibreMapView';
 import { SqlJsExecutor } from '../fakes/SqlJsExecutor';
 import { SvgGradientView } from '../fakes/SvgGradientView';
@@ -67,6 +68,7 @@ export async function createPreviewPlatform({
         window.open(url);
       },
     },
+    AppleSignInButton: FakeAppleSignInButton,
     GradientView: SvgGradientView,
     MapView: MapLibreMapView,
     SafeAreaProvider: PreviewSafeAreaProvider,

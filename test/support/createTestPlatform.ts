@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import { FakeAppleSignInButton } from '../../dev/fakes/FakeAppleSignInButton';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeMapView } from '../../dev/fakes/map/FakeMapView';
 import { SvgGradientView } from '../../dev/fakes/SvgGradientView';
@@ -38,6 +39,7 @@ export async function createTestPlatform({
   return {
     ...platform,
     database,
+    AppleSignInButton: FakeAppleSignInButton,
     GradientView: SvgGradientView,
     MapView: FakeMapView,
     SafeAreaProvider,

@@ -21,6 +21,10 @@ export interface AppleSignIn {
   requestCredential(nonce: string): Promise<AppleCredential | null>;
 }
 
+export interface AppleSignInButtonProps {
+  onPress(): void;
+}
+
 /** URLs that open the app. */
 export interface AppLinks {
   getInitialUrl(): Promise<string | null>;

@@ -1,6 +1,11 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType, PropsWithChildren } from 'react';
-import type { AppleSignIn, AppLinks, TokenStore } from './account';
+import type {
+  AppleSignIn,
+  AppleSignInButtonProps,
+  AppLinks,
+  TokenStore,
+} from './account';
 import type {
   AnimationSupport,
   AppConfiguration,
@@ -48,6 +53,8 @@ export interface PlatformServices {
   sqlExecutor: SqlExecutor;
   tokenStore: TokenStore;
   webBrowser: WebBrowser;
+  /** Render it only if `appleSignIn.isSupported`. */
+  AppleSignInButton: ComponentType<AppleSignInButtonProps>;
   GradientView: ComponentType<GradientViewProps>;
   MapView: ComponentType<MapViewProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;

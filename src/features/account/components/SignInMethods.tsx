@@ -16,14 +16,32 @@ interface SignInMethodsProps {
   onLinkSent(): void;
 }
 
+function AppleSignInControl() {
+  const { t } = useTranslation('account');
+  const { AppleSignInButton } = useServices();
+  const { signInWithApple } = useSignIn();
+  const { isPending, run } = useApiAction(() => signInWithApple());
+
+  // Apple's button has no loading state.
+  return isPending ? (
+    <Button
+      isLoading
+      variant="inverted"
+      label={t('signIn.apple')}
+      onPress={run}
+    />
+  ) : (
+    <AppleSignInButton onPress={run} />
+  );
+}
+
 /** The first step of sign-in. The form is in the footer, which stays above the keyboard. */
 export function SignInMethods({ onLinkSent }: SignInMethodsProps) {
   const { t } = useTranslation('account');
   const { appleSignIn } = useServices();
-  const { requestSignInLink, signInWithApple } = useSignIn();
+  const { requestSignInLink } = useSignIn();
   const expiredAccount = useAccount();
   const signInEmail = useSignInEmail();
-  const appleAction = useApiAction(() => signInWithApple());
 
   return (
     <Screen
@@ -35,15 +53,7 @@ export function SignInMethods({ onLinkSent }: SignInMethodsProps) {
             submitLabel={t('signIn.sendLink')}
             onSubmit={email => requestSignInLink(email).then(onLinkSent)}
           />
-          {appleSignIn.isSupported && (
-            <Button
-              variant="inverted"
-              icon="apple"
-              label={t('signIn.apple')}
-              isLoading={appleAction.isPending}
-              onPress={appleAction.run}
-            />
-          )}
+          {appleSignIn.isSupported && <AppleSignInControl />}
         </>
       }
     >
