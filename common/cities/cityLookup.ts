@@ -29,7 +29,7 @@ const INHABITANTS_PER_SQUARE_METER = 0.0025;
 const CITY_RADIUS_MARGIN_M = 500;
 
 /** A path is matched against the same few cities until it has moved this far. */
-const CANDIDATE_RANGE_M = 20_000;
+const CANDIDATE_RANGE_M = 30_000;
 
 /** Returns up to `maxCount` row indexes, by descending population. */
 function findIndexesInBounds(

@@ -9,8 +9,8 @@ export interface TownVisit {
   enteredAtMs: number;
 }
 
-/** A car at 130 km/h covers 360 m in this time, and the smallest town is 2.6 km wide. */
-const SAMPLE_INTERVAL_MS = 10 * SECOND_MS;
+/** A car at 130 km/h covers 540 m in this time, and the smallest town is 2.6 km wide. */
+const SAMPLE_INTERVAL_MS = 15 * SECOND_MS;
 
 function sampleRoute(route: RouteLine): TrackPoint[] {
   const { trackPoints } = route;

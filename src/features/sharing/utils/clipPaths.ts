@@ -29,6 +29,12 @@ function doesStepTouchZone(
 ): boolean {
   const start = projectToTangentPlane(from, zone.center);
   const end = projectToTangentPlane(to, zone.center);
+  if (
+    Math.min(start.y, end.y) > zone.radiusM ||
+    Math.max(start.y, end.y) < -zone.radiusM
+  ) {
+    return false;
+  }
   const step = { x: end.x - start.x, y: end.y - start.y };
   // The minimum avoids a division by zero between equal points.
   const squaredLength = Math.max(Number.EPSILON, step.x ** 2 + step.y ** 2);
