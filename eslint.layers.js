@@ -31,6 +31,7 @@ const LAYERS = [
 // A feature imports only the features after it, so no two import each other.
 const FEATURES = [
   'settings',
+  'invitations',
   'clubs',
   'account',
   'leaderboards',

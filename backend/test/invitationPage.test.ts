@@ -29,7 +29,7 @@ async function readDriverResponse(userId: string) {
 
 describe("a driver's page", () => {
   it.each([
-    ['en', 'hana challenges you for the map'],
+    ['en', 'hana challenges you to claim the map'],
     ['es', 'hana te desafía a conquistar el mapa'],
   ])('names a public driver in language %s', async (language, headline) => {
     const { body } = await openPage(

@@ -45,8 +45,15 @@ export class FakeShareSheet implements ShareSheet {
   /** What the user does in the sheet. */
   result: 'shared' | 'cancelled' = 'shared';
   readonly sharedFiles: SharedFile[] = [];
+  readonly sharedTexts: string[] = [];
 
   constructor(private readonly fileSystem: InMemoryFileSystem) {}
+
+  async shareText(text: string): Promise<void> {
+    if (this.result === 'shared') {
+      this.sharedTexts.push(text);
+    }
+  }
 
   async shareFile(
     path: string,

@@ -5,12 +5,12 @@ import { MONTEVIDEO_ID } from '../../dev/backend/seed/sampleDrivers';
 import {
   pressControl,
   setOnline,
-  waitForText,
 } from '../../test/support/browser/pageActions';
 import { fillField, openAppAsDriver } from './accountActions';
 import { LONG_NAME_CITIES, LONG_NAME_DRIVERS } from './extremeValues';
 import type { Scenarios } from './scenario';
 import {
+  createScreenCapture,
   saveAccessStates,
   saveServerStates,
   saveSettings,
@@ -38,28 +38,32 @@ const LARGE_CLUB: Club = {
 
 export const scenarios: Scenarios = {
   async captureMember(context) {
-    const { openApp, saveScreenshot } = context;
-    const page = await openApp('sample');
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
     await pressControl(page, t('drives:links.Clubs'));
-    await saveScreenshot(page, 'list');
+    await captureScreen('list', 'Cerro Night Shift');
     await saveServerStates(context, page, 'list', 'searchClubs');
 
     await pressControl(page, t('clubs:newClub'));
-    await saveScreenshot(page, 'create-already-in-club');
+    await captureScreen(
+      'create-already-in-club',
+      t('clubs:alreadyInClub.createMessage'),
+    );
     await pressControl(page, t('back'));
     await pressControl(page, /Cerro Night Shift/);
-    await saveScreenshot(page, 'other-club');
+    await captureScreen('other-club', 'nightowl');
     await pressControl(page, t('clubs:alreadyInClub.action'));
-    await saveScreenshot(page, 'club');
+    await captureScreen('club', 'lateapex');
     await saveServerStates(context, page, 'club', 'getClub');
     await pressControl(page, t('clubs:club.tabs.members'), 'tab');
-    await saveScreenshot(page, 'members');
+    await captureScreen('members', t('clubs:club.owner'));
     await stubError(page, 'getClub', 'not_found');
-    await saveScreenshot(page, 'club-deleted');
+    await captureScreen('club-deleted', t('clubs:club.notFound.title'));
   },
 
-  async captureOwner({ openApp, saveScreenshot }) {
-    const page = await openApp('sample');
+  async captureOwner(context) {
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
     await saveSettings(page, { units: 'mi' });
     await stubResponse(page, 'searchClubs', {
       clubs: [{ ...LARGE_CLUB, id: 'other' }],
@@ -72,16 +76,19 @@ export const scenarios: Scenarios = {
       nextOffset: null,
     });
     await pressControl(page, t('drives:links.Clubs'));
-    await saveScreenshot(page, 'long-names');
+    await captureScreen('long-names', LARGE_CLUB.name);
     await pressControl(page, new RegExp(LARGE_CLUB.name));
-    await saveScreenshot(page, 'club-empty');
+    await captureScreen('club-empty', t('leaderboards:empty.title'));
     await pressControl(page, t('clubs:club.tabs.members'), 'tab');
-    await saveScreenshot(page, 'owner-members');
+    await captureScreen('owner-members', t('clubs:club.owner'));
 
     for (const action of ['rename', 'leave', 'delete'] as const) {
       await pressControl(page, t('moreActions'));
       await pressControl(page, t(`clubs:${action}.action`));
-      await saveScreenshot(page, `owner-${action}`);
+      await captureScreen(
+        `owner-${action}`,
+        t(action === 'rename' ? 'save' : 'cancel'),
+      );
       await pressControl(page, t('close'));
     }
     await pressControl(
@@ -90,10 +97,10 @@ export const scenarios: Scenarios = {
         name: LONG_NAME_DRIVERS[1]!.displayName,
       }),
     );
-    await saveScreenshot(page, 'owner-remove-member');
+    await captureScreen('owner-remove-member', t('clubs:removeMember.message'));
     await pressControl(page, t('close'));
     await pressControl(page, t('moreActions'));
-    await saveScreenshot(page, 'owner-menu');
+    await captureScreen('owner-menu', t('clubs:delete.action'));
   },
 
   async captureJoinRefusals(context) {
@@ -101,6 +108,7 @@ export const scenarios: Scenarios = {
       displayName: 'late_arrival',
       cityId: MONTEVIDEO_ID,
     });
+    const captureScreen = createScreenCapture(context, page);
     await pressControl(page, t('drives:links.Clubs'));
     await pressControl(page, /Prado Classics/);
     const club = await page.evaluate(async query => {
@@ -122,40 +130,43 @@ export const scenarios: Scenarios = {
         joinRefusal,
         memberCount,
       });
-      await waitForText(page, t(`clubs:joinRefusals.${joinRefusal}.title`));
-      await context.saveScreenshot(page, joinRefusal.replaceAll('_', '-'));
+      await captureScreen(
+        joinRefusal.replaceAll('_', '-'),
+        t(`clubs:joinRefusals.${joinRefusal}.title`),
+      );
     }
   },
 
   async captureNewDriver(context) {
-    const { saveScreenshot } = context;
     const page = await openAppAsDriver(context, {
       displayName: 'free_agent',
       cityId: MONTEVIDEO_ID,
     });
+    const captureScreen = createScreenCapture(context, page);
     await pressControl(page, t('drives:links.Clubs'));
-    await saveScreenshot(page, 'no-club');
+    await captureScreen('no-club', 'Prado Classics');
     await pressControl(page, /Prado Classics/);
-    await saveScreenshot(page, 'join');
+    await captureScreen('join', t('clubs:club.topDrivers'));
     await pressControl(page, t('back'));
 
     await stubResponse(page, 'searchClubs', { clubs: [], ownClub: null });
-    await saveScreenshot(page, 'empty');
+    await captureScreen('empty', t('clubs:empty.title'));
     await page.unrouteAll();
     await fillField(page, t('clubs:search'), 'zeppelin');
-    await waitForText(page, t('clubs:noResults.title'));
-    await saveScreenshot(page, 'search-no-results');
+    await captureScreen('search-no-results', t('clubs:noResults.title'));
 
     await pressControl(page, t('clubs:newClub'));
-    await saveScreenshot(page, 'create');
+    await captureScreen('create', t('clubs:form.cityHint'));
     await saveAccessStates(context, page, 'create');
     await fillField(page, t('clubs:form.name'), 'Prado Classics');
     await pressControl(page, t('clubs:create.submit'));
-    await waitForText(page, t('account:errors.club_name_taken'));
-    await saveScreenshot(page, 'create-name-taken');
+    await captureScreen(
+      'create-name-taken',
+      t('account:errors.club_name_taken'),
+    );
     await fillField(page, t('clubs:form.name'), 'Sunday Drivers');
     await setOnline(page, false);
     await pressControl(page, t('clubs:create.submit'));
-    await saveScreenshot(page, 'create-offline');
+    await captureScreen('create-offline', t('account:errors.network_error'));
   },
 };

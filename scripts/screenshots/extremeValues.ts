@@ -1,4 +1,4 @@
-import type { CitySummary, Driver } from '../../common/api';
+import type { CitySummary, Driver, DriverDetails } from '../../common/api';
 
 /** Drivers with the longest and least common names that the API accepts. */
 export const LONG_NAME_DRIVERS = [
@@ -28,3 +28,21 @@ export const LONG_NAME_CITIES = [
     countryCode: 'US',
   },
 ] as const satisfies CitySummary[];
+
+export const CHAMPION_DETAILS: DriverDetails = {
+  ...LONG_NAME_DRIVERS[0]!,
+  relation: 'none',
+  isBlocked: false,
+  standing: {
+    cellCount: 123_456,
+    city: LONG_NAME_CITIES[0],
+    cityRank: 10_472,
+    worldRank: 104_729,
+    club: { id: 'club', name: 'Wednesday Morning Wanderwagons', isOwn: true },
+    trophyCounts: {
+      city_top_area: 12,
+      city_top3_area: 24,
+      most_cells_season: 3,
+    },
+  },
+};

@@ -6,9 +6,10 @@ import {
   waitForText,
 } from '../../test/support/browser/pageActions';
 import { fillField } from './accountActions';
-import { LONG_NAME_DRIVERS } from './extremeValues';
+import { CHAMPION_DETAILS, LONG_NAME_DRIVERS } from './extremeValues';
 import type { ScenarioContext, Scenarios } from './scenario';
 import {
+  createScreenCapture,
   readProfile,
   saveServerStates,
   saveSettings,
@@ -36,64 +37,72 @@ function createStatistics(scale: number): HeadToHeadStatistics {
 
 export const scenarios: Scenarios = {
   async captureList(context) {
-    const { saveScreenshot } = context;
     const page = await openFriends(context);
-    await saveScreenshot(page, 'list');
+    const captureScreen = createScreenCapture(context, page);
+    await captureScreen('list', 'detour');
     await saveServerStates(context, page, 'list', 'listFriends');
 
     await stubResponse(page, 'listFriends', {
       incomingRequests: LONG_NAME_DRIVERS.slice(0, 2),
-      friends: LONG_NAME_DRIVERS.slice(2, 4),
+      friends: LONG_NAME_DRIVERS.slice(2, 4).map(driver => ({
+        ...driver,
+        season: { cellCount: 123_456, distanceM: 18_765_000 },
+      })),
       outgoingRequests: LONG_NAME_DRIVERS.slice(4),
     });
-    await saveScreenshot(page, 'long-names');
-    await stubResponse(page, 'getFriendRelation', { relation: 'outgoing' });
+    await captureScreen('long-names', 'María');
+    await stubResponse(page, 'getDriver', {
+      ...CHAMPION_DETAILS,
+      ...LONG_NAME_DRIVERS[4],
+      relation: 'outgoing',
+    });
     await pressControl(page, /kilometerfresser/);
-    await saveScreenshot(page, 'sent-request');
+    await captureScreen('sent-request', t('friends:relations.outgoing'));
     await pressControl(page, t('close'));
     await stubResponse(page, 'listFriends', {
       incomingRequests: [],
       friends: [],
       outgoingRequests: [],
     });
-    await saveScreenshot(page, 'empty');
+    await captureScreen('empty', t('friends:empty.title'));
 
     await fillField(page, t('friends:search'), 't');
-    await waitForText(page, t('friends:sections.results'));
-    await saveScreenshot(page, 'search');
+    await captureScreen('search', t('friends:sections.results'));
     await fillField(page, t('friends:search'), 'zeppelin');
-    await waitForText(page, t('friends:noResults.title'));
-    await saveScreenshot(page, 'search-no-results');
+    await captureScreen('search-no-results', t('friends:noResults.title'));
   },
 
-  async captureRequestPages({ openApp, saveScreenshot }) {
-    const page = await openApp('sample');
+  async captureRequestPages(context) {
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
     await stubResponse(page, 'listFriends', {
       incomingRequests: LONG_NAME_DRIVERS.slice(0, 3),
       incomingRequestCount: 5000,
       friends: LONG_NAME_DRIVERS.slice(3),
       outgoingRequests: [],
     });
-    await waitForText(page, '99+');
-    await saveScreenshot(page, 'request-badge');
+    await captureScreen('request-badge', '99+');
     await pressControl(page, new RegExp(`^${t('drives:links.Friends')}`));
-    await waitForText(page, t('leaderboards:showMore'));
-    await saveScreenshot(page, 'request-pages');
+    await captureScreen('request-pages', t('leaderboards:showMore'));
   },
 
   async captureHeadToHead(context) {
-    const { saveScreenshot } = context;
     const page = await openFriends(context);
+    const captureScreen = createScreenCapture(context, page);
     await pressControl(page, /detour/);
-    await saveScreenshot(page, 'head-to-head');
+    await captureScreen(
+      'head-to-head',
+      t('friends:headToHead.statistics.trophyCount'),
+    );
     await saveServerStates(context, page, 'head-to-head', 'getHeadToHead');
 
     await pressControl(page, t('moreActions'));
-    await saveScreenshot(page, 'head-to-head-menu');
+    await captureScreen('head-to-head-menu', t('friends:removal.action'));
     await pressControl(page, t('friends:removal.action'));
+    await waitForText(page, t('friends:removal.message'));
     await setOnline(page, false);
     await pressControl(page, t('friends:removal.confirm'));
-    await saveScreenshot(page, 'removal-offline');
+    await captureScreen('removal-offline', t('account:errors.network_error'));
     await pressControl(page, t('cancel'));
     await setOnline(page, true);
 
@@ -108,10 +117,13 @@ export const scenarios: Scenarios = {
       });
     await saveSettings(page, { units: 'mi' });
     await stubHeadToHead(1, 3);
-    await saveScreenshot(page, 'head-to-head-miles');
+    await captureScreen('head-to-head-miles', 'Wanderwagon');
     await stubHeadToHead(0, 0);
-    await saveScreenshot(page, 'head-to-head-empty');
+    await captureScreen('head-to-head-empty', t('friends:headToHead.noDrives'));
     await stubError(page, 'getHeadToHead', 'not_friends');
-    await saveScreenshot(page, 'head-to-head-not-friends');
+    await captureScreen(
+      'head-to-head-not-friends',
+      t('friends:headToHead.notFriends.title'),
+    );
   },
 };

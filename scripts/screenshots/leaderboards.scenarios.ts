@@ -3,11 +3,15 @@ import type { Page } from 'playwright-core';
 import { getCountryName } from '../../backend/src/catalog/cityCatalog';
 import { computeAreaM2 } from '../../common/cells';
 import { getSeasonId } from '../../common/seasons';
-import { pressControl } from '../../test/support/browser/pageActions';
+import {
+  pressControl,
+  waitForText,
+} from '../../test/support/browser/pageActions';
 import { openAppAsDriver } from './accountActions';
 import { LONG_NAME_CITIES, LONG_NAME_DRIVERS } from './extremeValues';
 import type { Scenarios } from './scenario';
 import {
+  createScreenCapture,
   readProfile,
   saveServerStates,
   saveSettings,
@@ -36,46 +40,60 @@ async function stubLeaderboard(
 
 export const scenarios: Scenarios = {
   async captureDrivers(context) {
-    const { openApp, saveScreenshot } = context;
-    const page = await openApp('sample');
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
     await pressControl(page, t('drives:links.Leaderboards'));
-    await saveScreenshot(page, 'city');
+    await captureScreen('city', 'Subaru Outback');
 
     await pressControl(page, /nightowl/);
-    await saveScreenshot(page, 'driver-sheet');
+    await captureScreen('driver-sheet', t('friends:actions.send.label'));
     await pressControl(page, t('close'));
     await saveServerStates(context, page, 'board', 'getLeaderboard');
 
     await pressControl(page, t('leaderboards:scopes.friends'), 'tab');
     await pressControl(page, t('leaderboards:metrics.distance'), 'radio');
     await pressControl(page, new RegExp(t('leaderboards:period')));
-    await saveScreenshot(page, 'periods');
+    await captureScreen('periods', t('leaderboards:periods.week.long'));
     await pressControl(
       page,
       new RegExp(t('leaderboards:periods.month.long')),
       'radio',
     );
-    await saveScreenshot(page, 'friends');
+    await captureScreen('friends', /\d\skm$/);
 
     await pressControl(page, t('leaderboards:scopes.city'), 'tab');
     await saveSettings(page, { units: 'mi' });
     await stubLeaderboard(page, [1, 1, 3, 3, 5, 6], 104_729);
-    await saveScreenshot(page, 'ties-in-miles');
+    await captureScreen('ties-in-miles', 'Wanderwagon');
     await stubLeaderboard(page, [1], null);
-    await saveScreenshot(page, 'one-driver');
+    await captureScreen('one-driver', t('leaderboards:vacantRank'));
     await stubLeaderboard(page, [], null);
-    await saveScreenshot(page, 'empty');
+    await captureScreen('empty', t('leaderboards:empty.title'));
     await stubLeaderboard(page, [1, 2], null, null);
     await pressControl(page, t('leaderboards:scopes.friends'), 'tab');
-    await saveScreenshot(page, 'two-friends');
+    await captureScreen('two-friends', t('leaderboards:findFriends'));
+  },
+
+  async captureUnrankedChampion(context) {
+    const page = await context.openApp('sample');
+    await stubResponse(page, 'getLeaderboard', {
+      rows: [],
+      ownRow: { ...(await readProfile(page)), rank: null, value: 2 },
+      nextOffset: null,
+      scopeName: 'Montevideo',
+    });
+    await pressControl(page, t('drives:links.Leaderboards'));
+    await pressControl(page, t('leaderboards:metrics.trophies'), 'radio');
+    await waitForText(page, t('leaderboards:empty.trophiesMessage'));
+    await context.saveScreenshot(page, 'unranked-champion');
   },
 
   async captureCities(context) {
-    const { openApp, saveScreenshot } = context;
-    const page = await openApp('sample');
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
     await pressControl(page, t('drives:links.Leaderboards'));
     await pressControl(page, t('leaderboards:cities.title'));
-    await saveScreenshot(page, 'cities');
+    await captureScreen('cities', t('leaderboards:cities.ownCity'));
     await saveServerStates(context, page, 'cities', 'getCityStandings');
 
     const rows = LONG_NAME_CITIES.map(city => ({
@@ -90,31 +108,32 @@ export const scenarios: Scenarios = {
       seasonId: getSeasonId(Date.now()),
       rows,
       ownRow: rows[0]!,
+      rivalRow: rows[1]!,
       nextOffset: null,
     };
     await stubResponse(page, 'getCityStandings', standings);
-    await saveScreenshot(page, 'cities-tied');
+    await captureScreen('cities-tied', LONG_NAME_CITIES[1].name);
     await stubResponse(page, 'getCityStandings', {
       ...standings,
       rows: [],
       ownRow: null,
     });
-    await saveScreenshot(page, 'cities-empty');
+    await captureScreen('cities-empty', t('leaderboards:cities.empty.title'));
   },
 
   async captureNewDriver(context) {
-    const { saveScreenshot } = context;
     const page = await openAppAsDriver(context, {
       displayName: 'learner_plate',
       hidePublic: true,
     });
+    const captureScreen = createScreenCapture(context, page);
     await pressControl(page, t('drives:links.Leaderboards'));
-    await saveScreenshot(page, 'unranked');
+    await captureScreen('unranked', t('leaderboards:unranked'));
     await pressControl(page, t('leaderboards:scopes.friends'), 'tab');
-    await saveScreenshot(page, 'no-friends');
+    await captureScreen('no-friends', t('leaderboards:empty.title'));
     await pressControl(page, t('leaderboards:scopes.city'), 'tab');
-    await saveScreenshot(page, 'no-city');
+    await captureScreen('no-city', t('leaderboards:noCity.title'));
     await pressControl(page, t('leaderboards:cities.title'));
-    await saveScreenshot(page, 'cities-no-city');
+    await captureScreen('cities-no-city', t('leaderboards:cities.allCities'));
   },
 };

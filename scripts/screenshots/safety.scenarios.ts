@@ -6,13 +6,13 @@ import { createCellIds } from '../../test/support/apiTestDrivers';
 import {
   pressControl,
   setOnline,
-  waitForText,
 } from '../../test/support/browser/pageActions';
 import { pressTerritoryCell } from '../../test/support/browser/pressTerritoryCell';
 import { fillField, scrollToText } from './accountActions';
-import { LONG_NAME_DRIVERS } from './extremeValues';
+import { CHAMPION_DETAILS, LONG_NAME_DRIVERS } from './extremeValues';
 import type { Scenarios } from './scenario';
 import {
+  createScreenCapture,
   readProfile,
   saveServerStates,
   stubError,
@@ -27,8 +27,9 @@ const LISTED_DRIVERS = LONG_NAME_DRIVERS.map((driver, index): ListedDriver =>
 );
 
 export const scenarios: Scenarios = {
-  async captureDriverSheet({ openApp, saveScreenshot }) {
-    const page = await openApp('sample');
+  async captureDriverSheet(context) {
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
     const cellId = createCellIds(1)[0]!;
     const claimedAt = new Date().toISOString();
     const holder = { ...LONG_NAME_DRIVERS[4]!, isHidden: false };
@@ -43,19 +44,21 @@ export const scenarios: Scenarios = {
         },
       ],
     });
+    await stubResponse(page, 'getDriver', {
+      ...CHAMPION_DETAILS,
+      standing: null,
+    });
     await pressControl(page, t('drives:links.Territory'));
     await pressTerritoryCell(page, cellId, t('territory:locate'));
-    await waitForText(page, holder.displayName);
-    await saveScreenshot(page, 'cell-holder');
+    await captureScreen('cell-holder', holder.displayName);
 
     await pressControl(
       page,
       t('friends:driverDetails', { name: holder.displayName }),
     );
-    await waitForText(page, t('friends:actions.send.label'));
-    await saveScreenshot(page, 'driver');
+    await captureScreen('driver', t('friends:actions.send.label'));
     await pressControl(page, t('safety:report.action'));
-    await saveScreenshot(page, 'report');
+    await captureScreen('report', t('safety:report.send'));
 
     await pressControl(
       page,
@@ -64,20 +67,19 @@ export const scenarios: Scenarios = {
     );
     await setOnline(page, false);
     await pressControl(page, t('safety:report.send'));
-    await waitForText(page, t('account:errors.network_error'));
-    await saveScreenshot(page, 'report-offline');
+    await captureScreen('report-offline', t('account:errors.network_error'));
 
     await setOnline(page, true);
     await page.route('**/api/reports', route => route.fulfill({ status: 204 }));
     await pressControl(page, t('safety:report.send'));
-    await waitForText(page, t('safety:reported.title'));
-    await saveScreenshot(page, 'report-sent');
+    await captureScreen('report-sent', t('safety:reported.title'));
     await pressControl(page, t('safety:block.action'));
-    await saveScreenshot(page, 'block');
+    await captureScreen('block', t('safety:block.message'));
   },
 
-  async captureBoard({ openApp, saveScreenshot }) {
-    const page = await openApp('sample');
+  async captureBoard(context) {
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
     await stubResponse(page, 'getLeaderboard', {
       rows: LISTED_DRIVERS.map((driver, index) => ({
         ...driver,
@@ -93,49 +95,47 @@ export const scenarios: Scenarios = {
       scopeName: 'Montevideo',
     });
     await pressControl(page, t('drives:links.Leaderboards'));
-    await waitForText(page, t('territory:cell.hiddenHolder'));
-    await saveScreenshot(page, 'board');
+    await captureScreen('board', t('territory:cell.hiddenHolder'));
 
     await stubError(page, 'getLeaderboard', 'account_suspended');
-    await waitForText(page, t('safety:suspension.title'));
-    await saveScreenshot(page, 'suspended');
+    await captureScreen('suspended', t('safety:suspension.title'));
   },
 
   async captureBlockedList(context) {
-    const { openApp, saveScreenshot } = context;
-    const page = await openApp('sample');
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
     await pressControl(page, t('drives:settings'));
     await pressControl(page, t('safety:blockedList.title'));
-    await waitForText(page, t('safety:blockedList.empty.title'));
-    await saveScreenshot(page, 'list-empty');
+    await captureScreen('list-empty', t('safety:blockedList.empty.title'));
     await saveServerStates(context, page, 'list', 'listBlockedDrivers');
 
     await stubResponse(page, 'listBlockedDrivers', {
       rows: LISTED_DRIVERS.slice(0, 4),
       nextOffset: null,
     });
-    await waitForText(page, t('safety:blockedList.caption'));
-    await saveScreenshot(page, 'list');
+    await captureScreen('list', t('safety:blockedList.caption'));
     await pressControl(page, /Wanderwagon/);
-    await saveScreenshot(page, 'unblock');
+    await captureScreen('unblock', t('safety:report.action'));
   },
 
-  async captureLinks({ backend, openApp, saveScreenshot }) {
-    const session = await backend.createTestSession('no-profile@example.com');
-    const page = await openApp('empty', installation =>
+  async captureLinks(context) {
+    const session = await context.backend.createTestSession(
+      'no-profile@example.com',
+    );
+    const page = await context.openApp('empty', installation =>
       storeSession(installation, session),
     );
+    const captureScreen = createScreenCapture(context, page);
     await pressControl(page, t('drives:settings'));
     await pressControl(page, t('settings:about.title'));
     await scrollToText(page, '@hexmile.test');
-    await saveScreenshot(page, 'about');
+    await captureScreen('about', '@hexmile.test');
 
     await pressControl(page, t('back'));
     await pressControl(page, t('back'));
     await pressControl(page, t('account:access.profileMissing.action'));
     await fillField(page, t('account:profileForm.name'), 'sh1t driver');
     await pressControl(page, t('account:profileForm.create.submit'));
-    await waitForText(page, t('account:errors.name_not_allowed'));
-    await saveScreenshot(page, 'name-refused');
+    await captureScreen('name-refused', t('account:errors.name_not_allowed'));
   },
 };

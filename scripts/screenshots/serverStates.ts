@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { Page, Route } from 'playwright-core';
 import {
   apiRoutes,
@@ -9,8 +10,19 @@ import {
 } from '../../common/api';
 import { SERVER_QUERY_KEY } from '../../src/services/api/serverQueries';
 import type { Settings } from '../../src/shared/types/settings';
-import { setOnline } from '../../test/support/browser/pageActions';
+import { setOnline, waitForText } from '../../test/support/browser/pageActions';
 import type { ScenarioContext } from './scenario';
+
+/** Returns a function that saves a screenshot of `page` once it shows `expectedText`. */
+export function createScreenCapture(
+  { saveScreenshot }: ScenarioContext,
+  page: Page,
+) {
+  return async (name: string, expectedText: string | RegExp): Promise<void> => {
+    await waitForText(page, expectedText);
+    await saveScreenshot(page, name);
+  };
+}
 
 /** Passes the requests of `routeName` to `handleRequest`, and discards their cached results. */
 async function interceptRoute(
@@ -70,12 +82,16 @@ export function saveSettings(
 
 /** Captures the top screen in device-only mode and signed out, and then restores its access. */
 export async function saveAccessStates(
-  { saveScreenshot }: ScenarioContext,
+  context: ScenarioContext,
   page: Page,
   screenName: string,
 ): Promise<void> {
+  const captureScreen = createScreenCapture(context, page);
   await saveSettings(page, { deviceOnly: true });
-  await saveScreenshot(page, `${screenName}-device-only`);
+  await captureScreen(
+    `${screenName}-device-only`,
+    t('account:access.deviceOnly.remedy'),
+  );
 
   const sessionStore = await page.evaluateHandle(
     () => window.hexmilePreview.services.sessionStore,
@@ -83,7 +99,10 @@ export async function saveAccessStates(
   const signedInState = await sessionStore.evaluate(store => store.getState());
   await sessionStore.evaluate(store => store.saveState({ account: null }));
   await saveSettings(page, { deviceOnly: false });
-  await saveScreenshot(page, `${screenName}-signed-out`);
+  await captureScreen(
+    `${screenName}-signed-out`,
+    t('account:access.signedOut.remedy'),
+  );
   await sessionStore.evaluate(
     (store, state) => store.saveState(state),
     signedInState,
@@ -97,17 +116,23 @@ export async function saveServerStates(
   screenName: string,
   routeName: RouteName,
 ): Promise<void> {
-  const { saveScreenshot } = context;
+  const captureScreen = createScreenCapture(context, page);
   await setOnline(page, false);
-  await saveScreenshot(page, `${screenName}-offline`);
+  await captureScreen(
+    `${screenName}-offline`,
+    new RegExp(t('account:query.offline', { age: '.+' })),
+  );
   await setOnline(page, true);
 
   // A request stays pending if its handler does not answer it.
   await interceptRoute(page, routeName, () => {});
-  await saveScreenshot(page, `${screenName}-loading`, { isLoading: true });
+  await page.getByRole('progressbar').first().waitFor();
+  await context.saveScreenshot(page, `${screenName}-loading`, {
+    isLoading: true,
+  });
 
   await stubError(page, routeName, 'internal_error');
-  await saveScreenshot(page, `${screenName}-error`);
+  await captureScreen(`${screenName}-error`, t('account:query.errorTitle'));
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await saveAccessStates(context, page, screenName);

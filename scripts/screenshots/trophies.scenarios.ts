@@ -10,7 +10,12 @@ import {
 import { openProfile } from './accountActions';
 import { LONG_NAME_CITIES } from './extremeValues';
 import type { Scenarios } from './scenario';
-import { saveServerStates, saveSettings, stubResponse } from './serverStates';
+import {
+  createScreenCapture,
+  saveServerStates,
+  saveSettings,
+  stubResponse,
+} from './serverStates';
 
 const [CITY] = LONG_NAME_CITIES;
 const SEASON = { seasonId: '2026-11', awardedAt: '2026-12-01T00:00:00Z' };
@@ -44,35 +49,43 @@ function scrollToShelf(page: Page): Promise<void> {
 
 export const scenarios: Scenarios = {
   async captureShelfAndRecap(context) {
-    const { openApp, saveScreenshot } = context;
-    const page = await openApp('sample');
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
     await openProfile(page);
     await scrollToShelf(page);
-    await saveScreenshot(page, 'shelf');
+    await captureScreen('shelf', t('trophies:kinds.city_top_area.name'));
     for (const kind of TROPHY_KINDS) {
       await pressControl(page, new RegExp(t(`trophies:kinds.${kind}.name`)));
-      await saveScreenshot(page, kind.replaceAll('_', '-'));
+      await captureScreen(
+        kind.replaceAll('_', '-'),
+        t(`trophies:kinds.${kind}.rule`),
+      );
       await pressControl(page, t('close'));
     }
     await stubResponse(page, 'listTrophies', { trophies: [] });
     await waitForText(page, t('trophies:notWon'));
     await scrollToShelf(page);
-    await saveScreenshot(page, 'shelf-empty');
+    await captureScreen('shelf-empty', t('trophies:notWon'));
 
     await pressControl(page, new RegExp(t('trophies:recap.title')));
-    await saveScreenshot(page, 'recap');
+    await captureScreen('recap', t('trophies:recap.nextSeason'));
     await saveServerStates(context, page, 'recap', 'getSeasonRecap');
 
     await saveSettings(page, { units: 'mi' });
     await stubRecap(page, {});
-    await saveScreenshot(page, 'recap-champion');
+    await captureScreen('recap-champion', t('trophies:recap.headlines.first'));
+    await stubRecap(page, { trophies: [] });
+    await captureScreen(
+      'recap-hidden',
+      t('trophies:recap.missingTrophy.hidden.title'),
+    );
     await stubRecap(page, {
       city: null,
       cityRank: null,
       worldRank: 104_729,
       trophies: [],
     });
-    await saveScreenshot(page, 'recap-no-city');
+    await captureScreen('recap-no-city', t('trophies:recap.headlines.ranked'));
     await stubRecap(page, {
       cellCount: 0,
       areaM2: 0,
@@ -80,8 +93,8 @@ export const scenarios: Scenarios = {
       worldRank: null,
       trophies: [],
     });
-    await saveScreenshot(page, 'recap-unranked');
+    await captureScreen('recap-unranked', t('trophies:recap.noCells'));
     await stubResponse(page, 'getSeasonRecap', { recap: null });
-    await saveScreenshot(page, 'recap-empty');
+    await captureScreen('recap-empty', t('trophies:recap.empty.title'));
   },
 };

@@ -16,6 +16,7 @@ import { DriveDetailScreen, RouteMapScreen } from '../features/drives';
 import { FriendsScreen, HeadToHeadScreen } from '../features/friends';
 import { GarageScreen } from '../features/garage';
 import { SearchScreen } from '../features/history';
+import { InvitationPrompt, InvitationScreen } from '../features/invitations';
 import {
   CityStandingsScreen,
   LeaderboardsScreen,
@@ -98,6 +99,7 @@ export function RootNavigator() {
         <Stack.Screen name="Clubs" component={ClubsScreen} />
         <Stack.Screen name="Club" component={ClubScreen} />
         <Stack.Screen name="CreateClub" component={CreateClubScreen} />
+        <Stack.Screen name="Invitation" component={InvitationScreen} />
         <Stack.Screen name="SeasonRecap" component={SeasonRecapScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
@@ -114,6 +116,7 @@ export function RootNavigator() {
         <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
       <SignInLinkListener />
+      <InvitationPrompt />
     </NavigationContainer>
   );
 }

@@ -13,6 +13,7 @@ import {
   invalidateLocalQueries,
 } from '../shared/utils/queryClient';
 import { createCellHistoryStore } from '../store/cellHistoryStore';
+import { createInvitationStore } from '../store/invitationStore';
 import { createRecordingStore } from '../store/recordingStore';
 import { createSettingsStore } from '../store/settingsStore';
 import { createToastStore } from '../store/toastStore';
@@ -40,6 +41,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
   initializeI18n(resolveLocale(platform.deviceLocale));
   const core = createCoreServices(platform);
   const accountServices = createAccountServices(core);
+  const invitationStore = createInvitationStore(core.keyValueStore);
   const permissionServices = createPermissionServices(core);
   const indexBackfill = createIndexBackfill(core);
   const recorder = createRecorder({
@@ -62,6 +64,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
     await Promise.all([
       migrateDatabase(core.database),
       core.settingsStore.loadState(),
+      invitationStore.loadState(),
     ]);
     await Promise.all([accountServices.start(), permissionServices.start()]);
     // The recorder reads the settings and the account ID, so it starts after them.
@@ -83,6 +86,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
     ...core,
     ...accountServices,
     ...permissionServices,
+    invitationStore,
     recorder,
     start: ensureStarted,
     async resetDatabase() {

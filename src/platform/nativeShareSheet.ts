@@ -54,5 +54,9 @@ export function createNativeShareSheet(): ShareSheet {
         );
       }
     },
+
+    async shareText(message) {
+      await Share.open({ message, failOnCancel: false });
+    },
   };
 }

@@ -7,6 +7,7 @@ import type {
 } from '../shared/types/accountServices';
 import type { PlatformServices } from '../shared/types/platformServices';
 import type { Recorder } from '../shared/types/recorder';
+import type { InvitationStore } from '../store/invitationStore';
 import type { OnboardingStore } from '../store/onboardingStore';
 import type { PermissionStore } from '../store/permissionStore';
 import type { RecordingStore } from '../store/recordingStore';
@@ -63,6 +64,7 @@ export type AccountDependencies = Pick<
 
 export interface AppServices
   extends CoreServices, AccountServices, PermissionServices, ServiceLifecycle {
+  invitationStore: InvitationStore;
   recorder: Recorder;
   /** Archives a corrupt database, and starts the services on an empty one. */
   resetDatabase(): Promise<void>;

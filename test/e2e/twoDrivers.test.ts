@@ -78,19 +78,46 @@ async function driveThroughCrossing(
   expect(uploadResponse.ok()).toBe(true);
 }
 
+/** Opens the inviter's last shared link in a browser, and passes its button's link to the invitee's app. */
+async function followInvitation(
+  inviter: Page,
+  invitee: Page,
+  expectedHeadline: string,
+): Promise<void> {
+  const sharedText = await inviter.evaluate(() =>
+    window.hexmilePreview.platform.shareSheet.sharedTexts.at(-1)!,
+  );
+  const landingPage = await invitee.context().newPage();
+  await landingPage.goto(
+    new URL(sharedText.split(' ').at(-1)!, invitee.url()).href,
+  );
+  await waitForText(landingPage, expectedHeadline);
+  const appUrl = await landingPage
+    .getByRole('link', { name: 'Open in Hexmile' })
+    .getAttribute('href');
+  await landingPage.close();
+  await invitee.evaluate(
+    url => window.hexmilePreview.platform.appLinks.openUrl(url),
+    appUrl!,
+  );
+}
+
 async function createFriendship(ana: Page, bruno: Page): Promise<void> {
   await pressControl(ana, 'Friends');
-  await ana.getByLabel('Search drivers by name').fill('bru');
-  await pressControl(ana, 'Add bruno');
-  await waitForText(ana, 'Requested');
+  await pressControl(ana, 'Invite a friend');
   await goBack(ana);
 
-  await pressControl(bruno, /^Friends/);
-  await pressControl(bruno, 'Accept ana');
-  await waitForText(bruno, 'Your friends');
+  await followInvitation(ana, bruno, 'ana challenges you');
+  await pressControl(bruno, 'Add friend');
+  await waitForText(bruno, 'Waiting for ana');
+  await goBack(bruno);
 
-  await pressControl(ana, 'Friends');
+  await pressControl(ana, /^Friends/);
+  await pressControl(ana, 'Accept bruno');
   await waitForText(ana, 'Your friends');
+
+  await pressControl(bruno, 'Friends');
+  await waitForText(bruno, 'Your friends');
   await Promise.all([goBack(ana), goBack(bruno)]);
 }
 
@@ -100,16 +127,16 @@ async function createSharedClub(ana: Page, bruno: Page): Promise<void> {
   await ana.getByLabel('Club name').fill(CLUB_NAME);
   await pressControl(ana, 'Create club');
   await waitForText(ana, 'You own this club');
+  await pressControl(ana, 'Invite to the club');
   await goBack(ana);
 
-  await pressControl(bruno, 'Clubs');
-  await pressControl(bruno, new RegExp(CLUB_NAME));
+  await followInvitation(ana, bruno, `Hold the map with ${CLUB_NAME}`);
   await pressControl(bruno, 'Join club');
   await waitForLabel(bruno, 'Members, 2');
 
   await pressControl(ana, new RegExp(CLUB_NAME));
   await waitForLabel(ana, 'Members, 2');
-  await Promise.all([goBack(ana, 2), goBack(bruno, 2)]);
+  await Promise.all([goBack(ana, 2), goBack(bruno)]);
 }
 
 async function readCrossingCellPanel(page: Page): Promise<string | null> {

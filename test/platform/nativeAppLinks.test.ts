@@ -23,6 +23,17 @@ it.each([
   },
 );
 
+it('returns the URL of an iOS scene to every reader', async () => {
+  jest
+    .mocked(NativeAppEnvironment.consumeLaunchUrl)
+    .mockResolvedValue(null)
+    .mockResolvedValueOnce(SIGN_IN_URL);
+  const appLinks = createNativeAppLinks();
+  expect(
+    await Promise.all([appLinks.getInitialUrl(), appLinks.getInitialUrl()]),
+  ).toEqual([SIGN_IN_URL, SIGN_IN_URL]);
+});
+
 it('forwards URLs until the listener unsubscribes', () => {
   jest
     .mocked(Linking.addEventListener)

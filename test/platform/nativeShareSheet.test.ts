@@ -91,3 +91,11 @@ it('deletes files that are more than an hour old at startup', async () => {
     [`/cache/shared/${expiredMs}`],
   ]);
 });
+
+it('shares text as one message, without failing on cancellation', async () => {
+  await createNativeShareSheet().shareText('Join me: https://hexmile.test');
+  expect(Share.open).toHaveBeenCalledWith({
+    message: 'Join me: https://hexmile.test',
+    failOnCancel: false,
+  });
+});

@@ -105,29 +105,29 @@ function renderAvatar(
 </g>`;
 }
 
-/** Two routes that end side by side: the inviter's in `color`, and the visitor's. */
+/** Two routes that end side by side: the visitor's, and the inviter's in `color`. */
 export function renderInvitationArtwork(
   inviterName: string | null,
   color: ColorName,
 ): string {
-  const inviterCellCenters = ['63 252', '84 216', '126 216', '147 180'];
-  const visitorCellCenters = ['378 216', '336 216', '315 180', '294 144'];
+  const leftCellCenters = ['63 252', '84 216', '126 216', '147 180'];
+  const rightCellCenters = ['378 216', '336 216', '315 180', '294 144'];
   return renderArtwork(
     [
       renderRoute(
         'M63 252C72 226 84 216 106 216S147 208 147 170V130',
-        inviterCellCenters,
-        color,
+        leftCellCenters,
+        'accent',
       ),
       renderRouteStart(63, 252),
       renderRoute(
         'M378 216H356C316 216 320 176 294 144',
-        visitorCellCenters,
-        'accent',
+        rightCellCenters,
+        color,
       ),
       renderRouteStart(378, 216),
-      renderAvatar('158 120', inviterName, color),
-      renderAvatar('282 120', null, 'accent'),
+      renderAvatar('158 120', null, 'accent'),
+      renderAvatar('282 120', inviterName, color),
     ].join('\n'),
   );
 }

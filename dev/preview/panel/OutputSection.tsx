@@ -35,7 +35,27 @@ function FileSection({ title, files }: { title: string; files: SharedFile[] }) {
   );
 }
 
-/** Shows what the app has handed to the system: notifications, photos and shared files. */
+/** The text ends with its link. */
+function InvitationSection({ platform }: OutputSectionProps) {
+  const text = platform.shareSheet.sharedTexts.at(-1);
+  const url = text?.split(' ').at(-1);
+  return (
+    url && (
+      <section>
+        <h2>Shared invitation</h2>
+        <p>{text}</p>
+        <a href={url} target="_blank">
+          Open the web page
+        </a>
+        <button onClick={() => platform.appLinks.openUrl(url)}>
+          Open in the app
+        </button>
+      </section>
+    )
+  );
+}
+
+/** Shows what the app has handed to the system: notifications, invitations, photos and shared files. */
 export function OutputSection({ platform }: OutputSectionProps) {
   const { notifications } = platform;
   const notification =
@@ -64,6 +84,7 @@ export function OutputSection({ platform }: OutputSectionProps) {
           )}
         </section>
       )}
+      <InvitationSection platform={platform} />
       <FileSection title="Photo library" files={savedImages} />
       <FileSection
         title="Share sheet"

@@ -1,3 +1,3 @@
-export { ClubScreen } from './screens/ClubScreen';
+export { ClubPage, ClubScreen } from './screens/ClubScreen';
 export { ClubsScreen } from './screens/ClubsScreen';
 export { CreateClubScreen } from './screens/CreateClubScreen';

@@ -1,3 +1,4 @@
 export { SeasonRecapPrompt } from './components/SeasonRecapPrompt';
+export { TrophyCounts } from './components/TrophyCounts';
 export { TrophyShelf } from './components/TrophyShelf';
 export { SeasonRecapScreen } from './screens/SeasonRecapScreen';

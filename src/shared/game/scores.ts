@@ -5,13 +5,14 @@ import type { Quantity } from '../utils/quantityFormatters';
 
 export type ScoreDimension = 'distance' | 'area' | 'count';
 
+export type ScoreFormatters = Pick<
+  Formatters,
+  'formatArea' | 'formatDistance' | 'formatNumber'
+>;
+
 /** Formats a value in metres, in square metres or without a unit. */
 export function formatScore(
-  {
-    formatArea,
-    formatDistance,
-    formatNumber,
-  }: Pick<Formatters, 'formatArea' | 'formatDistance' | 'formatNumber'>,
+  { formatArea, formatDistance, formatNumber }: ScoreFormatters,
   dimension: ScoreDimension,
   score: number,
 ): Quantity {
@@ -20,6 +21,16 @@ export function formatScore(
     return { value, unit: '', text: value };
   }
   return dimension === 'area' ? formatArea(score) : formatDistance(score);
+}
+
+export function formatCellCount(
+  { formatNumber }: Pick<Formatters, 'formatNumber'>,
+  cellCount: number,
+): Pick<Quantity, 'value' | 'unit'> {
+  return {
+    value: formatNumber(cellCount),
+    unit: t('cellUnit', { ns: 'clubs', count: cellCount }),
+  };
 }
 
 const MEDAL_COLORS = ['gold', 'silver', 'bronze'] as const;

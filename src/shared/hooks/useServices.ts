@@ -10,3 +10,8 @@ export function useServices(): AppServices {
   }
   return services;
 }
+
+/** Returns the base URL of the server's web pages, without a trailing slash. */
+export function useServerUrl(): string {
+  return useServices().configuration.apiBaseUrl.replace(/\/+$/, '');
+}

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Invitation } from '../../../common/invitations';
 import type { DriveEventType } from './driveStatistics';
 import type { LabeledDayRange } from './history';
 import type { Period } from './periodStatistics';
@@ -21,11 +22,13 @@ export type RootStackParamList = {
   Territory: { tab: 'season' | 'allTime' } | undefined;
   Leaderboards: undefined;
   CityStandings: undefined;
+  ClubStandings: undefined;
   Friends: undefined;
   HeadToHead: { userId: string };
   Clubs: undefined;
   Club: { clubId: string };
   CreateClub: undefined;
+  Invitation: Invitation;
   SeasonRecap: undefined;
   /** `token` comes from a sign-in link. */
   SignIn: { token: string } | undefined;

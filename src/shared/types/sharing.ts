@@ -30,4 +30,6 @@ export interface ShareSheet {
     mimeType: string,
     fileName?: string,
   ): Promise<boolean>;
+  /** Opens the system share sheet with plain text. Cancellation also resolves. */
+  shareText(text: string): Promise<void>;
 }

@@ -54,6 +54,12 @@ describe('club page', () => {
     expect(server.listRequests('joinClub')).toHaveLength(1);
   });
 
+  it('labels one member in the singular', async () => {
+    await openClubAs('none');
+
+    expect(screen.getByLabelText('Member, 1')).toBeOnTheScreen();
+  });
+
   it('ranks the driver after joining', async () => {
     await openClubAs('none');
 

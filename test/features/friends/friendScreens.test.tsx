@@ -167,6 +167,18 @@ describe('incoming requests', () => {
   });
 });
 
+it("shows a friend's cells and distance of the season on their row", async () => {
+  const { platform, ana, bruno } = await setUpDrivers();
+  await createFriendship(ana, bruno);
+  await bruno.uploadDrive({ distanceM: 12_000, cellIds: createCellIds(7) });
+
+  await openHomeLink(platform, 'Friends');
+
+  expect(
+    await screen.findByRole('button', { name: /Bruno/ }),
+  ).toHaveTextContent(/7 cells12.0 km/);
+});
+
 describe('head-to-head', () => {
   /** Ana drove yesterday and today. Bruno drove yesterday. */
   async function openHeadToHead() {

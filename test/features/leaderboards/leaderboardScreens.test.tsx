@@ -3,14 +3,12 @@ import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { LeaderboardRow, RouteResponse } from '../../../common/api';
 import { computeAreaM2 } from '../../../common/cells';
-import { findCityById } from '../../../common/cities';
 import { DAY_MS } from '../../../common/units';
 import { createSettingsStore } from '../../../src/store/settingsStore';
 import { createTestDriver } from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { createTestPlatform } from '../../support/createTestPlatform';
 import {
-  BUENOS_AIRES_CITY_ID,
   getPinnedRowLabel,
   listRankedLabels,
   openHomeLink,
@@ -79,6 +77,18 @@ describe('leaderboards', () => {
 
     await screen.findByText('No drivers yet for this selection.');
     expect(getPinnedRowLabel()).toBe('Not ranked yet, You, 0 km²');
+  });
+
+  it('tells a champion without a drive in the period how to be ranked', async () => {
+    const { board, platform } = await setUpRival();
+    await openHomeLink(platform, 'Leaderboards');
+    await screen.findByText('Bruno');
+    board.ownRow.value = 2;
+
+    await pressControl('Trophies', 'radio');
+
+    await screen.findByText('Drive to be ranked');
+    expect(getPinnedRowLabel()).toBe('Drive to be ranked, You, 2');
   });
 
   it('requests the selected scope, metric and period with the local date', async () => {
@@ -196,51 +206,6 @@ describe('a failed request for the next page', () => {
       'Rank 1, Bruno, 2.1 km²',
       'Rank 2, Carla, 0.8 km²',
     ]);
-  });
-});
-
-describe('city standings', () => {
-  function createCityTotals(rank: number, cellCount: number) {
-    return {
-      rank,
-      cellCount,
-      areaM2: computeAreaM2(cellCount),
-      driverCount: 1,
-    };
-  }
-
-  beforeEach(async () => {
-    const { server, driver, platform } = await setUpRival();
-    const leadingRow = {
-      ...createCityTotals(1, 40),
-      city: (await findCityById(BUENOS_AIRES_CITY_ID))!,
-      countryName: 'Argentina',
-    };
-    const ownRow = {
-      ...createCityTotals(2, 20),
-      city: driver.account.profile!.city!,
-      countryName: 'Uruguay',
-    };
-    server.fixtures.getCityStandings = {
-      seasonId: '2027-01',
-      rows: [leadingRow, ownRow],
-      ownRow,
-      nextOffset: null,
-    };
-    await openHomeLink(platform, 'Leaderboards');
-    await pressControl('City standings');
-    await screen.findByLabelText(/^Rank 1, Buenos Aires/);
-  });
-
-  it('marks the own city', () => {
-    expect(listRankedLabels()).toEqual([
-      'Rank 1, Buenos Aires, Argentina, 1 driver, 4.2 km²',
-      'Rank 2, Montevideo, Your city, 1 driver, 2.1 km²',
-    ]);
-  });
-
-  it('states the deficit to the city above', () => {
-    expect(screen.getByText('20 cells behind Buenos Aires')).toBeOnTheScreen();
   });
 });
 

@@ -105,6 +105,17 @@ describe('season recap', () => {
     expect(await screen.findByText('You came out on top')).toBeOnTheScreen();
   });
 
+  it('tells a hidden driver why rank 1 won no trophy', async () => {
+    advanceToNextSeason(1);
+    server.fixtures.getSeasonRecap!.recap!.trophies = [];
+
+    await renderApp(platform);
+
+    expect(
+      await screen.findByText('No trophy, because you were hidden'),
+    ).toBeOnTheScreen();
+  });
+
   it('does not open again after a restart', async () => {
     await setUpSeenRecap();
 

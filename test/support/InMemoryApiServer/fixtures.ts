@@ -15,7 +15,14 @@ export const CAR_MODELS: CarModel[] = [
 export const DEFAULT_FIXTURES: Fixtures = {
   listCarModels: { carModels: CAR_MODELS },
   listFriends: { friends: [], incomingRequests: [], outgoingRequests: [] },
-  getFriendRelation: { relation: 'none' },
+  getDriver: {
+    userId: '00000000-0000-4000-8000-000000000000',
+    displayName: 'Bruno',
+    car: null,
+    relation: 'none',
+    isBlocked: false,
+    standing: null,
+  },
   getSupportContact: { email: 'support@hexmile.test' },
   searchClubs: { clubs: [], ownClub: null },
   getSeasonRecap: { recap: null },

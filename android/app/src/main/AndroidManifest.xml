@@ -65,12 +65,14 @@
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="https" android:host="${appLinkHost}" android:path="/sign-in" />
+                <data android:scheme="https" android:host="${appLinkHost}" android:path="/invite" />
             </intent-filter>
             <intent-filter>
                 <action android:name="android.intent.action.VIEW" />
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="hexmile" android:host="sign-in" />
+                <data android:scheme="hexmile" android:host="invite" />
             </intent-filter>
         </activity>
 

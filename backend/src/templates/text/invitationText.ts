@@ -3,12 +3,12 @@ import type { Language } from '../../../../common/api';
 const EN = {
   label: 'You’re invited',
   driver: {
-    headline: '{name} challenges you for the map',
+    headline: '{name} challenges you to claim the map',
     introduction:
       'Hexmile turns everyday drives into territory. Add each other as friends and see who holds more when the month ends.',
   },
   anonymous: {
-    headline: 'Take on a friend for the map',
+    headline: 'Who will hold the map?',
     introduction:
       'Hexmile turns everyday drives into territory. Open this invitation in the app to carry on.',
   },
@@ -58,7 +58,7 @@ export const INVITATION_TEXT: Record<Language, typeof EN> = {
         'Hexmile convierte los viajes de cada día en territorio. Agréguense como amigos y vean quién tiene más a fin de mes.',
     },
     anonymous: {
-      headline: 'Te desafían a conquistar el mapa',
+      headline: '¿Quién se quedará con el mapa?',
       introduction:
         'Hexmile convierte los viajes de cada día en territorio. Abre esta invitación en la app para continuar.',
     },

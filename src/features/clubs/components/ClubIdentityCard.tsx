@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/Text';
 import { TintedCard } from '../../../shared/components/TintedCard';
 import { spacing } from '../../../shared/constants/theme';
-import { selectCrest } from '../utils/selectCrest';
-import { ClubCrest } from './ClubCrest';
+import { selectCrest } from '../../../shared/game/selectCrest';
+import { ClubCrest } from '../../../shared/game/ClubCrest';
 
 interface ClubIdentityCardProps {
   /** An empty name shows a placeholder. */

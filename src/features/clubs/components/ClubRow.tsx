@@ -6,36 +6,46 @@ import { NumberText } from '../../../shared/components/NumberText';
 import { RowCard } from '../../../shared/components/RowCard';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
+import { ClubCrest } from '../../../shared/game/ClubCrest';
+import { formatCellCount } from '../../../shared/game/scores';
+import { selectCrest } from '../../../shared/game/selectCrest';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { selectCrest } from '../utils/selectCrest';
-import { ClubCrest } from './ClubCrest';
+import { RankNumber } from '../../leaderboards';
 
 interface ClubRowProps {
-  club: ClubSummary;
+  club: ClubSummary & { rank?: number };
+  isOwn?: boolean;
   onPress(clubId: string): void;
 }
 
 export const ClubRow = memo(function ClubRowContent({
   club,
+  isOwn = false,
   onPress,
 }: ClubRowProps) {
   const { t } = useTranslation('clubs');
-  const { formatNumber } = useFormatters();
+  const { value, unit } = formatCellCount(useFormatters(), club.cellCount);
 
   return (
     <RowCard onPress={() => onPress(club.id)}>
-      <ClubCrest crest={selectCrest(club.name, false)} size={48} />
+      {club.rank !== undefined && <RankNumber rank={club.rank} />}
+      <ClubCrest crest={selectCrest(club.name, isOwn)} size={48} />
       <View style={styles.text}>
         <Text variant="row" numberOfLines={1}>
           {club.name}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {`${t('memberCount', { count: club.memberCount })} · ${club.city.name}`}
+        <Text
+          variant="caption"
+          color={isOwn ? 'clubCellColor' : 'textSecondary'}
+          numberOfLines={1}
+        >
+          {`${t('memberCount', { count: club.memberCount })} · ${isOwn ? t('sections.ownClub') : club.city.name}`}
         </Text>
       </View>
       <NumberText
-        value={formatNumber(club.cellCount)}
-        unit={t('cellUnit', { count: club.cellCount })}
+        value={value}
+        // The heading of a ranking names the unit.
+        unit={club.rank === undefined ? unit : undefined}
         size={21}
         style={styles.cellCount}
       />

@@ -13,9 +13,15 @@ export function ClubTotals({ club }: ClubTotalsProps) {
   const { t } = useTranslation('clubs');
   const { formatArea, formatNumber } = useFormatters();
   const totals = [
-    { label: t('totals.cells'), value: formatNumber(club.cellCount) },
+    {
+      label: t('totals.cells', { count: club.cellCount }),
+      value: formatNumber(club.cellCount),
+    },
     { label: t('totals.area'), ...formatArea(club.areaM2) },
-    { label: t('totals.members'), value: formatNumber(club.memberCount) },
+    {
+      label: t('totals.members', { count: club.memberCount }),
+      value: formatNumber(club.memberCount),
+    },
   ];
 
   return (

@@ -26,9 +26,14 @@ const ACTIONS_BY_ROLE: Record<Club['viewerRole'], ClubAction[]> = {
   none: ['report'],
 };
 
-export function ClubScreen({ route }: ScreenProps<'Club'>) {
+interface ClubPageProps {
+  clubId: string;
+  title: string;
+}
+
+export function ClubPage({ clubId, title }: ClubPageProps) {
   const { t } = useTranslation(['clubs', 'safety']);
-  const query = useClub(route.params.clubId);
+  const query = useClub(clubId);
   const club = isPermanentRejection(query.error) ? undefined : query.data;
   const [selectedAction, setSelectedAction] = useState<ClubAction | null>(null);
   const actions = club ? ACTIONS_BY_ROLE[club.viewerRole] : [];
@@ -40,7 +45,7 @@ export function ClubScreen({ route }: ScreenProps<'Club'>) {
 
   return (
     <GameScreen
-      title={t('club.title')}
+      title={title}
       isScrollable={false}
       gate={{
         icon: 'shield-star',
@@ -82,4 +87,9 @@ export function ClubScreen({ route }: ScreenProps<'Club'>) {
       )}
     </GameScreen>
   );
+}
+
+export function ClubScreen({ route }: ScreenProps<'Club'>) {
+  const { t } = useTranslation('clubs');
+  return <ClubPage clubId={route.params.clubId} title={t('club.title')} />;
 }

@@ -3,6 +3,7 @@ import type { Driver } from '../../../../common/api';
 import { MessageState } from '../../../shared/components/MessageState';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { ServerList } from '../../../shared/game/ServerList';
+import { useInviteAction } from '../../../shared/game/useInviteAction';
 import { useDriverSearch } from '../hooks/friendQueries';
 import { FriendRow } from './FriendRow';
 
@@ -16,6 +17,7 @@ export function DriverSearchResults({
   onDriverPress,
 }: DriverSearchResultsProps) {
   const { t } = useTranslation('friends');
+  const inviteAction = useInviteAction();
   const query = useDriverSearch(searchText);
   const drivers = query.data?.drivers ?? [];
 
@@ -38,6 +40,7 @@ export function DriverSearchResults({
           icon="account-search"
           title={t('noResults.title')}
           message={t('noResults.message')}
+          action={{ ...inviteAction, variant: 'secondary' }}
         />
       ) : (
         <SectionHeading title={t('sections.results')} />

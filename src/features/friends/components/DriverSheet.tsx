@@ -1,109 +1,60 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { Driver, FriendRelation } from '../../../../common/api';
-import { Button } from '../../../shared/components/Button';
-import { ErrorNotice } from '../../../shared/components/ErrorNotice';
-import { HexAvatar } from '../../../shared/components/HexAvatar';
+import { hasErrorCode } from '../../../services/api/ApiError';
+import { Notice } from '../../../shared/components/Notice';
 import { ServerQueryView } from '../../../shared/components/ServerQueryView';
-import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
-import { radii, sizes, spacing } from '../../../shared/constants/theme';
-import { useInlineApiAction } from '../../../shared/hooks/useApiAction';
-import { formatCarName } from '../../../shared/utils/drivers';
 import { DriverSafetySheet } from '../../safety';
-import {
-  useFriendRelation,
-  useFriendRequestUpdate,
-  type FriendRequestAction,
-} from '../hooks/friendQueries';
+import { useDriver } from '../hooks/friendQueries';
+import { DriverCard, DriverCardSkeleton } from './DriverCard';
+import { RelationButtons } from './RelationButtons';
 
-interface DriverSheetProps {
-  driver: Driver;
-  onClose(): void;
-}
+type DriverSheetProps = Pick<
+  ComponentProps<typeof DriverSafetySheet>,
+  'driver' | 'initialStep' | 'onBlocked' | 'onClose'
+>;
 
-const AVATAR_SIZE = 64;
-
-const ACTIONS_BY_RELATION: Record<FriendRelation, FriendRequestAction[]> = {
-  none: ['send'],
-  incoming: ['accept', 'decline'],
-  outgoing: ['cancel'],
-  friend: [],
-};
-
-function RelationDetails({
-  driver,
-  relation,
-  onClose,
-}: DriverSheetProps & { relation: FriendRelation }) {
+function SheetDetails({ driver, onClose }: DriverSheetProps) {
   const { t } = useTranslation('friends');
-  const { updateRequest, isActionPending } = useFriendRequestUpdate(
-    driver,
-    onClose,
-  );
-  const { run, errorMessage } = useInlineApiAction(updateRequest);
+  const query = useDriver(driver.userId);
 
+  if (hasErrorCode(query.error, 'not_found') || query.data?.isBlocked) {
+    return (
+      <Notice
+        icon="account-off"
+        color="textSecondary"
+        message={t('driver.notFound')}
+      />
+    );
+  }
   return (
-    <>
-      <View style={styles.summary}>
-        <HexAvatar name={driver.displayName} size={AVATAR_SIZE} />
-        <View style={styles.text}>
-          {driver.car && <Text variant="row">{formatCarName(driver.car)}</Text>}
-          <Text variant="caption" color="textSecondary">
+    <ServerQueryView isCompact query={query} skeleton={<DriverCardSkeleton />}>
+      {({ relation, standing }) => (
+        <>
+          <DriverCard
+            car={driver.car}
+            standing={standing}
+            onClubPress={onClose}
+          />
+          <Text variant="caption" color="textSecondary" align="center">
             {t(`relations.${relation}`)}
           </Text>
-        </View>
-      </View>
-      <ErrorNotice message={errorMessage} />
-      {ACTIONS_BY_RELATION[relation].map(action => (
-        <Button
-          key={action}
-          label={t(`actions.${action}.label`)}
-          variant={
-            action === 'send' || action === 'accept' ? 'primary' : 'secondary'
-          }
-          isLoading={isActionPending(action)}
-          onPress={() => run(action)}
-        />
-      ))}
-    </>
+          <RelationButtons
+            driver={driver}
+            relation={relation}
+            onSuccess={onClose}
+          />
+        </>
+      )}
+    </ServerQueryView>
   );
 }
 
 /** Shows another driver, with the friend request actions that apply. It is visible while mounted. */
-export function DriverSheet({ driver, onClose }: DriverSheetProps) {
-  const relationQuery = useFriendRelation(driver.userId);
+export function DriverSheet(props: DriverSheetProps) {
   return (
-    <DriverSafetySheet driver={driver} onClose={onClose}>
-      <ServerQueryView
-        isCompact
-        query={relationQuery}
-        skeleton={
-          <Skeleton style={styles.skeleton}>
-            <SkeletonBlock height={AVATAR_SIZE} />
-            <SkeletonBlock height={sizes.button} borderRadius={radii.full} />
-          </Skeleton>
-        }
-      >
-        {({ relation }) => (
-          <RelationDetails
-            driver={driver}
-            relation={relation}
-            onClose={onClose}
-          />
-        )}
-      </ServerQueryView>
+    <DriverSafetySheet {...props}>
+      <SheetDetails {...props} />
     </DriverSafetySheet>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.xs,
-  },
-  text: { flex: 1 },
-  skeleton: { gap: spacing.lg },
-});

@@ -8,6 +8,7 @@ import { MessageState } from '../../../shared/components/MessageState';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { mergePageRows } from '../../../shared/game/mergePageRows';
 import { ServerList } from '../../../shared/game/ServerList';
+import { useInviteAction } from '../../../shared/game/useInviteAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useProfile } from '../../../shared/hooks/useSession';
 import { getUserId } from '../../../shared/utils/drivers';
@@ -17,6 +18,7 @@ import {
 } from '../hooks/friendQueries';
 import { buildFriendListItems } from '../utils/friendListItems';
 import { FriendRow } from './FriendRow';
+import { InviteRow } from './InviteRow';
 
 interface FriendSectionsProps {
   onDriverPress(driver: Driver): void;
@@ -27,6 +29,7 @@ export function FriendSections({ onDriverPress }: FriendSectionsProps) {
   const { t } = useTranslation(['friends', 'leaderboards']);
   const { formatNumber } = useFormatters();
   const profile = useProfile();
+  const inviteAction = useInviteAction();
   const query = useFriendList({ staleTime: 0 });
   const { pages, error, isFetching, loadNextPage } = useFurtherFriendRequests();
   const items = useMemo(() => {
@@ -44,7 +47,11 @@ export function FriendSections({ onDriverPress }: FriendSectionsProps) {
         return (
           <SectionHeading
             title={t(`sections.${item.relation}`)}
-            detail={formatNumber(item.driverCount)}
+            detail={
+              item.relation === 'friend'
+                ? t('leaderboards:periods.season.long')
+                : formatNumber(item.driverCount)
+            }
           />
         );
       case 'driver':
@@ -78,11 +85,14 @@ export function FriendSections({ onDriverPress }: FriendSectionsProps) {
       getItemType={item => item.type}
       renderItem={renderItem}
     >
-      {items.length === 0 && (
+      {items.length > 0 ? (
+        <InviteRow />
+      ) : (
         <MessageState
           icon="account-multiple-plus"
           title={t('empty.title')}
           message={t('empty.message', { name: profile?.displayName })}
+          action={inviteAction}
         />
       )}
     </ServerList>

@@ -5,11 +5,17 @@ import { Card, cardStyles } from '../../../shared/components/Card';
 import { Notice } from '../../../shared/components/Notice';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { spacing } from '../../../shared/constants/theme';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { compareStatistics, STATISTICS } from '../utils/compareStatistics';
 import { StatisticComparisonRow } from './StatisticComparisonRow';
 
 export function HeadToHeadCard({ own, friend }: HeadToHead) {
   const { t } = useTranslation('friends');
+  const comparisons = compareStatistics(
+    own.statistics,
+    friend.statistics,
+    useFormatters(),
+  );
   return (
     <>
       {own.statistics.driveCount + friend.statistics.driveCount === 0 && (
@@ -20,7 +26,7 @@ export function HeadToHeadCard({ own, friend }: HeadToHead) {
         />
       )}
       <Card style={styles.card}>
-        {compareStatistics(own.statistics, friend.statistics).map(statistic => (
+        {comparisons.map(statistic => (
           <StatisticComparisonRow
             key={statistic.name}
             statistic={statistic}

@@ -4,6 +4,7 @@ import type { Driver } from '../../../../common/api';
 import { HexAvatar } from '../../../shared/components/HexAvatar';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
 import { spacing } from '../../../shared/constants/theme';
 import {
   getLeadingSide,
@@ -18,11 +19,12 @@ interface ScoreboardProps {
   friend: Driver;
   /** Undefined until the statistics have loaded. */
   score: ComparisonValues | undefined;
+  onFriendPress(): void;
 }
 
 const AVATAR_SIZE = 76;
 
-function DriverColumn({
+function DriverSummary({
   driver,
   side,
 }: {
@@ -31,7 +33,7 @@ function DriverColumn({
 }) {
   const { name, carName } = useDriverLabels(driver);
   return (
-    <View style={styles.column}>
+    <>
       <HexAvatar
         name={driver.displayName}
         size={AVATAR_SIZE}
@@ -45,7 +47,7 @@ function DriverColumn({
           {carName}
         </Text>
       ) : null}
-    </View>
+    </>
   );
 }
 
@@ -79,11 +81,25 @@ function Score({ score }: Pick<ScoreboardProps, 'score'>) {
   );
 }
 
-export function Scoreboard({ own, friend, score }: ScoreboardProps) {
+export function Scoreboard({
+  own,
+  friend,
+  score,
+  onFriendPress,
+}: ScoreboardProps) {
+  const { t } = useTranslation('friends');
   return (
     <View style={styles.scoreboard}>
-      <DriverColumn driver={own} side="own" />
-      <DriverColumn driver={friend} side="rival" />
+      <View style={styles.column}>
+        <DriverSummary driver={own} side="own" />
+      </View>
+      <Touchable
+        aria-label={t('driverDetails', { name: friend.displayName })}
+        onPress={onFriendPress}
+        style={styles.column}
+      >
+        <DriverSummary driver={friend} side="rival" />
+      </Touchable>
       <View style={styles.scoreArea}>
         <Score score={score} />
       </View>
@@ -107,6 +123,7 @@ const styles = StyleSheet.create({
     height: AVATAR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    pointerEvents: 'box-none',
   },
   score: { alignItems: 'center' },
 });

@@ -2,7 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FRIEND_REQUEST_PAGE_SIZE, type Driver } from '../../../../common/api';
+import {
+  FRIEND_REQUEST_PAGE_SIZE,
+  type ListedDriver,
+} from '../../../../common/api';
 import type { Period } from '../../../../common/seasons';
 import { hasErrorCode } from '../../../services/api/ApiError';
 import { usePeriodQuery } from '../../../shared/game/usePeriodQuery';
@@ -12,10 +15,11 @@ import {
   useApiQuery,
   useServerRefetch,
 } from '../../../shared/hooks/useApiQuery';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useServerAccess } from '../../../shared/hooks/useSession';
 import { useToast } from '../../../shared/hooks/useToast';
-import { computeScore } from '../utils/compareStatistics';
+import { compareStatistics, computeScore } from '../utils/compareStatistics';
 import { countIncomingRequests } from '../utils/friendListItems';
 
 export function useFriendList(options?: {
@@ -55,9 +59,9 @@ export function useFurtherFriendRequests() {
   };
 }
 
-export function useFriendRelation(userId: string) {
+export function useDriver(userId: string) {
   return useApiQuery(
-    'getFriendRelation',
+    'getDriver',
     { params: { userId } },
     { isPersisted: false, staleTime: 0, gcTime: 0 },
   );
@@ -88,6 +92,7 @@ export function useHeadToHead(userId: string, period: Period) {
     { staleTime: 0 },
   );
   const { data: friendList } = useFriendList();
+  const formatters = useFormatters();
   const { data, error } = query;
 
   return {
@@ -96,7 +101,15 @@ export function useHeadToHead(userId: string, period: Period) {
     friend:
       data?.friend ??
       friendList?.friends.find(driver => driver.userId === userId),
-    score: data && computeScore(data.own.statistics, data.friend.statistics),
+    score:
+      data &&
+      computeScore(
+        compareStatistics(
+          data.own.statistics,
+          data.friend.statistics,
+          formatters,
+        ),
+      ),
     hasFriendshipEnded: hasErrorCode(error, 'not_friends'),
   };
 }
@@ -105,7 +118,7 @@ export type FriendRequestAction = 'send' | 'cancel' | 'accept' | 'decline';
 
 /** Changes the friend request between the signed-in driver and another driver. */
 export function useFriendRequestUpdate(
-  { userId, displayName }: Driver,
+  { userId, displayName: name, isHidden }: ListedDriver,
   onSuccess?: () => void,
 ) {
   const { t } = useTranslation('friends');
@@ -114,7 +127,10 @@ export function useFriendRequestUpdate(
   const request = { params: { userId } };
 
   function reportSuccess(action: FriendRequestAction) {
-    showToast(t(`actions.${action}.done`, { name: displayName }));
+    // `send` is the only action on a driver whose name is hidden.
+    showToast(
+      isHidden ? t('requestSent') : t(`actions.${action}.done`, { name }),
+    );
     onSuccess?.();
   }
 
@@ -125,7 +141,7 @@ export function useFriendRequestUpdate(
       request,
     );
     if (relation === 'friend') {
-      showToast(t('alreadyAccepted', { name: displayName }), 'info');
+      showToast(t('alreadyAccepted', { name }), 'info');
       onSuccess?.();
     } else {
       reportSuccess(action);

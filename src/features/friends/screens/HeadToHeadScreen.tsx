@@ -9,7 +9,7 @@ import { useRefreshControl } from '../../../shared/game/useRefreshControl';
 import { useCloseScreen } from '../../../shared/hooks/useCloseScreen';
 import { useProfile } from '../../../shared/hooks/useSession';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { DriverSafetySheet } from '../../safety';
+import { DriverSheet } from '../components/DriverSheet';
 import {
   HeadToHeadCard,
   HeadToHeadSkeleton,
@@ -27,7 +27,7 @@ const MENU_ITEMS = [
   },
   { action: 'block', titleKey: 'safety:block.action', icon: 'cancel' },
 ] as const;
-type FriendAction = (typeof MENU_ITEMS)[number]['action'];
+type FriendAction = (typeof MENU_ITEMS)[number]['action'] | 'details';
 
 export function HeadToHeadScreen({
   navigation,
@@ -80,7 +80,12 @@ export function HeadToHeadScreen({
       ) : (
         <>
           {profile && friend && (
-            <Scoreboard own={profile} friend={friend} score={score} />
+            <Scoreboard
+              own={profile}
+              friend={friend}
+              score={score}
+              onFriendPress={() => setSelectedAction('details')}
+            />
           )}
           <SegmentedControl<Period>
             isProportional
@@ -109,15 +114,14 @@ export function HeadToHeadScreen({
           onClose={closeSheet}
         />
       )}
-      {friend &&
-        (selectedAction === 'report' || selectedAction === 'block') && (
-          <DriverSafetySheet
-            driver={friend}
-            initialStep={selectedAction}
-            onBlocked={closeScreen}
-            onClose={closeSheet}
-          />
-        )}
+      {friend && selectedAction && selectedAction !== 'remove' && (
+        <DriverSheet
+          driver={friend}
+          initialStep={selectedAction}
+          onBlocked={closeScreen}
+          onClose={closeSheet}
+        />
+      )}
     </GameScreen>
   );
 }

@@ -4,7 +4,11 @@ import {
   type ComparisonSide,
   type ComparisonValues,
 } from '../../../shared/game/comparison';
-import type { ScoreDimension } from '../../../shared/game/scores';
+import {
+  formatScore,
+  type ScoreDimension,
+  type ScoreFormatters,
+} from '../../../shared/game/scores';
 
 interface StatisticDefinition {
   name: keyof HeadToHeadStatistics;
@@ -25,25 +29,29 @@ export const STATISTICS: StatisticDefinition[] = [
   { name: 'trophyCount', dimension: 'count' },
 ];
 
+/** Two values that `formatters` displays alike are a tie, and are returned as equal. */
 export function compareStatistics(
   own: HeadToHeadStatistics,
   rival: HeadToHeadStatistics,
+  formatters: ScoreFormatters,
 ): StatisticComparison[] {
-  return STATISTICS.map(statistic => ({
-    ...statistic,
-    values: { own: own[statistic.name], rival: rival[statistic.name] },
-  }));
+  return STATISTICS.map(({ name, dimension }) => {
+    const formatValue = (value: number) =>
+      formatScore(formatters, dimension, value).text;
+    const isTie = formatValue(own[name]) === formatValue(rival[name]);
+    return {
+      name,
+      dimension,
+      values: { own: own[name], rival: isTie ? own[name] : rival[name] },
+    };
+  });
 }
 
 /** Counts the statistics that each side leads. A tie counts for neither. */
 export function computeScore(
-  own: HeadToHeadStatistics,
-  rival: HeadToHeadStatistics,
+  comparisons: StatisticComparison[],
 ): ComparisonValues {
-  const leadingSides = compareStatistics(own, rival).map(({ values }) =>
-    getLeadingSide(values),
-  );
   const countLeads = (side: ComparisonSide) =>
-    leadingSides.filter(leadingSide => leadingSide === side).length;
+    comparisons.filter(({ values }) => getLeadingSide(values) === side).length;
   return { own: countLeads('own'), rival: countLeads('rival') };
 }

@@ -1,5 +1,6 @@
 import type {
   Driver,
+  Friend,
   FriendList,
   FriendRelation,
 } from '../../../../common/api';
@@ -13,7 +14,7 @@ type FriendListItem =
       relation: ListedRelation;
       driverCount: number;
     }
-  | { type: 'driver'; key: string; relation: ListedRelation; driver: Driver }
+  | { type: 'driver'; key: string; relation: ListedRelation; driver: Friend }
   | { type: 'moreRequests'; key: string };
 
 export function countIncomingRequests(friendList: FriendList): number {
@@ -22,7 +23,7 @@ export function countIncomingRequests(friendList: FriendList): number {
 
 function buildSectionItems(
   relation: ListedRelation,
-  drivers: Driver[],
+  drivers: Friend[],
   driverCount = drivers.length,
 ): FriendListItem[] {
   const driverItems = drivers.map((driver): FriendListItem => ({

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import type { CityStanding, RouteResponse } from '../../../../common/api';
 import { MessageState } from '../../../shared/components/MessageState';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
-import { findRivalCity } from '../utils/findRivalCity';
-import { CityRivalryCard } from './CityRivalryCard';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { NoCityState } from './NoCityState';
+import { RivalryCard } from './RivalryCard';
 import { SeasonHeading } from './SeasonHeading';
 
 interface CityStandingsSummaryProps extends Pick<
   RouteResponse<'getCityStandings'>,
-  'seasonId' | 'ownRow'
+  'seasonId' | 'ownRow' | 'rivalRow'
 > {
   /** The rows of all loaded pages. */
   rows: readonly CityStanding[];
@@ -19,10 +19,16 @@ interface CityStandingsSummaryProps extends Pick<
 export function CityStandingsSummary({
   seasonId,
   ownRow,
+  rivalRow,
   rows,
 }: CityStandingsSummaryProps) {
   const { t } = useTranslation('leaderboards');
-  const rival = ownRow && findRivalCity(rows, ownRow.city.id);
+  const { formatArea } = useFormatters();
+  const toCompetitor = (standing: NonNullable<typeof ownRow>) => ({
+    ...standing,
+    name: standing.city.name,
+    score: formatArea(standing.areaM2),
+  });
 
   return (
     <>
@@ -36,7 +42,12 @@ export function CityStandingsSummary({
       ) : (
         <>
           {!ownRow && <NoCityState />}
-          {rival && <CityRivalryCard own={ownRow} rival={rival} />}
+          {ownRow && rivalRow && (
+            <RivalryCard
+              own={toCompetitor(ownRow)}
+              rival={toCompetitor(rivalRow)}
+            />
+          )}
           <SectionHeading
             title={t('cities.allCities')}
             detail={t('metrics.area')}

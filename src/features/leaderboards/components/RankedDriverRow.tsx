@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type {
   Driver,
@@ -26,8 +25,10 @@ export const RankedDriverRow = memo(function RankedDriverRowContent({
   onPress,
   style,
 }: RankedDriverRowProps) {
-  const { t } = useTranslation('leaderboards');
-  const { isOwn, score, accessibilityLabel } = useRowLabels(row, metric);
+  const { isOwn, rankText, score, accessibilityLabel } = useRowLabels(
+    row,
+    metric,
+  );
 
   return (
     <Touchable
@@ -39,7 +40,7 @@ export const RankedDriverRow = memo(function RankedDriverRowContent({
       <RankNumber rank={row.rank} />
       <DriverIdentity
         driver={row}
-        subtitle={row.rank === null ? t('unranked') : undefined}
+        subtitle={row.rank === null ? rankText : undefined}
       />
       <NumberText {...score} size={21} />
     </Touchable>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LeaderboardScope } from '../../../../common/api';
-import { Button, type ButtonProps } from '../../../shared/components/Button';
+import { Button } from '../../../shared/components/Button';
 import { spacing } from '../../../shared/constants/theme';
 import { PODIUM_SIZE } from '../../../shared/game/scores';
 import { ServerList } from '../../../shared/game/ServerList';
+import { useInviteAction } from '../../../shared/game/useInviteAction';
 import { usePagedRows } from '../../../shared/game/usePagedRows';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useProfile } from '../../../shared/hooks/useSession';
@@ -24,13 +25,38 @@ interface ScopeLeaderboardProps {
   onSelectionChange(selection: BoardSelection): void;
 }
 
+/** The ways to bring more drivers onto a board. */
+function SmallBoardActions({ scope }: Pick<ScopeLeaderboardProps, 'scope'>) {
+  const { t } = useTranslation('leaderboards');
+  const navigation = useAppNavigation();
+  const inviteAction = useInviteAction();
+  const buttonProps = {
+    isCompact: true,
+    variant: 'secondary',
+    style: styles.button,
+  } as const;
+  return (
+    <View style={styles.actions}>
+      <Button {...buttonProps} {...inviteAction} />
+      {scope === 'friends' && (
+        <Button
+          {...buttonProps}
+          icon="magnify"
+          label={t('findFriends')}
+          onPress={() => navigation.navigate('Friends')}
+        />
+      )}
+    </View>
+  );
+}
+
 export function ScopeLeaderboard({
   scope,
   selection,
   onSelectionChange,
 }: ScopeLeaderboardProps) {
   const { t } = useTranslation('leaderboards');
-  const navigation = useAppNavigation();
+  const inviteAction = useInviteAction();
   const homeCity = useProfile()?.city;
   const { openDriver, driverSheet } = useDriverDetails();
   const { metric, period } = selection;
@@ -41,31 +67,20 @@ export function ScopeLeaderboard({
     firstPage?.scopeName ?? (scope === 'city' ? homeCity?.name : undefined);
   const isCityMissing = (scope === 'city' || scope === 'country') && !scopeName;
   const rowProps = { metric, onPress: openDriver };
-  const findFriendsAction: ButtonProps | undefined =
-    scope === 'friends' && rows.length <= PODIUM_SIZE
-      ? {
-          label: t('findFriends'),
-          icon: 'account-plus',
-          variant: 'secondary',
-          onPress: () => navigation.navigate('Friends'),
-        }
-      : undefined;
 
   function renderTopRanks() {
     if (rows.length > 0) {
       return (
         <>
           <Podium rows={rows} {...rowProps} />
-          {findFriendsAction && (
-            <Button {...findFriendsAction} style={styles.button} />
-          )}
+          {rows.length <= PODIUM_SIZE && <SmallBoardActions scope={scope} />}
         </>
       );
     }
     return isCityMissing ? (
       <NoCityState />
     ) : (
-      <EmptyBoardState metric={metric} action={findFriendsAction} />
+      <EmptyBoardState metric={metric} action={inviteAction} />
     );
   }
 
@@ -95,4 +110,12 @@ export function ScopeLeaderboard({
   );
 }
 
-const styles = StyleSheet.create({ button: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  button: { flexGrow: 1 },
+});

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type {
   LeaderboardMetric,
   LeaderboardPage,
@@ -22,17 +23,24 @@ export function useRowLabels(
   row: LeaderboardPage['ownRow'],
   metric: LeaderboardMetric,
 ) {
+  const { t } = useTranslation('leaderboards');
   const driverLabels = useDriverLabels(row);
   const score = formatScore(
     useFormatters(),
     DIMENSION_BY_METRIC[metric],
     row.value,
   );
+  // Only trophies count without a drive in the period.
+  const rankText =
+    row.rank === null && row.value > 0
+      ? t('driveToRank')
+      : formatRank(row.rank);
   return {
     ...driverLabels,
+    rankText,
     score,
     accessibilityLabel: [
-      formatRank(row.rank),
+      rankText,
       driverLabels.name,
       driverLabels.carName,
       score.text,

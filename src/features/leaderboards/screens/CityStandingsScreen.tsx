@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { CityStanding } from '../../../../common/api';
-import { RowsSkeleton } from '../../../shared/components/RowsSkeleton';
-import { SkeletonBlock } from '../../../shared/components/Skeleton';
-import { radii } from '../../../shared/constants/theme';
 import { GameScreen } from '../../../shared/game/GameScreen';
 import { ServerList } from '../../../shared/game/ServerList';
 import { usePagedRows } from '../../../shared/game/usePagedRows';
 import { CityStandingRow } from '../components/CityStandingRow';
 import { CityStandingsSummary } from '../components/CityStandingsSummary';
+import { StandingsSkeleton } from '../components/RivalryCard';
 import { useCityStandings } from '../hooks/leaderboardQueries';
 
 function getCityId(standing: CityStanding): string {
@@ -41,20 +39,9 @@ export function CityStandingsScreen() {
             isOwn={item.city.id === firstPage?.ownRow?.city.id}
           />
         )}
-        skeleton={
-          <RowsSkeleton>
-            <SkeletonBlock width="36%" height={14} />
-            <SkeletonBlock height={168} borderRadius={radii.card} />
-          </RowsSkeleton>
-        }
+        skeleton={<StandingsSkeleton />}
       >
-        {firstPage && (
-          <CityStandingsSummary
-            seasonId={firstPage.seasonId}
-            ownRow={firstPage.ownRow}
-            rows={rows}
-          />
-        )}
+        {firstPage && <CityStandingsSummary {...firstPage} rows={rows} />}
       </ServerList>
     </GameScreen>
   );

@@ -5,18 +5,15 @@ import {
   LEADERBOARD_SCOPES,
   type LeaderboardScope,
 } from '../../../../common/api';
-import { IconButton } from '../../../shared/components/IconButton';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { sizes, spacing } from '../../../shared/constants/theme';
 import { GameScreen } from '../../../shared/game/GameScreen';
 import { useProfile } from '../../../shared/hooks/useSession';
-import type { ScreenProps } from '../../../shared/types/navigation';
 import { DEFAULT_BOARD_SELECTION } from '../components/BoardFilters';
 import { ScopeLeaderboard } from '../components/ScopeLeaderboard';
+import { StandingsLinks } from '../components/StandingsLinks';
 
-export function LeaderboardsScreen({
-  navigation,
-}: ScreenProps<'Leaderboards'>) {
+export function LeaderboardsScreen() {
   const { t } = useTranslation('leaderboards');
   const defaultScope = useProfile()?.city ? 'city' : 'world';
   const [selectedScope, setSelectedScope] = useState<LeaderboardScope>();
@@ -32,14 +29,8 @@ export function LeaderboardsScreen({
         title: t('gate.title'),
         message: t('gate.message'),
       }}
-      action={
-        <IconButton
-          icon="city-variant-outline"
-          accessibilityLabel={t('cities.title')}
-          onPress={() => navigation.navigate('CityStandings')}
-        />
-      }
     >
+      <StandingsLinks />
       <SegmentedControl<LeaderboardScope>
         options={LEADERBOARD_SCOPES.map(value => ({
           value,

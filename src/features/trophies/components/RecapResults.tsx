@@ -3,25 +3,39 @@ import { StyleSheet, View } from 'react-native';
 import type { SeasonRecap } from '../../../../common/api';
 import { Card } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
+import { Notice } from '../../../shared/components/Notice';
 import { Statistic } from '../../../shared/components/Statistic';
 import { TintedCard } from '../../../shared/components/TintedCard';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { findMissingTrophyReason } from '../utils/findMissingTrophyReason';
 import { TROPHY_COLORS, TrophyArtwork } from './TrophyArtwork';
 
 interface RecapResultsProps {
   recap: SeasonRecap;
 }
 
+const REASON_ICONS = {
+  hidden: 'eye-off',
+  noCityDrive: 'map-marker-question',
+} as const;
+
 /** One card per trophy, followed by the season's totals. */
 export function RecapResults({ recap }: RecapResultsProps) {
   const { t } = useTranslation('trophies');
   const { formatArea, formatDistance, formatNumber } = useFormatters();
+  const missingTrophyReason = findMissingTrophyReason(recap);
   const totals = [
     { label: t('recap.area'), ...formatArea(recap.areaM2) },
-    { label: t('recap.cells'), value: formatNumber(recap.cellCount) },
+    {
+      label: t('recap.cells', { count: recap.cellCount }),
+      value: formatNumber(recap.cellCount),
+    },
     { label: t('recap.distance'), ...formatDistance(recap.distanceM) },
-    { label: t('recap.drives'), value: formatNumber(recap.driveCount) },
+    {
+      label: t('recap.drives', { count: recap.driveCount }),
+      value: formatNumber(recap.driveCount),
+    },
   ];
 
   return (
@@ -35,6 +49,13 @@ export function RecapResults({ recap }: RecapResultsProps) {
           />
         </TintedCard>
       ))}
+      {missingTrophyReason && (
+        <Notice
+          icon={REASON_ICONS[missingTrophyReason]}
+          title={t(`recap.missingTrophy.${missingTrophyReason}.title`)}
+          message={t(`recap.missingTrophy.${missingTrophyReason}.message`)}
+        />
+      )}
       <Card style={styles.totals}>
         {totals.map(total => (
           <Statistic

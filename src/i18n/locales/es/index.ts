@@ -7,6 +7,7 @@ import driveDetail from './driveDetail.json';
 import drives from './drives.json';
 import friends from './friends.json';
 import garage from './garage.json';
+import invitations from './invitations.json';
 import leaderboards from './leaderboards.json';
 import maps from './maps.json';
 import notifications from './notifications.json';
@@ -35,6 +36,7 @@ export const es: typeof en = {
   drives,
   friends,
   garage,
+  invitations,
   leaderboards,
   maps,
   notifications,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { selectCrest } from '../../../src/features/clubs/utils/selectCrest';
+import { selectCrest } from '../../src/shared/game/selectCrest';
 
 it('selects a complete crest for a name in any script', () => {
   fc.assert(

@@ -1,49 +1,53 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { CityStanding } from '../../../../common/api';
-import { NumberText } from '../../../shared/components/NumberText';
+import {
+  NumberText,
+  type NumberTextProps,
+} from '../../../shared/components/NumberText';
+import { RowsSkeleton } from '../../../shared/components/RowsSkeleton';
+import { SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { TintedCard } from '../../../shared/components/TintedCard';
-import { spacing } from '../../../shared/constants/theme';
+import { radii, spacing } from '../../../shared/constants/theme';
 import {
   SIDE_COLORS,
   type ComparisonSide,
 } from '../../../shared/game/comparison';
 import { ComparisonBar } from '../../../shared/game/ComparisonBar';
 import { formatRank } from '../../../shared/game/scores';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
 
-type OwnCityStanding = Omit<CityStanding, 'rank'> & { rank: number | null };
-
-interface CityRivalryCardProps {
-  own: OwnCityStanding;
-  rival: CityStanding;
+/** A city or a club. */
+interface Competitor {
+  rank: number | null;
+  name: string;
+  cellCount: number;
+  /** The displayed value. */
+  score: Pick<NumberTextProps, 'value' | 'unit'>;
 }
 
-interface CityColumnProps {
+interface CompetitorColumnProps {
   side: ComparisonSide;
-  standing: OwnCityStanding;
+  competitor: Competitor;
 }
 
-function CityColumn({ side, standing }: CityColumnProps) {
-  const { formatArea } = useFormatters();
+function CompetitorColumn({ side, competitor }: CompetitorColumnProps) {
   const align = side === 'rival' ? 'right' : undefined;
   return (
     <View style={[styles.column, side === 'rival' && styles.rivalColumn]}>
       <Text variant="label" color={SIDE_COLORS[side]} align={align}>
-        {formatRank(standing.rank)}
+        {formatRank(competitor.rank)}
       </Text>
       <Text
         variant="heading"
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
         align={align}
-        style={styles.cityName}
+        style={styles.name}
       >
-        {standing.city.name}
+        {competitor.name}
       </Text>
       <NumberText
-        {...formatArea(standing.areaM2)}
+        {...competitor.score}
         size={30}
         allowFontScaling={false}
         color={SIDE_COLORS[side]}
@@ -52,16 +56,19 @@ function CityColumn({ side, standing }: CityColumnProps) {
   );
 }
 
-/** Compares the driver's city with its closest rival. */
-export function CityRivalryCard({ own, rival }: CityRivalryCardProps) {
+/** Compares the driver's city or club with its closest rival. */
+export function RivalryCard({
+  own,
+  rival,
+}: Record<ComparisonSide, Competitor>) {
   const { t } = useTranslation('leaderboards');
   const cellDifference = own.cellCount - rival.cellCount;
-  const city = rival.city.name;
+  const { name } = rival;
 
   return (
     <TintedCard accessible color="accent" style={styles.card}>
       <View style={styles.columns}>
-        <CityColumn side="own" standing={own} />
+        <CompetitorColumn side="own" competitor={own} />
         <Text
           variant="label"
           color="textMuted"
@@ -70,18 +77,27 @@ export function CityRivalryCard({ own, rival }: CityRivalryCardProps) {
         >
           {t('versus')}
         </Text>
-        <CityColumn side="rival" standing={rival} />
+        <CompetitorColumn side="rival" competitor={rival} />
       </View>
       <ComparisonBar values={{ own: own.cellCount, rival: rival.cellCount }} />
       <Text variant="caption" color="textSecondary" align="center">
         {cellDifference === 0
-          ? t('cities.tied', { city })
-          : t(cellDifference > 0 ? 'cities.ahead' : 'cities.behind', {
-              city,
+          ? t('rivalry.tied', { name })
+          : t(cellDifference > 0 ? 'rivalry.ahead' : 'rivalry.behind', {
+              name,
               count: Math.abs(cellDifference),
             })}
       </Text>
     </TintedCard>
+  );
+}
+
+export function StandingsSkeleton() {
+  return (
+    <RowsSkeleton>
+      <SkeletonBlock width="36%" height={14} />
+      <SkeletonBlock height={168} borderRadius={radii.card} />
+    </RowsSkeleton>
   );
 }
 
@@ -90,6 +106,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.xs },
   column: { flex: 1, gap: 2 },
   rivalColumn: { alignItems: 'flex-end' },
-  cityName: { flexGrow: 1 },
+  name: { flexGrow: 1 },
   versus: { alignSelf: 'center' },
 });

@@ -1,10 +1,10 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
-import { Icon } from '../../../shared/components/Icon';
-import { colors } from '../../../shared/constants/theme';
-import { createHexagonPath } from '../../../shared/utils/hexagonPath';
-import type { Crest } from '../utils/selectCrest';
+import { Icon } from '../components/Icon';
+import { colors } from '../constants/theme';
+import { createHexagonPath } from '../utils/hexagonPath';
+import type { Crest } from './selectCrest';
 
 interface ClubCrestProps {
   crest: Crest;

@@ -1,5 +1,5 @@
-import type { IconName } from '../../../shared/components/Icon';
-import type { ColorName } from '../../../shared/constants/theme';
+import type { IconName } from '../components/Icon';
+import type { ColorName } from '../constants/theme';
 
 export interface Crest {
   color: ColorName;

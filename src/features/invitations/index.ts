@@ -1,0 +1,2 @@
+export { InvitationPrompt } from './components/InvitationPrompt';
+export { InvitationScreen } from './screens/InvitationScreen';

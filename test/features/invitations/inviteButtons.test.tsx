@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { createSignedInPlatform } from '../../support/createSignedInPlatform';
+import { openHomeLink } from '../../support/gameScreens';
+import { getSharedUrl } from '../../support/invitationActions';
+import { pressControl } from '../../support/renderApp';
+
+it.each(['Leaderboards', 'Friends'] as const)(
+  "shares the driver's link from the empty %s screen",
+  async linkName => {
+    const { driver, platform } = await createSignedInPlatform();
+    await openHomeLink(platform, linkName);
+
+    await pressControl('Invite a friend');
+
+    expect(getSharedUrl(platform)).toBe(
+      `${platform.configuration.apiBaseUrl}/invite?driver=${driver.id}`,
+    );
+  },
+);
+
+it('shares the link above a list of friends while the server is unreachable', async () => {
+  const { server, driver, platform } = await createSignedInPlatform();
+  server.fixtures.listFriends = {
+    friends: [{ userId: 'bruno', displayName: 'Bruno', car: null }],
+    incomingRequests: [],
+    outgoingRequests: [],
+  };
+  await openHomeLink(platform, 'Friends');
+  await screen.findByText('Bruno');
+  server.isUnreachable = true;
+
+  await pressControl(/^Invite a friend/);
+
+  expect(getSharedUrl(platform)).toContain(driver.id);
+});

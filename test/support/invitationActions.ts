@@ -1,0 +1,23 @@
+import { act } from '@testing-library/react-native';
+import { getInvitationPath, type Invitation } from '../../common/invitations';
+import type { TestPlatform } from './createTestPlatform';
+
+export function createInvitationUrl(invitation: Invitation): string {
+  return `https://hexmile.test/${getInvitationPath(invitation)}`;
+}
+
+export function openUrl(platform: TestPlatform, url: string): Promise<void> {
+  return act(async () => platform.appLinks.openUrl(url));
+}
+
+export function openInvitation(
+  platform: TestPlatform,
+  invitation: Invitation,
+): Promise<void> {
+  return openUrl(platform, createInvitationUrl(invitation));
+}
+
+/** Returns the link at the end of the last shared text. */
+export function getSharedUrl(platform: TestPlatform): string {
+  return platform.shareSheet.sharedTexts.at(-1)!.split(' ').at(-1)!;
+}
