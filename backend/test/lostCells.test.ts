@@ -1,4 +1,4 @@
-import { cellToParent } from 'h3-js';
+import { cellToParent, latLngToCell } from 'h3-js';
 import { MAX_LISTED_LOST_CELLS } from '../../common/api';
 import { VIEWPORT_PARENT_DEPTH } from '../../common/cells';
 import { setUpTestServer, type TestDriver } from './support/setUpTestServer';
@@ -90,5 +90,16 @@ it.each([
   expect(await getLostCells()).toEqual({
     cellCount,
     cellIds: isListed ? cellIds : null,
+  });
+});
+
+it('returns heldCellCount for a viewport that contains none of the cells', async () => {
+  expect(
+    await hana.callRoute('getTerritory', {
+      query: { parentIds: latLngToCell(0, 0, 6) },
+    }),
+  ).toMatchObject({
+    cells: [],
+    heldCellCount: 18,
   });
 });

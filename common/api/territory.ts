@@ -76,6 +76,8 @@ export const territoryRoutes = {
       cells: z.array(territoryCellSchema),
       /** The cells, at the resolution of `cells`, that are or contain one of the driver's lost cells. */
       lostCellIds: z.array(z.string()).default([]),
+      /** The cells that the driver holds anywhere. It lets a client detect outdated responses. */
+      heldCellCount: z.int().optional(),
     }),
   },
   getCellHolders: {

@@ -5,9 +5,11 @@ import {
 } from '../../../common/api';
 import { HOUR_MS } from '../../../common/units';
 import { findBlockedUserIds } from '../repositories/blockRepository';
+import { getHoldingsBoard } from '../repositories/boards';
 import { findClaims } from '../repositories/claimRepository';
 import { listClubmateIds } from '../repositories/clubMemberRepository';
 import { listKnownUserIds } from '../repositories/friendshipRepository';
+import { getScore } from '../repositories/scoreRepository';
 import {
   countViewportClaims,
   listViewportLosses,
@@ -32,17 +34,22 @@ export async function getTerritory(
   parentIds: string[],
 ): Promise<RouteResponse<'getTerritory'>> {
   const seasonId = getCurrentSeasonId(context);
+  // The count is read before the cells, so that outdated cells never come with a current count.
+  const [heldCellCount, clubmateIds] = await Promise.all([
+    getScore(context.database, viewerId, getHoldingsBoard(seasonId)),
+    listClubmateIds(context.database, viewerId),
+  ]);
   const viewport = {
     seasonId,
     parentIds: [...new Set(parentIds)],
     viewerId,
-    clubmateIds: await listClubmateIds(context.database, viewerId),
+    clubmateIds,
   };
   const [cells, lostCellIds] = await Promise.all([
     countViewportClaims(context.database, viewport),
     listViewportLosses(context.database, viewport),
   ]);
-  return { seasonId, cells, lostCellIds };
+  return { seasonId, cells, lostCellIds, heldCellCount };
 }
 
 export async function getCellHolders(

@@ -20,6 +20,11 @@ function floorToHour(timestamp: string): string {
   return new Date(new Date(timestamp).setUTCMinutes(0, 0, 0)).toISOString();
 }
 
+function countHeldCells(state: ServerState, viewer: Account): number {
+  return state.listClaims().filter(({ drive }) => drive.uploader === viewer)
+    .length;
+}
+
 function listLostCellIds(state: ServerState, viewer: Account): string[] {
   const claimedIds = new Set(
     state
@@ -101,6 +106,7 @@ export const territoryHandlers: RouteHandlers = {
       seasonId: state.getSeasonId(),
       cells: [...cells.values()],
       lostCellIds: [...new Set(lostCellIds)],
+      heldCellCount: countHeldCells(state, viewer),
     };
   },
 
@@ -140,9 +146,7 @@ export const territoryHandlers: RouteHandlers = {
 
   getSeason(state, { viewer }) {
     const { startsAtMs, endsAtMs } = getSeasonBounds(state.getSeasonId());
-    const cellCount = state
-      .listClaims()
-      .filter(({ drive }) => drive.uploader === viewer).length;
+    const cellCount = countHeldCells(state, viewer);
     const lostCellIds = listLostCellIds(state, viewer);
     return {
       seasonId: state.getSeasonId(),
