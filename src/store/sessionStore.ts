@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { accountSchema, type Account } from '../../common/api';
+import {
+  seasonSnapshotSchema,
+  type SeasonSnapshot,
+} from '../shared/types/seasonSnapshot';
 import type { KeyValueStore } from '../shared/types/storage';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
 
@@ -14,6 +18,8 @@ export interface SessionState {
   isDeletionUnacknowledged: boolean;
   /** The recipient of the last sign-in link. The link itself carries only a token. */
   signInEmail: string | null;
+  /** The account's season as the driver last saw it. */
+  seenSeason: SeasonSnapshot | null;
 }
 
 export type SessionStore = PersistedStore<SessionState>;
@@ -27,6 +33,7 @@ export const SIGNED_OUT_STATE: SessionState = {
   isVisibilityUnconfirmed: false,
   isDeletionUnacknowledged: false,
   signInEmail: null,
+  seenSeason: null,
 };
 
 export function getSessionStatus({
@@ -57,6 +64,7 @@ export function createSessionStore(keyValueStore: KeyValueStore): SessionStore {
       isVisibilityUnconfirmed: z.boolean().catch(false),
       isDeletionUnacknowledged: z.boolean().catch(false),
       signInEmail: z.string().nullable().catch(null),
+      seenSeason: seasonSnapshotSchema.nullable().catch(null),
     }),
   });
 }

@@ -13,6 +13,7 @@ import {
   listDrawnCellIds,
   openTerritory,
   pressCell,
+  waitForCellColor,
 } from '../support/territoryMap';
 
 const ROAD_CENTER = { latitude: -34.89, longitude: -56.18 };
@@ -36,10 +37,6 @@ function recordCenteredDrive(
     },
   );
   return recordSamples(samples);
-}
-
-function waitForCellColor(cellId: string, color: string): Promise<void> {
-  return waitFor(() => expect(getDrawnCellColor(cellId)).toBe(color));
 }
 
 it("gives a cell to the latest driver, and keeps it on the previous holder's all-time map", async () => {
@@ -67,9 +64,7 @@ it("gives a cell to the latest driver, and keeps it on the previous holder's all
   await renderApp(anaPlatform);
   await openTerritory();
   await waitForCellColor(cellId, colors.otherCellColor);
-  expect(
-    await screen.findByLabelText('Your cells · January, 0'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Your cells, 0')).toBeOnTheScreen();
   await pressCell(cellId);
   expect(await screen.findByText('Bruno')).toBeOnTheScreen();
 

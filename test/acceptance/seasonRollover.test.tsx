@@ -23,9 +23,7 @@ it('empties the current holdings at 00:00 UTC on the 1st, and keeps the all-time
   await recordTestDrive(platform);
   await openTerritory();
   await waitFor(() => expect(listDrawnCellIds()).not.toEqual([]));
-  await screen.findByLabelText(
-    `Your cells · January, ${listDrawnCellIds().length}`,
-  );
+  await screen.findByLabelText(`Your cells, ${listDrawnCellIds().length}`);
   const cells = await platform.database.select().from(localCells);
   const cellIds = cells.map(cell => cell.cellId);
 
@@ -33,9 +31,7 @@ it('empties the current holdings at 00:00 UTC on the 1st, and keeps the all-time
   platform.clock.advanceTo(ROLLOVER_MS);
   act(() => platform.appLifecycle.setForeground(true));
 
-  expect(
-    await screen.findByLabelText('Your cells · February, 0'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Your cells, 0')).toBeOnTheScreen();
   expect(screen.getByText('28 days left')).toBeOnTheScreen();
   await waitForDrawnCells([]);
 

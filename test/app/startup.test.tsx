@@ -85,9 +85,7 @@ describe('a corrupt database', () => {
 
     await confirmReset();
 
-    expect(
-      await screen.findByRole('button', { name: /3\.0 km/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByTestId('drive-row')).toHaveTextContent(/3\.0 km/);
   });
 
   it("is refilled with the account's cells", async () => {
@@ -130,8 +128,6 @@ describe('a corrupt database', () => {
     );
     await recordTestDrive(platform);
 
-    expect(
-      await screen.findByRole('button', { name: /3\.0 km/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByTestId('drive-row')).toHaveTextContent(/3\.0 km/);
   });
 });

@@ -4,14 +4,18 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { AccountNotice } from '../../features/account';
+import { AccountNotice, ProfileButton } from '../../features/account';
 import { LifetimeTotals } from '../../features/drives';
 import {
   DetectionStatusChip,
   PermissionBanner,
 } from '../../features/permissions';
 import { StorageErrorNotice } from '../../features/recording';
-import { HomeMap, useLocalCellCount } from '../../features/territory';
+import {
+  HomeMap,
+  SeasonStrip,
+  useLocalCellCount,
+} from '../../features/territory';
 import { EdgeFade } from '../../shared/components/EdgeFade';
 import { IconButton } from '../../shared/components/IconButton';
 import { Logo } from '../../shared/components/Logo';
@@ -39,7 +43,7 @@ export function HomeHeader() {
             titleBarBottom +
             (hasMap
               ? Math.round(frame.height * MAP_HEIGHT_FRACTION)
-              : spacing.lg),
+              : sizes.touchTarget + spacing.sm),
         }}
       >
         {hasMap && (
@@ -60,24 +64,32 @@ export function HomeHeader() {
           >
             {t('title')}
           </Text>
-          <DetectionStatusChip />
+          {hasMap && (
+            <IconButton
+              icon="magnify"
+              accessibilityLabel={t('search:title')}
+              onPress={() => navigation.navigate('Search')}
+            />
+          )}
           <IconButton
             icon="cog"
             accessibilityLabel={t('settings')}
             onPress={() => navigation.navigate('Settings')}
           />
+          <ProfileButton />
         </View>
-        {hasMap && (
-          <IconButton
-            icon="magnify"
-            accessibilityLabel={t('search:title')}
-            onPress={() => navigation.navigate('Search')}
-            style={styles.searchButton}
-          />
-        )}
+        <View
+          style={[
+            styles.status,
+            hasMap ? styles.statusOnMap : styles.statusAlone,
+          ]}
+        >
+          <DetectionStatusChip />
+        </View>
       </View>
       <View style={styles.summary}>
         <LifetimeTotals />
+        <SeasonStrip />
         <HomeLinks />
         <StorageErrorNotice />
         <PermissionBanner />
@@ -96,7 +108,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
   },
   title: { flexGrow: 1, flexShrink: 0 },
-  searchButton: { alignSelf: 'flex-end', marginRight: sizes.screenMargin },
+  status: { position: 'absolute', bottom: spacing.sm },
+  // The map's attribution is on the left.
+  statusOnMap: { right: sizes.screenMargin },
+  statusAlone: { left: sizes.screenMargin },
   summary: {
     gap: spacing.md,
     paddingHorizontal: sizes.screenMargin,

@@ -6,6 +6,8 @@ import {
   DriveNotificationListener,
   StartRecordingButton,
 } from '../../features/recording';
+import { SeasonRolloverListener } from '../../features/territory';
+import { ExportReminder } from '../../features/transfer';
 import { SeasonRecapPrompt } from '../../features/trophies';
 import { EdgeFade } from '../../shared/components/EdgeFade';
 import { colors, sizes, spacing } from '../../shared/constants/theme';
@@ -24,16 +26,23 @@ export function HomeScreen() {
         query={query}
         items={query.data}
         ListHeaderComponent={HomeHeader}
+        NoticeComponent={ExportReminder}
         emptyState={<EmptyDriveList />}
         paddingBottom={buttonAreaHeight}
       />
       <EdgeFade edge="top" height={insets.top * 1.3} middleOpacity={0.95} />
-      <EdgeFade edge="bottom" height={buttonAreaHeight} />
+      <EdgeFade
+        edge="bottom"
+        height={buttonAreaHeight + spacing.xl}
+        middleOpacity={0.9}
+      />
       <View style={[styles.buttonArea, { bottom: bottomPadding }]}>
         <StartRecordingButton />
       </View>
       <SeasonRecapPrompt />
+      {/* This screen is the root of the stack, so these run under every other screen too. */}
       <DriveNotificationListener />
+      <SeasonRolloverListener />
     </View>
   );
 }

@@ -1,9 +1,15 @@
 import { cellToParent, getResolution } from 'h3-js';
-import type { TerritoryCell } from '../../../common/api';
+import type { RouteResponse, TerritoryCell } from '../../../common/api';
 import { VIEWPORT_PARENT_DEPTH } from '../../../common/cells';
+import { groupCellsByParent } from './routeCells';
 
-/** The held cells under one parent cell, keyed by resolution, down from the parent's own. */
-export type SeasonTile = ReadonlyMap<number, TerritoryCell[]>;
+type TerritoryResponse = RouteResponse<'getTerritory'>;
+
+/** The part of a response that lies under one parent cell. */
+export interface SeasonTile extends TerritoryResponse {
+  /** `cells`, and their aggregates up to the parent's own resolution. */
+  cellsByResolution: ReadonlyMap<number, TerritoryCell[]>;
+}
 
 function aggregateCells(
   cells: TerritoryCell[],
@@ -26,35 +32,48 @@ function aggregateCells(
   return [...parents.values()];
 }
 
-function buildTile(
+function aggregateAllResolutions(
   cells: TerritoryCell[],
   parentResolution: number,
-): SeasonTile {
+): SeasonTile['cellsByResolution'] {
   const cellResolution = parentResolution + VIEWPORT_PARENT_DEPTH;
-  const tile = new Map([[cellResolution, cells]]);
+  const levels = new Map([[cellResolution, cells]]);
   for (
     let resolution = cellResolution - 1;
     resolution >= parentResolution;
     resolution--
   ) {
-    tile.set(resolution, aggregateCells(tile.get(resolution + 1)!, resolution));
+    levels.set(
+      resolution,
+      aggregateCells(levels.get(resolution + 1)!, resolution),
+    );
   }
-  return tile;
+  return levels;
 }
 
-/** Splits the `cells` of one response into a tile for each of its `parentIds`. */
+/** Splits one response into a tile for each of its `parentIds`. */
 export function splitIntoTiles(
   parentIds: readonly string[],
-  cells: TerritoryCell[],
+  response: TerritoryResponse,
 ): SeasonTile[] {
   const parentResolution = getResolution(parentIds[0]!);
   const cellsByParent = new Map<string, TerritoryCell[]>(
     parentIds.map(parentId => [parentId, []]),
   );
-  for (const cell of cells) {
+  for (const cell of response.cells) {
     cellsByParent.get(cellToParent(cell.cellId, parentResolution))?.push(cell);
   }
-  return parentIds.map(parentId =>
-    buildTile(cellsByParent.get(parentId)!, parentResolution),
+  const lostIdsByParent = groupCellsByParent(
+    response.lostCellIds,
+    parentResolution,
   );
+  return parentIds.map(parentId => {
+    const cells = cellsByParent.get(parentId)!;
+    return {
+      ...response,
+      cells,
+      cellsByResolution: aggregateAllResolutions(cells, parentResolution),
+      lostCellIds: lostIdsByParent.get(parentId) ?? [],
+    };
+  });
 }

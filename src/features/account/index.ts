@@ -1,5 +1,6 @@
 export { AccountNotice } from './components/AccountNotice';
 export { CityField } from './components/CityField';
+export { ProfileButton } from './components/ProfileButton';
 export { SignInLinkListener } from './components/SignInLinkListener';
 export {
   useAccountRefresh,

@@ -1,4 +1,6 @@
 export { HomeMap } from './components/HomeMap';
+export { SeasonRolloverListener } from './components/SeasonRolloverListener';
+export { SeasonStrip } from './components/SeasonStrip';
 export {
   useDefaultTarget,
   useLocalCellCount,

@@ -10,6 +10,7 @@ import type { Unsubscribe } from '../../shared/types/subscription';
 import { logError, logRejection } from '../../shared/utils/logError';
 import type { SessionStore } from '../../store/sessionStore';
 import type { AccountDependencies } from '../appServices';
+import { removeEndedSeasonQueries } from './seasonalQueries';
 import { SERVER_QUERY_KEY } from './serverQueries';
 
 /** Increment it when a response schema changes incompatibly. */
@@ -87,7 +88,9 @@ export function createServerCache(
       persistQueryClientRestore({
         ...getPersistOptions(),
         maxAge: MAX_AGE_MS,
-      }).catch(error => logError('Restoring the server cache', error)),
+      })
+        .then(() => removeEndedSeasonQueries(queryClient))
+        .catch(error => logError('Restoring the server cache', error)),
 
     saveOnChange: (): Unsubscribe =>
       queryClient.getQueryCache().subscribe(event => {

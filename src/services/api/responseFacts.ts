@@ -7,10 +7,11 @@ import type {
   RouteRequest,
   RouteResponse,
 } from '../../../common/api';
+import { computeAreaM2 } from '../../../common/cells';
 import { hasErrorCode, isPermanentRejection } from './ApiError';
 
 /** A value that several routes report. Two responses contradict if they differ in the value of a key. */
-export type Fact = [key: string, value: string | boolean | null];
+export type Fact = [key: string, value: string | number | boolean | null];
 
 interface FactReader<Name extends RouteName> {
   readResponse(
@@ -34,7 +35,42 @@ function listClubFacts(club: ClubSummary, isMember: boolean): Fact[] {
   ];
 }
 
+function listSeasonFacts(seasonId: string, heldCellCount?: number): Fact[] {
+  return heldCellCount === undefined
+    ? []
+    : [
+        ['seasonId', seasonId],
+        ['heldAreaM2', computeAreaM2(heldCellCount)],
+      ];
+}
+
 const FACT_READERS: { [Name in RouteName]?: FactReader<Name> } = {
+  getSeason: {
+    readResponse({ seasonId, cellCount, cityRanking }) {
+      const facts = listSeasonFacts(seasonId, cellCount);
+      return cityRanking === undefined
+        ? facts
+        : [...facts, ['cityRank', cityRanking?.rank ?? null]];
+    },
+  },
+  getTerritory: {
+    readResponse: ({ seasonId, heldCellCount }) =>
+      listSeasonFacts(seasonId, heldCellCount),
+  },
+  getLeaderboard: {
+    readResponse({ ownRow }, { query }) {
+      const facts: Fact[] = [];
+      const isHoldingsBoard =
+        query.metric === 'area' && query.period === 'season';
+      if (isHoldingsBoard && ownRow.rank !== null) {
+        facts.push(['heldAreaM2', ownRow.value]);
+      }
+      if (isHoldingsBoard && query.scope === 'city') {
+        facts.push(['cityRank', ownRow.rank]);
+      }
+      return facts;
+    },
+  },
   listFriends: {
     readResponse: ({ friends, incomingRequests, outgoingRequests }) => [
       ...listRelationFacts(friends, 'friend'),

@@ -38,6 +38,8 @@ export function createSession(
   return {
     getAccountId: () => sessionStorage.getAccountId(),
     storeSignIn: result => sessionStorage.storeSignIn(result),
+    storeSeenSeason: (accountId, seenSeason) =>
+      sessionStorage.storeChanges(accountId, { seenSeason }),
     revokeEndedSessions: () => revocationQueue.revokeTokens(),
     removeDeletedAccounts: () => removeDeletedAccounts(context),
 

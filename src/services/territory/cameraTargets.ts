@@ -42,6 +42,14 @@ function selectMiddleSection(cellIds: string[]): string[] {
   return cellIds.slice(startIndex, startIndex + SECTION_CELL_COUNT);
 }
 
+/** Returns null if `cellIds` is empty. */
+export function createCellTarget(
+  cellIds: readonly string[],
+): CameraTarget | null {
+  const bounds = computeCellBounds(cellIds);
+  return bounds && { ...FIT_OPTIONS, bounds };
+}
+
 /** `cells` must not be empty. */
 function computeCoveringBounds(cells: readonly WeightedCell[]): Bounds {
   return computeCellBounds(cells.map(cell => cell.cellId))!;
@@ -81,10 +89,7 @@ async function readLatestDriveTarget(
   const cellIds = cells?.cellIds ?? [];
   const isCropped =
     fitMode === 'cells' && cellIds.length <= MAX_CROPPED_CELL_COUNT;
-  const bounds = computeCellBounds(
-    isCropped ? selectMiddleSection(cellIds) : cellIds,
-  );
-  return bounds && { ...FIT_OPTIONS, bounds };
+  return createCellTarget(isCropped ? selectMiddleSection(cellIds) : cellIds);
 }
 
 async function readCityTarget(

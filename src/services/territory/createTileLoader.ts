@@ -12,11 +12,11 @@ const MAX_PARENTS_PER_REQUEST = 12;
 export function createTileLoader(apiClient: ApiClient) {
   return new DataLoader<string, SeasonTile>(
     async parentIds => {
-      const { cells } = await apiClient.sendRequest('getTerritory', {
+      const response = await apiClient.sendRequest('getTerritory', {
         // Sorted, because the order of a covering starts at the centre of the view.
         query: { parentIds: [...parentIds].sort().join() },
       });
-      return splitIntoTiles(parentIds, cells);
+      return splitIntoTiles(parentIds, response);
     },
     { cache: false, maxBatchSize: MAX_PARENTS_PER_REQUEST },
   );

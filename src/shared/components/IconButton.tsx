@@ -27,14 +27,19 @@ export function IconButton({
       aria-label={accessibilityLabel}
       onPress={onPress}
       isRepeatable={isRepeatable}
-      style={[styles.button, !isPlain && styles.circle, style]}
+      style={[
+        iconButtonStyles.button,
+        !isPlain && iconButtonStyles.circle,
+        style,
+      ]}
     >
       <Icon name={icon} color={color} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+/** Exported for a `Touchable` that looks like an icon button. */
+export const iconButtonStyles = StyleSheet.create({
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -9,9 +9,8 @@ import {
 } from '../../services/api/ApiError';
 import { getApiErrorMessage } from '../../services/api/apiMessages';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useFormatters } from '../hooks/useFormatters';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useServices } from '../hooks/useServices';
+import { useStaleDataAge } from '../hooks/useStaleDataAge';
 import { MessageState } from './MessageState';
 import { Notice, type NoticeProps } from './Notice';
 
@@ -44,15 +43,12 @@ export function StaleDataNotice({
   ...noticeProps
 }: StaleDataNoticeProps) {
   const { t } = useTranslation(['account', 'common']);
-  const { clock } = useServices();
-  const { formatAge } = useFormatters();
+  const age = useStaleDataAge(query);
   const isOnline = useIsOnline();
 
-  if (query.dataUpdatedAt === 0 || (isOnline && !query.error)) {
+  if (age === null) {
     return null;
   }
-  // TanStack Query reads the system time, which can differ from the injected clock.
-  const age = formatAge(clock.getTimeMs() - (Date.now() - query.dataUpdatedAt));
   return isOnline ? (
     <Notice
       icon="cloud-alert"

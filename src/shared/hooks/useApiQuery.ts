@@ -59,7 +59,7 @@ export function useApiQuery<Name extends RouteName>(
   }: CacheOptions &
     Pick<
       UseQueryOptions<RouteResponse<Name>>,
-      'gcTime' | 'placeholderData' | 'staleTime'
+      'gcTime' | 'placeholderData' | 'refetchInterval' | 'staleTime'
     > = {},
 ) {
   const { apiClient } = useServices();

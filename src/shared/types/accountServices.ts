@@ -5,6 +5,7 @@ import type {
   RouteResponse,
   SignInResult,
 } from '../../../common/api';
+import type { SeasonSnapshot } from './seasonSnapshot';
 
 export interface RequestOptions {
   signal?: AbortSignal;
@@ -32,6 +33,8 @@ export interface Session {
   refreshAccount(): Promise<void>;
   /** Stores the result only after the server has accepted `changes`. */
   updateProfile(changes: Partial<ProfileInput>): Promise<void>;
+  /** Does nothing unless `accountId` is still signed in. */
+  storeSeenSeason(accountId: string, seenSeason: SeasonSnapshot): Promise<void>;
   /** Also succeeds offline and in device-only mode. Pending drives keep their account. */
   signOut(): Promise<void>;
   /** Revokes the tokens that could not be revoked at their sign-out. It never rejects. */

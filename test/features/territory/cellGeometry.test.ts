@@ -123,7 +123,11 @@ describe('buildSeasonSource', () => {
       }));
 
     const source = await buildSeasonSource(
-      splitIntoTiles(region.ancestorIds, cells),
+      splitIntoTiles(region.ancestorIds, {
+        seasonId: '2027-01',
+        cells,
+        lostCellIds: [],
+      }),
       region,
       viewport,
     );

@@ -38,9 +38,7 @@ it('shows the new season on an open map at the rollover', async () => {
   serverClock.advanceTo(ROLLOVER_MS);
   await advancePhoneClockTo(ROLLOVER_MS);
 
-  expect(
-    await screen.findByLabelText('Your cells · February, 0'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Your cells, 0')).toBeOnTheScreen();
   await waitForDrawnCells([]);
 });
 
@@ -59,7 +57,5 @@ it("shows the new season when the server reaches it after the phone's clock", as
   serverClock.advanceTo(ROLLOVER_MS);
   await advancePhoneClockTo(ROLLOVER_MS + ROLLOVER_CHECK_INTERVAL_MS);
 
-  expect(
-    await screen.findByLabelText('Your cells · February, 0'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Your cells, 0')).toBeOnTheScreen();
 });

@@ -78,9 +78,7 @@ describe('the season map', () => {
 
     await openSeasonMap();
 
-    expect(
-      await screen.findByLabelText('Your cells · January, 3'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Your cells, 3')).toBeOnTheScreen();
     expect(screen.getByLabelText('Area held, 0.3 km²')).toBeOnTheScreen();
     expect(screen.getByText('23 days left')).toBeOnTheScreen();
   });
@@ -93,9 +91,7 @@ describe('the season map', () => {
 
     await waitFor(() => expect(listDrawnCellIds()).not.toEqual([]));
     expect(
-      await screen.findByLabelText(
-        `Your cells · January, ${listDrawnCellIds().length}`,
-      ),
+      await screen.findByLabelText(`Your cells, ${listDrawnCellIds().length}`),
     ).toBeOnTheScreen();
   });
 
@@ -103,7 +99,8 @@ describe('the season map', () => {
     await openSeasonMap();
     const { center, zoom } = getFakeMap().camera;
     const destination = offsetCoordinate(center, 10_000, 0);
-    await driver.uploadDrive({ cellIds: [getCellId(destination)] });
+    const rival = await createTestDriver(server, 'Bruno');
+    await rival.uploadDrive({ cellIds: [getCellId(destination)] });
 
     for (let eastM = 500; eastM <= 10_000; eastM += 500) {
       await moveMap({ center: offsetCoordinate(center, eastM, 0), zoom });

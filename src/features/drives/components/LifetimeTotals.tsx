@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Icon } from '../../../shared/components/Icon';
 import { Skeleton, SkeletonBlock } from '../../../shared/components/Skeleton';
 import { Statistic } from '../../../shared/components/Statistic';
@@ -9,12 +10,16 @@ import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useLifetimeTotals } from '../hooks/driveQueries';
 
+/** Below this screen width, the three totals share a row only at a smaller size. */
+const MIN_FULL_SIZE_WIDTH = 360;
+
 /** A tap opens the statistics. */
 export function LifetimeTotals() {
   const { t } = useTranslation(['drives', 'statistics']);
   const navigation = useAppNavigation();
   const { formatDistance, formatNumber } = useFormatters();
   const { data: totals, isPending } = useLifetimeTotals();
+  const size = useSafeAreaFrame().width < MIN_FULL_SIZE_WIDTH ? 28 : 36;
 
   if (!totals) {
     return (
@@ -48,7 +53,12 @@ export function LifetimeTotals() {
       style={styles.row}
     >
       {statistics.map(statistic => (
-        <Statistic key={statistic.label} {...statistic} style={styles.total} />
+        <Statistic
+          key={statistic.label}
+          {...statistic}
+          size={size}
+          style={styles.total}
+        />
       ))}
       <View style={styles.chevron}>
         <Icon name="chevron-right" size={26} color="accent" />

@@ -1,6 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type ListRenderItem,
+} from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useCallback, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCell } from '../../../shared/components/ListCell';
 import { ReadErrorState } from '../../../shared/components/ReadErrorState';
@@ -18,11 +22,13 @@ interface HistoryListProps extends Pick<
 > {
   query: Pick<UseInfiniteQueryResult, 'status' | 'refetch' | 'fetchNextPage'>;
   items: HistoryItem[] | undefined;
+  /** Shown below the first entry, which therefore stays in view. */
+  NoticeComponent?: ComponentType;
   emptyState: ReactNode;
   paddingBottom: number;
 }
 
-function renderItem({ item }: { item: HistoryItem }) {
+function renderItem(item: HistoryItem) {
   switch (item.type) {
     case 'month':
       return <MonthHeader month={item.month} total={item.total} />;
@@ -39,6 +45,12 @@ function renderItem({ item }: { item: HistoryItem }) {
         <DriveRow drive={item.entry} variant={item.variant} />
       );
   }
+}
+
+/** Returns the index of the first entry, or that of its suggestion. */
+function findNoticeIndex(items: HistoryItem[]): number {
+  const index = items.findIndex(item => item.type === 'entry');
+  return items[index + 1]?.type === 'suggestion' ? index + 1 : index;
 }
 
 function ListStatus({ query, items, emptyState }: HistoryListProps) {
@@ -59,11 +71,23 @@ function ListStatus({ query, items, emptyState }: HistoryListProps) {
 }
 
 export function HistoryList(props: HistoryListProps) {
-  const { query, items, paddingBottom, ListHeaderComponent } = props;
+  const { query, items, NoticeComponent, paddingBottom, ListHeaderComponent } =
+    props;
+  const noticeIndex = findNoticeIndex(items ?? []);
+  const renderCell: ListRenderItem<HistoryItem> = useCallback(
+    ({ item, index }) => (
+      <>
+        {renderItem(item)}
+        {index === noticeIndex && NoticeComponent && <NoticeComponent />}
+      </>
+    ),
+    [NoticeComponent, noticeIndex],
+  );
+
   return (
     <FlashList
       data={items}
-      renderItem={renderItem}
+      renderItem={renderCell}
       CellRendererComponent={ListCell}
       keyExtractor={item => item.key}
       getItemType={item => (item.type === 'entry' ? item.entry : item).type}

@@ -3,21 +3,29 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { applyOpacity, colors, spacing } from '../../../shared/constants/theme';
 import { useServices } from '../../../shared/hooks/useServices';
-import { RequirementSheet, useLocationAction } from '../../permissions';
+import {
+  RequirementSheet,
+  useDetectionStatus,
+  useLocationAction,
+} from '../../permissions';
 
+/** It is secondary while drives record by themselves. */
 export function StartRecordingButton() {
   const { t } = useTranslation('recording');
   const { recorder } = useServices();
   const startAction = useLocationAction(() => recorder.startManualDrive());
+  const isSecondary = useDetectionStatus() === 'on';
 
   return (
     <>
       <Button
         label={t('start')}
         icon="record-circle-outline"
+        variant={isSecondary ? 'secondary' : 'primary'}
+        isCompact={isSecondary}
         isLoading={startAction.isPending}
         onPress={startAction.run}
-        style={styles.button}
+        style={isSecondary ? styles.secondary : styles.primary}
       />
       <RequirementSheet {...startAction.sheetProps} />
     </>
@@ -25,7 +33,12 @@ export function StartRecordingButton() {
 }
 
 const styles = StyleSheet.create({
-  button: {
+  secondary: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: `0 4px 16px ${applyOpacity(colors.background, 0.7)}`,
+  },
+  primary: {
     paddingHorizontal: spacing.xxl,
     boxShadow: `0 4px 24px ${applyOpacity(colors.accent, 0.35)}`,
   },

@@ -4,6 +4,7 @@ import { computeAreaM2 } from '../../../../common/cells';
 import { Statistic } from '../../../shared/components/Statistic';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { formatRank } from '../utils/seasonText';
 
 interface CellTotalsProps {
   cellCount: number;
@@ -11,6 +12,7 @@ interface CellTotalsProps {
   areaLabel: string;
   /** The cells first held this month. */
   newCellCount?: number;
+  cityRank?: number;
 }
 
 const NUMBER_SIZE = 32;
@@ -23,6 +25,7 @@ export function CellTotals({
   cellLabel,
   areaLabel,
   newCellCount,
+  cityRank,
 }: CellTotalsProps) {
   const { t } = useTranslation('territory');
   const { formatArea, formatNumber } = useFormatters();
@@ -49,6 +52,13 @@ export function CellTotals({
           label={t('allTime.thisMonth')}
           value={`+${formatNumber(newCellCount)}`}
           color={newCellCount > 0 ? 'success' : 'textSecondary'}
+        />
+      )}
+      {cityRank !== undefined && (
+        <Statistic
+          {...layout}
+          label={t('season.cityRank')}
+          value={formatRank(cityRank)}
         />
       )}
     </View>

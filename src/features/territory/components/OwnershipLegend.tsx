@@ -6,15 +6,20 @@ import { OWNERSHIP_STYLES, OWNERSHIPS } from '../utils/cellStyles';
 import { CellSwatch } from './CellSwatch';
 import { MapBadge } from './MapBadge';
 
+const ENTRIES = [
+  ...OWNERSHIPS.map(name => ({ name, ...OWNERSHIP_STYLES[name] })),
+  { name: 'lost', ...OWNERSHIP_STYLES.other, isLost: true } as const,
+];
+
 export function OwnershipLegend() {
   const { t } = useTranslation('territory');
   return (
     <MapBadge aria-label={t('season.legend.description')}>
-      {OWNERSHIPS.map(ownership => (
-        <View key={ownership} style={styles.entry}>
-          <CellSwatch {...OWNERSHIP_STYLES[ownership]} outlineOpacity={1} />
+      {ENTRIES.map(({ name, ...swatchProps }) => (
+        <View key={name} style={styles.entry}>
+          <CellSwatch {...swatchProps} />
           <Text variant="small" maxFontSizeMultiplier={1.3}>
-            {t(`season.legend.${ownership}`)}
+            {t(`season.legend.${name}`)}
           </Text>
         </View>
       ))}

@@ -5,8 +5,6 @@ import { Notice } from '../../../shared/components/Notice';
 import { StaleDataNotice } from '../../../shared/components/ServerQueryView';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { formatRemainingTime } from '../../../shared/game/formatRemainingTime';
-import { useSeasonCountdown } from '../../../shared/game/useSeasonCountdown';
 import { useServerRefetch } from '../../../shared/hooks/useApiQuery';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import type { SeasonTerritory } from '../hooks/seasonQueries';
@@ -19,17 +17,6 @@ interface SeasonStatusProps {
 
 /** Larger text would push a notice's button under the bottom panel. */
 const MAX_NOTICE_FONT_SCALE = 1.2;
-
-function SeasonCountdown({ endsAt }: { endsAt: string }) {
-  const remainingMs = useSeasonCountdown(endsAt);
-  return (
-    <MapBadge>
-      <Text variant="small" maxFontSizeMultiplier={1.3}>
-        {formatRemainingTime(remainingMs)}
-      </Text>
-    </MapBadge>
-  );
-}
 
 function SeasonNotice({
   season: { seasonQuery, tileQuery },
@@ -72,14 +59,12 @@ function SeasonNotice({
   );
 }
 
-/** The legend, the time left, and the loading or error state of the season's cells. */
+/** The legend, and the loading or error state of the season's cells. */
 export function SeasonStatus({ season }: SeasonStatusProps) {
-  const endsAt = season.seasonQuery.data?.endsAt;
   return (
     <>
-      <View style={styles.row}>
+      <View style={styles.legend}>
         <OwnershipLegend />
-        {endsAt ? <SeasonCountdown endsAt={endsAt} /> : null}
       </View>
       <SeasonNotice season={season} />
     </>
@@ -87,11 +72,8 @@ export function SeasonStatus({ season }: SeasonStatusProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+  legend: {
+    alignSelf: 'center',
     marginTop: spacing.xs,
     pointerEvents: 'none',
   },

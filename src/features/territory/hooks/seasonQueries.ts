@@ -2,32 +2,91 @@ import {
   skipToken,
   useQueries,
   useQuery,
+  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { cellToParent } from 'h3-js';
+import { useEffect, useMemo } from 'react';
+import type { HeldCell } from '../../../../common/api';
+import { MAX_PARENT_RESOLUTION } from '../../../../common/cells';
+import { MINUTE_MS } from '../../../../common/units';
 import { computeSeasonRegion } from '../../../domain/geometry/cellRegion';
 import type { SeasonTile } from '../../../domain/geometry/seasonTiles';
-import { getServerQueryKey } from '../../../services/api/serverQueries';
+import { resetSeasonalQueries } from '../../../services/api/seasonalQueries';
+import {
+  getServerQueryKey,
+  invalidateServerQueries,
+} from '../../../services/api/serverQueries';
 import { createTileLoader } from '../../../services/territory/createTileLoader';
 import {
   useApiQuery,
   useServerQueryOptions,
 } from '../../../shared/hooks/useApiQuery';
+import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { useServices } from '../../../shared/hooks/useServices';
 import type { MapViewport } from '../../../shared/types/map';
 import { buildSeasonSource } from '../utils/buildSeasonSource';
+import { getOwnership } from '../utils/cellStyles';
 import { SOURCE_QUERY_OPTIONS } from '../utils/sourceQueryOptions';
 
-export function useSeason(options?: { enabled: boolean }) {
+export const SEASON_POLL_INTERVAL_MS = MINUTE_MS;
+
+export function useSeason(
+  options?: Parameters<typeof useApiQuery<'getSeason'>>[2],
+) {
   return useApiQuery('getSeason', {}, options);
 }
 
+/** Keeps the summary current while `isShown`, because other drivers change it at any time. */
+export function usePolledSeason(isShown: boolean) {
+  return useSeason({
+    enabled: isShown,
+    refetchInterval: SEASON_POLL_INTERVAL_MS,
+  });
+}
+
+/** Returns a function that discards the data of an ended season. */
+export function useSeasonReset(): () => void {
+  const { queryClient } = useServices();
+  return () => resetSeasonalQueries(queryClient);
+}
+
+function getTileQueryKey(parentId: string) {
+  return getServerQueryKey('getTerritory', { query: { parentIds: parentId } });
+}
+
+/** `ownership` is undefined for an unclaimed cell. */
+function contradictsTile(
+  queryClient: QueryClient,
+  cellId: string,
+  ownership: HeldCell['ownership'] | undefined,
+): boolean {
+  const tile = queryClient.getQueryData<SeasonTile>(
+    getTileQueryKey(cellToParent(cellId, MAX_PARENT_RESOLUTION)),
+  );
+  const tileCell = tile?.cells.find(cell => cell.cellId === cellId);
+  return (
+    tile !== undefined && ownership !== (tileCell && getOwnership(tileCell))
+  );
+}
+
+/** A tile has too many cells to list as response facts, so each lookup is compared with it here. */
 export function useCellHolder(cellId: string) {
-  return useApiQuery(
+  const { queryClient } = useServices();
+  const query = useApiQuery(
     'getCellHolders',
     { query: { ids: cellId } },
-    { isPersisted: false },
+    { isPersisted: false, gcTime: 0 },
   );
+  const cells = query.data?.cells;
+
+  useEffect(() => {
+    if (cells && contradictsTile(queryClient, cellId, cells[0]?.ownership)) {
+      invalidateServerQueries(queryClient);
+    }
+  }, [cellId, cells, queryClient]);
+
+  return query;
 }
 
 function combineTileQueries(queries: UseQueryResult<SeasonTile>[]) {
@@ -48,25 +107,18 @@ function combineTileQueries(queries: UseQueryResult<SeasonTile>[]) {
 }
 
 /** Caches each parent cell separately, so that a pan requests only the missing and stale ones. */
-function useSeasonTiles(
-  seasonId: string | undefined,
-  parentIds: readonly string[],
-) {
+function useSeasonTiles(parentIds: readonly string[], enabled: boolean) {
   const { apiClient } = useServices();
   const tileLoader = useMemo(() => createTileLoader(apiClient), [apiClient]);
   const options = useServerQueryOptions('getTerritory', {
-    enabled: seasonId !== undefined,
+    enabled,
     isPersisted: false,
   });
   return useQueries({
     queries: parentIds.map(parentId => ({
       ...options,
-      queryKey: [
-        ...getServerQueryKey('getTerritory', {
-          query: { parentIds: parentId },
-        }),
-        seasonId,
-      ],
+      queryKey: getTileQueryKey(parentId),
+      structuralSharing: false,
       queryFn: () => tileLoader.load(parentId),
     })),
     combine: combineTileQueries,
@@ -77,14 +129,16 @@ export type SeasonTerritory = ReturnType<typeof useSeasonTerritory>;
 
 /** Loads the current season and its cells. A null `viewport` disables all requests. */
 export function useSeasonTerritory(viewport: MapViewport | null) {
-  const seasonQuery = useSeason({ enabled: viewport !== null });
+  const seasonQuery = usePolledSeason(
+    useIsScreenVisible() && viewport !== null,
+  );
   const region = useMemo(
     () => viewport && computeSeasonRegion(viewport),
     [viewport],
   );
   const { tiles, updateTimesMs, ...tileQuery } = useSeasonTiles(
-    seasonQuery.data?.seasonId,
     region?.ancestorIds ?? [],
+    seasonQuery.data !== undefined,
   );
   const { data: source } = useQuery({
     ...SOURCE_QUERY_OPTIONS,

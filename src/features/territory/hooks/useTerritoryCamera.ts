@@ -4,17 +4,21 @@ import {
   type FitMode,
 } from '../../../services/territory/cameraTargets';
 import type { AppMapHandle } from '../../../shared/map/components/AppMap';
-import type { MapViewport } from '../../../shared/types/map';
+import type { CameraTarget, MapViewport } from '../../../shared/types/map';
 import { useDefaultTarget } from './cellQueries';
 
 /**
  * Points a map at the latest drive, again after each new one, and holds the map's viewport. Mount the
- * map once `defaultTarget` is defined.
+ * map once `defaultTarget` is defined. `fixedTarget` replaces the latest drive.
  */
-export function useTerritoryCamera(fitMode: FitMode) {
+export function useTerritoryCamera(
+  fitMode: FitMode,
+  fixedTarget: CameraTarget | null = null,
+) {
   const mapRef = useRef<AppMapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const { data: target, isFetched } = useDefaultTarget(fitMode);
+  const { data: driveTarget, isFetched } = useDefaultTarget(fitMode);
+  const target = fixedTarget ?? driveTarget;
 
   useEffect(() => {
     if (target) {

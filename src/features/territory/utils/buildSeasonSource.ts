@@ -4,30 +4,49 @@ import {
   limitRegion,
   type CellRegion,
 } from '../../../domain/geometry/cellRegion';
+import { groupCellsByParent } from '../../../domain/geometry/routeCells';
 import type { SeasonTile } from '../../../domain/geometry/seasonTiles';
-import type { MapViewport } from '../../../shared/types/map';
+import type { MapSource, MapViewport } from '../../../shared/types/map';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
-import { getOwnershipStyle } from './cellStyles';
+import { buildLostCellSource } from './buildLostCellSource';
+import { getOwnership, OWNERSHIP_STYLES } from './cellStyles';
 import { buildTerritorySource, type TerritorySource } from './territorySources';
+
+interface SeasonSource extends TerritorySource {
+  lostCellSource: MapSource;
+}
+
+function createRegionFilter(region: CellRegion): (cellId: string) => boolean {
+  const ancestorIds = new Set(region.ancestorIds);
+  const ancestorResolution = getResolution(region.ancestorIds[0]!);
+  return cellId => ancestorIds.has(cellToParent(cellId, ancestorResolution));
+}
+
+function listRegionLosses(
+  tiles: readonly SeasonTile[],
+  region: CellRegion,
+): string[] {
+  const cellIds = tiles.flatMap(tile => tile.lostCellIds);
+  return [...groupCellsByParent(cellIds, region.resolution).keys()].filter(
+    createRegionFilter(region),
+  );
+}
 
 function listRegionCells(
   tiles: readonly SeasonTile[],
   region: CellRegion,
   maxCount = Infinity,
 ): TerritoryCell[] {
-  const ancestorIds = new Set(region.ancestorIds);
-  const ancestorResolution = getResolution(region.ancestorIds[0]!);
+  const isInRegion = createRegionFilter(region);
   const cells: TerritoryCell[] = [];
   for (const tile of tiles) {
     if (cells.length >= maxCount) {
       break;
     }
     cells.push(
-      ...tile
+      ...tile.cellsByResolution
         .get(region.resolution)!
-        .filter(cell =>
-          ancestorIds.has(cellToParent(cell.cellId, ancestorResolution)),
-        ),
+        .filter(cell => isInRegion(cell.cellId)),
     );
   }
   return cells;
@@ -38,7 +57,7 @@ export async function buildSeasonSource(
   tiles: readonly SeasonTile[],
   seasonRegion: CellRegion,
   viewport: MapViewport,
-): Promise<TerritorySource> {
+): Promise<SeasonSource> {
   const region = await limitRegion(
     seasonRegion,
     viewport,
@@ -48,12 +67,18 @@ export async function buildSeasonSource(
       return cellCount;
     },
   );
-  return buildTerritorySource(
+  const source = await buildTerritorySource(
     listRegionCells(tiles, region).map(cell => ({
       cellId: cell.cellId,
-      ...getOwnershipStyle(cell),
+      ...OWNERSHIP_STYLES[getOwnership(cell)],
     })),
     region.resolution,
     viewport,
   );
+  const lostCellSource = await buildLostCellSource(
+    listRegionLosses(tiles, region),
+    region.resolution,
+    viewport,
+  );
+  return { ...source, lostCellSource };
 }

@@ -22,15 +22,22 @@ export const OWNERSHIP_COLORS: Record<Ownership, ColorName> = {
   other: 'otherCellColor',
 };
 
-/** The fills differ in brightness, so that hue is not the only distinction. */
+/** The fills differ in brightness too. A more transparent orange would blend to brown on the map. */
 export const OWNERSHIP_STYLES: Record<Ownership, CellStyle> = {
-  own: { color: colors.ownCellColor, fillOpacity: 0.55, outlineOpacity: 0.95 },
-  club: { color: colors.clubCellColor, fillOpacity: 0.4, outlineOpacity: 0.8 },
+  own: { color: colors.ownCellColor, fillOpacity: 0.8, outlineOpacity: 1 },
+  club: { color: colors.clubCellColor, fillOpacity: 0.62, outlineOpacity: 1 },
   other: {
     color: colors.otherCellColor,
-    fillOpacity: 0.18,
-    outlineOpacity: 0.45,
+    fillOpacity: 0.8,
+    outlineOpacity: 1,
   },
+};
+
+/** A hollow hexagon in the driver's colour, drawn inside a lost cell. */
+export const LOST_CELL_STYLE = {
+  scale: 0.6,
+  fillColor: colors.background,
+  outlineColor: colors.ownCellColor,
 };
 
 /** From the dimmest to the brightest. */
@@ -72,10 +79,8 @@ export function getCoverageStyle(
   );
 }
 
-/** Returns the style of the ownership with the highest count. */
-export function getOwnershipStyle(cell: TerritoryCell): CellStyle {
+/** Returns the ownership with the highest count. */
+export function getOwnership(cell: TerritoryCell): Ownership {
   const maxCount = Math.max(cell.ownCount, cell.clubCount, cell.otherCount);
-  return OWNERSHIP_STYLES[
-    OWNERSHIPS.find(ownership => cell[`${ownership}Count`] === maxCount)!
-  ];
+  return OWNERSHIPS.find(ownership => cell[`${ownership}Count`] === maxCount)!;
 }

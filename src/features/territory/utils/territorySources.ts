@@ -19,7 +19,7 @@ export const SELECTION_SOURCE_ID = 'selected-cell';
 export const NEW_CELL_SOURCE_ID = 'new-cells';
 
 /** Computing all outlines in one task would delay touches. */
-const CELLS_PER_TASK = 300;
+export const CELLS_PER_TASK = 300;
 const OUTLINE_WIDTH_PER_EDGE_LENGTH = 0.14;
 const MAX_OUTLINE_WIDTH = 1.1;
 const SELECTION_STYLE = {

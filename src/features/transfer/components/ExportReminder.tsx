@@ -5,14 +5,14 @@ import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { spacing } from '../../../shared/constants/theme';
+import { sizes, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import {
   useDismissExportReminder,
   useExportStatus,
 } from '../hooks/exportStatusQueries';
 
-/** One row, so that the latest drive stays in view below it. */
+/** A row of the drive list. */
 export function ExportReminder() {
   const { t } = useTranslation('transfer');
   const navigation = useAppNavigation();
@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    marginHorizontal: sizes.screenMargin,
+    marginBottom: spacing.sm,
     padding: 0,
     paddingRight: spacing.xs,
   },

@@ -9,7 +9,7 @@ const DISTRICT_LABEL_LAYER_ID = 'district-labels';
 const ROAD_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 const LABEL_PAINT = {
-  'text-color': colors.textSecondary,
+  'text-color': colors.silver,
   'text-halo-color': colors.background,
   'text-halo-width': 1.5,
 };
@@ -72,7 +72,7 @@ export function buildLabelLayers(fontNames: string[], isVisible: boolean) {
       id: 'street-labels',
       type: 'symbol',
       minzoom: 14,
-      paint: { ...LABEL_PAINT, 'text-color': colors.textMuted },
+      paint: { ...LABEL_PAINT, 'text-color': colors.textSecondary },
       layout: {
         ...layout,
         'text-size': 12,
