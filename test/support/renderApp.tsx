@@ -1,7 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   screen,
@@ -45,7 +45,7 @@ globalThis.requestAnimationFrame = callback =>
 
 /** Unmounts the app and stops its services. The platform's stored data remains. */
 export async function closeApp(): Promise<void> {
-  cleanup();
+  await runInAsyncAct(cleanupAsync);
   await runningApp?.services.dispose();
   runningApp = null;
 }
