@@ -54,7 +54,7 @@ export function SeasonHoldingsCard() {
       </View>
       <View style={styles.row}>
         <Statistic
-          label={t('profile.cells')}
+          label={t('profile.cells', { count: season.cellCount })}
           value={formatNumber(season.cellCount)}
           size={NUMBER_SIZE}
           color="accent"

@@ -68,7 +68,7 @@ export function AllTimePanel({ isAggregated }: AllTimePanelProps) {
     >
       <CellTotals
         {...totals}
-        cellLabel={t('allTime.cells')}
+        cellLabel={t('allTime.cells', { count: totals.cellCount })}
         areaLabel={t('allTime.area')}
       />
     </MapPanel>

@@ -59,7 +59,7 @@ export function SeasonPanel({
       </View>
       <CellTotals
         cellCount={season.cellCount}
-        cellLabel={t('season.cells')}
+        cellLabel={t('season.cells', { count: season.cellCount })}
         areaLabel={t('season.area')}
         cityRank={season.cityRanking?.rank}
       />
