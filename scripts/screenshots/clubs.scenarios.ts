@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { MAX_CLUB_MEMBERS, type Club } from '../../common/api';
 import { computeAreaM2 } from '../../common/cells';
+import { getSeasonId } from '../../common/seasons';
 import { MONTEVIDEO_ID } from '../../dev/backend/seed/sampleDrivers';
 import {
   pressControl,
@@ -101,6 +102,43 @@ export const scenarios: Scenarios = {
     await pressControl(page, t('close'));
     await pressControl(page, t('moreActions'));
     await captureScreen('owner-menu', t('clubs:delete.action'));
+  },
+
+  async captureStandings(context) {
+    const page = await context.openApp('sample');
+    const captureScreen = createScreenCapture(context, page);
+    await pressControl(page, t('drives:links.Leaderboards'));
+    await pressControl(page, t('leaderboards:clubStandings'));
+    await captureScreen('standings', 'Cerro Night Shift');
+    await saveServerStates(context, page, 'standings', 'getClubStandings');
+
+    await pressControl(page, t('leaderboards:scopes.world'), 'tab');
+    await captureScreen('standings-world', t('clubs:sections.allCities'));
+    const ownRow = { ...LARGE_CLUB, rank: 2 };
+    const rivalRow = {
+      ...LARGE_CLUB,
+      id: 'rival',
+      rank: 1,
+      cellCount: 999_999,
+    };
+    const standings = {
+      seasonId: getSeasonId(Date.now()),
+      city: null,
+      rows: [rivalRow, ownRow],
+      ownRow: null,
+      rivalRow: null,
+      nextOffset: null,
+    };
+    await stubResponse(page, 'getClubStandings', {
+      ...standings,
+      ownRow,
+      rivalRow,
+    });
+    await captureScreen('standings-long-names', LARGE_CLUB.name);
+    await stubResponse(page, 'getClubStandings', standings);
+    await captureScreen('standings-no-club', t('clubs:standings.findClub'));
+    await stubResponse(page, 'getClubStandings', { ...standings, rows: [] });
+    await captureScreen('standings-empty', t('clubs:standings.empty.title'));
   },
 
   async captureJoinRefusals(context) {

@@ -11,7 +11,12 @@ import {
   SignInLinkListener,
   SignInScreen,
 } from '../features/account';
-import { ClubScreen, ClubsScreen, CreateClubScreen } from '../features/clubs';
+import {
+  ClubScreen,
+  ClubsScreen,
+  ClubStandingsScreen,
+  CreateClubScreen,
+} from '../features/clubs';
 import { DriveDetailScreen, RouteMapScreen } from '../features/drives';
 import { FriendsScreen, HeadToHeadScreen } from '../features/friends';
 import { GarageScreen } from '../features/garage';
@@ -94,6 +99,7 @@ export function RootNavigator() {
         <Stack.Screen name="Territory" component={TerritoryScreen} />
         <Stack.Screen name="Leaderboards" component={LeaderboardsScreen} />
         <Stack.Screen name="CityStandings" component={CityStandingsScreen} />
+        <Stack.Screen name="ClubStandings" component={ClubStandingsScreen} />
         <Stack.Screen name="Friends" component={FriendsScreen} />
         <Stack.Screen name="HeadToHead" component={HeadToHeadScreen} />
         <Stack.Screen name="Clubs" component={ClubsScreen} />

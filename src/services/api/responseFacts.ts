@@ -28,11 +28,28 @@ function listRelationFacts(
   return drivers.map(({ userId }) => [`relation/${userId}`, relation]);
 }
 
+/** `areaM2` is the area that the driver holds this season, if the response has it. */
+function listDriverFacts(userId: string, areaM2?: number): Fact[] {
+  const existence: Fact = [`driver/${userId}`, true];
+  return areaM2 === undefined
+    ? [existence]
+    : [existence, [`areaM2/${userId}`, areaM2]];
+}
+
 function listClubFacts(club: ClubSummary, isMember: boolean): Fact[] {
   return [
     [`club/${club.id}`, [club.name, club.memberCount, club.cellCount].join()],
     [`membership/${club.id}`, isMember],
   ];
+}
+
+function listDirectoryFacts(
+  clubs: ClubSummary[],
+  ownClub: ClubSummary | null,
+): Fact[] {
+  return (ownClub ? [ownClub, ...clubs] : clubs).flatMap(club =>
+    listClubFacts(club, club.id === ownClub?.id),
+  );
 }
 
 function listSeasonFacts(seasonId: string, heldCellCount?: number): Fact[] {
@@ -58,10 +75,15 @@ const FACT_READERS: { [Name in RouteName]?: FactReader<Name> } = {
       listSeasonFacts(seasonId, heldCellCount),
   },
   getLeaderboard: {
-    readResponse({ ownRow }, { query }) {
-      const facts: Fact[] = [];
+    readResponse({ rows, ownRow }, { query }) {
       const isHoldingsBoard =
         query.metric === 'area' && query.period === 'season';
+      // A hidden row has a new random ID in each response.
+      const facts = rows
+        .filter(row => !row.isHidden)
+        .flatMap(({ userId, value }) =>
+          listDriverFacts(userId, isHoldingsBoard ? value : undefined),
+        );
       if (isHoldingsBoard && ownRow.rank !== null) {
         facts.push(['heldAreaM2', ownRow.value]);
       }
@@ -73,6 +95,9 @@ const FACT_READERS: { [Name in RouteName]?: FactReader<Name> } = {
   },
   listFriends: {
     readResponse: ({ friends, incomingRequests, outgoingRequests }) => [
+      ...friends.flatMap(({ userId, season }) =>
+        listDriverFacts(userId, season && computeAreaM2(season.cellCount)),
+      ),
       ...listRelationFacts(friends, 'friend'),
       ...listRelationFacts(incomingRequests, 'incoming'),
       ...listRelationFacts(outgoingRequests, 'outgoing'),
@@ -85,9 +110,21 @@ const FACT_READERS: { [Name in RouteName]?: FactReader<Name> } = {
     readResponse: ({ drivers }) =>
       drivers.flatMap(driver => listRelationFacts([driver], driver.relation)),
   },
-  getFriendRelation: {
-    readResponse: ({ relation }, { params }) =>
-      listRelationFacts([params], relation),
+  getDriver: {
+    readResponse: ({ relation, standing }, { params }) => [
+      ...listDriverFacts(
+        params.userId,
+        standing ? computeAreaM2(standing.cellCount) : undefined,
+      ),
+      ...listRelationFacts([params], relation),
+    ],
+    readRejection: (error, { params }) =>
+      hasErrorCode(error, 'not_found')
+        ? [
+            [`driver/${params.userId}`, false],
+            ...listRelationFacts([params], 'none'),
+          ]
+        : [],
   },
   getHeadToHead: {
     readResponse: ({ friend }) => listRelationFacts([friend], 'friend'),
@@ -97,13 +134,16 @@ const FACT_READERS: { [Name in RouteName]?: FactReader<Name> } = {
         : [],
   },
   searchClubs: {
-    readResponse: ({ clubs, ownClub }) =>
-      (ownClub ? [ownClub, ...clubs] : clubs).flatMap(club =>
-        listClubFacts(club, club.id === ownClub?.id),
-      ),
+    readResponse: ({ clubs, ownClub }) => listDirectoryFacts(clubs, ownClub),
+  },
+  getClubStandings: {
+    readResponse: ({ rows, ownRow }) => listDirectoryFacts(rows, ownRow),
   },
   getClub: {
-    readResponse: club => listClubFacts(club, club.viewerRole !== 'none'),
+    readResponse: club => [
+      ...listClubFacts(club, club.viewerRole !== 'none'),
+      ...club.members.flatMap(member => listDriverFacts(member.userId)),
+    ],
     readRejection: (error, { params }) =>
       hasErrorCode(error, 'not_found') ? [[`club/${params.clubId}`, null]] : [],
   },

@@ -27,6 +27,7 @@ type PagedRouteName =
   | 'getLeaderboard'
   | 'getCityStandings'
   | 'getClubLeaderboard'
+  | 'getClubStandings'
   | 'listFriendRequests'
   | 'listBlockedDrivers';
 

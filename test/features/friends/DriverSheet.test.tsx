@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getSeasonBounds, getSeasonId } from '../../../common/seasons';
 import {
   createCellIds,
@@ -83,4 +83,30 @@ it('opens for a friend from the head-to-head', async () => {
   await pressControl('More about Bruno');
 
   expect(await screen.findByText('Night Shift')).toBeOnTheScreen();
+});
+
+it('updates the board when the sheet reports more cells', async () => {
+  const { platform, bruno } = await setUpChampion();
+  await openHomeLink(platform, 'Leaderboards');
+  await screen.findByText('Bruno');
+  await bruno.uploadDrive({ cellIds: createCellIds(20) });
+
+  await pressControl(/^Rank 1, Bruno/);
+  await screen.findByLabelText('Cells held, 20');
+  await pressControl('Close');
+
+  expect(await screen.findByText('2.1 km²')).toBeOnTheScreen();
+});
+
+it('removes a deleted driver from the board that opened the sheet', async () => {
+  const { platform, bruno } = await setUpChampion();
+  await openHomeLink(platform, 'Leaderboards');
+  await screen.findByText('Bruno');
+  await bruno.sendRequest('deleteAccount', {});
+
+  await pressControl(/^Rank 1, Bruno/);
+  await screen.findByText('This driver is no longer available.');
+  await pressControl('Close');
+
+  await waitFor(() => expect(screen.queryAllByText('Bruno')).toHaveLength(0));
 });

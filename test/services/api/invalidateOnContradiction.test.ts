@@ -48,10 +48,14 @@ function mountFriendList() {
   }));
 }
 
+function createDetails(relation: FriendRelation) {
+  return { ...BRUNO, relation, isBlocked: false, standing: null };
+}
+
 function mountRelation(relation: FriendRelation) {
-  return mountQuery('getFriendRelation', { params }, async () => ({
-    relation,
-  }));
+  return mountQuery('getDriver', { params }, async () =>
+    createDetails(relation),
+  );
 }
 
 it('refetches nothing after a response that agrees with the cache', async () => {
@@ -84,7 +88,7 @@ it('refetches the queries that report no fact as well', async () => {
 it('refetches again when a resolved contradiction recurs', async () => {
   const friendList = await mountFriendList();
   const relation = await mountRelation('none');
-  relation.queryFn.mockResolvedValueOnce({ relation: 'friend' });
+  relation.queryFn.mockResolvedValueOnce(createDetails('friend'));
   await relation.refetch();
 
   await relation.refetch();

@@ -1,5 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import type { ClubSummary, LeaderboardMetric } from '../../../../common/api';
+import type {
+  ClubStandingsScope,
+  ClubSummary,
+  LeaderboardMetric,
+} from '../../../../common/api';
 import type { Period } from '../../../../common/seasons';
 import { usePeriodQuery } from '../../../shared/game/usePeriodQuery';
 import {
@@ -35,6 +39,10 @@ export function useClubLeaderboard(
     params: { clubId },
     query: { metric, ...usePeriodQuery(period) },
   });
+}
+
+export function useClubStandings(scope: ClubStandingsScope) {
+  return useApiPages('getClubStandings', { query: { scope } });
 }
 
 type ClubMutationName =

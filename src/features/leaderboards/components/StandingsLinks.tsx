@@ -19,6 +19,12 @@ const LINKS = [
     icon: 'city-variant',
     color: 'otherCellColor',
   },
+  {
+    routeName: 'ClubStandings',
+    labelKey: 'clubStandings',
+    icon: 'shield-star',
+    color: 'clubCellColor',
+  },
 ] as const;
 
 /** The entries to the rankings of cities and of clubs. */

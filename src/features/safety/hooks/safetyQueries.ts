@@ -19,6 +19,7 @@ const DRIVER_ROUTE_NAMES: RouteName[] = [
   'getClubLeaderboard',
   'getHeadToHead',
   'getLeaderboard',
+  'getSeason',
   'listFriendRequests',
   'listFriends',
   'searchDrivers',
