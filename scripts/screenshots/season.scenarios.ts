@@ -9,7 +9,7 @@ import {
 } from '../../test/support/browser/pageActions';
 import { LONG_NAME_CITIES, LONG_NAME_DRIVERS } from './extremeValues';
 import type { ScenarioContext, Scenarios } from './scenario';
-import { saveServerStates, saveSettings, stubResponse } from './serverStates';
+import { saveRequestStates, saveSettings, stubResponse } from './serverStates';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
@@ -86,7 +86,7 @@ export const scenarios: Scenarios = {
   async captureStates(context) {
     const { saveScreenshot } = context;
     const { page, season } = await openHome(context);
-    await saveServerStates(context, page, 'home', 'getSeason');
+    await saveRequestStates(context, page, 'home', 'getSeason');
 
     await stubResponse(page, 'getSeason', { ...season, cityRanking: null });
     await saveSettings(page, { autoDetect: false });

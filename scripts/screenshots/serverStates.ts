@@ -109,8 +109,8 @@ export async function saveAccessStates(
   );
 }
 
-/** Captures each state in which the top screen lacks current data of `routeName`. Removes all stubs. */
-export async function saveServerStates(
+/** Captures the top screen while `routeName` is offline, loading and failing. Removes all stubs. */
+export async function saveRequestStates(
   context: ScenarioContext,
   page: Page,
   screenName: string,
@@ -135,5 +135,15 @@ export async function saveServerStates(
   await captureScreen(`${screenName}-error`, t('account:query.errorTitle'));
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+}
+
+/** Captures each state in which the top screen lacks current data of `routeName`. */
+export async function saveServerStates(
+  context: ScenarioContext,
+  page: Page,
+  screenName: string,
+  routeName: RouteName,
+): Promise<void> {
+  await saveRequestStates(context, page, screenName, routeName);
   await saveAccessStates(context, page, screenName);
 }

@@ -57,7 +57,7 @@ export const scenarios: Scenarios = {
     ).scrollIntoViewIfNeeded();
     await saveScreenshot(page, 'about-credits');
 
-    await pressControl(page, t('settings:privacy.title'));
+    await pressControl(page, t('settings:privacy.link'));
     await saveScreenshot(page, 'privacy');
     await locateText(
       page,

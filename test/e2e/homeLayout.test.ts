@@ -1,10 +1,6 @@
-import type { BrowserContextOptions } from 'playwright-core';
-import { MONTEVIDEO_ID } from '../../dev/backend/seed/sampleDrivers';
-import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
-import { storeSession } from '../../dev/fakes/storeSession';
-import { createInstallation } from '../../dev/installation/createInstallation';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
+import { openSignedInApp } from '../support/browser/openSignedInApp';
 import {
   locateControl,
   locateText,
@@ -15,24 +11,9 @@ import { setUpBrowserEnvironment } from '../support/browser/setUpBrowserEnvironm
 
 const getEnvironment = setUpBrowserEnvironment();
 
-async function openHome(displayName: string, options?: BrowserContextOptions) {
-  const { backend, openApp } = getEnvironment();
-  const installation = await createInstallation();
-  await completeOnboarding(installation);
-  await storeSession(
-    installation,
-    await backend.createTestSession(`${displayName}@example.com`, {
-      displayName,
-      cityId: MONTEVIDEO_ID,
-    }),
-  );
-  const page = await openApp(installation, options);
-  await page.getByTestId('season-strip').waitFor();
-  return page;
-}
-
 it("shows the latest drive's whole row below a season change at 390 × 844", async () => {
-  const page = await openHome('ana');
+  const page = await openSignedInApp(getEnvironment(), 'ana');
+  await page.getByTestId('season-strip').waitFor();
   const legs = [
     driveStraight({ distanceM: 5000, speedKmh: 50 }),
     standStill({ durationS: 240 }),
@@ -50,7 +31,7 @@ it("shows the latest drive's whole row below a season change at 390 × 844", asy
 });
 
 it('shows the whole detection status at 320 points in Spanish', async () => {
-  const page = await openHome('bruno', {
+  const page = await openSignedInApp(getEnvironment(), 'bruno', {
     viewport: { width: 320, height: 640 },
     locale: 'es-UY',
   });

@@ -2,12 +2,9 @@ import { latLngToCell } from 'h3-js';
 import type { Page } from 'playwright-core';
 import { CELL_RESOLUTION } from '../../common/cells';
 import { offsetCoordinate } from '../../common/geo';
-import { MONTEVIDEO_ID } from '../../dev/backend/seed/sampleDrivers';
-import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
-import { storeSession } from '../../dev/fakes/storeSession';
-import { createInstallation } from '../../dev/installation/createInstallation';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
+import { openSignedInApp } from '../support/browser/openSignedInApp';
 import {
   pressControl,
   recordSamples,
@@ -25,20 +22,6 @@ const CROSSING_CELL_ID = latLngToCell(
   CELL_RESOLUTION,
 );
 const CLUB_NAME = 'Night Shift';
-
-async function openAppAs(displayName: string): Promise<Page> {
-  const { backend, openApp } = getEnvironment();
-  const installation = await createInstallation();
-  await completeOnboarding(installation);
-  await storeSession(
-    installation,
-    await backend.createTestSession(`${displayName}@example.com`, {
-      displayName,
-      cityId: MONTEVIDEO_ID,
-    }),
-  );
-  return openApp(installation);
-}
 
 function waitForLabel(page: Page, label: string | RegExp): Promise<void> {
   return page
@@ -161,8 +144,8 @@ async function readDistanceComparison(
 
 it('shows a friendship, a club and a cell takeover on the phones of both drivers', async () => {
   const [ana, bruno] = await Promise.all([
-    openAppAs('ana'),
-    openAppAs('bruno'),
+    openSignedInApp(getEnvironment(), 'ana'),
+    openSignedInApp(getEnvironment(), 'bruno'),
   ]);
   await createFriendship(ana, bruno);
   await createSharedClub(ana, bruno);

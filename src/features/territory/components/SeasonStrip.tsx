@@ -14,6 +14,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { radii, spacing } from '../../../shared/constants/theme';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useServerAccess } from '../../../shared/hooks/useSession';
 import { useStaleDataAge } from '../../../shared/hooks/useStaleDataAge';
 import { useSeasonStrip } from '../hooks/useSeasonStrip';
@@ -63,8 +64,9 @@ function StripRow({ title, caption, children }: StripRowProps) {
 }
 
 function SeasonFigures({ season, staleAge }: SeasonFiguresProps) {
-  const { t } = useTranslation(['territory', 'common']);
+  const { t } = useTranslation(['territory', 'common', 'account']);
   const { formatArea } = useFormatters();
+  const staleReason = useIsOnline() ? 'refreshFailed' : 'offline';
   const { cityRanking } = season;
   const standing = formatStanding(season) ?? formatArea(season.areaM2).text;
 
@@ -78,7 +80,11 @@ function SeasonFigures({ season, staleAge }: SeasonFiguresProps) {
             })
           : t('strip.title')
       }
-      caption={staleAge ? t('strip.age', { age: staleAge }) : standing}
+      caption={
+        staleAge
+          ? t(`account:query.${staleReason}`, { age: staleAge })
+          : standing
+      }
     >
       <Text {...LINE_PROPS} variant="row" color="accent">
         {t('common:cellCount', { count: season.cellCount })}
