@@ -10,11 +10,13 @@ export async function importGpxTrace(
   name: string,
   bytes: Uint8Array,
 ) {
+  const clock = new FakeClock();
+  clock.advanceTo(Date.now());
   const fileSystem = new InMemoryFileSystem();
   const filePicker = new FakeFilePicker(fileSystem);
   filePicker.selectFiles = async () => [{ name, bytes }];
   const { skipCounts, invalidPoints } = await importDrives(
-    { clock: new FakeClock(Date.now()), database, fileSystem },
+    { clock, database, fileSystem },
     await filePicker.pickFiles(),
   );
   return {

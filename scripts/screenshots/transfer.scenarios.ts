@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import { DAY_MS } from '../../common/units';
 import { buildRoadTrip } from '../../dev/simulation/buildRoadTrip';
 import { omitFixes } from '../../dev/simulation/legs';
+import { importGpxTrace } from '../../dev/traces/importGpxTrace';
 import {
   locateText,
   pressControl,
@@ -16,6 +17,7 @@ import {
   TRACK_START_MS,
 } from '../../test/support/gpxDocuments';
 import { moveFor } from '../../test/support/loggedTracks';
+import { saveCardImages } from './saveCardImages';
 import type { InstallationName, ScenarioContext, Scenarios } from './scenario';
 
 async function openTransferScreen(
@@ -169,6 +171,27 @@ export const scenarios: Scenarios = {
       importFiles(page, [buildGpxDocument(...tracks)], chooseAnotherLabel),
     );
     await context.saveScreenshot(page, 'reading', { isLoading: true });
+  },
+
+  async captureSparseTrack(context) {
+    const { trackPoints } = buildRoadTrip(60, { headingDeg: 20 });
+    const track = buildGpxTrack(
+      trackPoints.filter((_, index) => index % 120 === 0),
+    );
+    const page = await context.openApp('empty', ({ database }) =>
+      importGpxTrace(
+        database,
+        'drive.gpx',
+        Buffer.from(buildGpxDocument(track)),
+      ),
+    );
+    await pressControl(page, /Café run/);
+    await locateText(
+      page,
+      t('driveDetail:statistics.stoppedS'),
+    ).scrollIntoViewIfNeeded();
+    await context.saveScreenshot(page, 'sparse-detail');
+    await saveCardImages(context, page, 'sparse');
   },
 
   async captureInvalidFiles(context) {

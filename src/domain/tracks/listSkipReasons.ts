@@ -6,7 +6,7 @@ import {
 } from '../detection/thresholds';
 import { isGap } from '../geometry/splitTrack';
 import type { SkipReason } from '../gpx/transferTypes';
-import { getDurationMs, getTimeInterval } from '../statistics/timeInterval';
+import { getDurationMs } from '../statistics/timeInterval';
 import { measureSteadyWalkM, type ActivityPeriod } from './findActivityPeriods';
 import { findLengthFault } from './findLengthFault';
 import { sumDistancesM } from './speedWindows';
@@ -24,17 +24,14 @@ interface TrackAnalysis {
 
 /** Returns true if the car travelled outside `drives`, with too few points to start one. */
 function hasUndetectedDriving({ periods, drives }: TrackAnalysis): boolean {
-  const driveIntervals = drives.map(getTimeInterval);
+  const drivenStepEnds = new Set(drives.flatMap(points => points.slice(1)));
   const windows = periods
     .flatMap(period => (period.activity === 'in_vehicle' ? period.windows : []))
     .filter(
       window =>
         isGap(window.from, window.to) &&
         getDurationMs(window) < NO_FIX_TIMEOUT_MS &&
-        !driveIntervals.some(
-          ({ startMs, endMs }) =>
-            startMs < window.endMs && endMs > window.startMs,
-        ),
+        !drivenStepEnds.has(window.to),
     );
   return sumDistancesM(windows) >= MIN_DRIVE_DISTANCE_M;
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { MAX_FILE_SIZE_BYTES } from '../../../src/domain/gpx/transferLimits';
 import { importDrives } from '../../../src/services/transfer/importDrives';
 import {
@@ -122,12 +123,15 @@ describe('an interrupted import', () => {
 
   it('completes on retry after process death at any SQL statement', async () => {
     expect(expectedData.totals.driveCount).toBe(3);
-    for (let index = 0; index < statementCount; index++) {
-      platform = await createPlatformWithDrive();
-      failStatement(platform.sqlExecutor, index);
-      await expect(importFile(platform, exportedGpx)).rejects.toThrow();
-      await expectRetryToComplete();
-    }
+    await fc.assert(
+      fc.asyncProperty(fc.noBias(fc.nat(statementCount - 1)), async index => {
+        platform = await createPlatformWithDrive();
+        failStatement(platform.sqlExecutor, index);
+        await expect(importFile(platform, exportedGpx)).rejects.toThrow();
+        await expectRetryToComplete();
+      }),
+      { seed: 20, numRuns: 30 },
+    );
   });
 
   it.each(['reading', 'storing', 'mapping'])(

@@ -32,7 +32,8 @@ export function DriveStatisticSections({
   const { t } = useTranslation('driveDetail');
   const items = buildStatisticItems(statistics, useFormatters());
   const hasAltitude = statistics.maxAltM !== null;
-  const hasMotion = statistics.laneChanges !== null;
+  const hasOnlySpeedBrakes =
+    statistics.laneChanges === null && statistics.brakes !== null;
 
   return (
     <>
@@ -59,12 +60,13 @@ export function DriveStatisticSections({
       <StatisticSection
         sectionName="pace"
         items={items.pace}
+        footnote={statistics.stops === null ? t('fewPoints') : undefined}
         onShowEvents={onShowEvents}
       />
       <StatisticSection
         sectionName="handling"
         items={items.handling}
-        footnote={hasMotion ? undefined : t('noMotion')}
+        footnote={hasOnlySpeedBrakes ? t('noMotion') : undefined}
         onShowEvents={onShowEvents}
       />
     </>

@@ -9,14 +9,16 @@ export function EmptyDriveList() {
   const { t } = useTranslation('drives');
   return (
     <View style={styles.container}>
-      <ImportOffer />
-      <StepIllustration step="automaticRecording" />
-      <Text role="heading" variant="title" align="center">
-        {t('empty.title')}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {t('empty.message')}
-      </Text>
+      <ImportOffer
+        illustration={<StepIllustration step="automaticRecording" />}
+      >
+        <Text role="heading" variant="title" align="center">
+          {t('empty.title')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('empty.message')}
+        </Text>
+      </ImportOffer>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Statistic } from '../../../shared/components/Statistic';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useExportStatus } from '../hooks/exportStatusQueries';
 
 interface ExportCardProps {
   totals: ExportTotals;
@@ -21,7 +22,8 @@ const NUMBER_SIZE = 28;
 
 export function ExportCard({ totals, onExport }: ExportCardProps) {
   const { t } = useTranslation('transfer');
-  const { formatNumber } = useFormatters();
+  const { formatDate, formatNumber } = useFormatters();
+  const exportedAtMs = useExportStatus().data?.exportedAtMs ?? null;
   const estimatedSizeMb =
     (totals.trackedS * ESTIMATED_BYTES_PER_SECOND +
       totals.cellCount * ESTIMATED_BYTES_PER_CELL) /
@@ -29,9 +31,18 @@ export function ExportCard({ totals, onExport }: ExportCardProps) {
 
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="heading">
-        {t('export.title')}
-      </Text>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">
+          {t('export.title')}
+        </Text>
+        {exportedAtMs !== null && (
+          <Text variant="caption" color="textMuted">
+            {t('lastExport.current', {
+              date: formatDate(exportedAtMs, 'short'),
+            })}
+          </Text>
+        )}
+      </View>
       {totals.driveCount === 0 && totals.cellCount === 0 ? (
         <Text variant="caption" color="textSecondary">
           {t('export.empty')}
@@ -77,6 +88,13 @@ export function ExportCard({ totals, onExport }: ExportCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   total: { flexGrow: 1 },
 });
