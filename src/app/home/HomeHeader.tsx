@@ -27,25 +27,55 @@ import { HomeLinks } from './HomeLinks';
 
 const MAP_HEIGHT_FRACTION = 0.21;
 
-export function HomeHeader() {
+function TitleBar({ hasMap }: { hasMap: boolean }) {
   const { t } = useTranslation(['drives', 'search']);
   const navigation = useAppNavigation();
+
+  return (
+    <View style={styles.titleBar}>
+      <View style={styles.titleAndStatus}>
+        <View style={styles.title}>
+          <Logo size={30} />
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+          >
+            {t('title')}
+          </Text>
+        </View>
+        {!hasMap && <DetectionStatusChip />}
+      </View>
+      {hasMap && (
+        <IconButton
+          icon="magnify"
+          accessibilityLabel={t('search:title')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      )}
+      <IconButton
+        icon="cog"
+        accessibilityLabel={t('settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+      <ProfileButton />
+    </View>
+  );
+}
+
+export function HomeHeader() {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const hasMap = useLocalCellCount().data !== 0;
   const titleBarBottom = insets.top + SCREEN_HEADER_HEIGHT;
+  const paddingBottom = hasMap
+    ? Math.round(frame.height * MAP_HEIGHT_FRACTION)
+    : spacing.sm;
 
   return (
     <View>
-      <View
-        style={{
-          height:
-            titleBarBottom +
-            (hasMap
-              ? Math.round(frame.height * MAP_HEIGHT_FRACTION)
-              : sizes.touchTarget + spacing.sm),
-        }}
-      >
+      <View style={{ paddingTop: insets.top, paddingBottom }}>
         {hasMap && (
           <>
             <HomeMap topInset={titleBarBottom} />
@@ -53,39 +83,12 @@ export function HomeHeader() {
             <EdgeFade edge="bottom" height={spacing.xxl} />
           </>
         )}
-        <View style={[styles.titleBar, { marginTop: insets.top }]}>
-          <Logo size={30} />
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-            style={styles.title}
-          >
-            {t('title')}
-          </Text>
-          {hasMap && (
-            <IconButton
-              icon="magnify"
-              accessibilityLabel={t('search:title')}
-              onPress={() => navigation.navigate('Search')}
-            />
-          )}
-          <IconButton
-            icon="cog"
-            accessibilityLabel={t('settings')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-          <ProfileButton />
-        </View>
-        <View
-          style={[
-            styles.status,
-            hasMap ? styles.statusOnMap : styles.statusAlone,
-          ]}
-        >
-          <DetectionStatusChip />
-        </View>
+        <TitleBar hasMap={hasMap} />
+        {hasMap && (
+          <View style={styles.mapStatus}>
+            <DetectionStatusChip />
+          </View>
+        )}
       </View>
       <View style={styles.summary}>
         <LifetimeTotals />
@@ -101,17 +104,31 @@ export function HomeHeader() {
 
 const styles = StyleSheet.create({
   titleBar: {
-    height: SCREEN_HEADER_HEIGHT,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: sizes.screenMargin,
+  },
+  // The status wraps below the title on a narrow screen, where it would otherwise be truncated.
+  titleAndStatus: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: {
+    height: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: sizes.screenMargin,
   },
-  title: { flexGrow: 1, flexShrink: 0 },
-  status: { position: 'absolute', bottom: spacing.sm },
   // The map's attribution is on the left.
-  statusOnMap: { right: sizes.screenMargin },
-  statusAlone: { left: sizes.screenMargin },
+  mapStatus: {
+    position: 'absolute',
+    right: sizes.screenMargin,
+    bottom: spacing.sm,
+  },
   summary: {
     gap: spacing.md,
     paddingHorizontal: sizes.screenMargin,

@@ -33,7 +33,7 @@ export function HomeScreen() {
       <EdgeFade edge="top" height={insets.top * 1.3} middleOpacity={0.95} />
       <EdgeFade
         edge="bottom"
-        height={buttonAreaHeight + spacing.xl}
+        height={buttonAreaHeight + spacing.sm}
         middleOpacity={0.9}
       />
       <View style={[styles.buttonArea, { bottom: bottomPadding }]}>
