@@ -65,18 +65,6 @@ export function listDrivenCells(
     WHERE cell_id > ${afterCellId} AND drive_count > 0 ORDER BY cell_id LIMIT ${limit}`);
 }
 
-/** Returns true if the all-time map holds a cell that only the account's history explains. */
-export async function hasAccountOnlyCells(
-  database: Queryable,
-): Promise<boolean> {
-  const rows = await database
-    .select({ cellId: localCells.cellId })
-    .from(localCells)
-    .where(eq(localCells.driveCount, 0))
-    .limit(1);
-  return rows.length > 0;
-}
-
 /** Returns true if the cell's last claim is the account's, or that of a stored drive recorded here. */
 export async function hasSeasonClaim(
   database: Queryable,

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { hasAccountOnlyCells } from '../../../database/transferQueries';
+import { hasRestoredCells } from '../../../database/cellQueries';
 import {
   dismissExportReminder,
   getExportStatus,
@@ -31,7 +31,7 @@ export function useDismissExportReminder() {
 export function useHasAccountHistory() {
   const { database } = useServices();
   return useQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'hasAccountOnlyCells'],
-    queryFn: () => hasAccountOnlyCells(database),
+    queryKey: [LOCAL_QUERY_KEY, 'hasRestoredCells'],
+    queryFn: () => hasRestoredCells(database),
   });
 }
