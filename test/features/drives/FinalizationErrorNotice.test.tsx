@@ -37,6 +37,6 @@ it('finalizes the drive on retry', async () => {
   await pressControl('Try again');
 
   expect(
-    await screen.findByRole('button', { name: /\d:\d\d.*3\.0 km/ }),
-  ).toBeOnTheScreen();
+    await screen.findByRole('button', { name: /^\d+ cells/ }),
+  ).toHaveTextContent(/3\.0\skm/);
 });

@@ -77,7 +77,7 @@ it('shows a lost signal and its remedy on the row and on the detail', async () =
     await screen.findByText('Cut short: the GPS signal was lost'),
   ).toBeOnTheScreen();
 
-  await pressControl(/\d:\d\d.*5\.0 km/);
+  await pressControl(/^\d+ cells/);
   await screen.findByText('Pace');
   expect(screen.getByText(/^Keep your phone near a window/)).toBeOnTheScreen();
 });

@@ -66,7 +66,7 @@ it('starts the first drive where the app was set up, and explains it on the deta
   await renderApp(platform);
 
   await recordSamples(buildLateDrive().samples);
-  await pressControl(/\d:\d\d.*4\.0 km/);
+  await pressControl(/^\d+ cells/);
 
   expect(
     await screen.findByText(/^The first 1\.0\skm is estimated/),
