@@ -35,7 +35,10 @@ module.exports = {
         `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))(?!.*\\.mjs$)`,
       ],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupLibraries.ts'],
+      setupFilesAfterEnv: [
+        ...nodeProject.setupFilesAfterEnv,
+        '<rootDir>/test/support/setupLibraries.ts',
+      ],
     },
     {
       ...nodeProject,

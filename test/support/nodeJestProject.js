@@ -6,6 +6,7 @@ module.exports = {
   testEnvironment: 'node',
   // Global lookups are slow in Jest's sandbox, and the geometry code makes millions of them.
   sandboxInjectedGlobals: ['Math'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupConsole.ts'],
   transform: {
     '\\.(ts|js|mjs)$': [
       'babel-jest',

@@ -1,6 +1,5 @@
 // The import and the mock are the Jest setup that each library documents.
 import '@shopify/flash-list/jestSetup';
-import failOnConsole from 'jest-fail-on-console';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -9,6 +8,3 @@ jest.mock(
 
 // React captures a stack for every element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
-
-// A test that expects an error or a warning replaces the console method with a spy.
-failOnConsole();
