@@ -14,7 +14,7 @@ import { findProfile } from '../repositories/profileRepository';
 import { toDriver, toHiddenDriver, toPage } from './responseMappers';
 import type { ServiceContext } from './serviceContext';
 
-export const BLOCK_PAGE_SIZE = 50;
+const BLOCK_PAGE_SIZE = 50;
 
 /** Also ends the friendship or the pending request between the two drivers. */
 export async function blockDriver(

@@ -104,7 +104,7 @@ describe('ReplayPlayer', () => {
     expect(getFakeMap().progress).toBeCloseTo(0.6);
   });
 
-  it('ends on an overview, and jumps back to the car for "Replay again"', async () => {
+  it('ends on an overview', async () => {
     await renderPlayer();
 
     await advanceTime(31_000);
@@ -115,8 +115,14 @@ describe('ReplayPlayer', () => {
     });
     expect(getFakeMap().camera.pitchDeg).toBeUndefined();
     expect(screen.getByLabelText('Highest, 60 m')).toBeVisible();
+  });
+
+  it('jumps back to the car for "Replay again"', async () => {
+    await renderPlayer();
+    await advanceTime(31_000);
 
     pressControl('Replay again');
+
     const { camera, marker, transition } = getFakeMap();
     expect(computeCenterOffset(camera, marker!).x).toBeCloseTo(0);
     expect(transition).toBeUndefined();

@@ -106,7 +106,7 @@ describe('AppMap', () => {
     },
   );
 
-  it('shows the flat map after the load timeout, and retries on request', async () => {
+  it('shows the flat map after the load timeout', async () => {
     platform.configuration.mapboxAccessToken = REVOKED_ACCESS_TOKEN;
     await renderMap();
     await advanceTime(MAP_LOAD_TIMEOUT_MS - 1);
@@ -114,8 +114,15 @@ describe('AppMap', () => {
 
     await advanceTime(1);
     expect(screen.getByTestId('flat-map')).toBeOnTheScreen();
+  });
+
+  it('loads the map again on request after the timeout', async () => {
+    platform.configuration.mapboxAccessToken = REVOKED_ACCESS_TOKEN;
+    await renderMap();
+    await advanceTime(MAP_LOAD_TIMEOUT_MS);
 
     fireEvent.press(screen.getByText('Try again'));
+
     expect(screen.getByTestId('fake-map')).toBeOnTheScreen();
   });
 

@@ -14,7 +14,7 @@ export function encodeCellIds(cellIds: readonly string[]): string {
   return `{${cellIds.map(encodeCellId).join(',')}}`;
 }
 
-export function decodeCellId(columnValue: string): string {
+function decodeCellId(columnValue: string): string {
   return BigInt(columnValue).toString(16);
 }
 

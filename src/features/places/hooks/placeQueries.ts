@@ -21,7 +21,7 @@ import {
 } from '../../../shared/utils/queryClient';
 import { MAX_DRAWN_PLACE_COUNT } from '../utils/placeSources';
 
-export const PLACE_PAGE_SIZE = 50;
+const PLACE_PAGE_SIZE = 50;
 
 export function usePlacePages() {
   const { database } = useServices();
