@@ -96,6 +96,21 @@ describe('date formatters', () => {
     expect(formatters.formatRelativeDay(day)).toBe(expected);
   });
 
+  it.each([
+    ['en-US', '2027-01', 'January'],
+    ['es-ES', '2027-01', 'enero'],
+    ['es-UY', '2027-01', 'enero'],
+    ['es-PE', '2027-01', 'enero'],
+    ['es-UY', '2026-12', 'diciembre de 2026'],
+  ])(
+    'for locale %s, formats month %s inside a sentence as "%s"',
+    (locale, month, expected) => {
+      expect(createDateFormatters(locale, true, clock).formatMonth(month)).toBe(
+        expected,
+      );
+    },
+  );
+
   it('formats a time at the given utcOffsetMinutes', () => {
     expect(formatters.formatTime(clock.timeMs, 330)).toBe('06:30');
   });

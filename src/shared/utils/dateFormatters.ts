@@ -24,7 +24,6 @@ const getUtcFormat = memoize(
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
 );
 
-/** Spanish writes months in lower case inside a sentence. */
 function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -69,8 +68,12 @@ export function createDateFormatters(
         style,
       ),
 
-    /** `month` is YYYY-MM, which is also a season ID. */
-    formatMonth: (month: string) => formatIsoDate(month, { month: 'long' }),
+    /** Formats `month` (YYYY-MM, which is also a season ID) for use inside a sentence. */
+    formatMonth(month: string): string {
+      const text = formatIsoDate(month, { month: 'long' });
+      // Spanish months are lower case, but Intl capitalizes a stand-alone one for es-UY and es-PE.
+      return locale.startsWith('es') ? text.toLowerCase() : text;
+    },
 
     formatMonthTitle: (month: string) =>
       capitalizeText(formatIsoDate(month, { month: 'long' })),

@@ -17,7 +17,7 @@ interface LocalCellPanelProps {
 /** Shows the driver's own history of one cell. */
 export function LocalCellPanel({ cellId, onClose }: LocalCellPanelProps) {
   const { t } = useTranslation('territory');
-  const { formatMonth } = useFormatters();
+  const { formatMonthTitle } = useFormatters();
   const formatClaimTime = useClaimTimeFormatter();
   const { data: cell, isError } = useLocalCell(cellId);
 
@@ -51,7 +51,7 @@ export function LocalCellPanel({ cellId, onClose }: LocalCellPanelProps) {
           {cell.seasonId && (
             <PanelField
               label={t('cell.season')}
-              value={formatMonth(cell.seasonId)}
+              value={formatMonthTitle(cell.seasonId)}
             />
           )}
         </>

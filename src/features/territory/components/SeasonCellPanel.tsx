@@ -20,7 +20,7 @@ interface SeasonCellPanelProps {
 /** Looks up who holds one cell in the current season. */
 export function SeasonCellPanel({ cellId, onClose }: SeasonCellPanelProps) {
   const { t } = useTranslation('territory');
-  const { formatMonth } = useFormatters();
+  const { formatMonthTitle } = useFormatters();
   const formatClaimTime = useClaimTimeFormatter();
   const { data, error } = useCellHolder(cellId);
 
@@ -55,7 +55,10 @@ export function SeasonCellPanel({ cellId, onClose }: SeasonCellPanelProps) {
             label={t('cell.claimed')}
             value={t(timeKey, formatClaimTime(Date.parse(claimedAt)))}
           />
-          <PanelField label={t('cell.season')} value={formatMonth(seasonId)} />
+          <PanelField
+            label={t('cell.season')}
+            value={formatMonthTitle(seasonId)}
+          />
         </>
       }
     >
