@@ -3,6 +3,7 @@ import type {
   ClubSummary,
   Driver,
   FriendRelation,
+  LeaderboardPage,
   RouteName,
   RouteRequest,
   RouteResponse,
@@ -12,6 +13,8 @@ import { hasErrorCode, isPermanentRejection } from './ApiError';
 
 /** A value that several routes report. Two responses contradict if they differ in the value of a key. */
 export type Fact = [key: string, value: string | number | boolean | null];
+
+type BoardQuery = RouteRequest<'getClubLeaderboard'>['query'];
 
 interface FactReader<Name extends RouteName> {
   readResponse(
@@ -61,6 +64,26 @@ function listSeasonFacts(seasonId: string, heldCellCount?: number): Fact[] {
       ];
 }
 
+function isHoldingsBoard({ metric, period }: BoardQuery): boolean {
+  return metric === 'area' && period === 'season';
+}
+
+function listBoardFacts(
+  { rows, ownRow }: LeaderboardPage,
+  query: BoardQuery,
+): Fact[] {
+  const hasHeldAreas = isHoldingsBoard(query);
+  // A hidden row has a new random ID in each response.
+  const facts = rows
+    .filter(row => !row.isHidden)
+    .flatMap(({ userId, value }) =>
+      listDriverFacts(userId, hasHeldAreas ? value : undefined),
+    );
+  return hasHeldAreas && ownRow.rank !== null
+    ? [...facts, ['heldAreaM2', ownRow.value]]
+    : facts;
+}
+
 const FACT_READERS: { [Name in RouteName]?: FactReader<Name> } = {
   getSeason: {
     readResponse({ seasonId, cellCount, cityRanking }) {
@@ -75,23 +98,15 @@ const FACT_READERS: { [Name in RouteName]?: FactReader<Name> } = {
       listSeasonFacts(seasonId, heldCellCount),
   },
   getLeaderboard: {
-    readResponse({ rows, ownRow }, { query }) {
-      const isHoldingsBoard =
-        query.metric === 'area' && query.period === 'season';
-      // A hidden row has a new random ID in each response.
-      const facts = rows
-        .filter(row => !row.isHidden)
-        .flatMap(({ userId, value }) =>
-          listDriverFacts(userId, isHoldingsBoard ? value : undefined),
-        );
-      if (isHoldingsBoard && ownRow.rank !== null) {
-        facts.push(['heldAreaM2', ownRow.value]);
-      }
-      if (isHoldingsBoard && query.scope === 'city') {
-        facts.push(['cityRank', ownRow.rank]);
-      }
-      return facts;
+    readResponse(page, { query }) {
+      const facts = listBoardFacts(page, query);
+      return isHoldingsBoard(query) && query.scope === 'city'
+        ? [...facts, ['cityRank', page.ownRow.rank]]
+        : facts;
     },
+  },
+  getClubLeaderboard: {
+    readResponse: (page, { query }) => listBoardFacts(page, query),
   },
   listFriends: {
     readResponse: ({ friends, incomingRequests, outgoingRequests }) => [
@@ -127,7 +142,16 @@ const FACT_READERS: { [Name in RouteName]?: FactReader<Name> } = {
         : [],
   },
   getHeadToHead: {
-    readResponse: ({ friend }) => listRelationFacts([friend], 'friend'),
+    readResponse({ own, friend }, { query }) {
+      const facts = listRelationFacts([friend], 'friend');
+      return query.period === 'season'
+        ? [
+            ...facts,
+            ...listDriverFacts(friend.userId, friend.statistics.areaM2),
+            ['heldAreaM2', own.statistics.areaM2],
+          ]
+        : facts;
+    },
     readRejection: (error, { params }) =>
       hasErrorCode(error, 'not_friends')
         ? listRelationFacts([params], 'none')

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../common/units';
-import { createTestDriver } from '../../support/apiTestDrivers';
+import { createCellIds, createTestDriver } from '../../support/apiTestDrivers';
 import { signInOnPlatform } from '../../support/createSignedInPlatform';
 import {
   createClub,
@@ -8,6 +8,7 @@ import {
   selectMenuItem,
 } from '../../support/gameScreens';
 import { pressControl } from '../../support/renderApp';
+import { waitForStripText } from '../../support/seasonStrip';
 import { setUpBackend } from '../../support/setUpBackend';
 
 const getServer = setUpBackend();
@@ -48,6 +49,26 @@ describe('the directory', () => {
 
     expect(await screen.findByText('2 members · Montevideo')).toBeOnTheScreen();
   });
+});
+
+it("updates the home screen after the club's board reported a takeover within the club", async () => {
+  const { server, driver: ana, platform } = await signInOnPlatform(getServer());
+  const bruno = await createTestDriver(server, 'Bruno');
+  const params = await createClub(ana, 'Night Shift');
+  await bruno.sendRequest('joinClub', { params });
+  await ana.uploadDrive({ cellIds: createCellIds(5) });
+  await openHomeLink(platform, 'Clubs');
+  await screen.findByText('Night Shift');
+  await bruno.uploadDrive({ cellIds: createCellIds(2) });
+
+  await pressControl(/Night Shift/);
+  await screen.findByText('Bruno');
+  await pressControl('Back');
+  await pressControl('Back');
+
+  expect(await waitForStripText('3 cells')).toHaveTextContent(
+    /You lost 2 cells/,
+  );
 });
 
 describe('a confirmation', () => {

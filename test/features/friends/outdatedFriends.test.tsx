@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  createCellIds,
   createFriendship,
   createTestDriver,
 } from '../../support/apiTestDrivers';
@@ -15,19 +16,20 @@ async function setUpDrivers() {
   return { platform, ana, bruno: await createTestDriver(server, 'Bruno') };
 }
 
-/** Shows Ana her friend Bruno, and returns the function with which he ends the friendship. */
+/** Shows Ana her friend Bruno. */
 async function openFriendList() {
   const { platform, ana, bruno } = await setUpDrivers();
   await createFriendship(ana, bruno);
   const { queryClient } = await openHomeLink(platform, 'Friends');
   await screen.findByText('Bruno');
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  return () =>
+  const endFriendship = () =>
     bruno.sendRequest('removeFriend', { params: { userId: ana.id } });
+  return { bruno, endFriendship };
 }
 
 it('omits a friend from the list after the head-to-head reported the end of the friendship', async () => {
-  const endFriendship = await openFriendList();
+  const { endFriendship } = await openFriendList();
   await endFriendship();
 
   await pressControl(/Bruno/);
@@ -36,8 +38,19 @@ it('omits a friend from the list after the head-to-head reported the end of the 
   expect(await screen.findByText('No friends yet')).toBeOnTheScreen();
 });
 
+it("updates a friend's row after the head-to-head reported a larger area", async () => {
+  const { bruno } = await openFriendList();
+  await bruno.uploadDrive({ cellIds: createCellIds(20) });
+
+  await pressControl(/Bruno/);
+  await screen.findByText('Distance');
+  await pressControl('Back');
+
+  expect(await screen.findByText('20 cells')).toBeOnTheScreen();
+});
+
 it('closes the removal confirmation of a friendship that has ended', async () => {
-  const endFriendship = await openFriendList();
+  const { endFriendship } = await openFriendList();
   await pressControl(/Bruno/);
   await screen.findByText('Distance');
   await endFriendship();
