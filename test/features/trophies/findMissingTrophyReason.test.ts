@@ -9,7 +9,7 @@ it.each<[number | null, number | null, TrophyKind[], string | null]>([
   [3, 9, ['city_top3_area'], null],
   [null, 1, [], 'noCityDrive'],
   [null, 1, ['most_cells_season'], 'noCityDrive'],
-  [null, 4, [], null],
+  [null, 40, [], 'noCityDrive'],
   [null, null, [], null],
 ])(
   'explains cityRank %s and worldRank %s with the trophies %j as %s',
