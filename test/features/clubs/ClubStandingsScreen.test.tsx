@@ -7,6 +7,7 @@ import {
   createDriverWithDrive,
   openHomeLink,
 } from '../../support/gameScreens';
+import { getSharedUrl } from '../../support/invitationActions';
 import { pressControl } from '../../support/renderApp';
 import { setUpBackend } from '../../support/setUpBackend';
 
@@ -58,4 +59,15 @@ it('leads a driver without a club from the empty ranking to the directory', asyn
   await pressControl('Find a club');
 
   expect(await screen.findByText('No clubs yet')).toBeOnTheScreen();
+});
+
+it("shares the link of a member's club from the empty ranking", async () => {
+  const { driver, platform } = await signInOnPlatform(getServer());
+  const { clubId } = await createClub(driver, 'Day Shift');
+  await openHomeLink(platform, 'Leaderboards');
+  await pressControl('Club vs club');
+
+  await pressControl('Invite to the club');
+
+  expect(getSharedUrl(platform)).toContain(`club=${clubId}`);
 });

@@ -18,6 +18,23 @@ it.each(['Leaderboards', 'Friends'] as const)(
   },
 );
 
+it("shares the driver's link from the empty city ranking", async () => {
+  const { server, driver, platform } = await createSignedInPlatform();
+  server.fixtures.getCityStandings = {
+    seasonId: '2027-01',
+    rows: [],
+    ownRow: null,
+    nextOffset: null,
+  };
+  await openHomeLink(platform, 'Leaderboards');
+  await pressControl('City vs city');
+  await screen.findByText('The season is wide open');
+
+  await pressControl('Invite a friend');
+
+  expect(getSharedUrl(platform)).toContain(`driver=${driver.id}`);
+});
+
 it('shares the link above a list of friends while the server is unreachable', async () => {
   const { server, driver, platform } = await createSignedInPlatform();
   server.fixtures.listFriends = {

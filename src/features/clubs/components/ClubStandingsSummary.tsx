@@ -4,6 +4,7 @@ import { MessageState } from '../../../shared/components/MessageState';
 import { Notice } from '../../../shared/components/Notice';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { formatCellCount } from '../../../shared/game/scores';
+import { useInviteAction } from '../../../shared/game/useInviteAction';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { NoCityState, RivalryCard, SeasonHeading } from '../../leaderboards';
@@ -21,6 +22,7 @@ export function ClubStandingsSummary({
   const { t } = useTranslation('clubs');
   const navigation = useAppNavigation();
   const formatters = useFormatters();
+  const inviteAction = useInviteAction(ownRow ?? undefined);
   const findClubAction = {
     label: t('standings.findClub'),
     onPress: () => navigation.navigate('Clubs'),
@@ -44,7 +46,7 @@ export function ClubStandingsSummary({
             ? t('standings.empty.memberMessage', { name: ownRow.name })
             : t('standings.empty.message')
         }
-        action={ownRow ? undefined : findClubAction}
+        action={ownRow ? inviteAction : findClubAction}
       />
     );
   }

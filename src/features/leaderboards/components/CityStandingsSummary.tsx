@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { CityStanding, RouteResponse } from '../../../../common/api';
 import { MessageState } from '../../../shared/components/MessageState';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { useInviteAction } from '../../../shared/game/useInviteAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { NoCityState } from './NoCityState';
 import { RivalryCard } from './RivalryCard';
@@ -24,6 +25,7 @@ export function CityStandingsSummary({
 }: CityStandingsSummaryProps) {
   const { t } = useTranslation('leaderboards');
   const { formatArea } = useFormatters();
+  const inviteAction = useInviteAction();
   const toCompetitor = (standing: NonNullable<typeof ownRow>) => ({
     ...standing,
     name: standing.city.name,
@@ -38,6 +40,7 @@ export function CityStandingsSummary({
           icon="city-variant"
           title={t('cities.empty.title')}
           message={t('cities.empty.message')}
+          action={inviteAction}
         />
       ) : (
         <>
