@@ -1,7 +1,7 @@
 import type { CityRanking, SeasonSummary } from '../../../common/api';
 import {
   formatChanges,
-  formatRank,
+  formatOrdinal,
   formatStanding,
 } from '../../../src/features/territory/utils/seasonText';
 import { initializeI18n } from '../../../src/i18n';
@@ -17,7 +17,7 @@ function createRanking(rival: CityRanking['rival']) {
 beforeAll(() => initializeI18n('en'));
 
 it('formats ranks as ordinals', () => {
-  expect([1, 2, 3, 11, 22, 1203].map(formatRank)).toEqual([
+  expect([1, 2, 3, 11, 22, 1203].map(formatOrdinal)).toEqual([
     '1st',
     '2nd',
     '3rd',

@@ -4,7 +4,7 @@ import { computeAreaM2 } from '../../../../common/cells';
 import { Statistic } from '../../../shared/components/Statistic';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
-import { formatRank } from '../utils/seasonText';
+import { formatOrdinal } from '../utils/seasonText';
 
 interface CellTotalsProps {
   cellCount: number;
@@ -58,7 +58,7 @@ export function CellTotals({
         <Statistic
           {...layout}
           label={t('season.cityRank')}
-          value={formatRank(cityRank)}
+          value={formatOrdinal(cityRank)}
         />
       )}
     </View>

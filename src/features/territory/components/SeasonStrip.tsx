@@ -18,7 +18,7 @@ import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useServerAccess } from '../../../shared/hooks/useSession';
 import { useStaleDataAge } from '../../../shared/hooks/useStaleDataAge';
 import { useSeasonStrip } from '../hooks/useSeasonStrip';
-import { formatRank, formatStanding } from '../utils/seasonText';
+import { formatOrdinal, formatStanding } from '../utils/seasonText';
 import { MAX_PANEL_FONT_SCALE } from './PanelCaption';
 import { SeasonChangesBanner } from './SeasonChangesBanner';
 import { SeasonCountdown } from './SeasonCountdown';
@@ -75,7 +75,7 @@ function SeasonFigures({ season, staleAge }: SeasonFiguresProps) {
       title={
         cityRanking
           ? t('strip.rank', {
-              rank: formatRank(cityRanking.rank),
+              rank: formatOrdinal(cityRanking.rank),
               city: cityRanking.city.name,
             })
           : t('strip.title')

@@ -2,8 +2,8 @@ import { t } from 'i18next';
 import type { CityRanking, SeasonSummary } from '../../../../common/api';
 import type { SeasonChanges } from '../../../domain/season/seasonChanges';
 
-/** Returns an ordinal such as "3rd". */
-export function formatRank(rank: number): string {
+/** Returns "3rd" for a `rank` of 3. */
+export function formatOrdinal(rank: number): string {
   return t('territory:season.rank', { count: rank, ordinal: true });
 }
 
@@ -67,5 +67,5 @@ export function formatChanges(changes: SeasonChanges): string | null {
     cellText ??
     t(`territory:changes.${rank < previousRank ? 'rankUp' : 'rankDown'}`);
   // No-break spaces keep the two ranks on one line.
-  return `${summary} · ${formatRank(previousRank)}\u00A0→\u00A0${formatRank(rank)}`;
+  return `${summary} · ${formatOrdinal(previousRank)}\u00A0→\u00A0${formatOrdinal(rank)}`;
 }
