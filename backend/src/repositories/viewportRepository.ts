@@ -31,9 +31,13 @@ export async function adjustRollups(
   increment: 1 | -1,
 ): Promise<void> {
   await transaction.execute(sql`
+    WITH finest_rollups AS (
+      SELECT ${selectAncestor(sql`cell_id`, MAX_ROLLUP_RESOLUTION)} AS cell_id, count(*)::integer AS cell_count
+      FROM unnest(${bindCellIds(cellIds)}) AS cell_id GROUP BY 1
+    )
     INSERT INTO cell_rollups (season_id, cell_id, cell_count)
-    SELECT ${seasonId}, ${selectAncestor(sql`cell_id`, sql`resolution`)} AS ancestor_id, count(*) * ${increment}
-    FROM unnest(${bindCellIds(cellIds)}) AS cell_id,
+    SELECT ${seasonId}, ${selectAncestor(sql`cell_id`, sql`resolution`)} AS ancestor_id, sum(cell_count) * ${increment}
+    FROM finest_rollups,
       generate_series(${VIEWPORT_PARENT_DEPTH}::integer, ${MAX_ROLLUP_RESOLUTION}) AS resolution
     GROUP BY ancestor_id
     ORDER BY ancestor_id
