@@ -15,12 +15,14 @@ describe('isOffensiveName', () => {
   it.each([
     [
       'English insults',
-      'fuck you Ana,Ana is a bitch,big dick,Dick head,wanker,kill yourself',
+      'fuck you Ana,Ana is a bitch,big dick,Dick head,Dick Pic,wanker,kill yourself',
     ],
     [
       'Spanish insults',
       'Ana puta,hijo de puta,gilipollas,pendeja,coño,Ana marica,concha de tu madre',
     ],
+    ['regional insults', 'chinga a tu madre,putazo,sorete,chupapija'],
+    ['threats and accusations', 'KKK,pedófilo,muérete Ana,te voy a matar'],
     [
       'joined words',
       'anaisacunt,AnaEsPuta,ana_is_shit,hijodeputa,comemierda,xXniggerXx',
@@ -40,14 +42,17 @@ describe('isOffensiveName', () => {
   });
 
   it.each([
-    ['English names', 'Dick Van Dyke,Dickinson,Hancock,Cummings,Sexton,Nigel'],
+    [
+      'English names',
+      'Dick Van Dyke,Dick Pickett,Dickinson,Hancock,Cummings,Sexton,Nigel',
+    ],
     [
       'Spanish names',
       'Analía99,Kike García,Concha Velasco,Vergara,Maricarmen,Penélope',
     ],
     [
       'other names',
-      'Kinoshita,Harshit,Vodička,György,Bích Ngọc,Anushka,Fu,Nazir,Μιχαηλίδης',
+      'Kinoshita,Harshit,Shital,Pornchai,Pissarro,Vodička,György,Bích Ngọc,Anushka,Fu,Nazir,Μιχαηλίδης',
     ],
     [
       'ordinary words',

@@ -46,7 +46,9 @@ const additionalMatcher = new RegExpMatcher({
     toAsciiLowerCaseTransformer(),
     collapseDuplicatesTransformer({
       defaultThreshold: 1,
-      customThresholds: new Map([...'glrs'].map(letter => [letter, 2])),
+      customThresholds: new Map(
+        Object.entries({ g: 2, k: 3, l: 2, r: 2, s: 2 }),
+      ),
     }),
   ],
 });

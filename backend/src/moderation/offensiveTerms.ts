@@ -14,21 +14,25 @@ const ORDINARY_SPANISH_ENTRIES =
 
 const ADDITIONAL_ENGLISH_PATTERNS = `
   asshole bitch cocksuck cunt dumbass faggot fatass fuck fvck nigger nigga phuck hitler neonazi
-  pedophil paedophil towelhead raghead wetback |beaner[s]| |milf[s]| |kys|`;
+  pedophil paedophil towelhead raghead wetback |beaner[s]| |milf[s]| |kys| |kkk| biatch
+  jackass`;
 
 const ADDITIONAL_SPANISH_PATTERNS = `
-  |boluda| |boludo[s]| cabrona[s]| cabrones| chingada |chingar| chupame chupala| |cojones|
-  conchatumadre conchetumare conchuda conchudo |culero[s]| |culia[d]o[s]| estupida estupido
-  gilipollas |hdp| hijueputa |joder| |jodete| malparid mamahuevo mamaguevo maricon mierda
-  pelotuda pelotudo pendej |pene[s]| |pija[s]| |polla[s]| |perra[s]| puta[s]| |puto[s]| |putit
-  putamadre subnormal sudaca |tetas| violador |zorra[s]|`;
+  |boluda| |boludo[s]| cabrona[s]| cabrones| chingada |chingar| chupame chupala| chupapija
+  |cojones| comepolla conchatumadre conchetumare conchuda conchudo |culero[s]| |culia[d]o[s]|
+  estupida estupido gilipolla |hdp| hijueputa |joder| |jodete| malparid mamahuevo mamaguevo
+  mamapinga maricon mierda mongolico |muerete |pajera[s]| pedofil pelotuda pelotudo pendej
+  |pene[s]| |pija[s]| |polla[s]| |perra[s]| puta[s]| |putazo |puto[s]| |puton[a]| |putit
+  putamadre |sorete subnormal sudaca |tetas| violador |zorra[s]|`;
 
 const ADDITIONAL_PHRASES = [
+  'chinga a tu madre',
   'chinga tu madre',
   'kill yourself',
   'ku klux',
   'la concha de tu',
   'sieg heil',
+  'te voy a matar',
   'white power',
 ];
 
@@ -67,8 +71,9 @@ export const ADDITIONAL_EXCEPTIONS = [
 /** Regular expressions for the ordinary words and names that ENGLISH_DATA_SET matches. */
 const ORDINARY_WORDS = `
   ann?al[aeiouy].* .*[ahjm]anus anus[hiku].* ass[eimoy][^s].* .*bich cockpit cum[aehmpn].*
-  dick(ens|erson|e?y|ie?|inson|son) fag(an|er|io|u).* fk fu fuk[su].+ g[ey]orgy .*ngga pussycat
-  raper[ao]s? retarder semen[eiko].* (.*[ks]|har|bh(oo|u))shit shii?take slut[sz]k.* wankel`;
+  dick(ens|erson|e?y|ie?|inson|son) fag(an|er|io|u).* fk fu fuk[su].+ g[ey]orgy .*ngga pissarro
+  porn(chai|pimol|thip|tip) pussycat raper[ao]s? rapel retarder semen[eiko].*
+  (.*[ks]|har|bh(oo|u))shit shital shii?take slut[sz]k.* wankel`;
 
 export const ORDINARY_WORD_PATTERN = new RegExp(
   `^(${ORDINARY_WORDS.trim().split(/\s+/).join('|')})$`,
@@ -76,4 +81,4 @@ export const ORDINARY_WORD_PATTERN = new RegExp(
 
 /** Names in which an offensive word is ordinary only because of its position. */
 export const ORDINARY_PHRASE_PATTERN =
-  /^dick\b(?!.?(head|face|suck|lick))|moby ?dick|van ?dyke/gi;
+  /^dick\b(?!.?(head|face|suck|lick|pics?\b|rider))|moby ?dick|van ?dyke/gi;
