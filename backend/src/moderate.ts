@@ -25,6 +25,10 @@ async function main(): Promise<void> {
 
 main().catch((error: Error) => {
   // The message of a failed query is its SQL, and the cause says what went wrong.
-  console.error(error.cause ?? error.message);
+  console.error(
+    error.cause
+      ? `The database query failed (${String(error.cause)}). Check DATABASE_URL, and that the server has applied its migrations.`
+      : error.message,
+  );
   process.exitCode = 1;
 });

@@ -195,8 +195,8 @@ describe('a suspended driver', () => {
 });
 
 it.each([
-  [['suspend'], 'Expected an action and one operand'],
-  [['suspend', 'rival', 'hana'], 'Expected an action and one operand'],
+  [['suspend'], 'Expected one operand after "suspend"'],
+  [['suspend', 'rival', 'hana'], 'Expected one operand after "suspend"'],
   [['ban', 'rival'], 'Unknown action "ban"'],
   [['suspend', 'riv'], 'No driver has the ID or display name "riv"'],
   [['reset-club-name', 'Rambla'], 'No club has clubId Rambla'],
@@ -211,12 +211,33 @@ it.each([
   );
 });
 
-it('runs as an npm script that needs only DATABASE_URL', async () => {
-  await rival.updateProfile({ displayName: 'two words' });
-  const { stdout } = await promisify(execFile)(
-    'npm',
-    ['run', '--silent', 'backend:moderate', '--', 'suspend', 'two words'],
-    { env: { ...process.env, DATABASE_URL: server.temporaryDatabase.url } },
-  );
-  expect(stdout).toBe(`Suspended "two words" (${rival.userId})\n`);
+describe('the npm script', () => {
+  function runScript(databaseUrl: string, ...commandArguments: string[]) {
+    return promisify(execFile)(
+      'npm',
+      ['run', '--silent', 'backend:moderate', '--', ...commandArguments],
+      { env: { ...process.env, DATABASE_URL: databaseUrl } },
+    );
+  }
+
+  it('needs only DATABASE_URL', async () => {
+    await rival.updateProfile({ displayName: 'two words' });
+    const { stdout } = await runScript(
+      server.temporaryDatabase.url,
+      'suspend',
+      'two words',
+    );
+    expect(stdout).toBe(`Suspended "two words" (${rival.userId})\n`);
+  });
+
+  it('reports a database error in one line that names DATABASE_URL', async () => {
+    const missingUrl = new URL(server.temporaryDatabase.url);
+    missingUrl.pathname += '_missing';
+    await expect(runScript(missingUrl.href, 'reports')).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(
+        /^The database query failed .+_missing.+ Check DATABASE_URL.+\n$/,
+      ),
+    });
+  });
 });

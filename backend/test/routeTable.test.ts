@@ -29,7 +29,7 @@ function listFieldNames(
 }
 
 describe('authentication', () => {
-  it('is not required only for signing in and the existence and health checks', () => {
+  it('is required on all but the listed routes', () => {
     expect(ROUTE_NAMES.filter(name => apiRoutes[name].auth === 'none')).toEqual(
       [
         'requestSignInLink',

@@ -97,7 +97,7 @@ export async function runModerationCommand(
     return formatReports(database, operand ?? DEFAULT_DAY_COUNT, now);
   }
   if (operand === undefined || extraOperands.length > 0) {
-    throw new Error(`Expected an action and one operand.\n\n${USAGE}`);
+    throw new Error(`Expected one operand after "${action}".\n\n${USAGE}`);
   }
   switch (action) {
     case 'reset-name': {
