@@ -25,6 +25,7 @@ export async function createRecorderHarness<DatabaseType extends Database>(
     settingsStore: createSettingsStore(new InMemoryKeyValueStore(), 'UY'),
     recordingStore: createRecordingStore(),
     notifications: new FakeNotifications(),
+    hasDetectionPermissions: () => true,
     getAccountId: () => null,
     onDrivesChanged() {},
     ...callbacks,

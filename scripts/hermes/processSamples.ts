@@ -10,7 +10,7 @@ import { isProbablyNotCar } from '../../src/domain/statistics/transport/isProbab
 import type { SensorSample } from '../../src/shared/types/sensorSample';
 
 export function processSamples(samples: readonly SensorSample[]) {
-  const { events } = reduceSamples(createDetectionState(), samples, true);
+  const { events } = reduceSamples(createDetectionState(), samples, true, true);
   const batches = events.flatMap(event =>
     event.type === 'samples_buffered' ? [event.samples] : [],
   );

@@ -104,6 +104,7 @@ export function detectJournalDrives(
     createDetectionState(),
     getJournalSamples(sensor),
     isAutoDetectEnabled,
+    true,
   );
   const drives: DetectedDrive[] = [];
   for (const event of events) {

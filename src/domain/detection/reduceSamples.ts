@@ -74,7 +74,7 @@ export function reduceSamples(
   state: DetectionState,
   samples: readonly SensorSample[],
   isAutoDetectEnabled: boolean,
-  hasDetectionPermissions = true,
+  hasDetectionPermissions: boolean,
 ): { state: DetectionState; events: DetectionEvent[] } {
   const detection: Detection = {
     ...state,

@@ -18,7 +18,7 @@ async function commitSamples(
     (await getCheckpoint(context)).state,
     samples,
     context.settingsStore.getState().autoDetect,
-    context.hasDetectionPermissions?.(),
+    context.hasDetectionPermissions(),
   );
   await commitCheckpoint(context, { ...cursor, state }, async transaction => {
     for (const event of events) {

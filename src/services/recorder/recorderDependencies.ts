@@ -15,8 +15,8 @@ export interface RecorderDependencies {
   settingsStore: SettingsStore;
   recordingStore: RecordingStore;
   notifications: Notifications;
-  /** Returns true if the permissions allow automatic detection, which is assumed if it is omitted. */
-  hasDetectionPermissions?(): boolean;
+  /** Returns true if the permissions allow automatic detection. */
+  hasDetectionPermissions(): boolean;
   /** Returns null while signed out. */
   getAccountId(): string | null;
   /** Called when a drive's status becomes `finalizing`, `done` or `discarded`. */

@@ -17,7 +17,7 @@ it('returns the stored state after each sample of a drive', () => {
   let state = createDetectionState();
 
   for (const sample of getJournalSamples(sensor)) {
-    state = reduceSamples(state, [sample], true).state;
+    state = reduceSamples(state, [sample], true, true).state;
 
     expect(parseDetectionState(JSON.stringify(state))).toEqual(state);
   }
