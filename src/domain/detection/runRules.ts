@@ -3,17 +3,18 @@ import { isGap } from '../geometry/splitTrack';
 import { createMovement, type Detection } from './detectionState';
 import { bufferSample } from './driveTransitions';
 import { flushFix } from './fixFilter';
+import { endOutage } from './interruptionRules';
 import { applyPoint } from './pointRules';
 import { isLastRunAccepted, trackRuns, type RunAcceptance } from './runTracker';
 
 /** Undoes the points since `sinceMs`, so that no drive starts at one of them. */
 function retractPoints(detection: Detection, sinceMs: number): void {
-  const { departure, hasVehicleActivity } = detection.movement;
+  const { departure, hasVehicleActivity, lastOutage } = detection.movement;
   detection.lastPosition =
     departure && departure.origin.timestampMs < sinceMs
       ? departure.origin
       : null;
-  detection.movement = createMovement(hasVehicleActivity);
+  detection.movement = { ...createMovement(hasVehicleActivity), lastOutage };
 }
 
 function applyRunAcceptance(
@@ -23,6 +24,8 @@ function applyRunAcceptance(
 ): void {
   // Once a vehicle has moved, the refuted run stays in the drive until finalization decides.
   if (refutedSinceMs !== null && detection.movement.vehicleMovedAtMs === null) {
+    // Both runs are true if the fixes stopped before the departure and resumed on arrival.
+    endOutage(detection, firstPoint);
     retractPoints(detection, refutedSinceMs);
   }
   // A run can need several points to be accepted, and a drive is backdated to the first.

@@ -233,6 +233,24 @@ describe('a manual drive without usable fixes', () => {
     ]);
   });
 
+  it('ends with battery_saver on Stop if it has fixes only before departure and on arrival', async () => {
+    const sensor = await captureLegs([], BATTERY_SAVER, 'manual');
+    const fixes = buildFixes([
+      holdSpeed(0, 40),
+      holdSpeed(50, 990),
+      holdSpeed(0, 50),
+    ]);
+    sensor.emitSamples([
+      ...fixes.slice(0, 30),
+      createActivitySample(300, 'in_vehicle'),
+      ...fixes.slice(-45),
+    ]);
+
+    await tapStop(sensor, ARRIVAL_S);
+
+    expect(listEndReasons(sensor)).toEqual(['battery_saver']);
+  });
+
   it('ends with signal_lost on Stop if it never had a fix', async () => {
     const sensor = await captureLegs([], {}, 'manual');
 
