@@ -128,5 +128,7 @@ export function applyUserStop(
   detection.timeMs = Math.max(detection.timeMs, sample.timestampMs);
   const hasRideEnded = detection.movement.rideEndedAtMs !== null;
   applyCaptureStop(detection, sample);
-  detection.isStartSuppressed &&= wasVehicleMoving(detection) && !hasRideEnded;
+  if (hasRideEnded || !wasVehicleMoving(detection)) {
+    resetMovement(detection);
+  }
 }

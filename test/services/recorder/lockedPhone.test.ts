@@ -161,6 +161,28 @@ describe.each(['android', 'ios'] as const)(
       ]);
     });
 
+    it('records the whole drive that starts 2 minutes after Stop in a parked car', async () => {
+      const phone = await startLockedPhone();
+      const [before, after] = splitSamples(
+        buildJourney([
+          FIVE_KM_DRIVE,
+          ['still', 0, 150],
+          FIVE_KM_DRIVE,
+          PARKING,
+        ]),
+        530,
+      );
+      await phone.playSamples(before);
+
+      await phone.recorder.stopDrive();
+      await phone.playSamples(after);
+
+      expect(await phone.listDistancesM()).toEqual([
+        expect.closeTo(5000, -2),
+        expect.closeTo(5000, -2),
+      ]);
+    });
+
     describe('after Stop in a moving car', () => {
       async function playStoppedDrive(...stages: Stage[]) {
         const phone = await startLockedPhone();
