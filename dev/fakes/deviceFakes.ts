@@ -2,6 +2,7 @@ import type { Coordinate } from '../../common/geo';
 import type {
   AppLifecycle,
   BackButton,
+  ForegroundFix,
   ForegroundLocation,
   Haptics,
   NetworkStatus,
@@ -83,11 +84,12 @@ export class FakeHaptics implements Haptics {
 export class FakeForegroundLocation implements ForegroundLocation {
   /** Null makes requests reject. */
   coordinate: Coordinate | null = { latitude: -34.9011, longitude: -56.1645 };
+  accuracyM = 30;
 
-  async getCurrentCoordinate(): Promise<Coordinate> {
+  async getCurrentCoordinate(): Promise<ForegroundFix> {
     if (!this.coordinate) {
       throw new Error('No location fix is available');
     }
-    return this.coordinate;
+    return { ...this.coordinate, accuracyM: this.accuracyM };
   }
 }

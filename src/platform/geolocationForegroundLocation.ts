@@ -20,9 +20,9 @@ export function createForegroundLocation(): ForegroundLocation {
           FIX_TIMEOUT_MS,
         );
         Geolocation.getCurrentPosition(
-          ({ coords: { latitude, longitude } }) => {
+          ({ coords: { latitude, longitude, accuracy } }) => {
             clearTimeout(timer);
-            resolve({ latitude, longitude });
+            resolve({ latitude, longitude, accuracyM: accuracy });
           },
           ({ code, message }) => {
             clearTimeout(timer);

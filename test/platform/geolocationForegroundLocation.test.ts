@@ -16,7 +16,7 @@ it("disables the library's own permission prompt", () => {
   );
 });
 
-it('resolves to the coordinate of the fix', async () => {
+it('resolves to the coordinate and accuracy of the fix', async () => {
   const coordinate = { latitude: -34.9, longitude: -56.16 };
   getCurrentPosition.mockImplementationOnce(onSuccess =>
     onSuccess({
@@ -31,9 +31,10 @@ it('resolves to the coordinate of the fix', async () => {
       },
     }),
   );
-  expect(await createForegroundLocation().getCurrentCoordinate()).toEqual(
-    coordinate,
-  );
+  expect(await createForegroundLocation().getCurrentCoordinate()).toEqual({
+    ...coordinate,
+    accuracyM: 20,
+  });
   expect(jest.getTimerCount()).toBe(0);
 });
 

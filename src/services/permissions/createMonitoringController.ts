@@ -26,12 +26,13 @@ export function createMonitoringController({
 
   async function centerGeofence(): Promise<void> {
     const requestId = locationRequestId;
-    const geofenceCenter = await foregroundLocation.getCurrentCoordinate();
+    const { latitude, longitude } =
+      await foregroundLocation.getCurrentCoordinate();
     if (requestId === locationRequestId) {
       needsGeofenceCenter = false;
       await driveSensor.configureSensor({
         isMonitoringEnabled: true,
-        geofenceCenter,
+        geofenceCenter: { latitude, longitude },
       });
     }
   }

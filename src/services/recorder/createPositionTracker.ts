@@ -1,3 +1,4 @@
+import { PARKING_RADIUS_M } from '../../domain/detection/thresholds';
 import type { Recorder } from '../../shared/types/recorder';
 import type { Unsubscribe } from '../../shared/types/subscription';
 import { logRejection } from '../../shared/utils/logError';
@@ -27,9 +28,9 @@ export function createPositionTracker(
     const canLocate =
       permissions.isLocationEnabled && appLifecycle.isForeground();
     if (canLocate && !(await recorder.hasLastPosition())) {
-      const coordinate = await foregroundLocation.getCurrentCoordinate();
-      if (unsubscribe) {
-        await recorder.setInitialPosition(coordinate);
+      const fix = await foregroundLocation.getCurrentCoordinate();
+      if (unsubscribe && fix.accuracyM <= PARKING_RADIUS_M) {
+        await recorder.setInitialPosition(fix);
       }
     }
   }

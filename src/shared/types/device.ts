@@ -31,9 +31,14 @@ export interface AnimationSupport {
   isMotionReduced(): boolean;
 }
 
+export interface ForegroundFix extends Coordinate {
+  /** Can be kilometres, if the position comes from a cell tower. */
+  accuracyM: number;
+}
+
 export interface ForegroundLocation {
   /** Rejects without location permission, or if no fix arrives before the timeout. */
-  getCurrentCoordinate(): Promise<Coordinate>;
+  getCurrentCoordinate(): Promise<ForegroundFix>;
 }
 
 export interface WebBrowser {

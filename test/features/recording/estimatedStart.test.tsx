@@ -73,6 +73,15 @@ it('starts the first drive where the app was set up, and explains it on the deta
   ).toBeOnTheScreen();
 });
 
+it('takes no last known position from a fix with an accuracy of 1.5 km', async () => {
+  const platform = await createTestPlatform();
+  platform.foregroundLocation.accuracyM = 1500;
+
+  const { recorder } = await renderApp(platform);
+
+  expect(await recorder.hasLastPosition()).toBe(false);
+});
+
 it('removes the last known position when auto-detect is switched off', async () => {
   const { recorder, refreshPermissions, settingsStore } = await renderApp(
     await createTestPlatform(),

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import type { Coordinate } from '../../../common/geo';
 import { createAppServices } from '../../../src/app/createAppServices';
 import { getDetectionStatus } from '../../../src/features/permissions/utils/getDetectionStatus';
 import type { AppServices } from '../../../src/services/appServices';
+import type { ForegroundFix } from '../../../src/shared/types/device';
 import type { PermissionStatus } from '../../../src/shared/types/permissions';
 import {
   createTestPlatform,
@@ -23,12 +23,12 @@ async function returnToForeground(): Promise<void> {
 
 /** Keeps the next location request pending until the returned function is called. */
 function deferLocationFix(): () => Promise<void> {
-  let resolveFix: (coordinate: Coordinate) => void;
+  let resolveFix: (fix: ForegroundFix) => void;
   jest
     .spyOn(platform.foregroundLocation, 'getCurrentCoordinate')
     .mockReturnValueOnce(new Promise(resolve => (resolveFix = resolve)));
   return () => {
-    resolveFix({ latitude: 1, longitude: 2 });
+    resolveFix({ latitude: 1, longitude: 2, accuracyM: 30 });
     return flushPromises();
   };
 }
