@@ -38,6 +38,13 @@ const PRISMS: [cell: GridCell, height: number, color: string][] = [
   [[-1, 2], 16, ownCellColor],
 ];
 
+function getLighting(color: string, height: number) {
+  // A more transparent orange blends to brown on the background.
+  return color === otherCellColor
+    ? { brightness: 0.95, minOpacity: 0.62 }
+    : { brightness: 0.62 + (0.38 * height) / MAX_HEIGHT, minOpacity: 0.2 };
+}
+
 /** A skyline of raised cells in the three holder colours, with a trophy on the highest. */
 export function TerritoryIllustration() {
   return (
@@ -51,7 +58,7 @@ export function TerritoryIllustration() {
           cell={cell}
           height={height}
           color={color}
-          brightness={0.3 + (0.6 * height) / MAX_HEIGHT}
+          {...getLighting(color, height)}
         />
       ))}
       <TrophyCup transform="translate(195 160)" />

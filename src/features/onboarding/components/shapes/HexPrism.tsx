@@ -11,6 +11,8 @@ interface HexPrismProps {
   color: string;
   /** The opacity of `color` on the top face. */
   brightness: number;
+  /** The opacity of `color` in full shade. */
+  minOpacity?: number;
 }
 
 /** The faces that can face the camera, back to front. Each spans two consecutive vertices. */
@@ -28,6 +30,7 @@ export function HexPrism({
   height,
   color,
   brightness,
+  minOpacity = 0,
 }: HexPrismProps) {
   const baseVertices = ground.projectCell(cell);
   const topVertices = ground.projectCell(cell, height);
@@ -40,15 +43,13 @@ export function HexPrism({
           ...topVertices.slice(vertexIndex, vertexIndex + 2),
           ...baseVertices.slice(vertexIndex, vertexIndex + 2).reverse(),
         ]);
-        const opacity = brightness * shading;
+        const opacities = [shading, 0.3 * shading].map(
+          factor => minOpacity + (brightness - minOpacity) * factor,
+        );
         return (
           <G key={vertexIndex}>
             <Path d={path} fill={colors.background} />
-            <FadingShape
-              path={path}
-              color={color}
-              opacities={[opacity, opacity * 0.3]}
-            />
+            <FadingShape path={path} color={color} opacities={opacities} />
           </G>
         );
       })}
