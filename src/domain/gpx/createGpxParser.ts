@@ -3,11 +3,7 @@ import {
   type XmlElement,
   type XmlParser,
 } from './createXmlParser';
-import {
-  driveExtensionSchema,
-  historyPageSchema,
-  type HistoryPage,
-} from './extensionSchemas';
+import { historyPageSchema, type HistoryPage } from './extensionSchemas';
 import {
   addPoint,
   checkPointCount,
@@ -16,7 +12,11 @@ import {
   type GpxTrack,
 } from './gpxTrack';
 import { ImportError } from './ImportError';
-import { isExtensionElement, parseExtension } from './parseExtension';
+import {
+  isExtensionElement,
+  parseDriveExtension,
+  parseExtension,
+} from './parseExtension';
 import {
   POINT_FIELD_BY_ELEMENT_NAME,
   type PointFields,
@@ -39,7 +39,7 @@ function readTrackProperty(
   ) {
     track[localName] = text;
   } else if (isExtensionElement(element, 'drive')) {
-    track.extension = parseExtension(driveExtensionSchema, element, text);
+    track.extension = parseDriveExtension(element, text);
   }
 }
 

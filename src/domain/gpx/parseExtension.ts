@@ -1,6 +1,11 @@
 import type { z } from 'zod';
 import { findNamespace, type XmlElement } from './createXmlParser';
-import { EXTENSION_NAMESPACE, EXTENSION_VERSION } from './extensionSchemas';
+import {
+  driveExtensionSchema,
+  EXTENSION_NAMESPACE,
+  EXTENSION_VERSION,
+  type DriveExtension,
+} from './extensionSchemas';
 import { ImportError } from './ImportError';
 
 export function isExtensionElement(
@@ -30,4 +35,19 @@ export function parseExtension<Content>(
   } catch (error) {
     throw new ImportError('malformed', String(error), lineNumber);
   }
+}
+
+export function parseDriveExtension(
+  element: XmlElement,
+  json: string,
+): DriveExtension {
+  const extension = parseExtension(driveExtensionSchema, element, json);
+  // Version 1 also has this reason for a car that had parked indoors, which was not cut short.
+  if (
+    element.attributes.version === '1' &&
+    extension.drive.endReason === 'signal_lost'
+  ) {
+    extension.drive.endReason = null;
+  }
+  return extension;
 }

@@ -4,13 +4,18 @@ import path from 'node:path';
 import { createTestPlatform } from '../../support/createTestPlatform';
 import { importFile, readHistory } from '../../support/transferActions';
 
-async function importFixture(fileName: string) {
+function readFixture(fileName: string): string {
+  return readFileSync(path.join(__dirname, 'fixtures', fileName), 'utf8');
+}
+
+async function importDocument(gpx: string) {
   const platform = await createTestPlatform();
-  await importFile(
-    platform,
-    readFileSync(path.join(__dirname, 'fixtures', fileName)),
-  );
+  await importFile(platform, gpx);
   return readHistory(platform);
+}
+
+function importFixture(fileName: string) {
+  return importDocument(readFixture(fileName));
 }
 
 it('imports the drive of a version 1 file', async () => {
@@ -78,6 +83,22 @@ it('imports the route of a version 1 file', async () => {
     altitudeM: 57,
   });
 });
+
+it.each([
+  { fileName: 'version1.gpx', expectedReason: null },
+  { fileName: 'version2.gpx', expectedReason: 'signal_lost' },
+])(
+  'imports the endReason signal_lost from $fileName as $expectedReason',
+  async ({ fileName, expectedReason }) => {
+    const { drives } = await importDocument(
+      readFixture(fileName).replace(
+        /"endReason":[^,}]+/,
+        '"endReason":"signal_lost"',
+      ),
+    );
+    expect(drives[0]!.endReason).toBe(expectedReason);
+  },
+);
 
 describe('a version 2 file', () => {
   let history: Awaited<ReturnType<typeof importFixture>>;
