@@ -34,6 +34,8 @@ export function listNewParts(
           endReason: null,
           gapThresholdMs,
         },
+        // The exported places are at the ends of the whole drive, so their zones may miss the part's.
+        links: undefined,
         trackPoints,
         exportedResult: null,
       };

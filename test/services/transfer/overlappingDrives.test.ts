@@ -1,5 +1,7 @@
+import { computeDistanceM } from '../../../common/geo';
 import { MINUTE_MS } from '../../../common/units';
 import { insertDrive } from '../../../src/database/driveRepository';
+import { resolveDrivePlaces } from '../../../src/database/placeAssignment';
 import type { DriveStatus } from '../../../src/shared/types/drive';
 import { createTestDrive } from '../../support/createTestDrive';
 import {
@@ -13,7 +15,11 @@ import {
   TRACK_START_MS,
 } from '../../support/gpxDocuments';
 import { moveFor } from '../../support/loggedTracks';
-import { importFile, readStoredData } from '../../support/transferActions';
+import {
+  exportAllDrives,
+  importFile,
+  readStoredData,
+} from '../../support/transferActions';
 
 /** 1 km a minute, with a point every 5 s. */
 const TRACK = buildGpxTrack(
@@ -95,4 +101,21 @@ it('changes nothing when a partly new track is imported again', async () => {
   const expectedData = await readStoredData(platform);
   await importFile(platform, DOCUMENT);
   expect(await readStoredData(platform)).toEqual(expectedData);
+});
+
+it('assigns the new part of an exported drive to the places at its own ends', async () => {
+  const oldPhone = await createTestPlatform();
+  await importFile(oldPhone, DOCUMENT);
+  await storeDriveDuring(-10, 10, 'finalizing');
+
+  await importFile(platform, await exportAllDrives(oldPhone));
+
+  const { drives, routes } = await readStoredData(platform);
+  const [startPlace] = (await resolveDrivePlaces(
+    platform.database,
+    drives[0]!.id,
+  ))!;
+  expect(computeDistanceM(startPlace, routes[0]!.trackPoints[0]!)).toBeLessThan(
+    1,
+  );
 });
