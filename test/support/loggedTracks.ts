@@ -1,5 +1,5 @@
 import { offsetCoordinate } from '../../common/geo';
-import { SECOND_MS } from '../../common/units';
+import { MINUTE_MS, SECOND_MS } from '../../common/units';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { driveStraight, standStill, type Leg } from '../../dev/simulation/legs';
 import { createRandom } from '../../dev/simulation/random';
@@ -7,7 +7,7 @@ import { createTrack } from '../../src/domain/gpx/gpxTrack';
 import { computeTrackResult } from '../../src/domain/tracks/computeTrackResult';
 import { convertTrack } from '../../src/domain/tracks/convertTrack';
 import type { LocationSample } from '../../src/shared/types/sensorSample';
-import { buildTrackPoints } from './gpxDocuments';
+import { buildTrackPoints, TRACK_START_MS } from './gpxDocuments';
 
 export interface LoggerOptions {
   intervalS?: number;
@@ -57,6 +57,17 @@ export function logPoints(
     }
   }
   return samples;
+}
+
+/** Removes the points between two times, which count from TRACK_START_MS and are exclusive. */
+export function omitPoints(
+  points: readonly LocationSample[],
+  { startMinute, endMinute }: { startMinute: number; endMinute: number },
+): LocationSample[] {
+  return points.filter(({ timestampMs }) => {
+    const minute = (timestampMs - TRACK_START_MS) / MINUTE_MS;
+    return minute <= startMinute || minute >= endMinute;
+  });
 }
 
 /** Returns the summaries of the drives in a track of `points`, and the reasons for what is left out. */

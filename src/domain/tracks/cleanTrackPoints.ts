@@ -76,5 +76,6 @@ export async function cleanTrackPoints(
   const recordings = splitRuns(trackPoints, (from, to) =>
     isGap(from, to, NO_FIX_TIMEOUT_MS),
   );
-  return removeFalseRuns(recordings.flatMap(fillInitialSpeeds));
+  // Consistent runs share one score, so a long recording would outweigh the end of a short one.
+  return recordings.map(fillInitialSpeeds).flatMap(removeFalseRuns);
 }

@@ -1,3 +1,4 @@
+import { offsetCoordinate } from '../../../common/geo';
 import { MINUTE_MS } from '../../../common/units';
 import { addFalseRun } from '../../../dev/simulation/addFalseRun';
 import { omitFixes } from '../../../dev/simulation/legs';
@@ -6,6 +7,7 @@ import {
   convertPoints,
   logPoints,
   moveFor,
+  omitPoints,
   repeatLegs,
   standFor,
 } from '../../support/loggedTracks';
@@ -61,6 +63,24 @@ it('reports a drive that lies between two points', async () => {
     logPoints(legs, { intervalS: 300 }),
   );
   expect(skipReasons).toEqual(['sparse']);
+});
+
+it('keeps both sides of a position correction when a longer drive follows a pause', async () => {
+  const correctionMs = TRACK_START_MS + 5 * MINUTE_MS;
+  const points = omitPoints(
+    logPoints([moveFor(10, 60), standFor(60), moveFor(60, 100)], {
+      intervalS: 1,
+    }),
+    { startMinute: 10.25, endMinute: 70.5 },
+  ).map(point =>
+    point.timestampMs < correctionMs
+      ? { ...point, ...offsetCoordinate(point, 0, 300) }
+      : point,
+  );
+
+  const { drives } = await convertPoints(points);
+
+  expect(drives[0]!.distanceM).toBeCloseTo(10_000, -3);
 });
 
 describe('a run of false fixes', () => {
