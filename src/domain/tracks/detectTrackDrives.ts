@@ -6,9 +6,14 @@ import {
   type Detection,
 } from '../detection/detectionState';
 import { endMovement } from '../detection/driveTransitions';
+import { computeImpliedSpeedMps } from '../detection/fixGeometry';
 import { applyPoint } from '../detection/pointRules';
-import { DRIVING_SPEED_MPS } from '../detection/thresholds';
+import {
+  AUTO_STATIONARY_TIMEOUT_MS,
+  DRIVING_SPEED_MPS,
+} from '../detection/thresholds';
 import { findPointIndex } from '../geometry/findPointIndex';
+import { isGap } from '../geometry/splitTrack';
 import type { ActivityPeriod } from './findActivityPeriods';
 import { forEachInTasks } from './forEachInTasks';
 import { isTrafficJam } from './speedProfiles';
@@ -18,6 +23,23 @@ function mapActivitiesByTimestamp(periods: readonly ActivityPeriod[]) {
     periods.flatMap(({ activity, windows }) =>
       windows.map(({ startMs }) => [startMs, activity] as const),
     ),
+  );
+}
+
+/**
+ * A logger that the ignition switches off gets its next fix after the car has left again. The
+ * recorder would take that pause for a queue in a tunnel, unless it received a walking sample.
+ */
+function hasParkedWithLoggerOff(
+  { drive, movement: { lastPoint, stopPoint } }: Detection,
+  point: TrackPoint,
+): boolean {
+  return (
+    drive !== null &&
+    stopPoint !== null &&
+    lastPoint !== null &&
+    isGap(lastPoint, point, AUTO_STATIONARY_TIMEOUT_MS) &&
+    computeImpliedSpeedMps(lastPoint, point) <= DRIVING_SPEED_MPS
   );
 }
 
@@ -49,6 +71,9 @@ export async function detectTrackDrives(
     events: [],
   };
   await forEachInTasks(trackPoints, point => {
+    if (hasParkedWithLoggerOff(detection, point)) {
+      endMovement(detection, 'parked');
+    }
     const { timestampMs } = point;
     const activity = activitiesByTimestamp.get(timestampMs);
     if (activity) {

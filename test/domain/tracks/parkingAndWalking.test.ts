@@ -4,6 +4,7 @@ import {
   convertPoints,
   logPoints,
   moveFor,
+  omitPoints,
   repeatLegs,
   standFor,
 } from '../../support/loggedTracks';
@@ -58,6 +59,29 @@ it.each([
     ).toEqual(expectedKm);
   },
 );
+
+it('splits where the logger was off from parking until after the car left', async () => {
+  const { drives } = await convertPoints(
+    omitPoints(logPoints([DRIVE, standFor(20), DRIVE]), {
+      startMinute: 6.25,
+      endMinute: 26.5,
+    }),
+  );
+  expect(drives).toMatchObject([
+    { distanceM: expect.closeTo(5000, -2) },
+    { distanceM: expect.closeTo(4580, -2) },
+  ]);
+});
+
+it('does not split at a tunnel that follows a stop', async () => {
+  const { drives } = await convertPoints(
+    omitPoints(logPoints([DRIVE, standFor(1), DRIVE, DRIVE]), {
+      startMinute: 7,
+      endMinute: 13,
+    }),
+  );
+  expect(drives).toMatchObject([{ gapDistanceM: expect.closeTo(5000, -2) }]);
+});
 
 it('leaves out the walks to and from the car', async () => {
   const { drives } = await convertPoints(
