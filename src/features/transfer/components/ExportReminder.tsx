@@ -1,18 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { Icon } from '../../../shared/components/Icon';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { sizes, spacing } from '../../../shared/constants/theme';
+import { DismissibleCard } from '../../../shared/components/DismissibleCard';
 import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import {
   useDismissExportReminder,
   useExportStatus,
 } from '../hooks/exportStatusQueries';
 
-/** A row of the drive list. */
 export function ExportReminder() {
   const { t } = useTranslation('transfer');
   const navigation = useAppNavigation();
@@ -23,48 +16,13 @@ export function ExportReminder() {
     return null;
   }
   return (
-    <Card style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate('Transfer')}
-        style={styles.content}
-      >
-        <Icon name="tray-arrow-up" color="accent" />
-        <View style={styles.text}>
-          <Text variant="control">
-            {t('reminder.title', { count: status.unexportedDriveCount })}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t('reminder.message')}
-          </Text>
-        </View>
-      </Touchable>
-      <IconButton
-        isPlain
-        icon="close"
-        color="textMuted"
-        accessibilityLabel={t('reminder.dismiss')}
-        onPress={dismissAction.run}
-      />
-    </Card>
+    <DismissibleCard
+      icon="tray-arrow-up"
+      title={t('reminder.title', { count: status.unexportedDriveCount })}
+      message={t('reminder.message')}
+      onPress={() => navigation.navigate('Transfer')}
+      dismissLabel={t('reminder.dismiss')}
+      onDismiss={dismissAction.run}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: sizes.screenMargin,
-    marginBottom: spacing.sm,
-    padding: 0,
-    paddingRight: spacing.xs,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  text: { flex: 1 },
-});

@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Text } from '../../../shared/components/Text';
-import {
-  applyOpacity,
-  colors,
-  radii,
-  sizes,
-  spacing,
-} from '../../../shared/constants/theme';
+import { StyleSheet } from 'react-native';
+import { DismissibleCard } from '../../../shared/components/DismissibleCard';
+import { applyOpacity, colors } from '../../../shared/constants/theme';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useToast } from '../../../shared/hooks/useToast';
@@ -21,8 +13,6 @@ interface TripSuggestionProps {
   /** Oldest first. */
   drives: DriveEntry[];
 }
-
-const LINE_COLOR = applyOpacity(colors.accent, 0.35);
 
 export function TripSuggestion({ drives }: TripSuggestionProps) {
   const { t } = useTranslation(['trips', 'drives']);
@@ -36,52 +26,25 @@ export function TripSuggestion({ drives }: TripSuggestionProps) {
   const dismissAction = useAsyncAction(() => dismissSuggestion(driveIds));
 
   return (
-    <View style={styles.suggestion}>
-      <View style={styles.text}>
-        <Text variant="control" maxFontSizeMultiplier={1.4}>
-          {t('suggestion.title')}
-        </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={1.4}
-        >
-          {`${t('drives:driveCount', { count: drives.length })} · ${timeRange}`}
-        </Text>
-      </View>
-      <Button
-        isCompact
-        variant="text"
-        label={t('suggestion.combine')}
-        isLoading={combineAction.isPending}
-        onPress={combineAction.run}
-        style={styles.button}
-      />
-      <IconButton
-        isPlain
-        icon="close"
-        color="textMuted"
-        accessibilityLabel={t('suggestion.dismiss')}
-        onPress={dismissAction.run}
-      />
-    </View>
+    <DismissibleCard
+      title={t('suggestion.title')}
+      message={`${t('drives:driveCount', { count: drives.length })} · ${timeRange}`}
+      action={{
+        label: t('suggestion.combine'),
+        isLoading: combineAction.isPending,
+        onPress: combineAction.run,
+      }}
+      dismissLabel={t('suggestion.dismiss')}
+      onDismiss={dismissAction.run}
+      style={styles.card}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  suggestion: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: sizes.screenMargin,
-    marginBottom: spacing.sm,
-    paddingVertical: spacing.xs + 2,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    borderRadius: radii.card,
-    borderWidth: 1,
+  card: {
+    backgroundColor: colors.background,
     borderStyle: 'dashed',
-    borderColor: LINE_COLOR,
+    borderColor: applyOpacity(colors.accent, 0.35),
   },
-  text: { flex: 1 },
-  button: { paddingHorizontal: spacing.sm },
 });
