@@ -8,6 +8,7 @@ import {
   pressControl,
   waitForText,
 } from '../../test/support/browser/pageActions';
+import { scrollToText } from './accountActions';
 import type { Scenarios } from './scenario';
 
 export const scenarios: Scenarios = {
@@ -17,7 +18,7 @@ export const scenarios: Scenarios = {
         exportedAtMs: Date.now() - 40 * DAY_MS,
       }),
     );
-    await waitForText(page, t('transfer:reminder.message'));
+    await scrollToText(page, t('transfer:reminder.message'));
     await saveScreenshot(page, 'home');
 
     await pressControl(page, t('settings:title'));

@@ -29,7 +29,11 @@ export function RouteMapScreen({ route }: ScreenProps<'RouteMap'>) {
           initialEventType={eventType}
         />
       )}
-      <EdgeFade edge="top" height={safeArea.top + 1.5 * SCREEN_HEADER_HEIGHT} />
+      <EdgeFade
+        edge="top"
+        height={safeArea.top + 2 * SCREEN_HEADER_HEIGHT}
+        middleOpacity={0.85}
+      />
       <ScreenHeader isFloating title={entry && getEntryTitle(entry)} />
     </View>
   );
