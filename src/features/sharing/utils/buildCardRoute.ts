@@ -12,6 +12,7 @@ import { buildLineFeature } from '../../../shared/map/utils/mapFeatures';
 import type { ElevationPoint } from '../../../shared/types/driveStatistics';
 import type { EntryRoute } from '../../../shared/types/history';
 import type { MapFeature } from '../../../shared/types/map';
+import { mapInBatches } from '../../../shared/utils/mapInBatches';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { buildCardCells, type CardCells } from './cardCells';
 import { CARD_CONTENT_WIDTH_PX } from './cardLayout';
@@ -35,6 +36,7 @@ export interface CardRoute
 const MIN_TOLERANCE_M = 6;
 const TOLERANCE_PX = 1.5;
 const MIN_PROFILE_POINT_COUNT = 4;
+const PATH_BATCH_SIZE = 5;
 
 /** Estimates the scale of the route on either card. */
 function computeMetersPerPixel(bounds: Bounds): number {
@@ -49,24 +51,27 @@ export async function buildCardRoute(
   zones: readonly PrivacyZone[],
 ): Promise<CardRoute> {
   await yieldToEventLoop();
-  const { linePaths, gapPaths, elevationProfile, isMiddleThird } =
+  const { linePaths, gapPaths, cellIds, elevationProfile, isMiddleThird } =
     await selectVisibleRoute(route, zones);
 
   await yieldToEventLoop();
   const trackBounds = computeBounds(route.legs.flatMap(leg => leg.trackPoints));
   const metersPerPixel = trackBounds ? computeMetersPerPixel(trackBounds) : 0;
   const toleranceM = Math.max(MIN_TOLERANCE_M, TOLERANCE_PX * metersPerPixel);
-  const simplifiedPaths = linePaths.map(path => simplifyPath(path, toleranceM));
+  const simplifiedPaths = await mapInBatches(
+    linePaths,
+    PATH_BATCH_SIZE,
+    paths => paths.map(path => simplifyPath(path, toleranceM)),
+  );
 
   await yieldToEventLoop();
   const lineVertices = [...simplifiedPaths, ...gapPaths].flat();
   const visibleBounds = computeBounds(lineVertices);
-  // Towns and the grid are fixed to the world, so either would locate the middle third.
+  // A town would locate the middle third.
   const towns =
     visibleBounds && !isMiddleThird
       ? await findCardTowns(visibleBounds, zones)
       : [];
-  const cellIds = isMiddleThird ? [] : route.cellIds;
 
   await yieldToEventLoop();
   return {

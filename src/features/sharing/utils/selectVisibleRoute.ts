@@ -1,34 +1,36 @@
-import type { Coordinate } from '../../../../common/geo';
+import { interpolateCoordinate, type Coordinate } from '../../../../common/geo';
 import {
   getTotalDistanceM,
   measureSegments,
 } from '../../../domain/geometry/measureSegments';
+import { listEstimatedLines } from '../../../domain/geometry/routePath';
 import { splitRoute } from '../../../domain/geometry/splitTrack';
 import {
   isOutsideZones,
   type PrivacyZone,
 } from '../../../domain/places/privacyZones';
+import { removeHiddenLineCells } from '../../../domain/places/removeHiddenLineCells';
 import type { DriveRoute } from '../../../shared/types/drive';
 import type { ElevationPoint } from '../../../shared/types/driveStatistics';
 import type { EntryRoute } from '../../../shared/types/history';
-import { sumNumbers } from '../../../shared/utils/numbers';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { clipPaths } from './clipPaths';
 
 interface MeasuredPoint extends Coordinate {
-  /** From the start of the track. */
+  /** From the start of the drive, including an estimated start, as in its elevation profile. */
   distanceM: number;
 }
 
 export interface VisibleRoute {
   linePaths: Coordinate[][];
   gapPaths: Coordinate[][];
+  cellIds: string[];
   elevationProfile: ElevationPoint[];
   /** If true, the paths are inside the zones, and a card must show nothing that locates them. */
   isMiddleThird: boolean;
 }
 
-/** If less of the route's length is outside the zones, its middle third is shown instead. */
+/** If less of the route's measured length is outside the zones, its middle third is shown instead. */
 const MIN_VISIBLE_FRACTION = 0.1;
 
 function sumLengthsM(paths: readonly MeasuredPoint[][]): number {
@@ -41,19 +43,22 @@ function sumLengthsM(paths: readonly MeasuredPoint[][]): number {
 function measureLeg(leg: DriveRoute) {
   const { segments, unmeasuredLines } = splitRoute(leg);
   const measuredSegments = measureSegments(segments);
+  const offsetM = leg.estimatedStart?.distanceM ?? 0;
   const paths = measuredSegments.map(({ points, distancesM }) =>
     points.map(({ latitude, longitude }, index): MeasuredPoint => ({
       latitude,
       longitude,
-      distanceM: distancesM[index]!,
+      distanceM: offsetM + distancesM[index]!,
     })),
   );
   return {
     paths,
     unmeasuredLines,
-    lengthM: getTotalDistanceM(measuredSegments),
+    lengthM: offsetM + getTotalDistanceM(measuredSegments),
   };
 }
+
+type MeasuredLeg = ReturnType<typeof measureLeg>;
 
 function selectMiddleThird<Point extends MeasuredPoint>(
   points: Point[],
@@ -65,47 +70,65 @@ function selectMiddleThird<Point extends MeasuredPoint>(
   );
 }
 
+/** Takes the middle third of each leg, because that of a whole trip would include its stops. */
+function selectMiddleThirds(
+  route: EntryRoute,
+  legs: readonly MeasuredLeg[],
+): VisibleRoute {
+  const linePaths = legs
+    .flatMap(leg => leg.paths.map(path => selectMiddleThird(path, leg.lengthM)))
+    .filter(path => path.length > 1);
+  // Beside a recognizable road, an estimated line would point at the start.
+  const estimatedLines =
+    linePaths.length === 0 ? route.legs.flatMap(listEstimatedLines) : [];
+  return {
+    linePaths,
+    gapPaths: estimatedLines.map(([from, to]) => [
+      interpolateCoordinate(from!, to!, 1 / 3),
+      interpolateCoordinate(from!, to!, 2 / 3),
+    ]),
+    // The grid is fixed to the world, so a cell would locate the paths.
+    cellIds: [],
+    elevationProfile:
+      legs.length === 1
+        ? selectMiddleThird(route.elevationProfile, legs[0]!.lengthM)
+        : [],
+    isMiddleThird: true,
+  };
+}
+
 /** Returns the part of `route` that a card may show. */
 export async function selectVisibleRoute(
   route: EntryRoute,
   zones: readonly PrivacyZone[],
 ): Promise<VisibleRoute> {
-  const legs: ReturnType<typeof measureLeg>[] = [];
-  const linePaths: MeasuredPoint[][] = [];
+  const legs = [];
   for (const routeLeg of route.legs) {
     const leg = measureLeg(routeLeg);
-    legs.push(leg);
     await yieldToEventLoop();
-    linePaths.push(...clipPaths(leg.paths, zones));
+    const linePaths = clipPaths(leg.paths, zones);
+    const gapPaths = clipPaths(leg.unmeasuredLines, zones);
+    await yieldToEventLoop();
+    const cellIds = removeHiddenLineCells(
+      routeLeg.cellIds,
+      leg.unmeasuredLines.filter(line => clipPaths([line], zones).length === 0),
+      [...linePaths, ...gapPaths],
+    );
+    legs.push({ ...leg, linePaths, gapPaths, cellIds });
   }
 
-  const lengthM = sumNumbers(legs.map(leg => leg.lengthM));
-  if (sumLengthsM(linePaths) >= MIN_VISIBLE_FRACTION * lengthM) {
-    return {
-      linePaths,
-      gapPaths: clipPaths(
-        legs.flatMap(leg => leg.unmeasuredLines),
-        zones,
-      ),
-      elevationProfile: route.elevationProfile.filter(point =>
-        isOutsideZones(point, zones),
-      ),
-      isMiddleThird: false,
-    };
+  const linePaths = legs.flatMap(leg => leg.linePaths);
+  const measuredLengthM = sumLengthsM(legs.flatMap(leg => leg.paths));
+  if (sumLengthsM(linePaths) < MIN_VISIBLE_FRACTION * measuredLengthM) {
+    return selectMiddleThirds(route, legs);
   }
-
-  // The middle third of a whole trip would include its stops.
   return {
-    linePaths: legs
-      .flatMap(leg =>
-        leg.paths.map(path => selectMiddleThird(path, leg.lengthM)),
-      )
-      .filter(path => path.length > 1),
-    gapPaths: [],
-    elevationProfile:
-      legs.length === 1
-        ? selectMiddleThird(route.elevationProfile, lengthM)
-        : [],
-    isMiddleThird: true,
+    linePaths,
+    gapPaths: legs.flatMap(leg => leg.gapPaths),
+    cellIds: [...new Set(legs.flatMap(leg => leg.cellIds))],
+    elevationProfile: route.elevationProfile.filter(point =>
+      isOutsideZones(point, zones),
+    ),
+    isMiddleThird: false,
   };
 }
