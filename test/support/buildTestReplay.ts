@@ -5,10 +5,26 @@ import { DEFAULT_GAP_THRESHOLD_MS } from '../../src/domain/geometry/splitTrack';
 import { analyzeDrive } from '../../src/domain/statistics/analyzeDrive';
 import { joinRoutes } from '../../src/domain/trips/joinRoutes';
 import type { Replay } from '../../src/features/replay/utils/buildReplay';
-import { buildReplayPath } from '../../src/features/replay/utils/replayPath';
+import { buildKeyframes } from '../../src/features/replay/utils/keyframes';
+import {
+  buildReplayPath,
+  type ReplayPath,
+} from '../../src/features/replay/utils/replayPath';
 import { buildReplaySources } from '../../src/features/replay/utils/replaySources';
+import {
+  appendLeg,
+  type TimelineStep,
+} from '../../src/features/replay/utils/timeline';
+import type { EntryRoute } from '../../src/shared/types/history';
 
 const DRIFT_RADIUS_M = 5;
+
+/** Builds the same path as `buildReplay`, in one task. */
+export function buildTestReplayPath(route: EntryRoute): ReplayPath {
+  const steps: TimelineStep[] = [];
+  route.legs.forEach(leg => appendLeg(steps, leg));
+  return buildReplayPath(buildKeyframes(steps), route.elevationProfile);
+}
 
 export function buildTestReplay({ trackPoints }: SimulatedDrive): Replay {
   const { elevationProfile } = analyzeDrive(trackPoints);
@@ -23,7 +39,7 @@ export function buildTestReplay({ trackPoints }: SimulatedDrive): Replay {
       events: [],
     },
   ]);
-  const path = buildReplayPath(route);
+  const path = buildTestReplayPath(route);
   return {
     ...path,
     sources: buildReplaySources(path, route),

@@ -17,7 +17,10 @@ import {
   type AppMapHandle,
 } from '../../../src/shared/map/components/AppMap';
 import { MAP_LOAD_TIMEOUT_MS } from '../../../src/shared/map/hooks/useMapFallback';
-import { buildRouteSources } from '../../../src/shared/map/utils/routeSources';
+import {
+  buildRouteSources,
+  simplifyLeg,
+} from '../../../src/shared/map/utils/routeSources';
 import type { MapViewport } from '../../../src/shared/types/map';
 import { advanceTime } from '../../support/advanceTime';
 import { createTestRoute } from '../../support/createTestDrive';
@@ -31,7 +34,7 @@ import { TestProviders } from '../../support/TestProviders';
 type AppMapProps = Partial<ComponentProps<typeof AppMap>>;
 
 const CENTER = { latitude: -34.9, longitude: -56.19 };
-const SOURCES = buildRouteSources(createTestRoute());
+const SOURCES = buildRouteSources(simplifyLeg(createTestRoute()));
 const PANEL_INSETS = { ...NO_INSETS, bottom: 200 };
 
 let platform: TestPlatform;

@@ -12,6 +12,7 @@ import { findRevealThreshold } from '../../../src/shared/map/utils/reveal';
 import {
   buildRouteCellSource,
   buildRouteSources,
+  simplifyLeg,
 } from '../../../src/shared/map/utils/routeSources';
 import type { TrackPoint } from '../../../src/shared/types/drive';
 import type { MapFeature } from '../../../src/shared/types/map';
@@ -31,7 +32,10 @@ describe('buildRouteSources', () => {
   const buildTrackSources = (
     trackPoints: TrackPoint[],
     gapThresholdMs = 60_000,
-  ) => buildRouteSources({ estimatedStart: null, gapThresholdMs, trackPoints });
+  ) =>
+    buildRouteSources(
+      simplifyLeg({ estimatedStart: null, gapThresholdMs, trackPoints }),
+    );
 
   it('joins two segments with a dashed gap', () => {
     const { trackPoints } = buildDrive([

@@ -1,11 +1,9 @@
 import { interpolateCoordinate, type Coordinate } from '../../../../common/geo';
 import { SECOND_MS } from '../../../../common/units';
-import type { RouteTrack } from '../../../domain/geometry/splitTrack';
 import type { TrackPoint } from '../../../shared/types/drive';
 import { interpolateNumber } from '../../../shared/utils/numbers';
 import { LAST_KEYFRAME_INDEX } from './replayTiming';
 import {
-  buildTimelineSteps,
   computeStepWeights,
   isMeasuredStep,
   type TimelineStep,
@@ -49,11 +47,10 @@ function sampleStep(
 }
 
 /**
- * Samples legs of at least 2 points at equal intervals of replay time. Every route gets the same
+ * Samples at least 1 step at equal intervals of replay time. Every route gets the same
  * number of keyframes, so the cost of playing one does not depend on its length.
  */
-export function buildKeyframes(legs: readonly RouteTrack[]): Keyframe[] {
-  const steps = buildTimelineSteps(legs);
+export function buildKeyframes(steps: readonly TimelineStep[]): Keyframe[] {
   const weights = computeStepWeights(steps);
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
   const startMs = steps[0]!.from.timestampMs;

@@ -1,7 +1,7 @@
 import { computeBounds, type Bounds } from '../../../../common/geo';
-import type { EntryRoute } from '../../../shared/types/history';
+import type { ElevationPoint } from '../../../shared/types/driveStatistics';
 import { buildCameraPath, type ChaseCamera } from './cameraPath';
-import { buildKeyframes, type Keyframe } from './keyframes';
+import type { Keyframe } from './keyframes';
 import { sampleAltitudes } from './sampleAltitudes';
 import { projectPathToWorld } from './worldPath';
 
@@ -16,9 +16,10 @@ export interface ReplayPath {
   bounds: Bounds;
 }
 
-/** Each leg needs at least 2 track points. */
-export function buildReplayPath(route: EntryRoute): ReplayPath {
-  const keyframes = buildKeyframes(route.legs);
+export function buildReplayPath(
+  keyframes: Keyframe[],
+  elevationProfile: ElevationPoint[],
+): ReplayPath {
   const coordinates = keyframes.map(keyframe => keyframe.coordinate);
   const worldPath = projectPathToWorld(coordinates);
   const totalLength = worldPath.lengths.at(-1)!;
@@ -28,7 +29,7 @@ export function buildReplayPath(route: EntryRoute): ReplayPath {
     routeFractions: worldPath.lengths.map(length =>
       totalLength > 0 ? length / totalLength : 0,
     ),
-    altitudesM: sampleAltitudes(route.elevationProfile, keyframes),
+    altitudesM: sampleAltitudes(elevationProfile, keyframes),
     bounds: computeBounds(coordinates)!,
   };
 }

@@ -79,7 +79,8 @@ function appendTrack(
   });
 }
 
-function appendLeg(steps: TimelineStep[], leg: RouteTrack): void {
+/** Appends the steps of `leg` to those of the earlier legs. */
+export function appendLeg(steps: TimelineStep[], leg: RouteTrack): void {
   const firstPoint = leg.trackPoints[0]!;
   const start = getEstimatedStartPoint(leg) ?? firstPoint;
   const previous = steps.at(-1) ?? { to: start, breakMs: 0 };
@@ -97,14 +98,6 @@ function appendLeg(steps: TimelineStep[], leg: RouteTrack): void {
     );
   }
   appendTrack(steps, leg, breakMs);
-}
-
-export function buildTimelineSteps(
-  legs: readonly RouteTrack[],
-): TimelineStep[] {
-  const steps: TimelineStep[] = [];
-  legs.forEach(leg => appendLeg(steps, leg));
-  return steps;
 }
 
 export function isMeasuredStep({ type }: TimelineStep): boolean {

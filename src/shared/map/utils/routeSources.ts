@@ -3,7 +3,6 @@ import {
   groupCellsByParent,
   selectRouteCellResolution,
 } from '../../../domain/geometry/routeCells';
-import { getRoutePath } from '../../../domain/geometry/routePath';
 import {
   selectToleranceM,
   simplifyPath,
@@ -17,6 +16,12 @@ import type { DriveRoute } from '../../types/drive';
 import type { LineLayer, MapSource } from '../../types/map';
 import { buildCellSource } from './cellSource';
 import { buildLineFeature, buildPointFeature } from './mapFeatures';
+
+/** A leg with the paths that a map draws. */
+export interface SimplifiedLeg extends RouteTrack {
+  linePaths: Coordinate[][];
+  gapPaths: Coordinate[][];
+}
 
 export const ROUTE_WIDTH = 2.5;
 const STREET_ZOOM = 16;
@@ -97,17 +102,32 @@ export function buildStopSources(legs: readonly RouteTrack[]): MapSource[] {
   return stops.length > 0 ? [source] : [];
 }
 
+/** `routePointCount` is the number of track points in all legs of the route. */
+export function simplifyLeg(
+  leg: RouteTrack,
+  routePointCount = leg.trackPoints.length,
+): SimplifiedLeg {
+  const { segments, unmeasuredLines } = splitRoute(leg);
+  const toleranceM = selectToleranceM(routePointCount);
+  return {
+    ...leg,
+    linePaths: segments.map(segment => simplifyPath(segment, toleranceM)),
+    gapPaths: unmeasuredLines,
+  };
+}
+
+/** Returns the vertices of `legs` in driving order. */
+export function listLegVertices(legs: readonly SimplifiedLeg[]): Coordinate[] {
+  return legs.flatMap(({ estimatedStart, linePaths }) =>
+    [estimatedStart ?? [], ...linePaths].flat(),
+  );
+}
+
 /** Builds the dashed estimated starts and GPS gaps, the lines, the stops and the endpoints, in that order. */
-export function buildRouteSources(...legs: RouteTrack[]): MapSource[] {
-  const tracks = legs.map(splitRoute);
-  const segments = tracks.flatMap(track => track.segments);
-  const path = legs.flatMap(getRoutePath);
-  const toleranceM = selectToleranceM(path.length);
+export function buildRouteSources(...legs: SimplifiedLeg[]): MapSource[] {
   const gapSource: MapSource = {
     id: 'route-gaps',
-    features: tracks
-      .flatMap(track => track.unmeasuredLines)
-      .map(buildLineFeature),
+    features: legs.flatMap(leg => leg.gapPaths).map(buildLineFeature),
     layers: [
       {
         id: 'route-gaps-dashes',
@@ -121,16 +141,17 @@ export function buildRouteSources(...legs: RouteTrack[]): MapSource[] {
   };
   const lineSource: MapSource = {
     id: 'route',
-    features: segments
-      .filter(segment => segment.length > 1)
-      .map(segment => buildLineFeature(simplifyPath(segment, toleranceM))),
+    features: legs
+      .flatMap(leg => leg.linePaths)
+      .filter(path => path.length > 1)
+      .map(buildLineFeature),
     layers: buildRouteLayers('route', STREET_ZOOM),
   };
   return [
     gapSource,
     lineSource,
     ...buildStopSources(legs),
-    ...buildEndpointSources(path),
+    ...buildEndpointSources(listLegVertices(legs)),
   ];
 }
 
