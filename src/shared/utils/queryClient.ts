@@ -17,8 +17,14 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Call after each write to SQLite. It never rejects. */
-export function invalidateLocalQueries(
+export async function invalidateLocalQueries(
   queryClient: QueryClient,
 ): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
+  const queryKey = [LOCAL_QUERY_KEY];
+  // invalidateQueries restarts a running refetch, but accepts the result of a running first read.
+  await queryClient.cancelQueries({
+    queryKey,
+    predicate: query => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
 }
