@@ -80,6 +80,13 @@ describe('around the new year in two time zones', () => {
     expect(december).toHaveTextContent('December 20262 drives · 30.0 km');
   });
 
+  it("shows the same total in the month's statistics", async () => {
+    await pressControl(/^Statistics/);
+    await pressControl('Previous month');
+
+    expect(await screen.findByLabelText('Distance, 30.0 km')).toBeOnTheScreen();
+  });
+
   it("lists the same drives under the month's filter", async () => {
     await pressControl('Search drives');
     await pressControl('Month');

@@ -13,8 +13,10 @@ import { listDrivesByStatus } from '../../src/database/driveQueries';
 import { getEntry, getEntryRoute } from '../../src/database/historyQueries';
 import { getPlace } from '../../src/database/placeRepository';
 import { localCells } from '../../src/database/schema';
+import { combineDrives } from '../../src/database/tripRepository';
 import { readDriveCard } from '../../src/features/sharing/hooks/cardQueries';
 import type { AppServices } from '../../src/services/appServices';
+import { readShareableMap } from '../../src/services/territory/readShareableMap';
 import type { Drive } from '../../src/shared/types/drive';
 import type { Place } from '../../src/shared/types/place';
 import { listCardCoordinates } from '../support/listCardCoordinates';
@@ -59,6 +61,12 @@ function isInHomeZone(coordinate: Coordinate): boolean {
   return computeDistanceM(coordinate, home.standardZoneCenter) < ZONE_RADIUS_M;
 }
 
+async function readCardRoute(entryId: string) {
+  const entry = (await getEntry(services.database, entryId))!;
+  const route = (await getEntryRoute(services.database, entry))!;
+  return (await readDriveCard(services, entry, route))!.route;
+}
+
 // Each round trip leaves in another direction, from another parking spot near HOME.
 beforeAll(async () => {
   ({ server, platform } = await createSignedInPlatform());
@@ -94,17 +102,34 @@ it('puts no cell of the zone in any request', () => {
   expect(cellIds.map(getCellCenter).filter(isInHomeZone)).toEqual([]);
 });
 
-it('draws nothing inside the zone on any card', async () => {
+it("draws nothing inside the zone on any drive's card", async () => {
   const coordinates: Coordinate[] = [];
   for (const drive of drives) {
-    const entry = (await getEntry(services.database, drive.id))!;
-    const route = (await getEntryRoute(services.database, entry))!;
-    const card = (await readDriveCard(services, entry, route))!;
-    expect(card.route.lines).toHaveLength(1);
-    coordinates.push(...listCardCoordinates(card.route));
+    const route = await readCardRoute(drive.id);
+    expect(route.lines).toHaveLength(1);
+    coordinates.push(...listCardCoordinates(route));
   }
 
   expect(coordinates.filter(isInHomeZone)).toEqual([]);
+});
+
+it('draws nothing inside the zone on the card of a trip that stops at home', async () => {
+  const route = await readCardRoute(
+    await combineDrives(services.database, [drives[1]!.id, drives[2]!.id]),
+  );
+
+  expect(route.lines).toHaveLength(2);
+  expect(listCardCoordinates(route).filter(isInHomeZone)).toEqual([]);
+});
+
+it('draws no cell of the zone on the card of the all-time map', async () => {
+  const { territories } = await readShareableMap(
+    services.database,
+    services.settingsStore.getState(),
+  );
+
+  expect(territories).toHaveLength(1);
+  expect(territories[0]!.map(getCellCenter).filter(isInHomeZone)).toEqual([]);
 });
 
 it('stores the number of cells that each upload left out', () => {
