@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getDrive } from '../../src/database/driveQueries';
 import type { Drive } from '../../src/shared/types/drive';
 import { signInByEmail, signOut } from '../support/accountActions';
+import { runInAsyncAct } from '../support/actScope';
 import { createCellIds } from '../support/apiTestDrivers';
 import { createSignedInPlatform } from '../support/createSignedInPlatform';
 import { storeTestDrive } from '../support/createTestDrive';
@@ -61,7 +62,9 @@ describe("Ana's pending drive, after Bruno has toggled device-only", () => {
     phone.platform.networkStatus.setOnline(false);
     await renderApp(phone.platform);
     await signOut();
-    await act(async () => phone.platform.networkStatus.setOnline(true));
+    await runInAsyncAct(async () =>
+      phone.platform.networkStatus.setOnline(true),
+    );
     await signInAsBruno();
     await pressControl('Settings');
     await pressControl('Device-only', 'switch');

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FakeMapView } from '../../dev/fakes/map/FakeMapView';
 import { listDrivesByStatus } from '../../src/database/driveQueries';
 import { createSettingsStore } from '../../src/store/settingsStore';
+import { runInAsyncAct } from '../support/actScope';
 import { createSignedInPlatform } from '../support/createSignedInPlatform';
 import { storeTestDrive } from '../support/createTestDrive';
 import type { TestPlatform } from '../support/createTestPlatform';
@@ -26,7 +27,7 @@ it('makes no request for a drive, and shows only its all-time cells', async () =
   await renderApp(platform);
 
   await recordTestDrive(platform);
-  await act(async () => {
+  await runInAsyncAct(async () => {
     platform.networkStatus.setOnline(true);
     platform.appLifecycle.setForeground(true);
   });
@@ -70,7 +71,7 @@ it('never uploads a drive that was pending when the switch was turned on', async
   await pressControl('Settings');
   await pressControl('Device-only', 'switch');
   await pressControl('Turn on device-only');
-  await act(async () => platform.networkStatus.setOnline(true));
+  await runInAsyncAct(async () => platform.networkStatus.setOnline(true));
   await pressControl('Device-only', 'switch');
   await pressControl('Back');
 

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SIGN_IN_APP_URL } from '../../common/api';
+import { runInAsyncAct } from './actScope';
 import type { TestApiServer } from './apiTestDrivers';
 import type { TestPlatform } from './createTestPlatform';
 import { pressControl } from './renderApp';
@@ -15,7 +16,7 @@ export function openSignInLink(
   email: string,
 ): Promise<void> {
   const url = `${SIGN_IN_APP_URL}#token=${server.getSignInToken(email)}`;
-  return act(async () => platform.appLinks.openUrl(url));
+  return runInAsyncAct(async () => platform.appLinks.openUrl(url));
 }
 
 /** Starts and ends on the home screen. A new account needs `newDisplayName`. */

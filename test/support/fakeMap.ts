@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Coordinate } from '../../common/geo';
 import { FakeMapView } from '../../dev/fakes/map/FakeMapView';
 import type { MapCamera, MapFeature } from '../../src/shared/types/map';
+import { runInAsyncAct } from './actScope';
 
 /** Returns the map of the topmost screen that has one. */
 export function getFakeMap(): FakeMapView {
@@ -15,12 +16,12 @@ export function getMapFeatures(sourceId: string): MapFeature[] {
 }
 
 export async function pressMap(coordinate: Coordinate): Promise<void> {
-  await act(async () => getFakeMap().props.onPress(coordinate));
+  await runInAsyncAct(async () => getFakeMap().props.onPress(coordinate));
 }
 
 /** Simulates a pan or pinch that ends at `camera`. */
 export async function moveMap(camera: MapCamera): Promise<void> {
   const map = getFakeMap();
   map.setCamera(camera);
-  await act(async () => map.props.onCameraIdle(camera));
+  await runInAsyncAct(async () => map.props.onCameraIdle(camera));
 }

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import type { DriveUpload, ProfileInput } from '../../common/api';
+import { runInAsyncAct } from './actScope';
 import {
   createTestDriver,
   MONTEVIDEO_CITY_ID,
@@ -63,13 +64,13 @@ export function getPinnedRowLabel(): string | null {
 
 export async function pullToRefresh(): Promise<void> {
   const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1)!;
-  await act(() => refreshControl.props.onRefresh());
+  await runInAsyncAct(() => refreshControl.props.onRefresh());
 }
 
 /** Presses the button named `name` twice, without a render in between. */
 export async function doubleTapButton(name: string): Promise<void> {
   const button = await screen.findByRole('button', { name });
-  await act(async () => {
+  await runInAsyncAct(async () => {
     fireEvent.press(button);
     fireEvent.press(button);
   });

@@ -1,5 +1,5 @@
-import { act } from '@testing-library/react-native';
 import { getInvitationPath, type Invitation } from '../../common/invitations';
+import { runInAsyncAct } from './actScope';
 import type { TestPlatform } from './createTestPlatform';
 
 export function createInvitationUrl(invitation: Invitation): string {
@@ -7,7 +7,7 @@ export function createInvitationUrl(invitation: Invitation): string {
 }
 
 export function openUrl(platform: TestPlatform, url: string): Promise<void> {
-  return act(async () => platform.appLinks.openUrl(url));
+  return runInAsyncAct(async () => platform.appLinks.openUrl(url));
 }
 
 export function openInvitation(

@@ -1,6 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
 import {
-  act,
   cleanupAsync,
   fireEvent,
   render,
@@ -11,32 +10,13 @@ import { App } from '../../App';
 import { createAppServices } from '../../src/app/createAppServices';
 import type { AppServices } from '../../src/services/appServices';
 import type { SensorSample } from '../../src/shared/types/sensorSample';
+import { runInAct, runInAsyncAct } from './actScope';
 import type { TestPlatform } from './createTestPlatform';
 
 let runningApp: { platform: TestPlatform; services: AppServices } | null = null;
 
 // The first render loads modules, which takes seconds on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
-
-let isAsyncActPending = false;
-
-async function runInAsyncAct(callback: () => Promise<void>): Promise<void> {
-  isAsyncActPending = true;
-  try {
-    await act(callback);
-  } finally {
-    isAsyncActPending = false;
-  }
-}
-
-/** Joins a pending async act(), because a second act() would end its scope early. */
-function runInAct(callback: () => void): void {
-  if (isAsyncActPending) {
-    callback();
-  } else {
-    act(callback);
-  }
-}
 
 // Query results and FlashList's layout arrive on timers, outside the act() scope of any event.
 notifyManager.setNotifyFunction(runInAct);

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getResolution } from 'h3-js';
 import { CELL_RESOLUTION } from '../../../common/cells';
 import {
@@ -8,6 +8,7 @@ import {
 } from '../../../common/geo';
 import { SELECTION_SOURCE_ID } from '../../../src/features/territory/utils/territorySources';
 import { createSettingsStore } from '../../../src/store/settingsStore';
+import { runInAsyncAct } from '../../support/actScope';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { storeTestDrive } from '../../support/createTestDrive';
 import {
@@ -167,7 +168,9 @@ describe('a tap on the all-time map', () => {
     await openAllTimeMap();
     await pressControl('All-time', 'tab');
     await waitFor(() =>
-      expect(listDrawnCellIds()).toContain(getCellId(CENTER)),
+      expect(listDrawnCellIds()).toEqual(
+        expect.arrayContaining([getCellId(CENTER), getCellId(SUBURB)]),
+      ),
     );
 
     await pressMap(SUBURB);
@@ -180,7 +183,7 @@ describe('a tap on the all-time map', () => {
     await pressMap(SUBURB);
     await screen.findByText('Not explored yet');
 
-    await act(async () => platform.backButton.press());
+    await runInAsyncAct(async () => platform.backButton.press());
 
     expect(await screen.findByLabelText('Cells, 19')).toBeOnTheScreen();
     expect(listDrawnCellIds(SELECTION_SOURCE_ID)).toEqual([]);
