@@ -29,8 +29,9 @@ const ILLUSTRATIONS: Record<OnboardingStep, ComponentType> = {
 
 /** The central part of the canvas that has to fit. The rest is faint and may overflow. */
 const SUBJECT_HEIGHT = 340;
+const MIN_VISIBLE_SCALE = 0.25;
 
-/** Scales the illustration of `step` to the space that the page leaves. */
+/** Scales the illustration of `step` to the space that the page leaves, or omits it. */
 export const StepIllustration = memo(function StepIllustrationContent({
   step,
 }: StepIllustrationProps) {
@@ -46,7 +47,7 @@ export const StepIllustration = memo(function StepIllustrationContent({
       onLayout={onLayout}
       style={styles.container}
     >
-      {scale !== null && (
+      {scale !== null && scale >= MIN_VISIBLE_SCALE && (
         <View style={[styles.canvas, { transform: [{ scale }] }]}>
           <Illustration />
         </View>
@@ -56,7 +57,8 @@ export const StepIllustration = memo(function StepIllustrationContent({
 });
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 120, pointerEvents: 'none' },
+  // `useLayoutSize` ignores a height of 0.
+  container: { flexGrow: 1, minHeight: 1, pointerEvents: 'none' },
   canvas: {
     position: 'absolute',
     top: '50%',
