@@ -56,6 +56,9 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'estimated-start-card');
     await pressControl(page, t('back'));
     await pressControl(page, t('driveDetail:actions.replay'));
+    await page
+      .getByRole('slider', { name: t('replay:scrubBar.label') })
+      .waitFor();
     await saveScreenshot(page, 'estimated-start-replay');
   },
 
@@ -81,6 +84,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'faulty-rows');
 
     await page.getByTestId('drive-row').first().click();
+    await waitForText(page, t('driveDetail:finalizationError.message'));
     await saveScreenshot(page, 'finalization-error');
   },
 
@@ -124,6 +128,7 @@ export const scenarios: Scenarios = {
     await saveScreenshot(page, 'corrupt-database');
 
     await pressControl(page, t('recording:corruptDatabase.action'));
+    await waitForText(page, t('recording:reset.message'));
     await saveScreenshot(page, 'reset');
     await pressControl(page, t('recording:reset.confirm'));
     await waitForText(page, t('drives:empty.message'));
