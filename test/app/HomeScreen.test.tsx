@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS } from '../../common/units';
 import { getDrive } from '../../src/database/driveQueries';
 import { deleteDrive, insertDrive } from '../../src/database/driveRepository';
 import { HISTORY_PAGE_SIZE } from '../../src/features/history/hooks/historyQueries';
 import { invalidateLocalQueries } from '../../src/shared/utils/queryClient';
+import { runInAsyncAct } from '../support/actScope';
 import { createTestDrive, storeTestDrive } from '../support/createTestDrive';
 import {
   createTestPlatform,
@@ -52,7 +53,7 @@ describe('drive list', () => {
     await storeTestDrive(platform.database);
     const { settingsStore } = await renderApp(platform);
 
-    await act(() => settingsStore.saveState({ units: 'mi' }));
+    await runInAsyncAct(() => settingsStore.saveState({ units: 'mi' }));
 
     expect(await screen.findByLabelText('Distance, 3.1 mi')).toBeOnTheScreen();
   });
@@ -63,7 +64,7 @@ describe('drive list', () => {
     await screen.findByText('Today');
 
     platform.clock.advanceBy(DAY_MS);
-    await act(async () => platform.appLifecycle.setForeground(true));
+    await runInAsyncAct(async () => platform.appLifecycle.setForeground(true));
 
     expect(screen.getByText('Yesterday')).toBeOnTheScreen();
   });
@@ -97,7 +98,7 @@ describe('drive list', () => {
     ).props;
 
     await deleteDrive(platform.database, id);
-    await act(() => invalidateLocalQueries(queryClient));
+    await runInAsyncAct(() => invalidateLocalQueries(queryClient));
     await screen.findByText('The road is all yours');
 
     expect(() =>

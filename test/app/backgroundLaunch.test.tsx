@@ -1,10 +1,11 @@
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { cleanup, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { buildDrive } from '../../dev/simulation/buildDrive';
 import { driveStraight, standStill } from '../../dev/simulation/legs';
 import { createAppServices } from '../../src/app/createAppServices';
 import { listDrivesByStatus } from '../../src/database/driveQueries';
 import type { AppServices } from '../../src/services/appServices';
+import { runInAsyncAct } from '../support/actScope';
 import {
   createTestPlatform,
   type TestPlatform,
@@ -22,14 +23,16 @@ async function recordDrive(): Promise<void> {
     ],
     { startMs: platform.clock.timeMs },
   );
-  await act(async () => {
+  await runInAsyncAct(async () => {
     platform.driveSensor.emitSamples(samples);
     await services.recorder.processPendingSamples();
   });
 }
 
 async function setForeground(isForeground: boolean): Promise<void> {
-  await act(async () => platform.appLifecycle.setForeground(isForeground));
+  await runInAsyncAct(async () =>
+    platform.appLifecycle.setForeground(isForeground),
+  );
 }
 
 // As on iOS, the entry point starts the services and the root view mounts in the background.
@@ -38,7 +41,7 @@ beforeEach(async () => {
   platform.appLifecycle.setForeground(false);
   services = createAppServices(platform);
   render(<App services={services} />);
-  await act(() => services.start());
+  await runInAsyncAct(() => services.start());
 });
 
 afterEach(async () => {

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import type { ProfileInput } from '../../../common/api';
+import { runInAsyncAct } from '../../support/actScope';
 import { createCellIds } from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { pressControl, renderApp } from '../../support/renderApp';
@@ -169,14 +170,16 @@ describe('garage', () => {
 
   it("closes an open make with Android's back button", async () => {
     await pressControl('Ford, 2 models');
-    await act(async () => phone.platform.backButton.press());
+    await runInAsyncAct(async () => phone.platform.backButton.press());
 
     expect(await screen.findByText('All makes')).toBeOnTheScreen();
   });
 
   it('lists the cached catalogue after an offline restart, and reports a failed save', async () => {
     await screen.findByText('All makes');
-    await act(async () => phone.platform.networkStatus.setOnline(false));
+    await runInAsyncAct(async () =>
+      phone.platform.networkStatus.setOnline(false),
+    );
     await openProfile();
     await pressControl('Choose car');
     await pressControl('Ford, 2 models');

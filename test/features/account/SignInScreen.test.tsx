@@ -5,6 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../common/units';
 import { storeSession } from '../../../dev/fakes/storeSession';
 import { getDrive } from '../../../src/database/driveQueries';
 import { createSettingsStore } from '../../../src/store/settingsStore';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createTestDriver,
   type TestDriver,
@@ -114,7 +115,7 @@ describe('requesting a link', () => {
     ).toBeDisabled();
 
     platform.clock.advanceBy(MINUTE_MS);
-    await act(async () => platform.appLifecycle.setForeground(true));
+    await runInAsyncAct(async () => platform.appLifecycle.setForeground(true));
     await pressControl('Resend link');
     expect(server.listRequests('requestSignInLink')).toHaveLength(2);
   });
@@ -139,7 +140,7 @@ describe('opening a link', () => {
     const resumeRequests = server.pauseRequests();
     await openLink();
     await openLink();
-    await act(async () => resumeRequests());
+    await runInAsyncAct(async () => resumeRequests());
 
     expect(
       await screen.findByRole('button', { name: /^Ana,/ }),
@@ -156,7 +157,7 @@ describe('opening a link', () => {
       resolveInitialUrl = resolve;
     });
     await renderApp(platform);
-    await act(async () => resolveInitialUrl(getLink()));
+    await runInAsyncAct(async () => resolveInitialUrl(getLink()));
 
     expect(await screen.findByText('Signed in as Ana')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { runInAsyncAct } from '../../support/actScope';
 import { createTestDriver } from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import type { TestPlatform } from '../../support/createTestPlatform';
@@ -57,7 +58,7 @@ describe('deleting the account', () => {
 
   function reconnect() {
     server.isUnreachable = false;
-    return act(async () => platform.networkStatus.setOnline(true));
+    return runInAsyncAct(async () => platform.networkStatus.setOnline(true));
   }
 
   it('says that it may have succeeded', async () => {

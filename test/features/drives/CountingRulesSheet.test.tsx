@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { runInAsyncAct } from '../../support/actScope';
 import { storeTestDrive } from '../../support/createTestDrive';
 import { createTestPlatform } from '../../support/createTestPlatform';
 import { openDriveDetail } from '../../support/openDriveDetail';
@@ -27,7 +28,7 @@ describe('CountingRulesSheet', () => {
 
   it('states the thresholds in the selected units', async () => {
     const { settingsStore } = await openCountingRules('Handling');
-    await act(() => settingsStore.saveState({ units: 'mi' }));
+    await runInAsyncAct(() => settingsStore.saveState({ units: 'mi' }));
     expect(screen.getByText(/turns below 3.mph/)).toBeOnTheScreen();
   });
 

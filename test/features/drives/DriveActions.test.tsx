@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { countLocalCells } from '../../../src/database/cellQueries';
 import { getDrive } from '../../../src/database/driveQueries';
 import type { Drive } from '../../../src/shared/types/drive';
+import { runInAsyncAct } from '../../support/actScope';
 import { storeTestDrive } from '../../support/createTestDrive';
 import {
   createTestPlatform,
@@ -29,7 +30,7 @@ describe('renaming', () => {
 
   async function typeName(name: string) {
     await openRenameSheet();
-    await act(async () =>
+    await runInAsyncAct(async () =>
       fireEvent.changeText(screen.getByLabelText('Name'), name),
     );
   }

@@ -9,6 +9,7 @@ import {
 } from '../../../src/database/driveRepository';
 import type { Drive, DriveRoute } from '../../../src/shared/types/drive';
 import { invalidateLocalQueries } from '../../../src/shared/utils/queryClient';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createTestDrive,
   createTestRoute,
@@ -89,7 +90,9 @@ describe('statistics', () => {
 
   it('follows the units setting', async () => {
     const { services } = await openStoredDrive();
-    await act(() => services.settingsStore.saveState({ units: 'mi' }));
+    await runInAsyncAct(() =>
+      services.settingsStore.saveState({ units: 'mi' }),
+    );
     expectLabels(['Distance, 3.1 mi', 'Gain, 131 ft', 'Top speed, 28 mph']);
   });
 

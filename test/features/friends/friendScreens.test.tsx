@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../../common/units';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createCellIds,
   createFriendship,
@@ -223,7 +224,9 @@ describe('head-to-head', () => {
   it('shows distances in the selected units', async () => {
     const { services } = await openHeadToHead();
 
-    await act(() => services.settingsStore.saveState({ units: 'mi' }));
+    await runInAsyncAct(() =>
+      services.settingsStore.saveState({ units: 'mi' }),
+    );
 
     expect(
       screen.getByLabelText('Distance, You 28.0 mi, Bruno 24.9 mi'),

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Invitation } from '../../../common/invitations';
 import { createSettingsStore } from '../../../src/store/settingsStore';
+import { runInAsyncAct } from '../../support/actScope';
 import { createTestDriver } from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import {
@@ -103,7 +104,7 @@ describe('after a signed-out driver has closed it', () => {
     const { server, services } = await closeInvitation();
     const ana = await createTestDriver(server, 'Ana');
 
-    await act(() => services.session.storeSignIn(ana));
+    await runInAsyncAct(() => services.session.storeSignIn(ana));
 
     expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
   });
@@ -132,7 +133,9 @@ describe('in device-only mode', () => {
     const { services } = await openInDeviceOnlyMode();
     await pressControl('Go to Settings');
 
-    await act(() => services.settingsStore.saveState({ deviceOnly: false }));
+    await runInAsyncAct(() =>
+      services.settingsStore.saveState({ deviceOnly: false }),
+    );
 
     expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createTestPlatform,
   type TestPlatform,
@@ -32,7 +33,7 @@ async function openFirstPermissionStep(): Promise<void> {
 }
 
 function swipePage(translationX: number): Promise<void> {
-  return act(async () =>
+  return runInAsyncAct(async () =>
     fireGestureHandler(getByGestureTestId('onboarding-swipe'), [
       { translationX },
     ]),
@@ -220,7 +221,7 @@ describe('navigation', () => {
     await renderApp(platform);
     await pressControl('Continue');
 
-    await act(async () => platform.backButton.press());
+    await runInAsyncAct(async () => platform.backButton.press());
 
     expectHeading(/Just drive/);
     expect(platform.backButton.press()).toBe(false);

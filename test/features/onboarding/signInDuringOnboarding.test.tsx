@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { AppServices } from '../../../src/services/appServices';
 import { requestSignInLink } from '../../../src/services/session/signIn';
 import { openSignInLink } from '../../support/accountActions';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createTestDriver,
   type TestDriver,
@@ -20,7 +21,7 @@ let platform: TestPlatform;
 let services: AppServices;
 
 async function openLink(email = driver.email) {
-  await act(() => requestSignInLink(services, email));
+  await runInAsyncAct(() => requestSignInLink(services, email));
   await openSignInLink({ server, platform }, email);
 }
 
@@ -84,7 +85,7 @@ it('opens the profile form if the new account has no profile yet', async () => {
 });
 
 it('stays signed out if the session arrives after "Continue on this device"', async () => {
-  await act(() => requestSignInLink(services, driver.email));
+  await runInAsyncAct(() => requestSignInLink(services, driver.email));
   const resumeRequests = server.pauseRequests();
   await openSignInLink({ server, platform }, driver.email);
   await screen.findByText('Signing you in…');
@@ -92,7 +93,7 @@ it('stays signed out if the session arrives after "Continue on this device"', as
   await openLastStep();
   await pressControl('Continue on this device');
 
-  await act(async () => resumeRequests());
+  await runInAsyncAct(async () => resumeRequests());
 
   expect(await countUploadsOfNextDrive()).toBe(0);
 });

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createTestPlatform,
   type TestPlatform,
@@ -37,7 +38,7 @@ describe('with battery optimization on Android', () => {
     ).toBeOnTheScreen();
 
     platform.driveSensor.setDeviceState({ isBatteryOptimized: false });
-    await act(async () => platform.appLifecycle.setForeground(true));
+    await runInAsyncAct(async () => platform.appLifecycle.setForeground(true));
 
     expect(
       screen.getByLabelText('Battery optimization off, Ready'),

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createPermissionStatuses } from '../../../dev/fakes/FakePermissions';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createTestPlatform,
   type TestPlatform,
@@ -127,7 +128,7 @@ describe('the home banner', () => {
     await renderApp(platform);
     platform.permissions.statuses.locationAlways = 'blocked';
 
-    await act(async () => platform.appLifecycle.setForeground(true));
+    await runInAsyncAct(async () => platform.appLifecycle.setForeground(true));
 
     expect(
       screen.getByText('Drives won’t start by themselves'),
@@ -158,7 +159,7 @@ describe('Start recording', () => {
   /** With autoDetect off there is no banner, so each text and button belongs to the sheet. */
   async function renderAppWithoutBanner(): Promise<void> {
     const { settingsStore } = await renderApp(platform);
-    await act(() => settingsStore.saveState({ autoDetect: false }));
+    await runInAsyncAct(() => settingsStore.saveState({ autoDetect: false }));
   }
 
   it('requests only locationWhenInUse, then records', async () => {

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { computeDistanceM } from '../../../common/geo';
 import { joinRoutes } from '../../../src/domain/trips/joinRoutes';
 import { buildRouteMap } from '../../../src/features/drives/utils/buildRouteMap';
 import { buildReplay } from '../../../src/features/replay/utils/buildReplay';
+import { runInAsyncAct } from '../../support/actScope';
 import { createTestPlatform } from '../../support/createTestPlatform';
 import {
   buildLateDrive,
@@ -88,7 +89,7 @@ it('removes the last known position when auto-detect is switched off', async () 
   );
   expect(await recorder.hasLastPosition()).toBe(true);
 
-  await act(async () => {
+  await runInAsyncAct(async () => {
     await settingsStore.saveState({ autoDetect: false });
     await refreshPermissions();
   });

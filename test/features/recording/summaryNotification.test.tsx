@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createTestPlatform,
   type TestPlatform,
@@ -9,7 +10,9 @@ import { closeApp, pressControl, renderApp } from '../../support/renderApp';
 let platform: TestPlatform;
 
 function setForeground(isForeground: boolean): Promise<void> {
-  return act(async () => platform.appLifecycle.setForeground(isForeground));
+  return runInAsyncAct(async () =>
+    platform.appLifecycle.setForeground(isForeground),
+  );
 }
 
 async function recordInBackground() {
@@ -27,7 +30,7 @@ it('opens the drive in the running app', async () => {
   const notification = await recordInBackground();
 
   await setForeground(true);
-  await act(async () =>
+  await runInAsyncAct(async () =>
     platform.notifications.pressNotification(notification!),
   );
 

@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { version } from '../../../package.json';
 import { DeleteAccountScreen } from '../../../src/features/account/screens/DeleteAccountScreen';
 import { ProfileScreen } from '../../../src/features/account/screens/ProfileScreen';
 import { TransferScreen } from '../../../src/features/transfer/screens/TransferScreen';
+import { runInAsyncAct } from '../../support/actScope';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { storeTestDrive } from '../../support/createTestDrive';
 import {
@@ -104,7 +105,7 @@ describe(HIDE_PUBLIC, () => {
     expect(getSwitch(HIDE_PUBLIC)).toBeBusy();
     expect(getSwitch(HIDE_PUBLIC)).not.toBeChecked();
 
-    await act(async () => resumeRequests());
+    await runInAsyncAct(async () => resumeRequests());
     await waitFor(() => expect(getSwitch(HIDE_PUBLIC)).toBeChecked());
     expect(await driver.sendRequest('getAccount', {})).toMatchObject({
       profile: { hidePublic: true },

@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../common/units';
 import { NEW_CELL_SOURCE_ID } from '../../../src/features/territory/utils/territorySources';
 import { invalidateLocalQueries } from '../../../src/shared/utils/queryClient';
+import { runInAsyncAct } from '../../support/actScope';
 import { createCellIds } from '../../support/apiTestDrivers';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { storeTestDrive } from '../../support/createTestDrive';
@@ -37,7 +38,9 @@ function waitForHighlightedCells(cellIds: string[]): Promise<void> {
 }
 
 async function setForeground(isForeground: boolean): Promise<void> {
-  await act(async () => platform.appLifecycle.setForeground(isForeground));
+  await runInAsyncAct(async () =>
+    platform.appLifecycle.setForeground(isForeground),
+  );
 }
 
 beforeEach(async () => {
@@ -71,7 +74,7 @@ describe('the home map', () => {
     await waitForHighlightedCells(CELL_IDS);
     await setForeground(false);
     await storeDrive(createCellIds(10));
-    await act(() => invalidateLocalQueries(queryClient));
+    await runInAsyncAct(() => invalidateLocalQueries(queryClient));
     await waitForHighlightedCells(createCellIds(10).slice(CELL_IDS.length));
     await advanceTime(3000);
     expect(getFakeMap().progress).toBe(0);

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { offsetCoordinate } from '../../../common/geo';
 import type { AppServices } from '../../../src/services/appServices';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createCellIds,
   createTestDriver,
@@ -25,8 +26,8 @@ let rival: TestDriver;
 let platform: TestPlatform;
 
 async function leaveAndReturn(): Promise<void> {
-  await act(async () => platform.appLifecycle.setForeground(false));
-  await act(async () => platform.appLifecycle.setForeground(true));
+  await runInAsyncAct(async () => platform.appLifecycle.setForeground(false));
+  await runInAsyncAct(async () => platform.appLifecycle.setForeground(true));
 }
 
 /** Launches the app, and lets the rival take `cellIds` afterwards. */
@@ -89,7 +90,7 @@ it('opens the map on a lost cell outside the default view', async () => {
 
 it('shows the cached change and its age after an offline launch', async () => {
   await showLoss();
-  await act(async () => platform.networkStatus.setOnline(false));
+  await runInAsyncAct(async () => platform.networkStatus.setOnline(false));
 
   await renderApp(platform);
 
@@ -119,7 +120,7 @@ it('shows a summary of release 1.0.1, also on the map', async () => {
 it('removes the seen figures from storage at sign-out', async () => {
   const { session } = await showLoss();
 
-  await act(() => session.signOut());
+  await runInAsyncAct(() => session.signOut());
   await leaveAndReturn();
 
   const storedSession = await platform.keyValueStore.getItem('session');
@@ -129,7 +130,7 @@ it('removes the seen figures from storage at sign-out', async () => {
 it("does not compare an account with the previous account's figures", async () => {
   const { session } = await showLoss();
 
-  await act(() => session.storeSignIn(rival));
+  await runInAsyncAct(() => session.storeSignIn(rival));
 
   await screen.findByText('4 cells');
   expect(screen.queryByText(CHANGE_PATTERN)).toBeNull();
@@ -138,7 +139,7 @@ it("does not compare an account with the previous account's figures", async () =
 it('is absent in device-only mode', async () => {
   const { settingsStore } = await showLoss();
 
-  await act(() => settingsStore.saveState({ deviceOnly: true }));
+  await runInAsyncAct(() => settingsStore.saveState({ deviceOnly: true }));
 
   expect(screen.queryByTestId('season-strip')).toBeNull();
 });

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getSeasonBounds } from '../../../common/seasons';
 import { MINUTE_MS } from '../../../common/units';
 import { ROLLOVER_CHECK_INTERVAL_MS } from '../../../src/shared/game/useSeasonCountdown';
+import { runInAsyncAct } from '../../support/actScope';
 import { advanceTime } from '../../support/advanceTime';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import type { TestPlatform } from '../../support/createTestPlatform';
@@ -62,7 +63,7 @@ it('shows the new season on an open board', async () => {
 });
 
 it('removes the ended season from an open board while offline', async () => {
-  await act(async () => platform.networkStatus.setOnline(false));
+  await runInAsyncAct(async () => platform.networkStatus.setOnline(false));
 
   await endSeason();
 

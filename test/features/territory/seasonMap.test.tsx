@@ -1,9 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getResolution } from 'h3-js';
 import { MAX_PARENT_RESOLUTION } from '../../../common/cells';
 import { offsetCoordinate } from '../../../common/geo';
 import { MINUTE_MS } from '../../../common/units';
 import { colors } from '../../../src/shared/constants/theme';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createCellIds,
   createTestDriver,
@@ -156,7 +157,7 @@ describe('the season map', () => {
     await waitForDrawnCells(CELL_IDS);
 
     server.isUnreachable = true;
-    await act(async () => platform.networkStatus.setOnline(false));
+    await runInAsyncAct(async () => platform.networkStatus.setOnline(false));
 
     expect(
       await screen.findByText('You’re offline. Updated just now.'),

@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { runInAsyncAct } from '../../support/actScope';
 import { createSignedInPlatform } from '../../support/createSignedInPlatform';
 import { storeTestDrive } from '../../support/createTestDrive';
 import {
@@ -55,7 +56,7 @@ async function startSuspendedImport(
   await pressControl('Choose files');
   await waitFor(() => expect(readCount).toBe(readIndex + 1));
   return async () => {
-    await act(async () => resumeRead());
+    await runInAsyncAct(async () => resumeRead());
     await waitFor(() => expect(fileSystem.files.size).toBe(0));
   };
 }

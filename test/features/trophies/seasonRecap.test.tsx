@@ -1,11 +1,12 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Trophy } from '../../../common/api';
 import { computeAreaM2 } from '../../../common/cells';
 import { getSeasonBounds, getSeasonId } from '../../../common/seasons';
 import { storeSession } from '../../../dev/fakes/storeSession';
 import { invalidateServerQueries } from '../../../src/services/api/serverQueries';
 import type { AppServices } from '../../../src/services/appServices';
+import { runInAsyncAct } from '../../support/actScope';
 import {
   createTestDriver,
   type TestDriver,
@@ -61,7 +62,7 @@ function advanceToNextSeason(rank = 2): void {
 
 /** Refetches the recap, as a return to the foreground does once it is stale, and applies the result. */
 async function refetchRecap({ queryClient }: AppServices): Promise<void> {
-  await act(async () => {
+  await runInAsyncAct(async () => {
     await invalidateServerQueries(queryClient);
     await new Promise<void>(resolve => notifyManager.schedule(resolve));
   });
