@@ -16,8 +16,8 @@ const SPAN_COLUMNS = {
 
 export interface ExportTotals {
   driveCount: number;
-  /** The time with track points: the duration without GPS gaps. */
-  trackedS: number;
+  /** The stored size of all track points. */
+  trackSizeBytes: number;
   /** Includes the cells of deleted drives. */
   cellCount: number;
 }
@@ -28,7 +28,8 @@ export async function getExportTotals(
   const [totals] = await database
     .select({
       driveCount: count(),
-      trackedS: sql<number>`total(duration_s - gap_duration_s)`,
+      // Unlike length, octet_length does not read the text.
+      trackSizeBytes: sql<number>`(SELECT total(octet_length(track_points)) FROM drive_routes)`,
       cellCount: sql<number>`(SELECT count(*) FROM local_cells WHERE drive_count > 0)`,
     })
     .from(drives)

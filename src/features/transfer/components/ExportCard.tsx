@@ -8,15 +8,13 @@ import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useExportStatus } from '../hooks/exportStatusQueries';
+import { estimateExportSizeBytes } from '../utils/estimateExportSizeBytes';
 
 interface ExportCardProps {
   totals: ExportTotals;
   onExport(): void;
 }
 
-/** One track point, and its share of the drive's extension. */
-const ESTIMATED_BYTES_PER_SECOND = 135;
-const ESTIMATED_BYTES_PER_CELL = 50;
 const BYTES_PER_MEGABYTE = 1e6;
 const NUMBER_SIZE = 28;
 
@@ -24,10 +22,7 @@ export function ExportCard({ totals, onExport }: ExportCardProps) {
   const { t } = useTranslation('transfer');
   const { formatDate, formatNumber } = useFormatters();
   const exportedAtMs = useExportStatus().data?.exportedAtMs ?? null;
-  const estimatedSizeMb =
-    (totals.trackedS * ESTIMATED_BYTES_PER_SECOND +
-      totals.cellCount * ESTIMATED_BYTES_PER_CELL) /
-    BYTES_PER_MEGABYTE;
+  const estimatedSizeMb = estimateExportSizeBytes(totals) / BYTES_PER_MEGABYTE;
 
   return (
     <Card style={styles.card}>
