@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
-  captionRow: { flexDirection: 'row', gap: spacing.sm },
+  captionRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   caption: { flexShrink: 1 },
 });
