@@ -65,13 +65,12 @@ export function RouteIllustration() {
           ground={GROUND}
           cells={GROUND.listCrossedCells(smoothPath(CLUB_WAYPOINTS))}
           color={colors.clubCellColor}
-          opacity={0.6}
         />
         <ClaimedCells
           ground={GROUND}
           cells={GROUND.listCrossedCells(smoothPath(RIVAL_WAYPOINTS))}
           color={colors.otherCellColor}
-          opacity={0.6}
+          fillOpacity={0.75}
         />
       </Canvas>
       <RevealedCells ground={GROUND} cells={GROUND.listCrossedCells(route)} />

@@ -7,6 +7,7 @@ interface ClaimedCellsProps {
   cells: readonly GridCell[];
   color?: string;
   opacity?: number;
+  fillOpacity?: number;
 }
 
 export function ClaimedCells({
@@ -14,12 +15,13 @@ export function ClaimedCells({
   cells,
   color = colors.ownCellColor,
   opacity = 1,
+  fillOpacity = 0.38 * opacity,
 }: ClaimedCellsProps) {
   return (
     <Path
       d={cells.map(ground.buildCellPath).join('')}
       fill={color}
-      fillOpacity={0.38 * opacity}
+      fillOpacity={fillOpacity}
       stroke={color}
       strokeOpacity={0.85 * opacity}
       strokeWidth={1.25}
