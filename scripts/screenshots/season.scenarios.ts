@@ -7,6 +7,7 @@ import {
   setOnline,
   waitForText,
 } from '../../test/support/browser/pageActions';
+import { openAppAsDriver } from './accountActions';
 import { LONG_NAME_CITIES, LONG_NAME_DRIVERS } from './extremeValues';
 import type { ScenarioContext, Scenarios } from './scenario';
 import { saveRequestStates, saveSettings, stubResponse } from './serverStates';
@@ -79,8 +80,28 @@ export const scenarios: Scenarios = {
       previousRank: 12,
     });
     await saveScreenshot(page, 'home-gain');
+  },
+
+  async captureNarrowHome(context) {
+    const { saveScreenshot } = context;
+    const { page } = await openHome(context);
     await page.setViewportSize(NARROW_VIEWPORT);
+    await setChanges(page, {
+      lostCellCount: 35,
+      wonCellCount: 47,
+      previousRank: 12,
+    });
     await saveScreenshot(page, 'home-narrow');
+    await saveSettings(page, { autoDetect: false });
+    await waitForText(page, t('permissions:detection.off.label'));
+    await saveScreenshot(page, 'home-narrow-manual');
+
+    const newDriverPage = await openAppAsDriver(context, {
+      displayName: 'narrow_lane',
+    });
+    await newDriverPage.setViewportSize(NARROW_VIEWPORT);
+    await waitForText(newDriverPage, t('territory:strip.noCells'));
+    await saveScreenshot(newDriverPage, 'home-narrow-new-driver');
   },
 
   async captureStates(context) {
