@@ -14,8 +14,19 @@ import { colors, sizes, spacing } from '../../shared/constants/theme';
 import { useBottomPadding } from '../../shared/hooks/useBottomPadding';
 import { HomeHeader } from './HomeHeader';
 
-export function HomeScreen() {
+/** Is opaque behind the status bar's text, and fades out below it. */
+function StatusBarBackground() {
   const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.statusBar, { paddingTop: 0.8 * insets.top }]}>
+      <View>
+        <EdgeFade edge="top" height={0.5 * insets.top} />
+      </View>
+    </View>
+  );
+}
+
+export function HomeScreen() {
   const bottomPadding = useBottomPadding();
   const query = useHistoryItems();
   const buttonAreaHeight = bottomPadding + sizes.button + spacing.lg;
@@ -30,7 +41,7 @@ export function HomeScreen() {
         emptyState={<EmptyDriveList />}
         paddingBottom={buttonAreaHeight}
       />
-      <EdgeFade edge="top" height={insets.top * 1.3} middleOpacity={0.95} />
+      <StatusBarBackground />
       <EdgeFade
         edge="bottom"
         height={buttonAreaHeight + spacing.sm}
@@ -49,5 +60,13 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  statusBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
   buttonArea: { position: 'absolute', alignSelf: 'center' },
 });
