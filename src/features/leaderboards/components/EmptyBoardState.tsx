@@ -12,7 +12,7 @@ interface EmptyBoardStateProps {
   action?: ButtonProps;
 }
 
-/** On a shorter screen, the illustration would push the action under the pinned row. */
+/** On a shorter screen, the illustration would push the hint and the action out of view. */
 const MIN_ILLUSTRATED_SCREEN_HEIGHT = 760;
 
 export function EmptyBoardState({
@@ -27,7 +27,7 @@ export function EmptyBoardState({
   );
   const content = { icon: 'podium', title: t('empty.title'), action } as const;
 
-  return action && screenHeight < MIN_ILLUSTRATED_SCREEN_HEIGHT ? (
+  return isEligible && screenHeight < MIN_ILLUSTRATED_SCREEN_HEIGHT ? (
     <Notice {...content} color="accent" message={hint} />
   ) : (
     <MessageState

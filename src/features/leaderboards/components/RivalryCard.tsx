@@ -28,9 +28,17 @@ interface Competitor {
 interface CompetitorColumnProps {
   side: ComparisonSide;
   competitor: Competitor;
+  scoreSize: number;
 }
 
-function CompetitorColumn({ side, competitor }: CompetitorColumnProps) {
+/** If either score has more characters, both are set in a smaller size. */
+const MAX_FULL_SIZE_SCORE_LENGTH = 5;
+
+function CompetitorColumn({
+  side,
+  competitor,
+  scoreSize,
+}: CompetitorColumnProps) {
   const align = side === 'rival' ? 'right' : undefined;
   return (
     <View style={[styles.column, side === 'rival' && styles.rivalColumn]}>
@@ -48,7 +56,7 @@ function CompetitorColumn({ side, competitor }: CompetitorColumnProps) {
       </Text>
       <NumberText
         {...competitor.score}
-        size={30}
+        size={scoreSize}
         allowFontScaling={false}
         color={SIDE_COLORS[side]}
       />
@@ -64,11 +72,16 @@ export function RivalryCard({
   const { t } = useTranslation('leaderboards');
   const cellDifference = own.cellCount - rival.cellCount;
   const { name } = rival;
+  const scoreLength = Math.max(
+    own.score.value.length,
+    rival.score.value.length,
+  );
+  const scoreSize = scoreLength > MAX_FULL_SIZE_SCORE_LENGTH ? 22 : 30;
 
   return (
     <TintedCard accessible color="accent" style={styles.card}>
       <View style={styles.columns}>
-        <CompetitorColumn side="own" competitor={own} />
+        <CompetitorColumn side="own" competitor={own} scoreSize={scoreSize} />
         <Text
           variant="label"
           color="textMuted"
@@ -77,7 +90,11 @@ export function RivalryCard({
         >
           {t('versus')}
         </Text>
-        <CompetitorColumn side="rival" competitor={rival} />
+        <CompetitorColumn
+          side="rival"
+          competitor={rival}
+          scoreSize={scoreSize}
+        />
       </View>
       <ComparisonBar values={{ own: own.cellCount, rival: rival.cellCount }} />
       <Text variant="caption" color="textSecondary" align="center">
