@@ -7,7 +7,7 @@ import {
   pressControl,
   waitForText,
 } from '../../test/support/browser/pageActions';
-import { openAppAsDriver } from './accountActions';
+import { openAppAsDriver, scrollToText } from './accountActions';
 import { LONG_NAME_CITIES, LONG_NAME_DRIVERS } from './extremeValues';
 import type { Scenarios } from './scenario';
 import {
@@ -48,6 +48,7 @@ export const scenarios: Scenarios = {
     await pressControl(page, /nightowl/);
     await captureScreen('driver-sheet', t('friends:actions.send.label'));
     await pressControl(page, t('close'));
+    await scrollToText(page, t('leaderboards:metrics.area'));
     await saveServerStates(context, page, 'board', 'getLeaderboard');
 
     await pressControl(page, t('leaderboards:scopes.friends'), 'tab');
