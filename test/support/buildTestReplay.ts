@@ -13,7 +13,7 @@ import {
 import { buildReplaySources } from '../../src/features/replay/utils/replaySources';
 import {
   appendLeg,
-  type TimelineStep,
+  createTimeline,
 } from '../../src/features/replay/utils/timeline';
 import type { EntryRoute } from '../../src/shared/types/history';
 
@@ -21,9 +21,9 @@ const DRIFT_RADIUS_M = 5;
 
 /** Builds the same path as `buildReplay`, in one task. */
 export function buildTestReplayPath(route: EntryRoute): ReplayPath {
-  const steps: TimelineStep[] = [];
-  route.legs.forEach(leg => appendLeg(steps, leg));
-  return buildReplayPath(buildKeyframes(steps), route.elevationProfile);
+  const timeline = createTimeline();
+  route.legs.forEach(leg => appendLeg(timeline, leg));
+  return buildReplayPath(buildKeyframes(timeline), route.elevationProfile);
 }
 
 export function buildTestReplay({ trackPoints }: SimulatedDrive): Replay {

@@ -4,7 +4,7 @@ import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { buildKeyframes } from './keyframes';
 import { buildReplayPath, type ReplayPath } from './replayPath';
 import { buildReplaySources } from './replaySources';
-import { appendLeg, type TimelineStep } from './timeline';
+import { appendLeg, createTimeline } from './timeline';
 
 export interface Replay extends ReplayPath {
   sources: MapSource[];
@@ -18,12 +18,13 @@ export async function buildReplay(route: EntryRoute): Promise<Replay | null> {
   if (route.legs.some(leg => leg.trackPoints.length < 2)) {
     return null;
   }
-  const steps: TimelineStep[] = [];
+  const timeline = createTimeline();
   for (const leg of route.legs) {
     await yieldToEventLoop();
-    appendLeg(steps, leg);
+    appendLeg(timeline, leg);
   }
-  const keyframes = buildKeyframes(steps);
+  await yieldToEventLoop();
+  const keyframes = buildKeyframes(timeline);
   await yieldToEventLoop();
   const path = buildReplayPath(keyframes, route.elevationProfile);
   await yieldToEventLoop();

@@ -6,6 +6,7 @@ import { LAST_KEYFRAME_INDEX } from './replayTiming';
 import {
   computeStepWeights,
   isMeasuredStep,
+  type Timeline,
   type TimelineStep,
 } from './timeline';
 
@@ -50,8 +51,9 @@ function sampleStep(
  * Samples at least 1 step at equal intervals of replay time. Every route gets the same
  * number of keyframes, so the cost of playing one does not depend on its length.
  */
-export function buildKeyframes(steps: readonly TimelineStep[]): Keyframe[] {
-  const weights = computeStepWeights(steps);
+export function buildKeyframes(timeline: Timeline): Keyframe[] {
+  const { steps } = timeline;
+  const weights = computeStepWeights(timeline);
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
   const startMs = steps[0]!.from.timestampMs;
   const keyframes = [sampleStep(steps[0]!, 0, startMs)];

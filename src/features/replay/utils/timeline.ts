@@ -34,6 +34,16 @@ export interface TimelineStep {
   breakMs: number;
 }
 
+/** The steps of a route, with the sums that determine its pacing. */
+export interface Timeline {
+  steps: TimelineStep[];
+  /** One per step. That of a stop is 0. */
+  travelWeights: number[];
+  totalTravelWeight: number;
+  travelS: number;
+  stoppedS: number;
+}
+
 function appendLine(
   steps: TimelineStep[],
   line: Pick<TimelineStep, 'type' | 'from' | 'to' | 'breakMs'>,
@@ -79,8 +89,7 @@ function appendTrack(
   });
 }
 
-/** Appends the steps of `leg` to those of the earlier legs. */
-export function appendLeg(steps: TimelineStep[], leg: RouteTrack): void {
+function appendLegSteps(steps: TimelineStep[], leg: RouteTrack): void {
   const firstPoint = leg.trackPoints[0]!;
   const start = getEstimatedStartPoint(leg) ?? firstPoint;
   const previous = steps.at(-1) ?? { to: start, breakMs: 0 };
@@ -120,29 +129,45 @@ function computeTravelWeight(step: TimelineStep): number {
   return lengthM / Math.sqrt(speedMps);
 }
 
-/** Returns a weight per step, in proportion to the replay time that the step takes. */
-export function computeStepWeights(steps: readonly TimelineStep[]): number[] {
-  const weights = steps.map(computeTravelWeight);
-  let travelWeight = 0;
-  let travelS = 0;
-  let stoppedS = 0;
-  steps.forEach((step, index) => {
+export function createTimeline(): Timeline {
+  return {
+    steps: [],
+    travelWeights: [],
+    totalTravelWeight: 0,
+    travelS: 0,
+    stoppedS: 0,
+  };
+}
+
+/** `leg` has at least 2 track points, and follows the legs that `timeline` holds. */
+export function appendLeg(timeline: Timeline, leg: RouteTrack): void {
+  const { steps, travelWeights } = timeline;
+  appendLegSteps(steps, leg);
+  for (const step of steps.slice(travelWeights.length)) {
+    const travelWeight = computeTravelWeight(step);
+    travelWeights.push(travelWeight);
     if (step.type === 'stop') {
-      stoppedS += getDurationS(step);
+      timeline.stoppedS += getDurationS(step);
     } else {
-      travelS += getDurationS(step);
-      travelWeight += weights[index]!;
+      timeline.travelS += getDurationS(step);
+      timeline.totalTravelWeight += travelWeight;
     }
-  });
-  if (travelWeight === 0) {
+  }
+}
+
+/** Returns a weight per step, in proportion to the replay time that the step takes. */
+export function computeStepWeights(timeline: Timeline): number[] {
+  const { steps, travelWeights, totalTravelWeight, travelS, stoppedS } =
+    timeline;
+  if (totalTravelWeight === 0) {
     return steps.map(getDurationS);
   }
   const weightPerStoppedSecond =
-    travelWeight *
+    totalTravelWeight *
     Math.min(STOP_TIME_RATIO / travelS, MAX_TOTAL_STOP_RATIO / stoppedS);
   return steps.map((step, index) =>
     step.type === 'stop'
       ? getDurationS(step) * weightPerStoppedSecond
-      : weights[index]!,
+      : travelWeights[index]!,
   );
 }

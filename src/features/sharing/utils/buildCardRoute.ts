@@ -16,6 +16,7 @@ import { mapInBatches } from '../../../shared/utils/mapInBatches';
 import { yieldToEventLoop } from '../../../shared/utils/yieldToEventLoop';
 import { buildCardCells, type CardCells } from './cardCells';
 import { CARD_CONTENT_WIDTH_PX } from './cardLayout';
+import { downsamplePoints } from './sampleLines';
 import { selectVisibleRoute, type VisibleRoute } from './selectVisibleRoute';
 import { findCardTowns } from './townLabels';
 
@@ -36,7 +37,8 @@ export interface CardRoute
 const MIN_TOLERANCE_M = 6;
 const TOLERANCE_PX = 1.5;
 const MIN_PROFILE_POINT_COUNT = 4;
-const PATH_BATCH_SIZE = 5;
+const PATH_BATCH_SIZE = 3;
+const SCALE_SAMPLE_COUNT = 200;
 
 /** Estimates the scale of the route on either card. */
 function computeMetersPerPixel(bounds: Bounds): number {
@@ -55,7 +57,11 @@ export async function buildCardRoute(
     await selectVisibleRoute(route, zones);
 
   await yieldToEventLoop();
-  const trackBounds = computeBounds(route.legs.flatMap(leg => leg.trackPoints));
+  const trackBounds = computeBounds(
+    route.legs.flatMap(leg =>
+      downsamplePoints(leg.trackPoints, SCALE_SAMPLE_COUNT),
+    ),
+  );
   const metersPerPixel = trackBounds ? computeMetersPerPixel(trackBounds) : 0;
   const toleranceM = Math.max(MIN_TOLERANCE_M, TOLERANCE_PX * metersPerPixel);
   const simplifiedPaths = await mapInBatches(

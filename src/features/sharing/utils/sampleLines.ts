@@ -22,10 +22,10 @@ export function sampleLines(
 }
 
 /** Keeps at most `maxCount` evenly spaced entries of `samples`. */
-export function downsamplePoints(
-  samples: readonly Point[],
+export function downsamplePoints<Sample>(
+  samples: readonly Sample[],
   maxCount: number,
-): Point[] {
+): Sample[] {
   const stride = Math.ceil(samples.length / maxCount);
   return samples.filter((_, index) => index % stride === 0);
 }
