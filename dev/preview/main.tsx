@@ -7,7 +7,8 @@ async function startPreview() {
   const [preview] = await Promise.all([
     createPreview(),
     // Text is measured on first layout, so the fonts load before it, as on a phone.
-    ...[...document.fonts].map(font => font.load()),
+    // A system without the fallback fonts rejects those.
+    Promise.allSettled([...document.fonts].map(font => font.load())),
   ]);
   window.hexmilePreview = preview;
   createRoot(document.getElementById('app')!).render(

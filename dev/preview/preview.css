@@ -1,3 +1,17 @@
+/* As on a phone, a character that Barlow lacks comes from a sans-serif system font. */
+@font-face {
+  font-family: Barlow-Regular;
+  src: local('Arial'), local('DejaVu Sans');
+}
+@font-face {
+  font-family: Barlow-SemiBold;
+  src: local('Arial Bold'), local('DejaVu Sans Bold');
+}
+@font-face {
+  font-family: Barlow-Bold;
+  src: local('Arial Bold'), local('DejaVu Sans Bold');
+}
+
 @font-face {
   font-family: Barlow-Regular;
   src: url('../../src/shared/assets/fonts/Barlow-Regular.ttf');
