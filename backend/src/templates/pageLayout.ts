@@ -43,9 +43,14 @@ export function getPageUrl(path: string, language: Language): string {
 /** Escapes `text`, and turns `{email}` into the contact link and `**words**` into bold type. */
 export function renderText(page: PageContext, text: string): string {
   const email = escapeHtml(page.supportEmail);
+  // The span prevents a line break inside the address or before its period.
   return escapeHtml(text)
     .replace(/\*\*(.+?)\*\*/g, '<strong>$1</strong>')
-    .replaceAll('{email}', () => `<a href="mailto:${email}">${email}</a>`);
+    .replace(
+      /\{email\}(\.?)/g,
+      (_match, period: string) =>
+        `<span class="email"><a href="mailto:${email}">${email}</a>${period}</span>`,
+    );
 }
 
 export function renderList(page: PageContext, items: string[]): string {

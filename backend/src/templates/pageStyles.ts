@@ -16,7 +16,7 @@ h1, h2, label, strong { color: ${COLORS.textPrimary}; font-weight: 600 }
 h1 { font-size: clamp(2.125rem, 6vw, 3.25rem); font-weight: 700; line-height: 1.08; text-wrap: balance }
 h2 { font-size: 1.1875rem; line-height: 1.3 }
 a { color: ${COLORS.accent}; text-underline-offset: 3px }
-p a { display: inline-block; max-width: 100% }
+.email { display: inline-block; max-width: 100% }
 :focus-visible { outline: 2px solid ${COLORS.accent}; outline-offset: 2px }
 
 header, footer { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0 24px; padding: 16px 0 }
