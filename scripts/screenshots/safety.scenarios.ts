@@ -95,7 +95,7 @@ export const scenarios: Scenarios = {
       scopeName: 'Montevideo',
     });
     await pressControl(page, t('drives:links.Leaderboards'));
-    await captureScreen('board', t('territory:cell.hiddenHolder'));
+    await captureScreen('board', t('leaderboards:hiddenOnPodium'));
 
     await stubError(page, 'getLeaderboard', 'account_suspended');
     await captureScreen('suspended', t('safety:suspension.title'));

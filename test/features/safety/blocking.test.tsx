@@ -50,7 +50,7 @@ describe('blocking a driver', () => {
 
     await blockBruno(/^Rank 1, Bruno/);
 
-    await screen.findByText('A hidden driver');
+    await screen.findByText('Hidden');
     expect(listRankedLabels()).toEqual([
       'Rank 1, A hidden driver, 2.1 km²',
       'Rank 2, You, 0.4 km²',

@@ -26,6 +26,7 @@ const AVATAR_SIZE = 50;
 const WINNER_AVATAR_SIZE = 68;
 
 export function PodiumCard({ row, metric, onPress }: PodiumCardProps) {
+  const { t } = useTranslation('leaderboards');
   const { isOwn, name, carName, score, accessibilityLabel } = useRowLabels(
     row,
     metric,
@@ -48,7 +49,7 @@ export function PodiumCard({ row, metric, onPress }: PodiumCardProps) {
           />
         </View>
         <Text variant="control" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {name}
+          {row.isHidden ? t('hiddenOnPodium') : name}
         </Text>
         {/* The no-break space keeps the cards aligned if a driver has no car. */}
         <Text
