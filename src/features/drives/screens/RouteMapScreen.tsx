@@ -31,8 +31,8 @@ export function RouteMapScreen({ route }: ScreenProps<'RouteMap'>) {
       )}
       <EdgeFade
         edge="top"
-        height={safeArea.top + 2 * SCREEN_HEADER_HEIGHT}
-        middleOpacity={0.85}
+        height={safeArea.top + 1.5 * SCREEN_HEADER_HEIGHT}
+        middleOpacity={0.95}
       />
       <ScreenHeader isFloating title={entry && getEntryTitle(entry)} />
     </View>
