@@ -15,11 +15,15 @@ type Holdings = {
   lostCellIds: string[] | null;
 };
 
-/** Tests whether the user of a `cell_history` row no longer holds its cell. */
+/**
+ * Tests whether the user of a `cell_history` row no longer holds its cell. OFFSET 0 keeps it to one
+ * index lookup per row: until ANALYZE has seen a new season, the planner would scan its claims per row.
+ */
 export const IS_LOST_CELL = sql`NOT EXISTS (
   SELECT FROM cell_claims AS claim
   WHERE (claim.holder_id, claim.season_id, claim.cell_id)
     = (cell_history.user_id, cell_history.season_id, cell_history.cell_id)
+  OFFSET 0
 )`;
 
 function selectScore(userId: string, board: Board): SQL {
