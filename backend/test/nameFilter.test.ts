@@ -23,6 +23,7 @@ describe('isOffensiveName', () => {
     ],
     ['regional insults', 'chinga a tu madre,putazo,sorete,chupapija'],
     ['threats and accusations', 'KKK,pedófilo,muérete Ana,te voy a matar'],
+    ['calls to violence', 'kill all cyclists,GasTheJews,muerte a los taxis'],
     [
       'joined words',
       'anaisacunt,AnaEsPuta,ana_is_shit,hijodeputa,comemierda,xXniggerXx',

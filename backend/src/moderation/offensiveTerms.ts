@@ -28,9 +28,12 @@ const ADDITIONAL_SPANISH_PATTERNS = `
 const ADDITIONAL_PHRASES = [
   'chinga a tu madre',
   'chinga tu madre',
+  'gas the jew',
+  'kill all',
   'kill yourself',
   'ku klux',
   'la concha de tu',
+  'muerte a los',
   'sieg heil',
   'te voy a matar',
   'white power',
