@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { BrowserContextOptions, Page } from 'playwright-core';
+import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { completeOnboarding } from '../../dev/fakes/completeOnboarding';
 import { createInstallation } from '../../dev/installation/createInstallation';
 import type { InstallationSnapshot } from '../../dev/installation/installationSnapshot';
@@ -16,13 +16,15 @@ interface ScenarioContextOptions {
 }
 
 const SETTLE_DELAY_MS = 300;
+const PROGRESS_SELECTOR = '[role="progressbar"]';
+
+function locateVisible(page: Page, selector: string): Locator {
+  return page.locator('body').locator(selector).filter({ visible: true });
+}
 
 /** One finished request often starts another, so `selector` must stay unmatched for a delay. */
 async function waitUntilAbsent(page: Page, selector: string): Promise<void> {
-  const elements = page
-    .locator('body')
-    .locator(selector)
-    .filter({ visible: true });
+  const elements = locateVisible(page, selector);
   do {
     await elements.first().waitFor({ state: 'detached' });
     await page.waitForTimeout(SETTLE_DELAY_MS);
@@ -64,9 +66,16 @@ export function createScenarioContext({
       const busyMap = '[data-map-state="busy"]';
       await waitUntilAbsent(
         page,
-        options?.isLoading ? busyMap : `${busyMap}, [role="progressbar"]`,
+        options?.isLoading ? busyMap : `${busyMap}, ${PROGRESS_SELECTOR}`,
       );
       await page.screenshot({ path: `${outputPathPrefix}${name}.png` });
+      // On a slow machine, a timeout can replace the loading state before the capture.
+      if (
+        options?.isLoading &&
+        (await locateVisible(page, PROGRESS_SELECTOR).count()) === 0
+      ) {
+        throw new Error(`Screenshot ${name} shows no ${PROGRESS_SELECTOR}`);
+      }
     },
 
     closePages: () => Promise.all(pages.map(page => page.context().close())),

@@ -141,7 +141,7 @@ export const scenarios: Scenarios = {
       }
       await page.getByTestId('drive-row').click();
       await waitForText(page, expectedText);
-      await saveScreenshot(page, name, { isLoading: true });
+      await saveScreenshot(page, name, { isLoading: name === 'finalizing' });
     }
   },
 };

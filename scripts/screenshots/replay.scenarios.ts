@@ -111,14 +111,15 @@ export const scenarios: Scenarios = {
   async captureLoadTimeout(context) {
     const page = await openSimulatedDrive(
       context,
-
       buildRoadTrip(20, { headingDeg: 0 }),
     );
     await page.evaluate(token => {
       window.hexmilePreview.platform.configuration.mapboxAccessToken = token;
     }, REVOKED_ACCESS_TOKEN);
     await openReplay(page);
-    await context.saveScreenshot(page, 'loading', { isLoading: true });
+    await page.getByRole('progressbar').waitFor();
+    // saveScreenshot would wait for the map, which stays busy until its timeout.
+    await context.saveImage('loading', await page.screenshot());
     await waitForText(page, t('replay:fallback.load_timeout'));
     await context.saveScreenshot(page, 'load-timeout');
   },
