@@ -97,7 +97,11 @@ export function PlaceMapLayout({
           onPress={onMapPress}
         />
       )}
-      <EdgeFade edge="top" height={headerBottom + sizes.touchTarget} />
+      <EdgeFade
+        edge="top"
+        height={headerBottom + sizes.touchTarget}
+        middleOpacity={0.9}
+      />
       <EdgeFade edge="bottom" height={bottomInset} />
       <ScreenHeader isFloating title={title} />
       <Card

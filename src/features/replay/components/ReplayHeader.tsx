@@ -39,6 +39,7 @@ export function ReplayHeader({
       <EdgeFade
         edge="top"
         height={insets.top + SCREEN_HEADER_HEIGHT + FADE_EXTENSION}
+        middleOpacity={0.95}
       />
       <ScreenHeader
         action={
