@@ -2,8 +2,13 @@ import type { DriveUpload } from '../../../common/api';
 import type { Database } from '../../database/createDatabase';
 import { getDriveRoute } from '../../database/driveQueries';
 import { resolveDrivePlaces } from '../../database/placeAssignment';
+import { listEstimatedLines } from '../../domain/geometry/routePath';
 import { getDriveEndpoints } from '../../domain/places/driveEndpoints';
-import type { ZoneSettings } from '../../domain/places/privacyZones';
+import {
+  listPrivacyZones,
+  type ZoneSettings,
+} from '../../domain/places/privacyZones';
+import { removeHiddenLineCells } from '../../domain/places/removeHiddenLineCells';
 import { selectPublicCellIds } from '../../domain/places/selectPublicCellIds';
 import type { Drive } from '../../shared/types/drive';
 import { buildDriveUpload } from './buildDriveUpload';
@@ -25,13 +30,18 @@ export async function prepareDriveUpload(
   if (!places || !route) {
     return null;
   }
-  const { cellIds } = route;
+  const hasStartZone = listPrivacyZones([places[0]], settings).length > 0;
+  const cellIds = removeHiddenLineCells(
+    route.cellIds,
+    hasStartZone ? listEstimatedLines(route) : [],
+    [route.trackPoints],
+  );
   const publicCellIds = selectPublicCellIds(
     { cellIds, endpoints: getDriveEndpoints(route), places },
     settings,
   );
   return {
     body: buildDriveUpload(drive, publicCellIds),
-    privateCellCount: cellIds.length - publicCellIds.length,
+    privateCellCount: route.cellIds.length - publicCellIds.length,
   };
 }

@@ -3,8 +3,10 @@ import { computeDistanceM, offsetCoordinate } from '../../../common/geo';
 import { getDrive } from '../../../src/database/driveQueries';
 import { resolveDrivePlaces } from '../../../src/database/placeAssignment';
 import { updatePlace } from '../../../src/database/placeRepository';
+import { computeRouteCells } from '../../../src/domain/geometry/computeRouteCells';
 import { createSettingsStore } from '../../../src/store/settingsStore';
 import { createTestDriver } from '../../support/apiTestDrivers';
+import { storeTestDrive } from '../../support/createTestDrive';
 import { InMemoryApiServer } from '../../support/InMemoryApiServer';
 import {
   createSignedInDevice,
@@ -13,6 +15,7 @@ import {
 } from '../../support/startAccountServices';
 import { getCellCenter, getCellId } from '../../support/testCells';
 import {
+  createStraightTrack,
   HOME,
   removeAllPlaces,
   storeDriveBetween,
@@ -87,3 +90,32 @@ it('sends the distance of a drive without a public cell', async () => {
     privateCellCount: drive.cellCount,
   });
 });
+
+it.each([
+  ['standard', false],
+  ['off', true],
+] as const)(
+  'uploads the cells of an estimated start from a %s zone: %s',
+  async (zoneSize, isUploaded) => {
+    const trackPoints = createStraightTrack(
+      offsetCoordinate(HOME, 3000, 0),
+      WORK,
+    );
+    const drive = await storeTestDrive(
+      device.database,
+      {
+        syncState: 'pending',
+        syncAccountId: accountId,
+        estimatedStart: { ...HOME, distanceM: 3000, durationS: 300 },
+      },
+      { trackPoints, cellIds: computeRouteCells([HOME, ...trackPoints]) },
+    );
+    await updatePlace(device.database, drive.startPlaceId!, { zoneSize });
+
+    const { cellIds } = await readUpload();
+
+    expect(cellIds.includes(getCellId(offsetCoordinate(HOME, 1800, 0)))).toBe(
+      isUploaded,
+    );
+  },
+);
