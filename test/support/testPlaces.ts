@@ -52,6 +52,23 @@ export function createStraightTrack(
   }));
 }
 
+/** Stores a drive from HOME to WORK whose first 3 km are estimated. */
+export function storeEstimatedDrive(
+  database: Database,
+  overrides: Partial<Drive> = {},
+): Promise<Drive> {
+  const estimatedStart = { ...HOME, distanceM: 3000, durationS: 300 };
+  const trackPoints = createStraightTrack(
+    offsetCoordinate(HOME, 3000, 0),
+    WORK,
+  );
+  return storeTestDrive(
+    database,
+    { estimatedStart, ...overrides },
+    { trackPoints, cellIds: computeRouteCells([HOME, ...trackPoints]) },
+  );
+}
+
 /** Stores a done drive along the straight line from `start` to `end`. */
 export function storeDriveBetween(
   database: Database,

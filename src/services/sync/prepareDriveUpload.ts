@@ -2,13 +2,12 @@ import type { DriveUpload } from '../../../common/api';
 import type { Database } from '../../database/createDatabase';
 import { getDriveRoute } from '../../database/driveQueries';
 import { resolveDrivePlaces } from '../../database/placeAssignment';
-import { listEstimatedLines } from '../../domain/geometry/routePath';
+import { computeRouteCells } from '../../domain/geometry/computeRouteCells';
 import { getDriveEndpoints } from '../../domain/places/driveEndpoints';
 import {
-  listPrivacyZones,
+  getEffectiveZoneSize,
   type ZoneSettings,
 } from '../../domain/places/privacyZones';
-import { removeHiddenLineCells } from '../../domain/places/removeHiddenLineCells';
 import { selectPublicCellIds } from '../../domain/places/selectPublicCellIds';
 import type { Drive } from '../../shared/types/drive';
 import { buildDriveUpload } from './buildDriveUpload';
@@ -30,12 +29,12 @@ export async function prepareDriveUpload(
   if (!places || !route) {
     return null;
   }
-  const hasStartZone = listPrivacyZones([places[0]], settings).length > 0;
-  const cellIds = removeHiddenLineCells(
-    route.cellIds,
-    hasStartZone ? listEstimatedLines(route) : [],
-    [route.trackPoints],
-  );
+  const hasStartZone = getEffectiveZoneSize(places[0], settings) !== 'off';
+  // The straight row of an estimated start points at the parking position.
+  const cellIds =
+    route.estimatedStart && hasStartZone
+      ? computeRouteCells(route.trackPoints)
+      : route.cellIds;
   const publicCellIds = selectPublicCellIds(
     { cellIds, endpoints: getDriveEndpoints(route), places },
     settings,

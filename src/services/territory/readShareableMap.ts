@@ -11,6 +11,7 @@ import {
   backfillDriveIndex,
   listUnindexedDriveIds,
 } from '../../database/driveIndexing';
+import { listEstimatedCellIds } from '../../database/listEstimatedCellIds';
 import { listMapCardPlaces } from '../../database/listMapCardPlaces';
 import { computeMaxCellRadiusM } from '../../domain/geometry/cellSize';
 import {
@@ -19,6 +20,7 @@ import {
   type WeightedCell,
 } from '../../domain/geometry/territories';
 import {
+  getEffectiveZoneSize,
   isOutsideZones,
   listPrivacyZones,
   listZoneCellIds,
@@ -134,9 +136,17 @@ export async function readShareableMap(
   await indexRemainingDrives(database);
   const places = await listMapCardPlaces(database);
   const zones = listPrivacyZones(places, settings);
-  const hiddenIds = await mapInBatches(zones, ZONE_BATCH_SIZE, batch =>
+  const zoneCellIds = await mapInBatches(zones, ZONE_BATCH_SIZE, batch =>
     batch.flatMap(listTouchedCellIds),
   );
+  // The straight row of an estimated start points at the parking position.
+  const estimatedCellIds = await listEstimatedCellIds(
+    database,
+    places
+      .filter(place => getEffectiveZoneSize(place, settings) !== 'off')
+      .map(place => place.id),
+  );
+  const hiddenIds = [...zoneCellIds, ...estimatedCellIds];
   return {
     ...(await readVisibleParts(database, hiddenIds)),
     zones,

@@ -3,10 +3,8 @@ import { computeDistanceM, offsetCoordinate } from '../../../common/geo';
 import { getDrive } from '../../../src/database/driveQueries';
 import { resolveDrivePlaces } from '../../../src/database/placeAssignment';
 import { updatePlace } from '../../../src/database/placeRepository';
-import { computeRouteCells } from '../../../src/domain/geometry/computeRouteCells';
 import { createSettingsStore } from '../../../src/store/settingsStore';
 import { createTestDriver } from '../../support/apiTestDrivers';
-import { storeTestDrive } from '../../support/createTestDrive';
 import { InMemoryApiServer } from '../../support/InMemoryApiServer';
 import {
   createSignedInDevice,
@@ -15,10 +13,10 @@ import {
 } from '../../support/startAccountServices';
 import { getCellCenter, getCellId } from '../../support/testCells';
 import {
-  createStraightTrack,
   HOME,
   removeAllPlaces,
   storeDriveBetween,
+  storeEstimatedDrive,
   WORK,
 } from '../../support/testPlaces';
 
@@ -97,19 +95,10 @@ it.each([
 ] as const)(
   'uploads the cells of an estimated start from a %s zone: %s',
   async (zoneSize, isUploaded) => {
-    const trackPoints = createStraightTrack(
-      offsetCoordinate(HOME, 3000, 0),
-      WORK,
-    );
-    const drive = await storeTestDrive(
-      device.database,
-      {
-        syncState: 'pending',
-        syncAccountId: accountId,
-        estimatedStart: { ...HOME, distanceM: 3000, durationS: 300 },
-      },
-      { trackPoints, cellIds: computeRouteCells([HOME, ...trackPoints]) },
-    );
+    const drive = await storeEstimatedDrive(device.database, {
+      syncState: 'pending',
+      syncAccountId: accountId,
+    });
     await updatePlace(device.database, drive.startPlaceId!, { zoneSize });
 
     const { cellIds } = await readUpload();

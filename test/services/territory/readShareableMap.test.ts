@@ -21,6 +21,7 @@ import {
   HOME,
   removeAllPlaces,
   storeDriveBetween,
+  storeEstimatedDrive,
   WORK,
 } from '../../support/testPlaces';
 
@@ -106,6 +107,31 @@ it('hides a place whose drives were all deleted', async () => {
   await deleteDrive(database, (await storeDrive(HOME, WORK)).id);
 
   expect(await isShown(HOME)).toBe(false);
+});
+
+describe('a cell of an estimated start', () => {
+  const LINE_POSITION = offsetCoordinate(HOME, 1800, 0);
+
+  it('is hidden if the start has a zone', async () => {
+    await storeEstimatedDrive(database);
+
+    expect(await isShown(LINE_POSITION)).toBe(false);
+    expect(await isShown(offsetCoordinate(HOME, 3500, 0))).toBe(true);
+  });
+
+  it('is shown once another drive has fixes in it', async () => {
+    await storeEstimatedDrive(database);
+    await storeDrive(HOME, WORK);
+
+    expect(await isShown(LINE_POSITION)).toBe(true);
+  });
+
+  it('is shown if the zone of the start is off', async () => {
+    const drive = await storeEstimatedDrive(database);
+    await updatePlace(database, drive.startPlaceId!, { zoneSize: 'off' });
+
+    expect(await isShown(LINE_POSITION)).toBe(true);
+  });
 });
 
 describe('with 10 places of 4 drives each', () => {
