@@ -93,6 +93,10 @@ export async function searchHistory(
       and(
         IS_COUNTED_DRIVE,
         dayRange && between(drives.day, dayRange.firstDay, dayRange.lastDay),
+        // Drops the other single drives before the sort that GROUP BY needs.
+        ...conditions.map(
+          condition => sql`(trip_id IS NOT NULL OR ${condition})`,
+        ),
       ),
     )
     .groupBy(sql`entry_id`)
