@@ -86,7 +86,7 @@ describe('the season map', () => {
 
   it('draws the cells of a drive that syncs while it is open', async () => {
     await openSeasonMap();
-    await screen.findByText('Your next drive claims every cell it crosses.');
+    await screen.findByText('Drive through any cell to make it yours.');
 
     await recordTestDrive(platform);
 
