@@ -51,9 +51,10 @@ function Cell({ owner, x, y }: (typeof CELLS)[number]) {
     <Path
       d={createHexagonPath(x, y, CELL_RADIUS - 2)}
       fill={color ?? 'none'}
-      fillOpacity={owner === 'Y' ? 0.36 : 0.36 * (1 - centerDistance)}
+      // A more transparent orange blends to brown on the background.
+      fillOpacity={owner === 'Y' ? 0.36 : 0.8}
       stroke={color ?? colors.border}
-      strokeOpacity={owner === 'Y' ? 1 : 1 - 0.75 * centerDistance}
+      strokeOpacity={color ? 1 : 1 - 0.75 * centerDistance}
     />
   );
 }
